@@ -1,0 +1,72 @@
+import { groupBy } from 'es-toolkit';
+
+import { getById, memoizeByIdentity } from './memoize';
+import type { Commandery, Country, County, Politics, Province, UnitLevel } from './politics';
+
+export interface UnitByLevel {
+  country: Country;
+  province: Province;
+  commandery: Commandery;
+}
+
+export function getUnits<Level extends UnitLevel>(
+  politics: Politics,
+  level: Level,
+): UnitByLevel[Level][] {
+  const unitsByLevel: { [Key in UnitLevel]: UnitByLevel[Key][] } = {
+    country: politics.countries,
+    province: politics.provinces,
+    commandery: politics.commanderies,
+  };
+  return unitsByLevel[level];
+}
+
+export function getUnit<Level extends UnitLevel>(
+  politics: Politics,
+  level: Level,
+  unitId: number,
+): UnitByLevel[Level] {
+  return getById(getUnits(politics, level), unitId);
+}
+
+const getCommanderyIds = memoizeByIdentity(
+  (counties: County[]): Int32Array => new Int32Array(counties.map((county) => county.commanderyId)),
+);
+
+/** Makes a memoized step up the chain, from each county's unit to the parent of that unit. */
+function createParentLookup<Unit extends { id: number }>(
+  getParentId: (unit: Unit) => number,
+): (unitIds: Int32Array) => (units: Unit[]) => Int32Array {
+  return memoizeByIdentity((unitIds) =>
+    memoizeByIdentity((units) => {
+      const parentIds = Object.fromEntries(units.map((unit) => [unit.id, getParentId(unit)]));
+      return unitIds.map((unitId) => parentIds[unitId]);
+    }),
+  );
+}
+
+const getProvinceIds = createParentLookup((commandery: Commandery) => commandery.provinceId);
+const getCountryIds = createParentLookup((province: Province) => province.countryId);
+
+/** By county id, the id of the unit at `level` that owns the county. */
+export function getCountyOwnerIds(politics: Politics, level: UnitLevel): Int32Array {
+  const commanderyIds = getCommanderyIds(politics.counties);
+  if (level === 'commandery') return commanderyIds;
+  const provinceIds = getProvinceIds(commanderyIds)(politics.commanderies);
+  return level === 'province' ? provinceIds : getCountryIds(provinceIds)(politics.provinces);
+}
+
+export function getCountyOwners(politics: Politics, countyId: number): UnitByLevel {
+  const commandery = getById(politics.commanderies, politics.counties[countyId].commanderyId);
+  const province = getById(politics.provinces, commandery.provinceId);
+  return { commandery, province, country: getById(politics.countries, province.countryId) };
+}
+
+const groupCountyIds = memoizeByIdentity((ownerIds: Int32Array) =>
+  groupBy(Array.from(ownerIds.keys()), (countyId) => ownerIds[countyId]),
+);
+
+/** In ascending order, counties under water included. */
+export function getUnitCountyIds(politics: Politics, level: UnitLevel, unitId: number): number[] {
+  return groupCountyIds(getCountyOwnerIds(politics, level))[unitId] ?? [];
+}
