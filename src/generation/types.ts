@@ -123,6 +123,8 @@ export interface Constraints {
    * once after the last erosion. Cells keep the side of sea level that the last call gives them.
    */
   constrainElevation: (levelGrid: MapGrid, elevation: Float32Array) => void;
+  /** Cells of `levelGrid` that take in water, as the sea does, and are never eroded or filled. */
+  getFixedCellIndices?: (levelGrid: MapGrid) => number[];
   inflows?: Inflow[];
   /** Kept with their ids. Generated deposits stay clear of them. */
   deposits?: Deposit[];
