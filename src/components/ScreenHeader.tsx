@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING, TOUCH_TARGET } from '@theme/tokens';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  /** Defaults to leaving the screen. */
+  onBack?: () => void;
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({ title, onBack, trailing }: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  function leaveScreen(): void {
+    // The second tap of a double tap arrives after the screen has lost focus.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <View style={styles.header}>
+      <IconButton
+        testID="back"
+        icon="arrow-back"
+        label={t('common.back')}
+        onPress={onBack ?? leaveScreen}
+      />
+      <Text role="heading" variant="heading" isCentered numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1 },
+  trailing: { minWidth: TOUCH_TARGET, alignItems: 'flex-end' },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '@hooks/useTheme';
+import { SPACING, TOUCH_TARGET } from '@theme/tokens';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface SheetHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Takes the position of the close button. */
+  accessory?: ReactNode;
+  onClose?: () => void;
+}
+
+export function SheetHeader({
+  title,
+  subtitle,
+  accessory,
+  onClose,
+}: SheetHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {accessory ??
+        (onClose && (
+          <IconButton
+            testID="sheet-close"
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.md,
+    backgroundColor: colors.surface,
+  },
+  text: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+}));

@@ -1,0 +1,199 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBackHandler } from '@hooks/useBackHandler';
+import { createThemedStyles } from '@hooks/useTheme';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@theme/tokens';
+
+import { SheetHeader } from './SheetHeader';
+
+/** In points. */
+const HANDLE_HEIGHT = 20;
+/** The sheet follows a drag after this vertical distance, which leaves sideways drags to sliders. */
+const DRAG_ACTIVATION_RANGE: [number, number] = [-12, 12];
+
+export interface SheetPanelProps {
+  /** Called when the user asks to close the sheet. It stays open until its owner closes it. */
+  onClose: () => void;
+  title?: string;
+  subtitle?: string;
+  headerAccessory?: ReactNode;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
+  /** Without a backdrop, whatever lies behind the sheet stays visible and interactive. */
+  hasBackdrop?: boolean;
+  isDismissible?: boolean;
+  /** The largest share of the window's height that the sheet takes. */
+  maxHeightShare?: number;
+  /** Reports the height that the sheet covers, in points, and 0 once it closes. */
+  onHeightChange?: (height: number) => void;
+  children: ReactNode;
+}
+
+/** The visible part of an open `Sheet`. */
+export function SheetPanel({
+  onClose,
+  title,
+  subtitle,
+  headerAccessory,
+  footer,
+  hasBackdrop = true,
+  isDismissible = true,
+  maxHeightShare = 0.9,
+  onHeightChange,
+  children,
+}: SheetPanelProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const maxHeight = Math.min(windowSize.height * maxHeightShare, windowSize.height - insets.top);
+  const marginHorizontal = Math.max(
+    (windowSize.width - MAX_CONTENT_WIDTH) / 2,
+    insets.left,
+    insets.right,
+  );
+  const paddingBottom = insets.bottom + SPACING.lg;
+  useHeightReport(Math.min(contentHeight + HANDLE_HEIGHT, maxHeight), onHeightChange);
+
+  function requestClose(): void {
+    if (isDismissible) onClose();
+  }
+  useBackHandler(true, requestClose);
+
+  function handleBackdropPress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else requestClose();
+  }
+
+  function handleDragClose(): void {
+    requestClose();
+    // The owner may keep the sheet open, for example to ask about unsaved text.
+    setTimeout(() => sheetRef.current?.expand(), TRANSITION_DURATION_MS);
+  }
+
+  return (
+    <>
+      {hasBackdrop && (
+        <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.backdrop}>
+          <Pressable aria-hidden onPress={handleBackdropPress} style={styles.fill} />
+        </Animated.View>
+      )}
+      <Animated.View
+        exiting={SlideOutDown}
+        accessibilityViewIsModal={hasBackdrop}
+        onAccessibilityEscape={requestClose}
+        style={styles.overlay}
+      >
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          topInset={insets.top}
+          maxDynamicContentSize={maxHeight}
+          enablePanDownToClose={isDismissible}
+          activeOffsetY={DRAG_ACTIVATION_RANGE}
+          keyboardBlurBehavior="restore"
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={handleDragClose}
+          style={{ marginHorizontal }}
+        >
+          <View role="dialog" aria-label={title} style={styles.fill}>
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              stickyHeaderIndices={title ? [0] : undefined}
+              onContentSizeChange={(_width: number, height: number) => setContentHeight(height)}
+            >
+              {title ? (
+                <SheetHeader
+                  title={title}
+                  subtitle={subtitle}
+                  accessory={headerAccessory}
+                  onClose={isDismissible ? onClose : undefined}
+                />
+              ) : null}
+              <View
+                style={[styles.content, { paddingBottom: footer ? footerHeight : paddingBottom }]}
+              >
+                {children}
+              </View>
+            </BottomSheetScrollView>
+            {footer ? (
+              <View
+                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+                style={[styles.footer, { paddingBottom }]}
+              >
+                {footer}
+              </View>
+            ) : null}
+          </View>
+        </BottomSheet>
+      </Animated.View>
+    </>
+  );
+}
+
+function useHeightReport(height: number, onHeightChange?: (height: number) => void): void {
+  const reportHeight = useEffectEvent((value: number) => onHeightChange?.(value));
+  useEffect(() => {
+    reportHeight(height);
+  }, [height]);
+  useEffect(() => () => reportHeight(0), []);
+}
+
+// The library's own background and handle carry English screen-reader labels.
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleBar} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
+  fill: { flex: 1 },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
+  handleBar: { width: 40, height: 4, borderRadius: RADIUS.round, backgroundColor: colors.outline },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter },
+  footer: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.lg,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,122 @@
+import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { createThemedStyles, useTheme } from '@hooks/useTheme';
+import { RADIUS, SPACING, TYPOGRAPHY } from '@theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Leaves the label to screen readers, for a field whose purpose is obvious. */
+  isLabelHidden?: boolean;
+  error?: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  icon,
+  trailing,
+  value,
+  onChangeText,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const isInSheet = useBottomSheetInternal(true) !== null;
+  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+
+  // Props cross a sheet's portal one render late. Restoring the old `value` in between would move
+  // the caret and break Korean and Japanese composition, so the input shows a local copy.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && (
+        <Text variant="section" color="textMuted" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View
+        style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}
+      >
+        {icon && <Icon name={icon} color="textMuted" />}
+        <Input
+          aria-label={label}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          {...inputProps}
+          value={text}
+          onChangeText={(nextText) => {
+            setText(nextText);
+            onChangeText?.(nextText);
+          }}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
+        />
+        {trailing}
+      </View>
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+          {error}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: SPACING.sm },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.surface,
+  },
+  focusedBox: { borderColor: colors.primary },
+  invalidBox: { borderColor: colors.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    paddingHorizontal: 0,
+    fontSize: TYPOGRAPHY.row.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: {
+    minHeight: 112,
+    maxHeight: 200,
+    paddingVertical: SPACING.md,
+    textAlignVertical: 'top',
+  },
+}));
