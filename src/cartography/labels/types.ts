@@ -1,7 +1,8 @@
+import type { NamedEntityKind } from '@model/entities';
 import type { LandmarkKind } from '@model/landmarks';
 import type { SettlementKind, UnitLevel } from '@model/politics';
 import type { DepositKind } from '@model/terrain';
-import type { EntityKind, EntityRef } from '@model/worldMap';
+import type { EntityRef } from '@model/worldMap';
 
 export type SymbolKind = 'capital' | SettlementKind | DepositKind | LandmarkKind;
 
@@ -32,30 +33,30 @@ export interface PlacedSymbol {
   radius: number;
   isFlooded: boolean;
   isSecret: boolean;
+  boxes: Box[];
 }
 
 /** Text on one straight baseline: a whole line, or one character of a spaced or curved label. */
 export interface TextRun {
   text: string;
-  /** Centre of the run relative to the label's anchor, in screen points. */
-  offsetX: number;
-  offsetY: number;
+  /** Centre of the run. */
+  x: number;
+  y: number;
   /** Clockwise rotation about the centre, in radians. */
   angle: number;
 }
 
-export interface PlacedLabel {
-  ref: EntityRef<Exclude<EntityKind, 'deposit'>>;
-  labelClass: LabelClass;
-  name: string;
+/** Positioned text. Every length is in cells, the font size included. */
+export interface TextShape {
   face: FontFace;
-  /** In screen points. */
   fontSize: number;
-  /** Anchor, in cells. */
-  x: number;
-  y: number;
   runs: TextRun[];
   boxes: Box[];
+}
+
+export interface PlacedLabel extends TextShape {
+  ref: EntityRef<NamedEntityKind>;
+  labelClass: LabelClass;
 }
 
 /** The symbols and labels of one viewport. No two of them overlap. */

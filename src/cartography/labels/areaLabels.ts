@@ -1,0 +1,121 @@
+import { clamp, uniq } from 'es-toolkit';
+
+import type { UnitLevel } from '@model/politics';
+
+import { advanceArc } from './arcs';
+import type { Area, Chord } from './areaChords';
+import type { IsFree, LayoutContext } from './candidates';
+import {
+  createTextLine,
+  getTrackedWidth,
+  getTrackingForWidth,
+  halveText,
+  type TextLine,
+} from './text';
+import { setTextOnArc } from './textShapes';
+import type { FontFace, TextShape } from './types';
+
+interface AreaFont {
+  face: FontFace;
+  /** The preferred font size as a share of the area's size. */
+  sizeShare: number;
+  /** In screen points. */
+  minSize: number;
+  maxSize: number;
+  /** In ems. */
+  maxTracking: number;
+}
+
+const AREA_FONTS: Record<UnitLevel, AreaFont> = {
+  country: { face: 'bold', sizeShare: 0.125, minSize: 7.5, maxSize: 21, maxTracking: 0.5 },
+  province: { face: 'regular', sizeShare: 0.07, minSize: 9.5, maxSize: 15, maxTracking: 0.36 },
+  commandery: { face: 'italic', sizeShare: 0.05, minSize: 9.5, maxSize: 12, maxTracking: 0.22 },
+};
+
+/** In ems. */
+const MIN_TRACKING = 0.06;
+/** The share of a chord over which a name is spread. */
+const SPREAD_SHARE = 0.72;
+/** Multiples of the preferred font size, in the order in which they are tried. */
+const SIZE_FACTORS = [1, 0.8, 0.6, 0];
+/** Positions along a chord, as shares of the length that the name leaves free. */
+const SLIDE_SHARES = [0, -0.4, 0.4];
+/** Half the height of a capital letter, in ems. */
+const HALF_CAP_HEIGHT = 0.34;
+/** A name without spaces is broken only when it has more characters than this. */
+const MAX_UNBROKEN_LENGTH = 16;
+
+function isShapeInside({ runs, fontSize }: TextShape, area: Area): boolean {
+  return runs.every(({ x, y, angle }) => {
+    const upX = Math.sin(angle) * HALF_CAP_HEIGHT * fontSize;
+    const upY = -Math.cos(angle) * HALF_CAP_HEIGHT * fontSize;
+    return (
+      area.contains(x + upX, y + upY) && area.contains(x - upX, y - upY) && area.contains(x, y)
+    );
+  });
+}
+
+/** The name on one line and then, if it has several words or is long, on more. */
+function listLineBreakings(name: string): string[][] {
+  const isLong = (text: string): boolean => text.length > MAX_UNBROKEN_LENGTH;
+  if (!name.includes(' ') && !isLong(name)) return [[name]];
+  const halves = halveText(name);
+  if (!halves.some(isLong)) return [[name], halves];
+  return [halves, halves.flatMap((half) => (isLong(half) ? halveText(half) : [half]))];
+}
+
+function fitOnChord(
+  lines: TextLine[],
+  chord: Chord,
+  { fontSize, maxTracking }: { fontSize: number; maxTracking: number },
+  isAllowed: (shape: TextShape) => boolean,
+): TextShape | undefined {
+  const widestLine = lines.reduce((widest, line) => (line.width > widest.width ? line : widest));
+  const spreadTracking = getTrackingForWidth(widestLine, (chord.length * SPREAD_SHARE) / fontSize);
+  const tracking = clamp(spreadTracking, MIN_TRACKING, maxTracking / lines.length);
+  const freeLength = chord.length - getTrackedWidth(widestLine, tracking) * fontSize;
+  if (freeLength < 0) return undefined;
+
+  for (const slideShare of freeLength > 2 * fontSize ? SLIDE_SHARES : [0]) {
+    const arc = advanceArc(chord.arc, slideShare * freeLength);
+    const shape = setTextOnArc(lines, arc, fontSize, tracking);
+    if (isAllowed(shape)) return shape;
+  }
+  return undefined;
+}
+
+export interface AreaLabelSubject {
+  name: string;
+  level: UnitLevel;
+  area: Area;
+  chordTracers: (() => Chord[])[];
+}
+
+/** Sets a unit's name in spaced capitals inside its land, as large and as central as fits. */
+export function fitAreaLabel(
+  { name, level, area, chordTracers }: AreaLabelSubject,
+  { scale, measureText }: LayoutContext,
+  isFree: IsFree,
+): TextShape | undefined {
+  const { face, sizeShare, minSize, maxSize, maxTracking } = AREA_FONTS[level];
+  const preferredSize = Math.min(area.size * scale * sizeShare, maxSize);
+  const sizes = uniq(SIZE_FACTORS.map((factor) => Math.max(preferredSize * factor, minSize)));
+  const lineBreakings = listLineBreakings(name.toUpperCase()).map((texts) =>
+    texts.map((text) => createTextLine(text, face, measureText)),
+  );
+  const isAllowed = (shape: TextShape): boolean =>
+    isShapeInside(shape, area) && isFree(shape.boxes);
+
+  for (const size of sizes) {
+    const font = { fontSize: size / scale, maxTracking };
+    for (const traceChords of chordTracers) {
+      for (const lines of lineBreakings) {
+        for (const chord of traceChords()) {
+          const shape = fitOnChord(lines, chord, font, isAllowed);
+          if (shape) return shape;
+        }
+      }
+    }
+  }
+  return undefined;
+}

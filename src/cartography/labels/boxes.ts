@@ -1,0 +1,56 @@
+import type { Point, Rect } from '@model/geometry';
+
+import type { Box } from './types';
+
+export function createBox(x: number, y: number, halfWidth: number, halfHeight = halfWidth): Box {
+  return { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };
+}
+
+export function convertRectToBox({ x, y, width, height }: Rect): Box {
+  return { minX: x, minY: y, maxX: x + width, maxY: y + height };
+}
+
+export function convertBoxToRect({ minX, minY, maxX, maxY }: Box): Rect {
+  return { x: minX, y: minY, width: maxX - minX, height: maxY - minY };
+}
+
+export function getBoundingBox(points: readonly Point[]): Box {
+  const box = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+  points.forEach((point) => {
+    if (point[0] < box.minX) box.minX = point[0];
+    if (point[0] > box.maxX) box.maxX = point[0];
+    if (point[1] < box.minY) box.minY = point[1];
+    if (point[1] > box.maxY) box.maxY = point[1];
+  });
+  return box;
+}
+
+export function expandBox({ minX, minY, maxX, maxY }: Box, margin: number): Box {
+  return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
+}
+
+export function doBoxesOverlap(first: Box, second: Box): boolean {
+  return (
+    first.minY < second.maxY &&
+    second.minY < first.maxY &&
+    first.minX < second.maxX &&
+    second.minX < first.maxX
+  );
+}
+
+export function isBoxInside(inner: Box, outer: Box): boolean {
+  return (
+    inner.minX >= outer.minX &&
+    inner.maxX <= outer.maxX &&
+    inner.minY >= outer.minY &&
+    inner.maxY <= outer.maxY
+  );
+}
+
+/** 0 for a point inside the box. */
+export function getDistanceToBox([x, y]: Point, box: Box): number {
+  return Math.hypot(
+    Math.max(box.minX - x, 0, x - box.maxX),
+    Math.max(box.minY - y, 0, y - box.maxY),
+  );
+}

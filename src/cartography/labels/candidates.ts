@@ -1,0 +1,70 @@
+import type { ZoomLevel } from '@model/viewSettings';
+
+import type { Box, LabelClass, MeasureText, PlacedLabel, PlacedSymbol } from './types';
+
+/** What the placement at one scale depends on, besides the map. */
+export interface LayoutContext {
+  /** Screen points per cell. */
+  scale: number;
+  zoomLevel: ZoomLevel;
+  measureText: MeasureText;
+}
+
+export type Placement = PlacedSymbol | PlacedLabel;
+
+/** Whether nothing of a higher priority occupies any of `boxes`. */
+export type IsFree = (boxes: Box[]) => boolean;
+
+/** A symbol or label that competes for room. */
+export interface Candidate {
+  part: 'symbol' | 'label';
+  /** Lower values are placed first. */
+  priority: number;
+  /** Contains every position that `place` may take. */
+  bounds: Box;
+  /** The symbol without which this label is not shown. */
+  symbol?: Candidate;
+  /** The label without which this symbol is not shown. */
+  requiredLabel?: Candidate;
+  /** Returns the best position that is free. */
+  place: (isFree: IsFree) => Placement | undefined;
+}
+
+/** Something on the map that has a symbol or a name. It does not depend on the scale. */
+export interface MapFeature {
+  /** Its candidates lie within `MAX_LABEL_REACH` of this box. */
+  extent: Box;
+  createCandidates: (context: LayoutContext) => Candidate[];
+}
+
+/** In screen points. */
+export const MAX_LABEL_REACH = 150;
+
+export type PriorityClass = LabelClass | 'deposit';
+
+const CLASS_RANKS: Record<PriorityClass, number> = {
+  country: 0,
+  capital: 1,
+  landmark: 2,
+  sea: 3,
+  city: 4,
+  deposit: 5,
+  province: 6,
+  range: 7,
+  lake: 8,
+  town: 9,
+  river: 10,
+  village: 11,
+  commandery: 12,
+};
+const CLASS_COUNT = Object.keys(CLASS_RANKS).length;
+
+/** Orders by class and then, within a class, by descending `weight`, which is at least 0. */
+export function getPriority(priorityClass: PriorityClass, weight: number): number {
+  return CLASS_RANKS[priorityClass] + 1 / (2 + weight);
+}
+
+/** Moves `priority` ahead of every label. Raised priorities keep their order. */
+export function raisePriority(priority: number): number {
+  return priority - CLASS_COUNT;
+}

@@ -1,0 +1,65 @@
+import { memoize } from 'es-toolkit';
+
+import type { Rect } from '@model/geometry';
+import { memoizeByIdentity } from '@model/memoize';
+import type { ViewSettings, ZoomLevel } from '@model/viewSettings';
+import type { WorldMap } from '@model/worldMap';
+
+import { getVisibleRect, type Viewport } from '../viewport';
+import { getZoomLevel } from '../zoomLevels';
+import { convertRectToBox } from './boxes';
+import type { MapFeature } from './candidates';
+import { listFeatures } from './features';
+import { createPlacement } from './placement';
+import type { Box, LabelLayout, MeasureText } from './types';
+
+export interface LayoutRequest {
+  map: WorldMap;
+  viewSettings: ViewSettings;
+  viewport: Viewport;
+  /** Areas that stay clear, such as a title, in cells. They must not move with the viewport. */
+  reservedRects?: readonly Rect[];
+}
+
+/** Layouts per doubling of the scale. Between two of them, text grows by at most 9%. */
+const SCALE_STEPS_PER_OCTAVE = 8;
+/** Keeps a scale that is exactly on a step from falling to the step below through rounding. */
+const STEP_TOLERANCE = 1e-9;
+
+/** Rounds down, so that a symbol of a fixed screen size stays within the room reserved for it. */
+function quantizeScale(scale: number): number {
+  const step = Math.floor(Math.log2(scale) * SCALE_STEPS_PER_OCTAVE + STEP_TOLERANCE);
+  return 2 ** (step / SCALE_STEPS_PER_OCTAVE);
+}
+
+/**
+ * Returns the function that lays out a viewport. Positions depend on the quantized scale and not
+ * on the viewport's position, so nothing moves during a pan, and export tiles agree at their edges.
+ */
+export function createLabelPlacer(
+  measureText: MeasureText,
+): (request: LayoutRequest) => LabelLayout {
+  const getFeatures = memoizeByIdentity((map: WorldMap) =>
+    memoizeByIdentity((viewSettings: ViewSettings) =>
+      memoize((zoomLevel: ZoomLevel) => listFeatures(map, viewSettings, zoomLevel)),
+    ),
+  );
+  let current:
+    { features: MapFeature[]; key: string; layOutArea: (area: Box) => LabelLayout } | undefined;
+
+  return ({ map, viewSettings, viewport, reservedRects = [] }) => {
+    const scale = quantizeScale(viewport.scale);
+    const zoomLevel = getZoomLevel(viewport.scale);
+    const features = getFeatures(map)(viewSettings)(zoomLevel);
+    const key = JSON.stringify([scale, reservedRects]);
+    if (current?.features !== features || current.key !== key) {
+      const space = {
+        bounds: { minX: 0, minY: 0, maxX: map.grid.width, maxY: map.grid.height },
+        reservedBoxes: reservedRects.map(convertRectToBox),
+      };
+      const layOutArea = createPlacement(features, space, { scale, zoomLevel, measureText });
+      current = { features, key, layOutArea };
+    }
+    return current.layOutArea(convertRectToBox(getVisibleRect(viewport)));
+  };
+}

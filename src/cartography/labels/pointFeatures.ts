@@ -1,0 +1,144 @@
+import type { Landmark } from '@model/landmarks';
+import type { Settlement } from '@model/politics';
+import type { Deposit } from '@model/terrain';
+import { ZOOM_LEVELS, type ZoomLevel } from '@model/viewSettings';
+import { isFlooded } from '@model/water';
+import type { WorldMap } from '@model/worldMap';
+
+import { isZoomAtLeast } from '../zoomLevels';
+import { createBox } from './boxes';
+import {
+  getPriority,
+  raisePriority,
+  type Candidate,
+  type LayoutContext,
+  type MapFeature,
+} from './candidates';
+import { createPointLabel } from './pointLabels';
+import type { PlacedSymbol } from './types';
+
+/** In screen points. */
+const SYMBOL_RADII = { capital: 6, city: 4.5, town: 3.4, village: 2.4, landmark: 9 };
+const POOREST_DEPOSIT_RADIUS = 4.5;
+const RICHEST_DEPOSIT_RADIUS = 8;
+const ZOOM_SYMBOL_FACTORS = { overview: 0.72, regional: 1, detail: 1.1, village: 1.3 };
+
+function createSymbol(
+  map: WorldMap,
+  ref: PlacedSymbol['ref'],
+  kind: PlacedSymbol['kind'],
+  entity: { x: number; y: number; isSecret?: boolean },
+  { radius, priority, scale }: { radius: number; priority: number; scale: number },
+): Candidate {
+  const { x, y, isSecret = false } = entity;
+  const boxes = [createBox(x, y, radius / scale)];
+  return {
+    part: 'symbol',
+    priority,
+    bounds: boxes[0],
+    place: (isFree) =>
+      isFree(boxes)
+        ? { ref, kind, x, y, radius, boxes, isSecret, isFlooded: isFlooded(map, entity) }
+        : undefined,
+  };
+}
+
+/** The farthest level that shows the settlement. A village never appears before detail. */
+export function getSettlementMinZoom(settlement: Settlement, isCapital: boolean): ZoomLevel {
+  if (isCapital) return 'overview';
+  const isEarlyVillage = settlement.kind === 'village' && settlement.minZoom !== 'village';
+  return isEarlyVillage ? 'detail' : settlement.minZoom;
+}
+
+function createSettlementCandidates(
+  map: WorldMap,
+  settlement: Settlement,
+  { isCapital, hasName }: { isCapital: boolean; hasName: boolean },
+  context: LayoutContext,
+): Candidate[] {
+  const { id, name, x, y } = settlement;
+  const { scale, zoomLevel } = context;
+  const ref = { kind: 'settlement', id } as const;
+  const labelClass = isCapital ? 'capital' : settlement.kind;
+  const radius = SYMBOL_RADII[labelClass] * ZOOM_SYMBOL_FACTORS[zoomLevel];
+  const priority = getPriority(labelClass, settlement.population);
+  // At the level that reveals it, a settlement shows only where its name fits too.
+  // From the next level on, every label gives way to its symbol.
+  const isOptional =
+    !isCapital && zoomLevel !== 'village' && getSettlementMinZoom(settlement, false) === zoomLevel;
+  const symbol = createSymbol(map, ref, labelClass, settlement, {
+    radius,
+    scale,
+    priority: isOptional ? priority : raisePriority(priority),
+  });
+  if (!hasName) return [symbol];
+
+  const label = createPointLabel({ ref, labelClass, name, x, y, radius, priority }, context);
+  label.symbol = symbol;
+  if (isOptional) symbol.requiredLabel = label;
+  return [symbol, label];
+}
+
+export function listSettlementFeatures(
+  map: WorldMap,
+  zoomLevel: ZoomLevel,
+  hasName: boolean,
+): MapFeature[] {
+  const { countries, settlements } = map.politics;
+  const capitalIds = new Set(countries.map((country) => country.capitalSettlementId));
+  const shownLevels = ZOOM_LEVELS.filter((level) => isZoomAtLeast(zoomLevel, level));
+  return settlements
+    .filter((settlement) =>
+      shownLevels.includes(getSettlementMinZoom(settlement, capitalIds.has(settlement.id))),
+    )
+    .map((settlement) => ({
+      extent: createBox(settlement.x, settlement.y, 0),
+      createCandidates: (context) => {
+        const isCapital = capitalIds.has(settlement.id);
+        return createSettlementCandidates(map, settlement, { isCapital, hasName }, context);
+      },
+    }));
+}
+
+export function createLandmarkFeature(
+  map: WorldMap,
+  landmark: Landmark,
+  hasName: boolean,
+): MapFeature {
+  const { id, name, x, y } = landmark;
+  const ref = { kind: 'landmark', id } as const;
+  const priority = getPriority('landmark', 0);
+  return {
+    extent: createBox(x, y, 0),
+    createCandidates: (context) => {
+      const radius = SYMBOL_RADII.landmark * ZOOM_SYMBOL_FACTORS[context.zoomLevel];
+      const symbol = createSymbol(map, ref, landmark.kind, landmark, {
+        radius,
+        scale: context.scale,
+        priority: raisePriority(priority),
+      });
+      if (!hasName) return [symbol];
+      const subject = { ref, labelClass: 'landmark', name, x, y, radius, priority } as const;
+      return [symbol, { ...createPointLabel(subject, context), symbol }];
+    },
+  };
+}
+
+export function createDepositFeature(map: WorldMap, deposit: Deposit): MapFeature {
+  const { id, kind, x, y, richness } = deposit;
+  const radius =
+    POOREST_DEPOSIT_RADIUS + richness * (RICHEST_DEPOSIT_RADIUS - POOREST_DEPOSIT_RADIUS);
+  return {
+    extent: createBox(x, y, 0),
+    createCandidates: ({ scale, zoomLevel }) => {
+      const priority = getPriority('deposit', richness);
+      return [
+        createSymbol(map, { kind: 'deposit', id }, kind, deposit, {
+          radius: radius * ZOOM_SYMBOL_FACTORS[zoomLevel],
+          scale,
+          priority: zoomLevel === 'overview' ? priority : raisePriority(priority),
+        }),
+      ];
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { advanceArc, offsetArc, type Arc } from './arcs';
+import { createBox } from './boxes';
+import { getTrackedWidth, type TextLine } from './text';
+import type { Box, TextRun, TextShape } from './types';
+
+/** Distance between the lines of a label, in ems. */
+export const LINE_HEIGHT = 1.12;
+/** Room for the halo, accents and descenders on each side of a line, in ems. */
+export const TEXT_PADDING = 0.14;
+
+/** The collision box of a run that is `width` ems wide. */
+export function getRunBox({ x, y, angle }: TextRun, width: number, fontSize: number): Box {
+  const halfWidth = (width / 2 + TEXT_PADDING) * fontSize;
+  const halfHeight = (LINE_HEIGHT / 2 + TEXT_PADDING) * fontSize;
+  if (angle === 0) return createBox(x, y, halfWidth, halfHeight);
+  const cosine = Math.abs(Math.cos(angle));
+  const sine = Math.abs(Math.sin(angle));
+  return createBox(
+    x,
+    y,
+    halfWidth * cosine + halfHeight * sine,
+    halfWidth * sine + halfHeight * cosine,
+  );
+}
+
+/** Centres `lines` on `arc`, one below the other, with `tracking` ems between their pieces. */
+export function setTextOnArc(
+  lines: TextLine[],
+  arc: Arc,
+  fontSize: number,
+  tracking: number,
+): TextShape {
+  const shape: TextShape = { face: lines[0].face, fontSize, runs: [], boxes: [] };
+  lines.forEach((line, lineIndex) => {
+    const lineArc = offsetArc(arc, (lineIndex - (lines.length - 1) / 2) * LINE_HEIGHT * fontSize);
+    let start = -getTrackedWidth(line, tracking) / 2;
+    line.pieces.forEach((text, pieceIndex) => {
+      const advance = line.advances[pieceIndex];
+      const { x, y, angle } = advanceArc(lineArc, (start + advance / 2) * fontSize);
+      const run = { text, x, y, angle };
+      shape.runs.push(run);
+      // The box spans the tracking, so that nothing is placed between two letters.
+      shape.boxes.push(getRunBox(run, advance + tracking, fontSize));
+      start += advance + tracking;
+    });
+  });
+  return shape;
+}

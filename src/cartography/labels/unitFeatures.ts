@@ -1,0 +1,78 @@
+import { once, sumBy } from 'es-toolkit';
+
+import { getCountyCenter } from '@model/adjacency';
+import { getCellWidthKm } from '@model/geometry';
+import { getCountyOwnerIds, getUnitCountyIds, getUnits } from '@model/ownership';
+import type { PoliticalUnit, UnitLevel } from '@model/politics';
+import type { WorldMap } from '@model/worldMap';
+
+import { listChordTracers, type Area } from './areaChords';
+import { fitAreaLabel } from './areaLabels';
+import { expandBox, getBoundingBox } from './boxes';
+import { getPriority, type Candidate, type MapFeature } from './candidates';
+import type { Box } from './types';
+
+/**
+ * The sizes on screen between which a unit is named, in points. Below the range its name would
+ * crowd out the settlements; above it the unit is much larger than the screen.
+ */
+const NAMED_SIZES: Record<UnitLevel, { min: number; max: number }> = {
+  country: { min: 14, max: 1100 },
+  province: { min: 105, max: 1100 },
+  commandery: { min: 190, max: Infinity },
+};
+
+/** Undefined for a unit that is wholly under water. */
+export function getUnitArea(map: WorldMap, level: UnitLevel, unitId: number): Area | undefined {
+  const { grid, politics, seaLevel, topology } = map;
+  const countyIds = getUnitCountyIds(politics, level, unitId);
+  const countyCenters = countyIds
+    .map((countyId) => getCountyCenter(map, countyId))
+    .filter((center) => center !== undefined);
+  if (countyCenters.length === 0) return undefined;
+
+  const { width, height } = grid;
+  const { countyId: countyIdLayer, elevation } = map.terrain.layers;
+  const ownerIds = getCountyOwnerIds(politics, level);
+  const areaKm2 = sumBy(countyIds, (countyId) => topology.countyAreasKm2[countyId]);
+  const cellAreaKm2 = grid.kmPerCell * getCellWidthKm(grid, countyCenters[0][1]);
+  return {
+    countyCenters,
+    size: Math.sqrt(areaKm2 / cellAreaKm2),
+    contains: (x, y) => {
+      if (x < 0 || y < 0 || x >= width || y >= height) return false;
+      const cellIndex = Math.floor(y) * width + Math.floor(x);
+      return elevation[cellIndex] > seaLevel && ownerIds[countyIdLayer[cellIndex]] === unitId;
+    },
+  };
+}
+
+/** The box round the county centres, extended by the size of an average county. */
+export function estimateAreaBounds({ countyCenters, size }: Area): Box {
+  return expandBox(getBoundingBox(countyCenters), size / Math.sqrt(countyCenters.length));
+}
+
+function createUnitFeature(level: UnitLevel, { id, name }: PoliticalUnit, area: Area): MapFeature {
+  const extent = estimateAreaBounds(area);
+  const getChordTracers = once(() => listChordTracers(area));
+  return {
+    extent,
+    createCandidates: (context) => {
+      const screenSize = area.size * context.scale;
+      if (screenSize < NAMED_SIZES[level].min || screenSize > NAMED_SIZES[level].max) return [];
+      const place: Candidate['place'] = (isFree) => {
+        const subject = { name, level, area, chordTracers: getChordTracers() };
+        const shape = fitAreaLabel(subject, context, isFree);
+        return shape && { ...shape, ref: { kind: level, id }, labelClass: level };
+      };
+      return [{ part: 'label', priority: getPriority(level, area.size), bounds: extent, place }];
+    },
+  };
+}
+
+export function listUnitFeatures(map: WorldMap, level: UnitLevel): MapFeature[] {
+  return getUnits(map.politics, level).flatMap((unit) => {
+    const area = getUnitArea(map, level, unit.id);
+    return area ? [createUnitFeature(level, unit, area)] : [];
+  });
+}

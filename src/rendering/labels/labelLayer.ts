@@ -1,0 +1,87 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import { createLabelPlacer, type LayoutRequest } from '@cartography/labels/labelPlacer';
+import type { LabelClass, LabelLayout, PlacedLabel } from '@cartography/labels/types';
+import type { Viewport } from '@cartography/viewport';
+
+import type { SkiaApi } from '../skiaApi';
+import type { MapFonts } from './mapFonts';
+import { createTextPainter, type TextStyle } from './textPainter';
+
+/** The colours of a style's names. */
+export interface LabelPalette {
+  country: string;
+  province: string;
+  settlement: string;
+  water: string;
+  relief: string;
+  halo: string;
+  seaHalo: string;
+}
+
+interface TextOptions extends TextStyle {
+  /** The point on the text's centre line that `align` refers to. */
+  x: number;
+  y: number;
+  align?: keyof typeof ALIGNMENT_SHIFTS;
+}
+
+/** Lays out and draws the names of a map. Canvases are in screen points. */
+export interface LabelLayer {
+  getLayout: (request: LayoutRequest) => LabelLayout;
+  drawLabels: (
+    canvas: SkCanvas,
+    labels: PlacedLabel[],
+    viewport: Viewport,
+    palette: LabelPalette,
+  ) => void;
+  /** One horizontal line, for titles, legends and scale bars. */
+  drawText: (canvas: SkCanvas, text: string, options: TextOptions) => void;
+  dispose: () => void;
+}
+
+const LABEL_COLORS: Record<LabelClass, keyof LabelPalette> = {
+  country: 'country',
+  province: 'province',
+  commandery: 'province',
+  capital: 'settlement',
+  city: 'settlement',
+  town: 'settlement',
+  village: 'settlement',
+  landmark: 'settlement',
+  river: 'water',
+  lake: 'water',
+  sea: 'water',
+  range: 'relief',
+};
+
+/** From the aligned point to the centre of the text, in text widths. */
+const ALIGNMENT_SHIFTS = { left: 0.5, center: 0, right: -0.5 };
+
+export function createLabelLayer(skia: SkiaApi, fonts: MapFonts): LabelLayer {
+  const { drawRuns, dispose } = createTextPainter(skia, fonts);
+  return {
+    getLayout: createLabelPlacer(fonts.measureText),
+    drawLabels: (canvas, labels, viewport, palette) => {
+      for (const { labelClass, face, fontSize, runs } of labels) {
+        const screenRuns = runs.map(({ text, x, y, angle }) => ({
+          text,
+          x: (x - viewport.x) * viewport.scale,
+          y: (y - viewport.y) * viewport.scale,
+          angle,
+        }));
+        drawRuns(canvas, screenRuns, {
+          face,
+          fontSize: fontSize * viewport.scale,
+          color: palette[LABEL_COLORS[labelClass]],
+          haloColor: labelClass === 'sea' ? palette.seaHalo : palette.halo,
+        });
+      }
+    },
+    drawText: (canvas, text, { x, y, align = 'center', ...style }) => {
+      const width = fonts.measureText(text, style.face) * style.fontSize;
+      drawRuns(canvas, [{ text, x: x + ALIGNMENT_SHIFTS[align] * width, y, angle: 0 }], style);
+    },
+    dispose,
+  };
+}
