@@ -75,12 +75,16 @@ export function getUnitParts(
   return parts;
 }
 
-/** A point on dry land near the county's centre; undefined when the county is under water. */
-export function getCountyCenter(
-  { grid, topology }: Pick<WorldMap, 'grid' | 'topology'>,
-  countyId: number,
-): Point | undefined {
-  const cellIndex = topology.countyCenterCellIndices[countyId];
-  if (cellIndex < 0) return undefined;
+type TracedMap = Pick<WorldMap, 'grid' | 'topology'>;
+
+/** A point inside the county: near the centre of its dry land, if it has any. */
+export function getCountyPosition({ grid, topology }: TracedMap, countyId: number): Point {
+  const signedIndex = topology.countyCenterCellIndices[countyId];
+  const cellIndex = signedIndex < 0 ? ~signedIndex : signedIndex;
   return [(cellIndex % grid.width) + 0.5, Math.floor(cellIndex / grid.width) + 0.5];
+}
+
+/** A point on dry land near the county's centre; undefined when the county is under water. */
+export function getCountyCenter(map: TracedMap, countyId: number): Point | undefined {
+  return hasDryLand(map.topology, countyId) ? getCountyPosition(map, countyId) : undefined;
 }

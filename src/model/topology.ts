@@ -16,7 +16,10 @@ export interface Topology {
   arcLengthsKm: Float32Array;
   /** Dry land by county id; 0 for a county that is wholly under water. */
   countyAreasKm2: Float32Array;
-  /** By county id, the index of a dry cell near its centre; -1 when it has no dry land. */
+  /**
+   * By county id, the index of a dry cell near its centre. It is negative when the county has no
+   * dry land: `~index` of one of its cells.
+   */
   countyCenterCellIndices: Int32Array;
 }
 

@@ -1,6 +1,6 @@
 import { getCellWidthKm, type MapGrid } from '@model/geometry';
 import type { JobContext } from '@model/jobContext';
-import { BIOME, type TerrainLayers } from '@model/terrain';
+import { BIOME, NO_COUNTY, type TerrainLayers } from '@model/terrain';
 import type { Topology } from '@model/topology';
 
 export type TracedLayers = Pick<TerrainLayers, 'elevation' | 'biome' | 'countyId'>;
@@ -17,8 +17,8 @@ export interface LandRun {
 export interface LandScan {
   /** In row-major order. */
   runs: LandRun[];
-  /** One more than the highest id in the `countyId` layer, under water or not. */
-  countyCount: number;
+  /** By county id, one of its cells, under water or not. */
+  sampleCellIndices: number[];
 }
 
 /** The only step of tracing that visits every cell. */
@@ -30,7 +30,8 @@ export function scanLand(
 ): LandScan {
   const lakeBiome = BIOME.lake;
   const runs: LandRun[] = [];
-  let highestCountyId = -1;
+  const sampleCellIndices: number[] = [];
+  let sampledCountyId = NO_COUNTY;
   for (let y = 0; y < height; y++) {
     context.throwIfCancelled();
     const rowStart = y * width;
@@ -39,7 +40,10 @@ export function scanLand(
       const runStart = index++;
       const countyId = countyIds[runStart];
       if (countyId < 0) continue;
-      if (countyId > highestCountyId) highestCountyId = countyId;
+      if (countyId !== sampledCountyId) {
+        sampledCountyId = countyId;
+        sampleCellIndices[countyId] = runStart;
+      }
       if (elevation[runStart] <= seaLevel) continue;
       const isLake = biome[runStart] === lakeBiome;
       while (
@@ -53,14 +57,15 @@ export function scanLand(
       runs.push({ countyId, x: runStart - rowStart, y, length: index - runStart, isLake });
     }
   }
-  return { runs, countyCount: highestCountyId + 1 };
+  return { runs, sampleCellIndices };
 }
 
 /** A county's centre is the middle of a long dry run near its mean row. */
 export function measureCounties(
   grid: MapGrid,
-  { runs, countyCount }: LandScan,
+  { runs, sampleCellIndices }: LandScan,
 ): Pick<Topology, 'countyAreasKm2' | 'countyCenterCellIndices'> {
+  const countyCount = sampleCellIndices.length;
   const cellAreasKm2 = Array.from(
     { length: grid.height },
     (_, y) => getCellWidthKm(grid, y + 0.5) * grid.kmPerCell,
@@ -74,7 +79,7 @@ export function measureCounties(
     rowMoments[countyId] += areaKm2 * y;
   });
 
-  const countyCenterCellIndices = new Int32Array(countyCount).fill(-1);
+  const countyCenterCellIndices = new Int32Array(sampleCellIndices).map((index) => ~index);
   const bestScores = new Float64Array(countyCount).fill(-Infinity);
   dryRuns.forEach(({ countyId, x, y, length }) => {
     const score = length - 2 * Math.abs(y - rowMoments[countyId] / areasKm2[countyId]);
