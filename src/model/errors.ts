@@ -29,3 +29,8 @@ export function getErrorCode(error: unknown): ErrorCode | undefined {
   const candidate = error as Partial<AppError> | null | undefined;
   return candidate?.name === 'AppError' ? candidate.code : undefined;
 }
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+export function throwIfAborted(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw createAppError('cancelled', 'The operation was cancelled');
+}

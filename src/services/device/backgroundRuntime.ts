@@ -1,0 +1,73 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import {
+  createSynchronizable,
+  runOnRuntimeAsync,
+  scheduleOnRN,
+  type Synchronizable,
+  type WorkletRuntime,
+} from 'react-native-worklets';
+
+import type { JobResult } from '@jobs/jobHost';
+import type { PackedValue, TypedArray } from '@jobs/packedValue';
+import { createAppError } from '@model/errors';
+
+import type { JobChannel } from '../jobRunner';
+import type { PngEncoder } from '../types';
+import { loadJobHost } from './loadJobHost.generated';
+
+function putArray(index: number, array: TypedArray): void {
+  'worklet';
+  loadJobHost().putArray(index, array);
+}
+
+function takeArray(index: number): TypedArray {
+  'worklet';
+  return loadJobHost().takeArray(index);
+}
+
+function runJob(
+  name: string,
+  inputJson: string,
+  onProgress: (progress: PackedValue) => void,
+  cancelFlag: Synchronizable<boolean>,
+): JobResult {
+  'worklet';
+  return loadJobHost().runJob(name, inputJson, {
+    onProgress: (progress) => scheduleOnRN(onProgress, progress),
+    isCancelled: () => cancelFlag.getDirty(),
+  });
+}
+
+function encodePng(image: SkImage): Uint8Array | null {
+  'worklet';
+  return image.encodeToBytes();
+}
+
+export function createWorkletJobChannel(runtime: WorkletRuntime): JobChannel {
+  return {
+    // Worklets cache the clone of an array for as long as the array lives, so a copy is sent.
+    putArray: (index, array) => runOnRuntimeAsync(runtime, putArray, index, array.slice()),
+    takeArray: (index) => runOnRuntimeAsync(runtime, takeArray, index),
+    async runJob(name, inputJson, { onProgress, signal }) {
+      const cancelFlag = createSynchronizable(false);
+      const cancelJob = (): void => cancelFlag.setBlocking(true);
+      signal?.addEventListener('abort', cancelJob);
+      try {
+        return await runOnRuntimeAsync(runtime, runJob, name, inputJson, onProgress, cancelFlag);
+      } finally {
+        signal?.removeEventListener('abort', cancelJob);
+      }
+    },
+  };
+}
+
+export function createWorkletPngEncoder(runtime: WorkletRuntime): PngEncoder {
+  return {
+    async encode(image) {
+      const bytes = await runOnRuntimeAsync(runtime, encodePng, image);
+      if (bytes) return bytes;
+      const size = `${image.width()}x${image.height()}`;
+      throw createAppError('exportFailed', `encodeToBytes returned null for a ${size} image`);
+    },
+  };
+}
