@@ -24,6 +24,10 @@ export const MIN_VILLAGE_SPACING_CELLS = 3;
 /** An input mask needs at least this share of land, and of sea. */
 export const MIN_MASK_SHARE = 0.02;
 
+/** The largest backup that can be imported. 500 continent-size maps take about half of it. */
+export const MAX_BACKUP_BYTES = 64e9;
+export const MAX_BACKUP_MAP_COUNT = 5000;
+
 export const CONTINENT_KM_PER_CELL = 2;
 
 export const GRID_SIZES: Record<MapSize | 'planet', GridSize> = {

@@ -15,6 +15,12 @@ export interface DirectoryEntry {
   isDirectory: boolean;
 }
 
+export interface FileDescription {
+  size: number;
+  /** Lower-case hexadecimal. */
+  md5: string;
+}
+
 /**
  * The file operations under the project store. Paths are relative to the store's root and use `/`.
  * Only `move` is atomic: an interrupted `write` can leave a partial file.
@@ -27,12 +33,13 @@ export interface FileSystem {
   readText(path: string): Promise<string>;
   /** Creates the file and its parent directories. A string is written as UTF-8. */
   write(path: string, content: Uint8Array | string): Promise<void>;
-  /** Renames a file. `targetPath` must not exist. */
+  /** Renames a file, creating the parent directories of `targetPath`, which must not exist. */
   move(sourcePath: string, targetPath: string): Promise<void>;
   /** Copies a file, creating the parent directories of `targetPath`. */
   copy(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file or a whole directory. A missing path is ignored. */
   delete(path: string): Promise<void>;
+  describe(path: string): Promise<FileDescription>;
   /** An address from which an `Image` can load the file. */
   getUri(path: string): Promise<string>;
   getUsedBytes(): Promise<number>;

@@ -1,7 +1,7 @@
 import type { RenderData } from '@cartography/renderData';
 import type { EditOperation } from '@editing/operations';
 import type { ChangeKind, InputMask, MapProject } from '@model/project';
-import type { WorldMap } from '@model/worldMap';
+import type { EntityRef, WorldMap } from '@model/worldMap';
 
 import type { FileReader, FileWriter } from './fileSystem';
 
@@ -46,6 +46,11 @@ export interface TransferOptions {
   signal?: AbortSignal;
 }
 
+export interface BackupSummary {
+  /** The maps that were left out because their files are damaged. */
+  damagedMapNames: string[];
+}
+
 /**
  * The library of maps. Calls run one at a time, in order, and each write is all or nothing.
  * A failed write rejects with `storageFull`; an invalid file with `damagedMap` or `newerVersion`.
@@ -68,9 +73,15 @@ export interface ProjectStore {
   getEditSession(id: string): Promise<EditSession | undefined>;
   /** An empty `stack` ends the session. */
   saveEditSession(id: string, stack: EditOperation[]): Promise<void>;
+  /** For an entity that a planet owns: the names of its kind on the planet and in its regions. */
+  listRelatedNames(id: string, entity: EntityRef): Promise<string[]>;
   getUsedBytes(): Promise<number>;
   /** Writes the maps as a `.landfold` archive. A planet brings its regions. */
-  exportBackup(ids: string[], writer: FileWriter, options?: TransferOptions): Promise<void>;
+  exportBackup(
+    ids: string[],
+    writer: FileWriter,
+    options?: TransferOptions,
+  ): Promise<BackupSummary>;
   /** Adds the archive's maps under new ids: all of them or, on any error, none. */
   importBackup(reader: FileReader, options?: TransferOptions): Promise<MapProject[]>;
 }

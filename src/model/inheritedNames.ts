@@ -1,0 +1,112 @@
+import { isPlanetId } from './ids';
+import type { Politics } from './politics';
+import type { Terrain } from './terrain';
+
+export const INHERITED_KINDS = [
+  'country',
+  'province',
+  'settlement',
+  'river',
+  'lake',
+  'range',
+  'sea',
+] as const;
+type InheritedKind = (typeof INHERITED_KINDS)[number];
+
+export interface EntityName {
+  kind: InheritedKind;
+  id: number;
+  name: string;
+  /** Countries only. */
+  color?: string;
+}
+
+/** The parts of a map that hold names. They can be read without its layers. */
+export interface NamedContent {
+  terrain: Pick<Terrain, 'rivers' | 'lakes' | 'features'>;
+  politics: Politics;
+}
+
+interface NamedEntity {
+  id: number;
+  name?: string;
+  color?: string;
+}
+
+function toEntityNames(kind: InheritedKind, entities: readonly NamedEntity[]): EntityName[] {
+  return entities.flatMap(({ id, name, color }) => (name ? [{ kind, id, name, color }] : []));
+}
+
+function indexNames(
+  names: readonly EntityName[],
+): (kind: InheritedKind, id: number) => EntityName | undefined {
+  const namesByKey = new Map(names.map((entry) => [`${entry.kind}:${entry.id}`, entry]));
+  return (kind, id) => namesByKey.get(`${kind}:${id}`);
+}
+
+/** Every name of a kind that a region can inherit, whether or not it is inherited. */
+export function listEntityNames({ terrain, politics }: NamedContent): EntityName[] {
+  return [
+    ...toEntityNames('country', politics.countries),
+    ...toEntityNames('province', politics.provinces),
+    ...toEntityNames('settlement', politics.settlements),
+    ...toEntityNames('river', terrain.rivers),
+    ...toEntityNames('lake', terrain.lakes),
+    ...terrain.features.flatMap((feature) => toEntityNames(feature.kind, [feature])),
+  ];
+}
+
+/** The names and colours in `source` of the planet's entities that `target` has under others. */
+export function findDifferingNames(source: NamedContent, target: NamedContent): EntityName[] {
+  const findTargetName = indexNames(listEntityNames(target));
+  return listEntityNames(source).filter(({ kind, id, name, color }) => {
+    const targetName = isPlanetId(id) && findTargetName(kind, id);
+    return targetName && (targetName.name !== name || targetName.color !== color);
+  });
+}
+
+/** Gives the entities the `names`, which the user chose on the planet or in another of its regions. */
+export function applyNames<Content extends NamedContent>(
+  content: Content,
+  names: readonly EntityName[],
+): Content {
+  if (names.length === 0) return content;
+  const findName = indexNames(names);
+
+  function renameEntity<Entity extends NamedEntity>(
+    kind: InheritedKind,
+    entity: Entity,
+    extraFields?: Partial<Entity>,
+  ): Entity {
+    const entry = findName(kind, entity.id);
+    if (!entry) return entity;
+    return {
+      ...entity,
+      ...extraFields,
+      name: entry.name,
+      ...(entry.color && { color: entry.color }),
+    };
+  }
+
+  const { terrain, politics } = content;
+  const editedFlag = { isUserEdited: true };
+  return {
+    ...content,
+    terrain: {
+      ...terrain,
+      rivers: terrain.rivers.map((river) => renameEntity('river', river)),
+      lakes: terrain.lakes.map((lake) => renameEntity('lake', lake)),
+      features: terrain.features.map((feature) => renameEntity(feature.kind, feature)),
+    },
+    politics: {
+      ...politics,
+      countries: politics.countries.map((country) => renameEntity('country', country, editedFlag)),
+      provinces: politics.provinces.map((province) =>
+        renameEntity('province', province, editedFlag),
+      ),
+      settlements: politics.settlements.map((settlement) =>
+        renameEntity('settlement', settlement, editedFlag),
+      ),
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileSystem } from '@storage/fileSystem';
+
+import { writeFile } from './fileWriter';
+
+/** The files under `rootName` in the app's document directory. */
+export function createDeviceFileSystem(rootName: string): FileSystem {
+  const getFile = (path: string): File => new File(Paths.document, rootName, path);
+  const getDirectory = (path: string): Directory => new Directory(Paths.document, rootName, path);
+
+  function prepareTarget(path: string): File {
+    const file = getFile(path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    return file;
+  }
+
+  return {
+    async list(directoryPath) {
+      const directory = getDirectory(directoryPath);
+      const entries = directory.exists ? directory.list() : [];
+      return entries.map((entry) => ({
+        name: entry.name,
+        isDirectory: entry instanceof Directory,
+      }));
+    },
+    read: async (path) => getFile(path).bytes(),
+    readText: async (path) => getFile(path).text(),
+    async write(path, content) {
+      const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+      await writeFile(getFile(path), (writer) => writer.write(bytes));
+    },
+    move: async (sourcePath, targetPath) => getFile(sourcePath).move(prepareTarget(targetPath)),
+    copy: async (sourcePath, targetPath) => getFile(sourcePath).copy(prepareTarget(targetPath)),
+    async delete(path) {
+      const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, rootName, path));
+      if (exists) (isDirectory ? getDirectory(path) : getFile(path)).delete();
+    },
+    async describe(path) {
+      const { size, md5 } = getFile(path);
+      if (md5 === null) throw new Error(`File ${path} cannot be read`);
+      return { size, md5 };
+    },
+    getUri: async (path) => getFile(path).uri,
+    async getUsedBytes() {
+      const root = getDirectory('');
+      return root.exists ? (root.size ?? 0) : 0;
+    },
+    getAvailableBytes: async () => Paths.availableDiskSpace,
+  };
+}

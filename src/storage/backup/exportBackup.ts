@@ -1,0 +1,76 @@
+import { strToU8 } from 'fflate';
+
+import { createAppError, throwIfAborted } from '@model/errors';
+
+import type { FileSystem, FileWriter } from '../fileSystem';
+import { readMap } from '../mapFiles';
+import { readNewerPlanetNames } from '../planetNames';
+import { getPartDirectory, readAllRecords } from '../records';
+import { FORMAT_VERSION, type ProjectRecord } from '../schemas/recordSchema';
+import type { BackupSummary, TransferOptions } from '../types';
+import { BACKUP_PARTS, encodeMarker, type ArchivedMap, type ArchiveEntry } from './archive';
+
+async function writeEntries(
+  fileSystem: FileSystem,
+  record: ProjectRecord,
+  writer: FileWriter,
+  signal?: AbortSignal,
+): Promise<ArchiveEntry[]> {
+  const entries: ArchiveEntry[] = [];
+  for (const part of BACKUP_PARTS.filter((candidate) => record.revisions[candidate])) {
+    const directory = getPartDirectory(record, part);
+    for (const { name } of await fileSystem.list(directory)) {
+      throwIfAborted(signal);
+      await writer.write(await fileSystem.read(`${directory}/${name}`));
+      entries.push({ part, name, ...(await fileSystem.describe(`${directory}/${name}`)) });
+    }
+  }
+  return entries;
+}
+
+/** Undefined for a damaged map, which would make the import refuse the whole backup. */
+async function findPlanetNames(
+  fileSystem: FileSystem,
+  record: ProjectRecord,
+): Promise<ArchivedMap['planetNames'] | undefined> {
+  if (record.project.status !== 'ready') return [];
+  const map = await readMap(fileSystem, record).catch(() => undefined);
+  return map && readNewerPlanetNames(fileSystem, record, map);
+}
+
+/** Writes one entry at a time, so that memory does not grow with the library. */
+export async function writeBackup(
+  fileSystem: FileSystem,
+  ids: string[],
+  writer: FileWriter,
+  { onProgress, signal }: TransferOptions,
+): Promise<BackupSummary> {
+  const selectedIds = new Set<string | undefined>(ids);
+  const records = (await readAllRecords(fileSystem)).records.filter(
+    ({ project }) => selectedIds.has(project.id) || selectedIds.has(project.parentPlanetId),
+  );
+  const maps: ArchivedMap[] = [];
+  const damagedMapNames: string[] = [];
+
+  await writer.write(encodeMarker(FORMAT_VERSION));
+  for (const [index, record] of records.entries()) {
+    const planetNames = await findPlanetNames(fileSystem, record);
+    if (planetNames) {
+      maps.push({
+        project: record.project,
+        planetNames,
+        entries: await writeEntries(fileSystem, record, writer, signal),
+      });
+    } else {
+      damagedMapNames.push(record.project.name);
+    }
+    onProgress?.((index + 1) / records.length);
+  }
+  if (maps.length === 0)
+    throw createAppError('damagedMap', `None of the ${ids.length} maps is readable`);
+
+  const manifest = strToU8(JSON.stringify({ maps }));
+  await writer.write(manifest);
+  await writer.write(encodeMarker(manifest.length));
+  return { damagedMapNames };
+}
