@@ -1,1 +1,5 @@
-export const EXPORT_JOBS = {};
+import { exportData } from '@export/dataExport';
+import { findStructuralDefects } from '@model/invariants';
+
+/** The jobs behind exports and backups. */
+export const EXPORT_JOBS = { exportData, findMapDefects: findStructuralDefects };
