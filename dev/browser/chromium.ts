@@ -1,0 +1,26 @@
+import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const path =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!path) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return path;
+}
+
+export function getLaunchOptions(): LaunchOptions {
+  // Skia needs WebGL 2, which headless Chromium provides only through SwiftShader.
+  return {
+    executablePath: findChromium(),
+    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+  };
+}
+
+export const PHONE_CONTEXT = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-US',
+} satisfies BrowserContextOptions;

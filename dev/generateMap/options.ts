@@ -1,0 +1,110 @@
+import { Command, InvalidArgumentError, Option } from 'commander';
+
+import type { RegionRect } from '@model/geometry';
+import {
+  MAX_INLAND_RANGES,
+  MAX_MASSIF_STRENGTH,
+  MAX_SEA_LEVEL,
+  MAX_SEED,
+  MAX_WIND_DIRECTION_DEG,
+  MIN_SEA_LEVEL,
+} from '@model/limits';
+import { VILLAGE_DENSITIES, type VillageDensity } from '@model/politics';
+import {
+  DEFAULT_PARAMS,
+  MAP_MODES,
+  MAP_SIZES,
+  NAME_LANGUAGES,
+  type MapMode,
+  type MapSize,
+  type NameLanguage,
+} from '@model/project';
+import { MAP_STYLE_NAMES, type MapStyleName } from '@model/viewSettings';
+
+import { createIntegerParser, parseDecimal } from '../optionParsers';
+
+export interface Options {
+  outputDirectory: string;
+  mode: MapMode;
+  seed?: number;
+  size?: MapSize;
+  massifStrength: number;
+  inlandRanges: number;
+  windDirection: number;
+  nameLanguage: NameLanguage;
+  image?: string;
+  region?: RegionRect;
+  seaLevel: number;
+  regeneratePolitics?: boolean;
+  villageDensity?: VillageDensity;
+  operationsFile?: string;
+  style?: MapStyleName;
+  scale: string;
+}
+
+/** An east edge below the west edge, as in 170,0,-170,15, crosses the antimeridian. */
+function parseRegion(text: string): RegionRect {
+  const values = text.normalize('NFKC').split(',').map(parseDecimal);
+  const [west, south, east, north] = values;
+  const isValid =
+    values.length === 4 &&
+    Math.abs(west) <= 180 &&
+    east >= -180 &&
+    east !== west &&
+    south >= -90 &&
+    south < north &&
+    north <= 90;
+  if (!isValid)
+    throw new InvalidArgumentError(
+      'Expected west,south,east,north in degrees, with south below north.',
+    );
+  const lon0 = west === 180 ? -180 : west;
+  return { lon0, lat0: south, lon1: lon0 + ((east - west + 360) % 360), lat1: north };
+}
+
+/** Prints the cause and exits with status 1 if an option is invalid. */
+export function parseOptions(): Options {
+  const command = new Command('npm run generate-map --')
+    .requiredOption('--output-directory <directory>')
+    .addOption(new Option('--mode <mode>').choices(MAP_MODES).default('random'))
+    .option('--seed <integer>', 'random if omitted', createIntegerParser(0, MAX_SEED))
+    .addOption(
+      new Option('--size <size>', 'random mode only; medium if omitted').choices(MAP_SIZES),
+    )
+    .option(
+      '--massif-strength <integer>',
+      '',
+      createIntegerParser(0, MAX_MASSIF_STRENGTH),
+      DEFAULT_PARAMS.massifStrength,
+    )
+    .option(
+      '--inland-ranges <integer>',
+      '',
+      createIntegerParser(0, MAX_INLAND_RANGES),
+      DEFAULT_PARAMS.inlandRanges,
+    )
+    .option(
+      '--wind-direction <degrees>',
+      'where the wind comes from',
+      createIntegerParser(0, MAX_WIND_DIRECTION_DEG),
+      DEFAULT_PARAMS.windDirDeg,
+    )
+    .addOption(new Option('--name-language <code>').choices(NAME_LANGUAGES).default('en'))
+    .option('--image <file>', 'outline and fromMap modes only')
+    .option('--region <lon0,lat0,lon1,lat1>', 'planetRegion mode only', parseRegion)
+    .option('--sea-level <metres>', '', createIntegerParser(MIN_SEA_LEVEL, MAX_SEA_LEVEL), 0)
+    .option('--regenerate-politics', 're-place nations and cities')
+    .addOption(new Option('--village-density <density>').choices(VILLAGE_DENSITIES))
+    .option('--operations-file <file>', 'JSON array of edit operations')
+    .addOption(new Option('--style <name>', 'also write <name>.png').choices(MAP_STYLE_NAMES))
+    .addOption(new Option('--scale <factor>').choices(['1', '2', '4']).default('1'))
+    .parse();
+
+  const options = command.opts<Options>();
+  const modesByOption = { image: ['outline', 'fromMap'], region: ['planetRegion'] };
+  for (const [name, modes] of Object.entries(modesByOption)) {
+    if (name in options && !modes.includes(options.mode))
+      command.error(`error: --${name} requires --mode=${modes.join(' or ')}`);
+  }
+  return options;
+}

@@ -1,0 +1,63 @@
+import { del, get, keys, set } from 'idb-keyval';
+
+import type { Exporter, ExportFile, FilePicker } from '@services/types';
+import type { FileReader, FileSystem } from '@storage/fileSystem';
+
+import { createKeyValueFileSystem } from '../keyValueFileSystem';
+
+/** Keeps files in IndexedDB, so that maps survive a reload. `disk=full` leaves no free space. */
+export function createBrowserFileSystem(query: URLSearchParams): FileSystem {
+  const fileSystem = createKeyValueFileSystem({ keys: keys<string>, get, set, delete: del });
+  return query.get('disk') === 'full'
+    ? { ...fileSystem, getAvailableBytes: async () => 0 }
+    : fileSystem;
+}
+
+async function downloadFile({ name, mimeType, writeContent }: ExportFile): Promise<void> {
+  const chunks: BlobPart[] = [];
+  await writeContent({
+    async write(bytes) {
+      chunks.push(bytes.slice());
+    },
+  });
+  const href = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+}
+
+/** Downloads the file in place of the share sheet. `save=cancelled` cancels Save to Files. */
+export function createBrowserExporter(query: URLSearchParams): Exporter {
+  return {
+    share: downloadFile,
+    async saveToFiles(file) {
+      if (query.get('save') === 'cancelled') return 'cancelled';
+      await downloadFile(file);
+      return 'saved';
+    },
+  };
+}
+
+/** Opens the browser's file dialog. Resolves with undefined if the user cancels. */
+export function chooseBrowserFile(): Promise<File | undefined> {
+  return new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    input.onchange = () => resolve(input.files?.[0]);
+    input.oncancel = () => resolve(undefined);
+    input.click();
+  });
+}
+
+function createBlobReader(blob: Blob): FileReader {
+  return {
+    size: blob.size,
+    read: async (offset, length) =>
+      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+    close: () => undefined,
+  };
+}
+
+export const browserFilePicker: FilePicker = {
+  async pickFile() {
+    const file = await chooseBrowserFile();
+    return file && createBlobReader(file);
+  },
+};

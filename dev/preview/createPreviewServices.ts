@@ -1,0 +1,20 @@
+import { createCoreServices } from '@services/coreServices';
+import type { Services } from '@services/types';
+
+import { browserFilePicker, createBrowserExporter, createBrowserFileSystem } from './browserFiles';
+import { createPreviewGenerator } from './previewGenerator';
+import { createWorkerJobChannel } from './workerJobChannel';
+
+/** The real generator and project store, with stand-ins for the device. `query` selects faults. */
+export function createPreviewServices(query: URLSearchParams): Services {
+  const core = createCoreServices(createWorkerJobChannel(), createBrowserFileSystem(query), () =>
+    crypto.randomUUID(),
+  );
+  return {
+    ...core,
+    generator: createPreviewGenerator(core.generator, query),
+    pngEncoder: { encode: async (image) => image.encodeToBytes() },
+    exporter: createBrowserExporter(query),
+    filePicker: browserFilePicker,
+  };
+}

@@ -1,0 +1,55 @@
+import { delay } from 'es-toolkit';
+
+import { createAppError, throwIfAborted } from '@model/errors';
+import type { GenerationProgress } from '@model/generationRequest';
+import type { Generator } from '@services/types';
+
+const SLOW_REPORT_INTERVAL_MS = 500;
+
+/** Replays the real progress reports at the pace of a slow phone. */
+function createSlowGenerator(generator: Generator): Generator {
+  return {
+    async run(mode, params, mask, onStage, signal) {
+      const reports: GenerationProgress[] = [];
+      const result = await generator.run(
+        mode,
+        params,
+        mask,
+        (report) => reports.push(report),
+        signal,
+      );
+      for (const report of reports) {
+        onStage(report);
+        await delay(SLOW_REPORT_INTERVAL_MS);
+        throwIfAborted(signal);
+      }
+      return result;
+    },
+  };
+}
+
+/** Fails the first run only, so that Retry succeeds. */
+function createFailingGenerator(generator: Generator, error: Error): Generator {
+  let runCount = 0;
+  return {
+    run: (...runArguments) =>
+      runCount++ === 0 ? Promise.reject(error) : generator.run(...runArguments),
+  };
+}
+
+/** Applies the query parameter `generator`: slow, failing or outOfMemory. */
+export function createPreviewGenerator(generator: Generator, query: URLSearchParams): Generator {
+  switch (query.get('generator')) {
+    case 'slow':
+      return createSlowGenerator(generator);
+    case 'failing':
+      return createFailingGenerator(generator, new Error('Simulated generator failure'));
+    case 'outOfMemory':
+      return createFailingGenerator(
+        generator,
+        createAppError('outOfMemory', 'Simulated allocation failure'),
+      );
+    default:
+      return generator;
+  }
+}

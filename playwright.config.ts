@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+
+import { getLaunchOptions, PHONE_CONTEXT } from './dev/browser/chromium';
+import { PREVIEW_URL } from './dev/browser/previewAddress';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/e2e/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 240_000,
+  expect: { timeout: 45_000 },
+  use: {
+    ...PHONE_CONTEXT,
+    baseURL: PREVIEW_URL,
+    actionTimeout: 90_000,
+    screenshot: 'only-on-failure',
+    launchOptions: getLaunchOptions(),
+  },
+});
