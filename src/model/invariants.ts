@@ -1,27 +1,18 @@
 import { getEntities, NAMED_ENTITY_KINDS } from './entities';
 import { findNameProblem, getNameKey, normalizeName } from './names';
 import { findPoliticsViolations } from './politicsInvariants';
+import { findStructuralDefects } from './structuralDefects';
 import { findTerrainViolations } from './terrainInvariants';
-import { describeViolations } from './violations';
+import { createRepeatDetector, describeViolations } from './violations';
 import type { WorldMap } from './worldMap';
 
-/** Makes a predicate that is true for a key that it has been given before. */
-function createRepeatDetector<Key>(): (key: Key) => boolean {
-  const seenKeys = new Set<Key>();
-  return (key) => {
-    const isRepeat = seenKeys.has(key);
-    seenKeys.add(key);
-    return isRepeat;
-  };
-}
+export { findStructuralDefects };
 
-function findIdentityViolations(map: WorldMap): string[] {
-  return [...NAMED_ENTITY_KINDS, 'deposit' as const].flatMap((kind) => {
-    const isRepeatedId = createRepeatDetector<number>();
-    const isRepeatedName = createRepeatDetector<string>();
+function findNameViolations(map: WorldMap): string[] {
+  return NAMED_ENTITY_KINDS.flatMap((kind) => {
+    const isRepeat = createRepeatDetector<string>();
     return describeViolations<{ id: number; name?: string }>(kind, getEntities(map, kind), {
-      'has a duplicate id': ({ id }) => isRepeatedId(id),
-      'has a duplicate name': ({ name }) => name !== undefined && isRepeatedName(getNameKey(name)),
+      'has a duplicate name': ({ name }) => name !== undefined && isRepeat(getNameKey(name)),
       'has an invalid name': ({ name }) =>
         name !== undefined &&
         (name !== normalizeName(name) || findNameProblem(name, []) !== undefined),
@@ -29,25 +20,13 @@ function findIdentityViolations(map: WorldMap): string[] {
   });
 }
 
-function isFiniteThroughout(value: unknown): boolean {
-  if (typeof value === 'number') return Number.isFinite(value);
-  if (value instanceof Float32Array) return value.every(Number.isFinite);
-  if (typeof value !== 'object' || value === null || ArrayBuffer.isView(value)) return true;
-  return Object.values(value).every(isFiniteThroughout);
-}
-
-function findNonFiniteValues({ terrain, politics, ...otherParts }: WorldMap): string[] {
-  const { layers, ...terrainParts } = terrain;
-  return Object.entries({ ...otherParts, ...terrainParts, ...layers, ...politics })
-    .filter(([, part]) => !isFiniteThroughout(part))
-    .map(([partName]) => `${partName} has a value that is not finite`);
-}
-
 /** One line for each rule of the data model that the map breaks; empty for a valid map. */
 export function findInvariantViolations(map: WorldMap): string[] {
+  const defects = findStructuralDefects(map);
+  // The other rules follow ids and indices, so they need a sound structure.
+  if (defects.length > 0) return defects;
   return [
-    ...findNonFiniteValues(map),
-    ...findIdentityViolations(map),
+    ...findNameViolations(map),
     ...findTerrainViolations(map),
     ...findPoliticsViolations(map),
   ];

@@ -8,7 +8,7 @@ import {
   MIN_VILLAGE_POPULATION,
   MIN_VILLAGE_SPACING_CELLS,
 } from './limits';
-import { getById, indexById } from './memoize';
+import { getById } from './memoize';
 import { getCountyOwnerIds, getUnitCountyIds, getUnits } from './ownership';
 import { UNIT_LEVELS, type Settlement } from './politics';
 import { describeViolations } from './violations';
@@ -17,38 +17,6 @@ import type { WorldMap } from './worldMap';
 
 /** Makes a distance of exactly `MIN_VILLAGE_SPACING_CELLS` pass. */
 const SPACING_TOLERANCE_CELLS = 1e-6;
-
-function findUnresolvedIds({ politics, terrain }: WorldMap): string[] {
-  const { counties, commanderies, provinces, countries, settlements, roads } = politics;
-  const isMissing = (entities: { id: number }[], id: number): boolean =>
-    !indexById(entities).has(id);
-  return [
-    ...describeViolations('county', counties, {
-      'is not at the index of its id': ({ id }, index) => id !== index,
-      'has an unknown commandery': (county) => isMissing(commanderies, county.commanderyId),
-    }),
-    ...describeViolations('commandery', commanderies, {
-      'has an unknown province': (commandery) => isMissing(provinces, commandery.provinceId),
-    }),
-    ...describeViolations('province', provinces, {
-      'has an unknown country': (province) => isMissing(countries, province.countryId),
-    }),
-    ...describeViolations('country', countries, {
-      'has an unknown capital': (country) => isMissing(settlements, country.capitalSettlementId),
-    }),
-    ...describeViolations('settlement', settlements, {
-      'has an unknown county': ({ countyId }) => isMissing(counties, countyId),
-      'has an unknown deposit': ({ depositIds }) =>
-        depositIds.some((id) => isMissing(terrain.deposits, id)),
-      'has an unknown river': ({ riverId }) =>
-        riverId !== undefined && isMissing(terrain.rivers, riverId),
-    }),
-    ...describeViolations('road', roads, {
-      'has an unknown end': ({ fromId, toId }) =>
-        isMissing(settlements, fromId) || isMissing(settlements, toId),
-    }),
-  ];
-}
 
 function findUnitViolations({ politics }: WorldMap): string[] {
   const countryIds = getCountyOwnerIds(politics, 'country');
@@ -116,8 +84,5 @@ function findRoadViolations(map: WorldMap): string[] {
 }
 
 export function findPoliticsViolations(map: WorldMap): string[] {
-  const unresolvedIds = findUnresolvedIds(map);
-  // The other rules follow ids, so they cannot run until every id resolves.
-  if (unresolvedIds.length > 0) return unresolvedIds;
   return [...findUnitViolations(map), ...findSettlementViolations(map), ...findRoadViolations(map)];
 }

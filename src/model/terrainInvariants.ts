@@ -1,32 +1,12 @@
 import KDBush from 'kdbush';
 
 import { getCellIndex, type Point } from './geometry';
-import { MAX_SEA_LEVEL, MIN_SEA_LEVEL } from './limits';
 import { BIOME, type River } from './terrain';
 import { describeViolations } from './violations';
 import type { WorldMap } from './worldMap';
 
 /** A river ends in another, or at the map edge, when its last point is this near it. */
 const RIVER_END_TOLERANCE_CELLS = 1.5;
-
-function findLayerViolations({ grid, terrain, topology, politics, seaLevel }: WorldMap): string[] {
-  const { elevation, countyId } = terrain.layers;
-  const countyCount = politics.counties.length;
-  const violations = Object.entries(terrain.layers)
-    .filter(([, layer]) => layer.length !== grid.width * grid.height)
-    .map(([layerName]) => `layer ${layerName} does not match the grid size`);
-  const invalidCellIndex = countyId.findIndex(
-    (id, cellIndex) => id >= countyCount || (id < 0 && elevation[cellIndex] > MIN_SEA_LEVEL),
-  );
-  if (invalidCellIndex >= 0) violations.push(`cell ${invalidCellIndex} has no valid county`);
-  if (topology.countyAreasKm2.length !== countyCount) {
-    violations.push(`topology has ${topology.countyAreasKm2.length} counties, not ${countyCount}`);
-  }
-  if (!Number.isInteger(seaLevel) || seaLevel < MIN_SEA_LEVEL || seaLevel > MAX_SEA_LEVEL) {
-    violations.push(`seaLevel ${seaLevel} is not a whole number within its limits`);
-  }
-  return violations;
-}
 
 function isClimbing({ grid, terrain }: WorldMap, river: River): boolean {
   const profile = river.points.map(([x, y]) => terrain.layers.elevation[getCellIndex(grid, x, y)]);
@@ -52,8 +32,6 @@ function findRiverViolations(map: WorldMap): string[] {
 
   return describeViolations('river', rivers, {
     climbs: (river) => isClimbing(map, river),
-    'lacks a discharge for each point': (river) =>
-      river.pointDischarges.length !== river.points.length,
     'ends on dry land': ({ id, points }) => {
       const end = points[points.length - 1];
       const nearIndices = pointIndex.within(end[0], end[1], RIVER_END_TOLERANCE_CELLS);
@@ -64,7 +42,6 @@ function findRiverViolations(map: WorldMap): string[] {
 
 export function findTerrainViolations(map: WorldMap): string[] {
   return [
-    ...findLayerViolations(map),
     ...findRiverViolations(map),
     ...describeViolations('deposit', map.terrain.deposits, {
       'has a richness outside 0 to 1': ({ richness }) => richness < 0 || richness > 1,

@@ -13,3 +13,13 @@ export function describeViolations<Entity extends { id: number }>(
     return `${kind} ${ids.slice(0, MAX_LISTED_IDS).join(', ')} ${description}${total}`;
   });
 }
+
+/** Makes a predicate that is true for a key that it has been given before. */
+export function createRepeatDetector<Key>(): (key: Key) => boolean {
+  const seenKeys = new Set<Key>();
+  return (key) => {
+    const isRepeat = seenKeys.has(key);
+    seenKeys.add(key);
+    return isRepeat;
+  };
+}
