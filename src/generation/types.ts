@@ -110,13 +110,6 @@ export interface ClimateBand {
   rainFactor: number;
 }
 
-/** A river that enters across the edge of the grid. */
-export interface Inflow {
-  point: Point;
-  /** Cubic metres per second. */
-  discharge: number;
-}
-
 export interface Constraints {
   /**
    * Rewrites `elevation`, which lies on `levelGrid`, before each routing at each resolution and
@@ -125,7 +118,6 @@ export interface Constraints {
   constrainElevation: (levelGrid: MapGrid, elevation: Float32Array) => void;
   /** Cells of `levelGrid` that take in water, as the sea does, and are never eroded or filled. */
   getFixedCellIndices?: (levelGrid: MapGrid) => number[];
-  inflows?: Inflow[];
   /** Kept with their ids. Generated deposits stay clear of them. */
   deposits?: Deposit[];
 }
@@ -139,6 +131,8 @@ export interface ModeSetup {
   landformScale: number;
   /** `yShare` is 0 at the top edge and 1 at the bottom edge. */
   getClimateBand: (yShare: number) => ClimateBand;
+  /** Rewrites the crust of the coarse grid after Collision has added the roots of its ranges. */
+  constrainCrust?: (coarseGrid: MapGrid, crust: Float32Array) => void;
   constraints?: Constraints;
 }
 

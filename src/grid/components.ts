@@ -13,12 +13,13 @@ const UNLABELED = -1;
 
 /** Finds the connected groups of cells of equal class. `labels` holds indices into `components`. */
 export function labelComponents(
-  { width, height }: GridSize,
+  size: GridSize,
   classes: Uint8Array,
   connectivity: 4 | 8,
 ): { labels: Int32Array; components: Component[] } {
+  const { width, height } = size;
   const cellCount = width * height;
-  const offsetsByColumn = createNeighborOffsets({ width, height, kmPerCell: 1 });
+  const offsetsByColumn = createNeighborOffsets({ kmPerCell: 1, ...size });
   const labels = new Int32Array(cellCount).fill(UNLABELED);
   const queue = new Int32Array(cellCount);
   const components: Component[] = [];

@@ -1,0 +1,77 @@
+import { resizeField, scaleGrid } from '@grid/resample';
+import { BIOME } from '@model/terrain';
+
+import type { Climate, ModeSetup, Surface } from '../types';
+
+const LAPSE_RATE_C_PER_M = 0.0055;
+/** Cold ground above this elevation is alpine, not tundra. */
+const ALPINE_ELEVATION_M = 1500;
+const MARSH_MAX_ELEVATION_M = 12;
+const MARSH_MIN_RAIN_MM = 650;
+
+/** Upper bounds of the temperature zones, in degrees Celsius. */
+const ICE_MAX_C = -9;
+const TUNDRA_MAX_C = -2;
+const BOREAL_MAX_C = 4.5;
+const TEMPERATE_MAX_C = 19.5;
+/** Upper bounds of the rainfall zones, in millimetres per year. */
+const BOREAL_STEPPE_MAX_MM = 280;
+const DESERT_MAX_MM = 270;
+const STEPPE_MAX_MM = 430;
+const GRASSLAND_MAX_MM = 680;
+const FOREST_MAX_MM = 1500;
+const HOT_DESERT_MAX_MM = 380;
+const SAVANNA_MAX_MM = 1000;
+
+/** The Whittaker diagram. */
+function getClimateBiome(temperatureC: number, rainMm: number, elevationM: number): number {
+  if (temperatureC > TEMPERATE_MAX_C) {
+    if (rainMm > SAVANNA_MAX_MM) return BIOME.tropicalForest;
+    return rainMm > HOT_DESERT_MAX_MM ? BIOME.savanna : BIOME.desert;
+  }
+  if (temperatureC > BOREAL_MAX_C) {
+    if (rainMm > FOREST_MAX_MM) return BIOME.temperateRainforest;
+    if (rainMm > GRASSLAND_MAX_MM) return BIOME.temperateForest;
+    if (rainMm > STEPPE_MAX_MM) return BIOME.grassland;
+    return rainMm > DESERT_MAX_MM ? BIOME.steppe : BIOME.desert;
+  }
+  if (temperatureC > TUNDRA_MAX_C)
+    return rainMm > BOREAL_STEPPE_MAX_MM ? BIOME.taiga : BIOME.steppe;
+  if (temperatureC > ICE_MAX_C)
+    return elevationM > ALPINE_ELEVATION_M ? BIOME.alpine : BIOME.tundra;
+  return BIOME.ice;
+}
+
+/** The `biome` layer. The shelf gets the biome that it would have as land. */
+export function classifyBiomes(
+  { grid, coarseGrid }: ModeSetup,
+  climate: Climate,
+  surface: Surface,
+): Uint8Array {
+  const { width } = grid;
+  const { elevation, rainfall } = surface;
+  const { order } = surface.drainage;
+  const temperature = resizeField(coarseGrid, climate.temperature, scaleGrid(grid, 1 / 2));
+  const biome = new Uint8Array(elevation.length).fill(BIOME.deepSea);
+  for (let position = order.length - 1; position >= 0; position--) {
+    const index = order[position];
+    const height = elevation[index];
+    const halfIndex = ((index / width) >> 1) * (width >> 1) + ((index % width) >> 1);
+    biome[index] = getClimateBiome(
+      temperature[halfIndex] - LAPSE_RATE_C_PER_M * height,
+      rainfall[index],
+      height,
+    );
+  }
+  for (const index of surface.alluviumCellIndices) {
+    const isWaterlogged =
+      elevation[index] < MARSH_MAX_ELEVATION_M && rainfall[index] > MARSH_MIN_RAIN_MM;
+    if (isWaterlogged && elevation[index] > 0 && biome[index] !== BIOME.ice)
+      biome[index] = BIOME.marsh;
+  }
+  for (const basin of surface.lakeBasins) {
+    for (const index of basin.saltFlatCellIndices) biome[index] = BIOME.saltFlat;
+    for (const index of basin.cellIndices) biome[index] = BIOME.lake;
+  }
+  return biome;
+}

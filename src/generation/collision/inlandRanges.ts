@@ -1,0 +1,59 @@
+import { maxBy, meanBy, range } from 'es-toolkit';
+
+import { getCellIndex, type Point } from '@model/geometry';
+
+import { createRandomCurve, getCellCenter } from '../curves';
+import { addLandform, type Landforms } from './landforms';
+
+const INLAND_RANGE = { radiusKm: 52, heightM: 1300 };
+const INLAND_FOOTHILLS = { radiusKm: 125, heightM: 380 };
+const OLD_OROGEN = { radiusKm: 110, heightM: 520 };
+const OLD_OROGEN_COUNT = 3;
+const CANDIDATE_COUNT = 14;
+const STEP_KM = 45;
+const MIN_STEP_COUNT = 8;
+const MAX_STEP_COUNT = 16;
+const TURN_RAD = 0.15;
+/** Crust above this buoyancy counts as fully inland. */
+const INLAND_CRUST = 0.15;
+/** Existing relief of this height cancels the advantage of lying inland. */
+const CROWDING_HEIGHT_M = 500;
+/** Every this many cells are considered as the start of a range. */
+const START_STRIDE = 7;
+
+/** Adds `rangeCount` young ranges, and a few worn ones, where the land is still flat. */
+export function addInlandRanges(
+  landforms: Landforms,
+  crust: Float32Array,
+  rangeCount: number,
+): void {
+  const startIndices = range(0, crust.length, START_STRIDE).filter((index) => crust[index] > 0);
+  if (startIndices.length === 0) return;
+  for (let count = 0; count < OLD_OROGEN_COUNT; count++) {
+    addLandform(landforms, 'oldOrogen', chooseSpine(landforms, crust, startIndices), OLD_OROGEN);
+  }
+  for (let count = 0; count < rangeCount; count++) {
+    const spine = chooseSpine(landforms, crust, startIndices);
+    addLandform(landforms, 'foldBelt', spine, INLAND_RANGE);
+    addLandform(landforms, 'foothills', spine, INLAND_FOOTHILLS);
+  }
+}
+
+function chooseSpine(landforms: Landforms, crust: Float32Array, startIndices: number[]): Point[] {
+  const { grid, cellsPerKm, random, fields } = landforms;
+  const candidates = range(CANDIDATE_COUNT).map(() =>
+    createRandomCurve(random, {
+      start: getCellCenter(grid, random.pickItem(startIndices)),
+      headingRad: random.nextInRange(0, 2 * Math.PI),
+      stepCount: Math.round(random.nextInRange(MIN_STEP_COUNT, MAX_STEP_COUNT)),
+      stepCells: STEP_KM * cellsPerKm,
+      turnRad: TURN_RAD,
+    }),
+  );
+  const scorePoint = (point: Point): number => {
+    const index = getCellIndex(grid, point[0], point[1]);
+    const reliefM = fields.foothills[index] + fields.arc[index] + fields.oldOrogen[index];
+    return Math.min(1, crust[index] / INLAND_CRUST) - reliefM / CROWDING_HEIGHT_M;
+  };
+  return maxBy(candidates, (spine) => meanBy(spine, scorePoint)) ?? candidates[0];
+}

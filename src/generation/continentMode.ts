@@ -1,0 +1,36 @@
+import { scaleGrid } from '@grid/resample';
+import { KM_PER_DEGREE, type GridSize } from '@model/geometry';
+import { CONTINENT_KM_PER_CELL, GRID_SIZES } from '@model/limits';
+import type { GenParams } from '@model/project';
+
+import { createRandom } from './random';
+import type { ModeSetup } from './types';
+
+const COARSE_GRID_WIDTH = 256;
+/** Bounds of the latitude at the centre of a map. */
+const MIN_LATITUDE_DEG = 28;
+const MAX_LATITUDE_DEG = 48;
+/** Climate zones are narrower than on Earth, so that a medium map holds several. */
+const LATITUDE_EXAGGERATION = 1.7;
+
+/** The flat map, with one wind, that Random, Outline and From Map modes share. */
+export function createContinentSetup({ width, height }: GridSize, params: GenParams): ModeSetup {
+  const grid = { width, height, kmPerCell: CONTINENT_KM_PER_CELL };
+  const landformScale = Math.sqrt(width / GRID_SIZES.medium.width);
+  const centerLatitudeDeg = createRandom(params.seed, 'latitude').nextInRange(
+    MIN_LATITUDE_DEG,
+    MAX_LATITUDE_DEG,
+  );
+  const latitudeSpanDeg =
+    (LATITUDE_EXAGGERATION * height * grid.kmPerCell) / KM_PER_DEGREE / landformScale;
+  return {
+    grid,
+    coarseGrid: scaleGrid(grid, Math.min(1 / 2, COARSE_GRID_WIDTH / width)),
+    landformScale,
+    getClimateBand: (yShare) => ({
+      latitudeDeg: centerLatitudeDeg + (0.5 - yShare) * latitudeSpanDeg,
+      windDirDeg: params.windDirDeg,
+      rainFactor: 1,
+    }),
+  };
+}

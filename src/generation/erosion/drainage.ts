@@ -1,0 +1,174 @@
+import { createNeighborOffsets, NEIGHBOR_COUNT } from '@grid/neighbors';
+import { isWrapped, type MapGrid } from '@model/geometry';
+import { MIN_SEA_LEVEL } from '@model/limits';
+
+import { NOISE_TABLE_LENGTH } from '../noise';
+import { NO_RECEIVER, type Drainage } from '../types';
+import type { Level } from './level';
+
+/** No terrain reaches this elevation. Bucket 0 lies here, and lower cells have higher buckets. */
+const CEILING_M = 10_000;
+/** A filled depression slopes by about this many buckets per cell, which sets the queue's order. */
+const FILL_STEP_BUCKETS = 4;
+const END_OF_BUCKET = -1;
+
+const UNVISITED = 0;
+const QUEUED = 1;
+/** Queued, and takes no receiver. */
+const SINK = 2;
+const DRAINED = 3;
+
+/** A priority flood on a bucket queue, which is three times faster on Hermes than a binary heap. */
+interface Flood extends Drainage {
+  level: Level;
+  states: Uint8Array;
+  orderLength: number;
+  /** Each bucket is a linked list of cells. */
+  bucketHeads: Int32Array;
+  nextInBucket: Int32Array;
+}
+
+/**
+ * Drains every cell above `MIN_SEA_LEVEL` to the deep sea, an enclosed sea, a fixed cell or the
+ * edge of the grid. Depressions in `level.elevation` are filled, as sediment would fill them.
+ */
+export function routeDrainage(level: Level, throwIfCancelled: () => void): Drainage {
+  const { elevation } = level;
+  const flood = {
+    level,
+    states: new Uint8Array(elevation.length),
+    receivers: new Int32Array(elevation.length).fill(NO_RECEIVER),
+    order: new Int32Array(elevation.length),
+    orderLength: 0,
+    bucketHeads: new Int32Array(getBucket(level, MIN_SEA_LEVEL) + 1).fill(END_OF_BUCKET),
+    nextInBucket: new Int32Array(elevation.length),
+  };
+  const { shelfIndices, shelfEdgeIndices } = scanSea(
+    level.grid,
+    elevation,
+    flood.states,
+    throwIfCancelled,
+  );
+  level.fixedCellIndices.forEach((index) => addOutlet(flood, index, SINK));
+  [...shelfEdgeIndices, ...getEdgeIndices(level.grid)].forEach((index) =>
+    addOutlet(flood, index, QUEUED),
+  );
+
+  const shoreBucket = getBucket(level, 0);
+  drainBuckets(flood, getBucket(level, MIN_SEA_LEVEL), shoreBucket, throwIfCancelled);
+  const enclosedIndices = shelfIndices
+    .filter(
+      (index) =>
+        flood.states[index] === UNVISITED && elevation[index] <= -level.minEnclosedSeaDepthM,
+    )
+    .sort((first, second) => elevation[first] - elevation[second] || first - second);
+  for (const index of enclosedIndices) {
+    if (flood.states[index] !== UNVISITED) continue;
+    addOutlet(flood, index, SINK);
+    drainBuckets(flood, getBucket(level, elevation[index]), shoreBucket, throwIfCancelled);
+  }
+  drainBuckets(flood, shoreBucket, 0, throwIfCancelled);
+  return { receivers: flood.receivers, order: flood.order.subarray(0, flood.orderLength) };
+}
+
+function getBucket({ bucketsPerM }: Level, elevationM: number): number {
+  return ((CEILING_M - elevationM) * bucketsPerM) | 0;
+}
+
+function addOutlet(flood: Flood, index: number, state: number): void {
+  if (flood.states[index] !== UNVISITED) return;
+  const bucket = getBucket(flood.level, flood.level.elevation[index]);
+  flood.states[index] = state;
+  flood.nextInBucket[index] = flood.bucketHeads[bucket];
+  flood.bucketHeads[bucket] = index;
+}
+
+function getEdgeIndices(grid: MapGrid): number[] {
+  const { width, height } = grid;
+  const indices: number[] = [];
+  for (let column = 0; column < width; column++)
+    indices.push(column, (height - 1) * width + column);
+  if (isWrapped(grid)) return indices;
+  for (let row = 1; row < height - 1; row++) indices.push(row * width, (row + 1) * width - 1);
+  return indices;
+}
+
+/** Marks the deep sea as drained, and lists the shelf and the cells that border the deep sea. */
+function scanSea(
+  { width, height }: MapGrid,
+  elevation: Float32Array,
+  states: Uint8Array,
+  throwIfCancelled: () => void,
+): { shelfIndices: number[]; shelfEdgeIndices: number[] } {
+  const shelfIndices: number[] = [];
+  const shelfEdgeIndices: number[] = [];
+  for (let row = 0; row < height; row++) {
+    const rowEnd = (row + 1) * width;
+    const northOffset = row > 0 ? -width : 0;
+    let westState = elevation[row * width] <= MIN_SEA_LEVEL ? DRAINED : UNVISITED;
+    for (let index = row * width; index < rowEnd; index++) {
+      const cellElevation = elevation[index];
+      let state = UNVISITED;
+      if (cellElevation <= MIN_SEA_LEVEL) state = states[index] = DRAINED;
+      else if (cellElevation <= 0) shelfIndices.push(index);
+      if (state !== westState) shelfEdgeIndices.push(state === DRAINED ? index - 1 : index);
+      if (state !== states[index + northOffset]) {
+        shelfEdgeIndices.push(state === DRAINED ? index + northOffset : index);
+      }
+      westState = state;
+    }
+    if (row % 256 === 0) throwIfCancelled();
+  }
+  return { shelfIndices, shelfEdgeIndices };
+}
+
+/** Takes cells from low to high. Each picks its steepest drained neighbour and queues the rest. */
+function drainBuckets(
+  flood: Flood,
+  firstBucket: number,
+  lastBucket: number,
+  throwIfCancelled: () => void,
+): void {
+  const { states, receivers, order, bucketHeads, nextInBucket } = flood;
+  const { grid, elevation, bucketsPerM, noiseTable, slopeWeights } = flood.level;
+  const { width } = grid;
+  const offsetsByColumn = createNeighborOffsets(grid);
+  const weightSetCount = slopeWeights.length;
+  let { orderLength } = flood;
+  for (let bucket = firstBucket; bucket >= lastBucket; bucket--) {
+    for (let index = bucketHeads[bucket]; index !== END_OF_BUCKET; index = bucketHeads[bucket]) {
+      bucketHeads[bucket] = nextInBucket[index];
+      const height = elevation[index];
+      const offsets = offsetsByColumn[index % width];
+      const weights = slopeWeights[index % weightSetCount];
+      let steepestSlope = 0;
+      let receiver = NO_RECEIVER;
+      for (let direction = 0; direction < NEIGHBOR_COUNT; direction++) {
+        const neighbor = index + offsets[direction];
+        const state = states[neighbor];
+        if (state === DRAINED) {
+          const slope = (height - elevation[neighbor]) * weights[direction];
+          if (slope >= steepestSlope) {
+            steepestSlope = slope;
+            receiver = neighbor;
+          }
+        } else if (state === UNVISITED) {
+          if (elevation[neighbor] <= height) {
+            const noise = noiseTable[neighbor % NOISE_TABLE_LENGTH];
+            const filled = height + (FILL_STEP_BUCKETS * noise * noise + 0.3) / bucketsPerM;
+            elevation[neighbor] = height <= 0 && filled > 0 ? height : filled;
+          }
+          const neighborBucket = ((CEILING_M - elevation[neighbor]) * bucketsPerM) | 0;
+          states[neighbor] = QUEUED;
+          nextInBucket[neighbor] = bucketHeads[neighborBucket];
+          bucketHeads[neighborBucket] = neighbor;
+        }
+      }
+      if (states[index] !== SINK) receivers[index] = receiver;
+      states[index] = DRAINED;
+      order[orderLength++] = index;
+      if (orderLength % 65536 === 0) throwIfCancelled();
+    }
+  }
+  flood.orderLength = orderLength;
+}

@@ -1,0 +1,66 @@
+import { range } from 'es-toolkit';
+
+import { NEIGHBOR_COUNT, ORTHOGONAL_NEIGHBOR_COUNT } from '@grid/neighbors';
+import type { MapGrid } from '@model/geometry';
+
+import { createNoiseTable } from '../noise';
+import type { Random } from '../random';
+import type { Drainage, ModeSetup } from '../types';
+
+/** The lowest that erosion and deposition leave land. */
+export const MIN_LAND_ELEVATION_M = 0.5;
+/** Resolution of the flood's queue on the full grid. */
+const BUCKETS_PER_M = 8;
+/** Without constraints, an enclosed sea shallower than this silts up. */
+const MIN_ENCLOSED_SEA_DEPTH_M = 70;
+/** A prime, so that the weights repeat along no grid axis. */
+const WEIGHT_SET_COUNT = 509;
+/** Relative jitter of slopes. Without it, valleys follow the eight grid directions. */
+const SLOPE_JITTER = 0.45;
+
+export interface LevelFields {
+  grid: MapGrid;
+  elevation: Float32Array;
+  /** Uplift divided by erodibility, in metres. */
+  steepness: Float32Array;
+  rainfall: Float32Array;
+}
+
+/** One resolution of the coarse-to-fine erosion. */
+export interface Level extends LevelFields {
+  /** Width of a cell, in cells of the full grid. */
+  cellSize: number;
+  fixedCellIndices: number[];
+  minEnclosedSeaDepthM: number;
+  bucketsPerM: number;
+  noiseTable: Float32Array;
+  /** Sets of jittered reciprocal distances to a cell's neighbours. */
+  slopeWeights: Float32Array[];
+}
+
+export interface Flow extends Drainage {
+  /** Cubic metres per second. */
+  discharge: Float32Array;
+}
+
+export function createLevel(
+  { grid, constraints }: ModeSetup,
+  fields: LevelFields,
+  random: Random,
+): Level {
+  const cellSize = grid.width / fields.grid.width;
+  const drawWeight = (direction: number): number =>
+    (direction < ORTHOGONAL_NEIGHBOR_COUNT ? 1 : Math.SQRT1_2) *
+    random.nextInRange(1 - SLOPE_JITTER, 1 + SLOPE_JITTER);
+  return {
+    ...fields,
+    cellSize,
+    fixedCellIndices: constraints?.getFixedCellIndices?.(fields.grid) ?? [],
+    minEnclosedSeaDepthM: constraints ? 0 : MIN_ENCLOSED_SEA_DEPTH_M,
+    bucketsPerM: BUCKETS_PER_M / cellSize,
+    noiseTable: createNoiseTable(random),
+    slopeWeights: range(WEIGHT_SET_COUNT).map(() =>
+      new Float32Array(NEIGHBOR_COUNT).map((_, direction) => drawWeight(direction)),
+    ),
+  };
+}

@@ -1,0 +1,97 @@
+import type { MapGrid } from '@model/geometry';
+
+import { drawPlateFrame } from '../frames/plateFrame';
+import type { ModeSetup, PlateState, StageContext } from '../types';
+import { CONTINENTAL_CRUST, type PlateLayout } from './layout';
+
+const DRIFT_STEP_COUNT = 8;
+/** How far a plate of speed 1 travels, at `landformScale` 1. */
+const DRIFT_KM = 130;
+/** Buoyancy that a cell loses in each step that no footprint covers it. */
+const STRETCH_PER_STEP = 0.11;
+const YOUNG_OCEAN_CRUST = -0.5;
+
+/** By plate id, a displacement in whole cells of the coarse grid. */
+export interface PlateShifts {
+  columns: Int32Array;
+  rows: Int32Array;
+}
+
+type DriftFields = Pick<PlateState, 'plateId' | 'crust' | 'overlapCount'>;
+
+/** `timeShare` is 0 before the drift and 1 after it. */
+export function getPlateShifts(
+  { coarseGrid, landformScale }: ModeSetup,
+  { plates }: PlateLayout,
+  timeShare: number,
+): PlateShifts {
+  const driftCells = (timeShare * DRIFT_KM * landformScale) / coarseGrid.kmPerCell;
+  return {
+    columns: Int32Array.from(plates, ({ velocity }) => Math.round(velocity.x * driftCells)),
+    rows: Int32Array.from(plates, ({ velocity }) => Math.round(velocity.y * driftCells)),
+  };
+}
+
+/** Moves each footprint with its crust along its velocity, and reports a frame for each step. */
+export function driftPlates(
+  context: StageContext,
+  layout: PlateLayout,
+  initialCrust: Float32Array,
+): PlateState {
+  const { coarseGrid } = context;
+  const { plates } = layout;
+  const initial = { plateId: layout.plateId, crust: initialCrust };
+  const fields = {
+    plateId: layout.plateId.slice(),
+    crust: initialCrust.slice(),
+    overlapCount: new Float32Array(initialCrust.length),
+  };
+  context.reportProgress(0, drawPlateFrame(coarseGrid, fields));
+  for (let step = 1; step <= DRIFT_STEP_COUNT; step++) {
+    const timeShare = step / DRIFT_STEP_COUNT;
+    const isCovered = placeFootprints(
+      coarseGrid,
+      initial,
+      getPlateShifts(context, layout, timeShare),
+      fields,
+    );
+    stretchUncoveredCrust(fields.crust, isCovered);
+    context.reportProgress(timeShare, drawPlateFrame(coarseGrid, fields));
+  }
+  return { ...fields, plates, getVelocity: (plateId) => plates[plateId].velocity };
+}
+
+/** Where footprints overlap, the more buoyant one stays on top. Returns the covered cells. */
+function placeFootprints(
+  { width, height }: MapGrid,
+  { plateId: initialPlateId, crust: initialCrust }: Omit<DriftFields, 'overlapCount'>,
+  { columns: columnShifts, rows: rowShifts }: PlateShifts,
+  { plateId, crust, overlapCount }: DriftFields,
+): Uint8Array {
+  const cellCount = width * height;
+  const isCovered = new Uint8Array(cellCount);
+  for (let source = 0; source < cellCount; source++) {
+    const id = initialPlateId[source];
+    const column = (source % width) + columnShifts[id];
+    const target = source + rowShifts[id] * width + columnShifts[id];
+    if (column < 0 || column >= width || target < 0 || target >= cellCount) continue;
+    const buoyancy = initialCrust[source];
+    if (isCovered[target]) {
+      if (buoyancy > CONTINENTAL_CRUST && crust[target] > CONTINENTAL_CRUST) {
+        overlapCount[target] += 1 / DRIFT_STEP_COUNT;
+      }
+      if (buoyancy < crust[target]) continue;
+    }
+    isCovered[target] = 1;
+    plateId[target] = id;
+    crust[target] = buoyancy;
+  }
+  return isCovered;
+}
+
+/** Crust between parting plates thins into a rift valley, then a gulf. */
+function stretchUncoveredCrust(crust: Float32Array, isCovered: Uint8Array): void {
+  for (let index = isCovered.indexOf(0); index >= 0; index = isCovered.indexOf(0, index + 1)) {
+    if (crust[index] > YOUNG_OCEAN_CRUST) crust[index] -= STRETCH_PER_STEP;
+  }
+}

@@ -1,0 +1,64 @@
+import { resolveColumn } from '@grid/neighbors';
+import { scaleGrid } from '@grid/resample';
+import type { MapGrid } from '@model/geometry';
+
+import type { Random } from './random';
+
+/** Chance that a cell on a border takes the label from across it when the grid doubles. */
+const BORDER_SHIFT_CHANCE = 0.22;
+
+/**
+ * Enlarges a layer of categories to `toGrid`, a power of two wider. Borders get random detail at
+ * each doubling but the last, which only rounds their corners.
+ */
+export function refineLabels(
+  fromGrid: MapGrid,
+  labels: Uint16Array,
+  toGrid: MapGrid,
+  random: Random,
+): Uint16Array {
+  if (fromGrid.width === toGrid.width) return labels;
+  const doubledGrid = scaleGrid(fromGrid, 2);
+  const shiftChance = doubledGrid.width === toGrid.width ? 0 : BORDER_SHIFT_CHANCE;
+  const chooseLabel = (own: number, horizontal: number, vertical: number): number => {
+    if (horizontal === vertical) return horizontal;
+    if (random.nextFloat() >= shiftChance) return own;
+    return horizontal === own ? vertical : horizontal;
+  };
+  return refineLabels(doubledGrid, doubleLabels(fromGrid, labels, chooseLabel), toGrid, random);
+}
+
+function doubleLabels(
+  grid: MapGrid,
+  labels: Uint16Array,
+  chooseLabel: (own: number, horizontal: number, vertical: number) => number,
+): Uint16Array {
+  const { width, height } = grid;
+  const doubled = new Uint16Array(width * height * 4);
+  const columnAfterLast = resolveColumn(grid, width);
+  for (let row = 0; row < height; row++) {
+    const rowStart = row * width;
+    const northStart = row > 0 ? rowStart - width : rowStart;
+    const southStart = row < height - 1 ? rowStart + width : rowStart;
+    let west = labels[rowStart + resolveColumn(grid, -1)];
+    let own = labels[rowStart];
+    for (let column = 0; column < width; column++) {
+      const east = labels[rowStart + (column + 1 < width ? column + 1 : columnAfterLast)];
+      const north = labels[northStart + column];
+      const south = labels[southStart + column];
+      const top = 4 * rowStart + 2 * column;
+      const bottom = top + 2 * width;
+      if (own === west && own === east && own === north && own === south) {
+        doubled[top] = doubled[top + 1] = doubled[bottom] = doubled[bottom + 1] = own;
+      } else {
+        doubled[top] = chooseLabel(own, west, north);
+        doubled[top + 1] = chooseLabel(own, east, north);
+        doubled[bottom] = chooseLabel(own, west, south);
+        doubled[bottom + 1] = chooseLabel(own, east, south);
+      }
+      west = own;
+      own = east;
+    }
+  }
+  return doubled;
+}

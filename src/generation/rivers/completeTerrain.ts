@@ -1,0 +1,103 @@
+import { sumBy } from 'es-toolkit';
+
+import { traceRings } from '@grid/topology/traceRings';
+import { getCellWidthKm, type MapGrid } from '@model/geometry';
+import { ROCK_TYPE, type Lake, type Terrain } from '@model/terrain';
+
+import { classifyBiomes } from '../climate/biomes';
+import { getCellCenter } from '../curves';
+import { drawFramePolyline, drawMapFrame, WATER_COLOR } from '../frames/reliefFrame';
+import { placeDeposits } from '../geology/deposits';
+import { createRandom } from '../random';
+import { refineLabels } from '../refineLabels';
+import type {
+  CoarseWorld,
+  LakeBasin,
+  PhysicalWorld,
+  StageContext,
+  Surface,
+  UnnamedTerrain,
+} from '../types';
+import { findFeatures } from './features';
+import { traceRivers } from './traceRivers';
+
+/** A progress frame is too small to show more rivers than this. */
+const FRAME_RIVER_COUNT = 90;
+
+/** The Rivers stage: traces rivers and lakes, and brings every layer to the full grid. */
+export function completeTerrain(
+  context: StageContext,
+  coarseWorld: CoarseWorld,
+  surface: Surface,
+): PhysicalWorld {
+  const { grid } = context;
+  const { plateState, tectonics } = coarseWorld;
+  const layers = createLayers(context, coarseWorld, surface);
+  context.reportProgress(0.5);
+  const rivers = traceRivers(grid, surface);
+  const frame = drawMapFrame(grid, layers);
+  for (const river of rivers.slice(0, FRAME_RIVER_COUNT))
+    drawFramePolyline(frame, grid, river.points, WATER_COLOR);
+  context.reportProgress(0.8, frame);
+  const terrain = {
+    layers,
+    plates: plateState.plates,
+    plateBoundaries: tectonics.plateBoundaries,
+    rivers,
+    lakes: surface.lakeBasins.map((basin, id) => createLake(grid, basin, id)),
+    features: findFeatures(context, surface.elevation),
+    deposits: placeDeposits(context, layers, tectonics.setting, surface.drainage.receivers),
+    highestPeak: findHighestPeak(grid, surface),
+  };
+  return { grid, terrain, drainage: surface.drainage };
+}
+
+function createLayers(
+  context: StageContext,
+  { plateState, geology, climate }: CoarseWorld,
+  surface: Surface,
+): UnnamedTerrain['layers'] {
+  const { grid, coarseGrid, request } = context;
+  const random = createRandom(request.params.seed, 'layers');
+  const plateId = refineLabels(coarseGrid, plateState.plateId, grid, random);
+  context.throwIfCancelled();
+  const rockType = new Uint8Array(
+    refineLabels(coarseGrid, new Uint16Array(geology.rockType), grid, random),
+  );
+  for (const index of surface.alluviumCellIndices) rockType[index] = ROCK_TYPE.alluvium;
+  for (const basin of surface.lakeBasins) {
+    for (const index of basin.saltFlatCellIndices) rockType[index] = ROCK_TYPE.evaporite;
+  }
+  context.throwIfCancelled();
+  return {
+    elevation: surface.elevation,
+    plateId,
+    rockType,
+    rainfall: surface.rainfall,
+    flowAccum: surface.discharge,
+    biome: classifyBiomes(context, climate, surface),
+  };
+}
+
+function createLake(grid: MapGrid, { cellIndices, hasOutlet }: LakeBasin, id: number): Lake {
+  const areaKm2 = sumBy(
+    cellIndices,
+    (index) => grid.kmPerCell * getCellWidthKm(grid, index / grid.width),
+  );
+  return { id, rings: traceRings(grid, cellIndices), areaKm2, hasOutlet };
+}
+
+function findHighestPeak(
+  grid: MapGrid,
+  { elevation, drainage: { order } }: Surface,
+): Terrain['highestPeak'] {
+  let peakIndex = 0;
+  let peakElevation = elevation[0];
+  for (let position = order.length - 1; position >= 0; position--) {
+    if (elevation[order[position]] <= peakElevation) continue;
+    peakIndex = order[position];
+    peakElevation = elevation[peakIndex];
+  }
+  const [x, y] = getCellCenter(grid, peakIndex);
+  return { x, y, elevation: peakElevation };
+}
