@@ -1,7 +1,21 @@
 import { common } from './common';
+import { create } from './create';
+import { editing } from './editing';
 import { errors } from './errors';
+import { library } from './library';
+import { settings } from './settings';
+import { terms } from './terms';
+import { viewer } from './viewer';
+import { exporting } from './exporting';
 
 export const en = {
   common,
+  create,
+  editing,
   errors,
+  library,
+  settings,
+  terms,
+  viewer,
+  exporting,
 };

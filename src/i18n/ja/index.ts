@@ -1,9 +1,23 @@
 import type { en } from '../en';
 import type { Translation } from '../translation';
 import { common } from './common';
+import { create } from './create';
+import { editing } from './editing';
 import { errors } from './errors';
+import { library } from './library';
+import { settings } from './settings';
+import { terms } from './terms';
+import { viewer } from './viewer';
+import { exporting } from './exporting';
 
 export const ja: Translation<typeof en> = {
   common,
+  create,
+  editing,
   errors,
+  library,
+  settings,
+  terms,
+  viewer,
+  exporting,
 };
