@@ -1,7 +1,9 @@
 import { createCoreServices } from '@services/coreServices';
 import type { Services } from '@services/types';
 
+import { createRecordingMail } from '../recordingMail';
 import { browserFilePicker, createBrowserExporter, createBrowserFileSystem } from './browserFiles';
+import { previewErrorMonitor } from './previewErrorMonitor';
 import { createPreviewGenerator } from './previewGenerator';
 import { createWorkerJobChannel } from './workerJobChannel';
 
@@ -16,5 +18,7 @@ export function createPreviewServices(query: URLSearchParams): Services {
     pngEncoder: { encode: async (image) => image.encodeToBytes() },
     exporter: createBrowserExporter(query),
     filePicker: browserFilePicker,
+    mail: createRecordingMail({ hasAccount: query.get('mail') !== 'noAccount' }),
+    errorMonitor: previewErrorMonitor,
   };
 }

@@ -4,12 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@theme/tokens';
 
 import { SectionHeading } from './SectionHeading';
+import { Text } from './Text';
 
-export function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+interface SectionProps extends PropsWithChildren {
+  title: string;
+  /** A muted line below the content. */
+  note?: string;
+}
+
+export function Section({ title, note, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
       <SectionHeading title={title} />
       {children}
+      {note ? (
+        <Text variant="caption" color="textMuted">
+          {note}
+        </Text>
+      ) : null}
     </View>
   );
 }

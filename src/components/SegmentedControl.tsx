@@ -10,7 +10,7 @@ import { Text } from './Text';
 /** Between the track's edge and the selected segment, in points. */
 const SEGMENT_INSET = 3;
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   /** Read by screen readers. */
   label: string;
   options: readonly { value: Value; label: string; isDisabled?: boolean }[];

@@ -7,3 +7,9 @@ export const LANGUAGE_NAMES: Record<UiLanguage, string> = {
   ko: '한국어',
   ja: '日本語',
 };
+
+export function getLanguageOptions<Language extends UiLanguage>(
+  languages: readonly Language[],
+): { value: Language; label: string }[] {
+  return languages.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+}

@@ -8,6 +8,7 @@ import type { WorldMap } from '@model/worldMap';
 import type { FileReader, FileWriter } from '@storage/fileSystem';
 import type { ProjectStore } from '@storage/types';
 
+import type { ErrorMonitor } from './errorMonitorTypes';
 import type { ImageSource, Permissions } from './imageTypes';
 import type { Mail } from './mailTypes';
 
@@ -76,6 +77,7 @@ export interface Services {
   exporter: Exporter;
   filePicker: FilePicker;
   mail: Mail;
+  errorMonitor: ErrorMonitor;
   permissions: Permissions;
   imageSource: ImageSource;
 }

@@ -10,6 +10,7 @@ interface HintState {
 export const useHintStore = create<HintState>()(
   persist((): HintState => ({ dismissedIds: [] }), {
     name: 'hints',
+    skipHydration: true,
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );

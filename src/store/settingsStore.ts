@@ -10,6 +10,8 @@ import { NAME_LANGUAGES } from '@model/project';
 import { DISTANCE_UNITS } from '@model/viewSettings';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export const LIBRARY_SORTS = ['updatedAt', 'createdAt', 'name'] as const;
+export type LibrarySort = (typeof LIBRARY_SORTS)[number];
 
 /** The first of the device's preferred languages that the app has, or English. */
 function getDeviceLanguage(): UiLanguage {
@@ -28,6 +30,7 @@ const settingsSchema = z.object({
   themePreference: z.enum(THEME_PREFERENCES).catch('system'),
   distanceUnit: z.enum(DISTANCE_UNITS).catch('km'),
   isHapticsEnabled: z.boolean().catch(true),
+  librarySort: z.enum(LIBRARY_SORTS).catch('updatedAt'),
 });
 
 type AppSettings = z.infer<typeof settingsSchema>;
@@ -35,6 +38,7 @@ type AppSettings = z.infer<typeof settingsSchema>;
 export const useSettingsStore = create<AppSettings>()(
   persist(() => settingsSchema.parse({}), {
     name: 'settings',
+    skipHydration: true,
     storage: createJSONStorage(() => AsyncStorage),
     merge: (stored, defaults) => settingsSchema.safeParse(stored).data ?? defaults,
   }),

@@ -6,6 +6,7 @@ import type { Services } from '@services/types';
 
 import { createInlineJobChannel } from '../../dev/inlineJobChannel';
 import { createKeyValueFileSystem } from '../../dev/keyValueFileSystem';
+import { createRecordingMail } from '../../dev/recordingMail';
 import { createFakeExporter } from './fakeExporter';
 import { createFakeGenerator } from './fakeGenerator';
 
@@ -20,6 +21,8 @@ export function createFakeServices() {
     generator: createFakeGenerator(),
     pngEncoder: { encode: async (image) => image.encodeToBytes() },
     exporter: createFakeExporter(),
+    mail: createRecordingMail(),
+    errorMonitor: { setListener: jest.fn() },
     filePicker: { pickFile: async () => undefined },
   } satisfies Services;
 }

@@ -12,6 +12,8 @@ export const common = {
   undo: 'Undo',
   rename: 'Rename',
   discard: 'Discard',
+  unsavedTitle: 'Discard your changes?',
+  unsavedMessage: 'What you typed hasn’t been saved.',
   ok: 'OK',
   loading: 'Loading',
   gotIt: 'Got it',

@@ -2,6 +2,7 @@ import { common } from './common';
 import { create } from './create';
 import { editing } from './editing';
 import { errors } from './errors';
+import { legend } from './legend';
 import { library } from './library';
 import { settings } from './settings';
 import { terms } from './terms';
@@ -13,6 +14,7 @@ export const en = {
   create,
   editing,
   errors,
+  legend,
   library,
   settings,
   terms,

@@ -15,6 +15,8 @@ export const common: Translation<typeof english> = {
   undo: '取り消す',
   rename: '名前を変更',
   discard: '破棄',
+  unsavedTitle: '変更を破棄しますか？',
+  unsavedMessage: '入力した内容はまだ保存されていません。',
   ok: 'OK',
   loading: '読み込み中',
   gotIt: 'OK',

@@ -4,6 +4,7 @@ import { common } from './common';
 import { create } from './create';
 import { editing } from './editing';
 import { errors } from './errors';
+import { legend } from './legend';
 import { library } from './library';
 import { settings } from './settings';
 import { terms } from './terms';
@@ -15,6 +16,7 @@ export const ja: Translation<typeof en> = {
   create,
   editing,
   errors,
+  legend,
   library,
   settings,
   terms,

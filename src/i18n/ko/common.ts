@@ -15,6 +15,8 @@ export const common: Translation<typeof english> = {
   undo: '실행 취소',
   rename: '이름 바꾸기',
   discard: '버리기',
+  unsavedTitle: '변경 내용을 버릴까요?',
+  unsavedMessage: '입력한 내용이 아직 저장되지 않았어요.',
   ok: '확인',
   loading: '불러오는 중',
   gotIt: '알겠어요',

@@ -4,14 +4,15 @@ import { createWorkletRuntime } from 'react-native-worklets';
 import { createCoreServices } from '../coreServices';
 import type { Services } from '../types';
 import { createWorkletJobChannel, createWorkletPngEncoder } from './backgroundRuntime';
+import { createDeviceErrorMonitor } from './deviceErrorMonitor';
+import { deviceMail } from './deviceMail';
 import { deviceExporter } from './exporter';
 import { deviceFilePicker } from './filePicker';
 import { createDeviceFileSystem } from './fileSystem';
 
 /** Call it once: a worklet runtime cannot be disposed of. */
 export function createDeviceServices(): Services {
-  // Jobs are synchronous, so the runtime needs no timers.
-  const runtime = createWorkletRuntime({ name: 'jobs', enableEventLoop: false });
+  const runtime = createWorkletRuntime({ name: 'jobs' });
   return {
     ...createCoreServices(
       createWorkletJobChannel(runtime),
@@ -21,5 +22,7 @@ export function createDeviceServices(): Services {
     pngEncoder: createWorkletPngEncoder(runtime),
     exporter: deviceExporter,
     filePicker: deviceFilePicker,
+    mail: deviceMail,
+    errorMonitor: createDeviceErrorMonitor(),
   };
 }

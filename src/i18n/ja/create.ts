@@ -1,0 +1,107 @@
+import type { create as english } from '../en/create';
+import type { Translation } from '../translation';
+
+export const create: Translation<typeof english> = {
+  title: '作成',
+  subtitle: 'どの方法で世界をつくりますか？',
+  privacy: '作成も保存も、すべてこの端末内で行います。',
+  modeDescriptions: {
+    random: 'プレートを衝突させて、新しい大陸をつくります。',
+    outline: '描いたり撮影したりした海岸線から、大地をつくります。',
+    fromMap: '色分けされた地図を、そのまま再現します。',
+    planet: '惑星を丸ごとつくり、好きな地域を詳しい地図にします。',
+  },
+  modeTitles: {
+    random: 'ランダムな大陸',
+    outline: '輪郭から作成',
+    fromMap: '地図から作成',
+    planet: '新しい惑星',
+    planetRegion: '地域の詳細地図',
+  },
+  parameters: {
+    seed: 'シード',
+    size: 'サイズ',
+    massifStrength: '山塊の隆起',
+    inlandRanges: '内陸の山脈',
+    windDirection: '風向き',
+    placeNames: '地名の言語',
+  },
+  sections: { land: '地形', climate: '気候' },
+  effects: {
+    seed: 'シードと設定が同じなら、同じ世界になります。',
+    size: '東西{{width}}。広いほど国も増えます。',
+    massifStrength: 'プレートの衝突で大地が隆起する高さです。',
+    inlandRanges: '内陸を走る山脈の数です。',
+    wind: '{{windward}}側の斜面に雨が降り、山脈の向こうは砂漠になります。',
+    placeNames: '国、町、川の名前に使う言語です。',
+  },
+  rollSeed: 'シードを振り直す',
+  seedProblems: {
+    empty: 'シードを入力するか、サイコロを振ってください。',
+    negative: '0以上の数を入力してください。',
+    fractional: '小数点のない整数で入力してください。',
+    tooLarge: 'シードの上限は{{max, number}}です。',
+    notANumber: '数字だけで入力してください。',
+  },
+  northInitial: '北',
+  windFrom: {
+    north: '北の風',
+    northeast: '北東の風',
+    east: '東の風',
+    southeast: '南東の風',
+    south: '南の風',
+    southwest: '南西の風',
+    west: '西の風',
+    northwest: '北西の風',
+  },
+  latitudeWinds:
+    '風は緯度で決まります。30°までは貿易風、60°までは偏西風、その先は極偏東風が吹きます。',
+  regionNote:
+    '海岸線、大河、国は「{{planet}}」から引き継ぎます。ここでの設定で変わるのは細部だけです。',
+  regenerateNote: '新しい地図を作成します。「{{name}}」はライブラリに残ります。',
+  planetMissing: {
+    title: '惑星が見つかりません',
+    message: '地域の地図は惑星をもとに作成しますが、この地域の惑星はライブラリにありません。',
+  },
+  generate: '生成する',
+  progress: {
+    title: '世界を生成中',
+    preview: 'シミュレーションの様子',
+    saving: 'ライブラリに保存しています',
+    stages: {
+      plates: 'プレート',
+      collision: '衝突',
+      geology: '地質',
+      climate: '気候',
+      erosion: '侵食',
+      rivers: '河川',
+      settlement: '集落',
+      roads: '街道',
+    },
+    activities: {
+      plates: 'プレートが動いています',
+      collision: '山脈が隆起しています',
+      geology: '岩の中に鉱脈が生まれています',
+      climate: '風が雨を運んでいます',
+      erosion: '水が谷を刻んでいます',
+      rivers: '川が海へ向かっています',
+      settlement: '国々が広がっています',
+      roads: '街道が町を結んでいます',
+    },
+    stageStates: {
+      done: '{{stage}}、完了',
+      current: '{{stage}}、進行中',
+      pending: '{{stage}}、待機中',
+    },
+  },
+  failure: {
+    title: '地図を完成できませんでした',
+    outOfMemory: '端末のメモリが不足しています。ほかのアプリを閉じて、もう一度お試しください。',
+    storageFull: '端末の空き容量が不足しています。空きを増やしてから、もう一度お試しください。',
+    interrupted: '地図の生成中にアプリが終了しました。端末のメモリが不足していた可能性があります。',
+    unknown:
+      'シミュレーションが途中で停止しました。再試行するか、別のシードをお試しください。設定からレポートを送信できます。',
+    smallerSizeAdvice: 'サイズを小さくすると、必要なメモリが大きく減ります。',
+    retrySmaller: '{{size}}サイズで試す',
+  },
+};

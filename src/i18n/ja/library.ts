@@ -1,0 +1,67 @@
+import type { library as english } from '../en/library';
+import type { Translation } from '../translation';
+
+export const library: Translation<typeof english> = {
+  title: 'ライブラリ',
+  subtitle: 'つくった世界がここに並びます',
+  mapCount_other: '{{count, number}}枚の地図',
+  untitled: '未完成の地図',
+  regionOf: '{{planet}}の地域',
+  hint: '地図を長押しすると、名前の変更、複製、バックアップ、削除ができます。',
+  loadFailed: 'ライブラリを開けません',
+  empty: {
+    title: 'まだ地図がありません',
+    message: 'プレートの衝突や手描きのスケッチから、最初の世界をつくってみましょう。',
+    create: '地図を作成',
+  },
+  search: {
+    label: '地図を検索',
+    noResultsTitle: '地図が見つかりません',
+    noResultsMessage: '別の名前、作成方法、シードでお試しください。',
+  },
+  options: '並べ替えとバックアップ',
+  sort: { title: '並べ替え', updatedAt: '更新日順', createdAt: '作成日順', name: '名前順' },
+  problems: {
+    failed: '失敗・タップで再試行',
+    interrupted: '中断・タップで再試行',
+    damagedMap: '破損した地図',
+    newerVersion: '更新が必要',
+    unreadable: '開けません',
+  },
+  actions: {
+    open: '「{{name}}」のオプション',
+    duplicate: '複製',
+    duplicating: '複製中',
+    duplicated: '「{{name}}」を追加しました',
+    copySuffix: 'のコピー',
+    withRegions_other: '{{count, number}}件の地域を含む',
+    nameLabel: '地図の名前',
+  },
+  delete: {
+    title: '「{{name}}」を削除しますか？',
+    unnamedTitle: 'この地図を削除しますか？',
+    message: '地図と編集内容がこの端末から削除されます。この操作は取り消せません。',
+    planetMessage_other:
+      'この惑星の地域の地図{{count, number}}枚は、独立した地図として残せます。削除は取り消せません。',
+    keepRegions: '惑星だけを削除',
+    withRegions: '惑星と地域を削除',
+    done: '地図を削除しました',
+  },
+  backup: {
+    title: 'バックアップ',
+    backUpMap: 'バックアップ',
+    backUpLibrary: 'すべてバックアップ',
+    description: 'どの端末でも読み込める .landfold ファイルにまとめます。',
+    share: '共有',
+    saveToFiles: 'ファイルに保存',
+    exporting: 'バックアップ中',
+    saved: 'バックアップを保存しました',
+    import: 'バックアップを読み込む',
+    importDescription: '今ある地図は上書きされません。',
+    importing: '読み込み中',
+    keepOpen: '完了するまでアプリを開いたままにしてください。',
+    imported_other: '{{count, number}}枚の地図を読み込みました',
+    importFailed: '読み込めませんでした',
+    exportFailed: 'バックアップに失敗しました',
+  },
+};

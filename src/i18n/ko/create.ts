@@ -1,0 +1,107 @@
+import type { create as english } from '../en/create';
+import type { Translation } from '../translation';
+
+export const create: Translation<typeof english> = {
+  title: '만들기',
+  subtitle: '어떤 방법으로 세계를 시작할까요?',
+  privacy: '모든 지도는 이 기기에서 만들고 보관해요.',
+  modeDescriptions: {
+    random: '판을 충돌시켜 새 대륙을 만들어요.',
+    outline: '해안선을 그리거나 찍으면 그 모양대로 땅이 솟아요.',
+    fromMap: '색칠한 지도를 그림 그대로 재현해요.',
+    planet: '행성 전체를 만든 뒤 원하는 지역을 자세히 그려요.',
+  },
+  modeTitles: {
+    random: '무작위 대륙',
+    outline: '윤곽선으로 만들기',
+    fromMap: '지도로 만들기',
+    planet: '새 행성',
+    planetRegion: '지역 상세 지도',
+  },
+  parameters: {
+    seed: '시드',
+    size: '크기',
+    massifStrength: '산악 융기 강도',
+    inlandRanges: '내륙 산맥',
+    windDirection: '풍향',
+    placeNames: '지명 언어',
+  },
+  sections: { land: '지형', climate: '기후' },
+  effects: {
+    seed: '시드와 설정이 같으면 같은 세계가 나와요.',
+    size: '가로 {{width}}. 넓을수록 나라도 많아져요.',
+    massifStrength: '판이 부딪치는 곳이 솟는 높이예요.',
+    inlandRanges: '내륙을 가로지르는 산맥의 수예요.',
+    wind: '{{windward}} 비탈에 비가 내리고 산맥 너머에는 사막이 생겨요.',
+    placeNames: '나라, 도시, 강의 이름에 쓸 언어예요.',
+  },
+  rollSeed: '새 시드 뽑기',
+  seedProblems: {
+    empty: '시드를 입력하거나 주사위를 굴려 주세요.',
+    negative: '시드는 0 이상이어야 해요.',
+    fractional: '소수점 없이 정수로 입력해 주세요.',
+    tooLarge: '시드는 {{max, number}}까지 입력할 수 있어요.',
+    notANumber: '숫자만 입력해 주세요.',
+  },
+  northInitial: '북',
+  windFrom: {
+    north: '북풍',
+    northeast: '북동풍',
+    east: '동풍',
+    southeast: '남동풍',
+    south: '남풍',
+    southwest: '남서풍',
+    west: '서풍',
+    northwest: '북서풍',
+  },
+  latitudeWinds:
+    '바람은 위도에 따라 불어요. 30°까지는 무역풍, 60°까지는 편서풍, 그 너머는 극동풍이에요.',
+  regionNote:
+    '해안선과 큰 강, 나라는 {{planet, particle(pair: 을/를)}} 그대로 따라요. 아래 설정은 세부 지형만 바꿔요.',
+  regenerateNote: '새 지도를 만들어요. {{name, particle(pair: 은/는)}} 보관함에 그대로 남아요.',
+  planetMissing: {
+    title: '행성을 찾을 수 없어요',
+    message: '지역 지도는 행성을 바탕으로 만드는데, 이 지역의 행성이 보관함에 없어요.',
+  },
+  generate: '생성하기',
+  progress: {
+    title: '세계를 빚는 중',
+    preview: '시뮬레이션 실시간 화면',
+    saving: '지도를 보관함에 저장하고 있어요',
+    stages: {
+      plates: '판',
+      collision: '충돌',
+      geology: '지질',
+      climate: '기후',
+      erosion: '침식',
+      rivers: '하천',
+      settlement: '정착',
+      roads: '도로',
+    },
+    activities: {
+      plates: '판이 움직이고 있어요',
+      collision: '산맥이 솟아오르고 있어요',
+      geology: '암석 속에 광맥이 생기고 있어요',
+      climate: '바람이 비를 실어 나르고 있어요',
+      erosion: '물이 골짜기를 깎고 있어요',
+      rivers: '강이 바다로 흘러가고 있어요',
+      settlement: '나라가 들어서고 있어요',
+      roads: '도시 사이에 길이 나고 있어요',
+    },
+    stageStates: {
+      done: '{{stage}}, 완료',
+      current: '{{stage}}, 진행 중',
+      pending: '{{stage}}, 대기 중',
+    },
+  },
+  failure: {
+    title: '지도를 완성하지 못했어요',
+    outOfMemory: '기기의 메모리가 부족해요. 다른 앱을 닫고 다시 시도해 주세요.',
+    storageFull: '기기의 저장 공간이 부족해요. 공간을 확보한 뒤 다시 시도해 주세요.',
+    interrupted: '지도를 만드는 도중에 앱이 종료됐어요. 기기의 메모리가 부족했을 수 있어요.',
+    unknown:
+      '시뮬레이션이 갑자기 멈췄어요. 다시 시도하거나 시드를 바꿔 보세요. 설정에서 오류 보고서를 보낼 수 있어요.',
+    smallerSizeAdvice: '크기를 줄이면 메모리를 훨씬 적게 써요.',
+    retrySmaller: '{{size, particle(pair: 으로/로)}} 만들기',
+  },
+};

@@ -1,0 +1,67 @@
+import type { library as english } from '../en/library';
+import type { Translation } from '../translation';
+
+export const library: Translation<typeof english> = {
+  title: '보관함',
+  subtitle: '내가 만든 세계가 모이는 곳',
+  mapCount_other: '지도 {{count, number}}개',
+  untitled: '미완성 지도',
+  regionOf: '{{planet}}의 지역',
+  hint: '지도를 길게 누르면 이름 변경, 복제, 백업, 삭제를 할 수 있어요.',
+  loadFailed: '보관함을 열지 못했어요',
+  empty: {
+    title: '아직 지도가 없어요',
+    message: '판을 충돌시키거나 직접 그린 그림에서 시작해 보세요. 금세 새 세계가 생겨요.',
+    create: '지도 만들기',
+  },
+  search: {
+    label: '지도 검색',
+    noResultsTitle: '일치하는 지도가 없어요',
+    noResultsMessage: '다른 이름이나 생성 방식, 시드로 찾아보세요.',
+  },
+  options: '정렬 및 백업',
+  sort: { title: '정렬', updatedAt: '최근 수정순', createdAt: '최근 생성순', name: '이름순' },
+  problems: {
+    failed: '실패 · 눌러서 재시도',
+    interrupted: '중단 · 눌러서 재시도',
+    damagedMap: '손상된 지도',
+    newerVersion: '업데이트 필요',
+    unreadable: '열 수 없어요',
+  },
+  actions: {
+    open: '{{name}} 옵션',
+    duplicate: '복제',
+    duplicating: '복제하는 중',
+    duplicated: '{{name, particle(pair: 을/를)}} 추가했어요',
+    copySuffix: ' 사본',
+    withRegions_other: '지역 {{count, number}}개 포함',
+    nameLabel: '지도 이름',
+  },
+  delete: {
+    title: '{{name, particle(pair: 을/를)}} 삭제할까요?',
+    unnamedTitle: '이 지도를 삭제할까요?',
+    message: '지도와 편집한 내용이 모두 이 기기에서 지워져요. 되돌릴 수 없어요.',
+    planetMessage_other:
+      '이 행성의 상세 지역 {{count, number}}개는 독립된 지도로 남길 수 있어요. 삭제하면 되돌릴 수 없어요.',
+    keepRegions: '행성만 삭제',
+    withRegions: '행성과 지역 모두 삭제',
+    done: '지도를 삭제했어요',
+  },
+  backup: {
+    title: '백업',
+    backUpMap: '백업',
+    backUpLibrary: '모든 지도 백업',
+    description: '어느 기기에서나 가져올 수 있는 .landfold 파일로 저장해요.',
+    share: '공유',
+    saveToFiles: '파일에 저장',
+    exporting: '백업하는 중',
+    saved: '백업을 저장했어요',
+    import: '백업 가져오기',
+    importDescription: '기존 지도는 그대로 두고 추가해요.',
+    importing: '가져오는 중',
+    keepOpen: '끝날 때까지 앱을 열어 두세요.',
+    imported_other: '지도 {{count, number}}개를 가져왔어요',
+    importFailed: '백업을 가져오지 못했어요',
+    exportFailed: '백업을 만들지 못했어요',
+  },
+};

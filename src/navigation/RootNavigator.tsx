@@ -1,0 +1,27 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { ParametersScreen } from '@screens/create/ParametersScreen';
+import { ProgressScreen } from '@screens/create/ProgressScreen';
+import { CrashReportScreen } from '@screens/settings/CrashReportScreen';
+
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator(): ReactElement {
+  return (
+    // iOS 26 lets the back swipe start anywhere by default, where it would compete with sliders.
+    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Parameters" component={ParametersScreen} />
+      <Stack.Screen
+        name="Progress"
+        component={ProgressScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name="CrashReport" component={CrashReportScreen} />
+    </Stack.Navigator>
+  );
+}

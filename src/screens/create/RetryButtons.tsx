@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@components/Button';
+import type { MapProject, MapSize } from '@model/project';
+
+import { getSuggestedSize } from './generationFailure';
+
+interface RetryButtonsProps {
+  project: MapProject;
+  onRetry: (size?: MapSize) => void;
+}
+
+/** Retry for a failed map, and a smaller size if memory may have been the cause. */
+export function RetryButtons({ project, onRetry }: RetryButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const size = getSuggestedSize(project);
+  return (
+    <>
+      <Button testID="retry" icon="refresh" label={t('common.retry')} onPress={() => onRetry()} />
+      {size && (
+        <Button
+          variant="secondary"
+          icon="contract"
+          label={t('create.failure.retrySmaller', { size: t(`common.sizes.${size}`) })}
+          onPress={() => onRetry(size)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import {
+  AlphaType,
+  Canvas,
+  ColorType,
+  Image,
+  MitchellCubicSampling,
+  Skia,
+  type SkImage,
+} from '@shopify/react-native-skia';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@components/Icon';
+import { createThemedStyles } from '@hooks/useTheme';
+import type { RgbaImage } from '@model/generationRequest';
+import { RADIUS } from '@theme/tokens';
+
+/** Frames arrive in bursts. Each stays this long, so that the plates are seen to move. */
+const FRAME_DURATION_MS = 90;
+const BYTES_PER_PIXEL = 4;
+
+function createFrameImage({ width, height, pixels }: RgbaImage): SkImage | null {
+  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
+  return Skia.Image.MakeImage(info, Skia.Data.fromBytes(pixels), width * BYTES_PER_PIXEL);
+}
+
+function useCurrentFrame(frames: RgbaImage[]): RgbaImage | undefined {
+  const [frameIndex, setFrameIndex] = useState(0);
+  const hasNextFrame = frameIndex + 1 < frames.length;
+  useEffect(() => {
+    if (!hasNextFrame) return undefined;
+    const timer = setTimeout(() => setFrameIndex(frameIndex + 1), FRAME_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [frameIndex, hasNextFrame]);
+  return frames[frameIndex];
+}
+
+interface SimulationViewProps {
+  frames: RgbaImage[];
+  aspectRatio: number;
+}
+
+/** Plays the generator's own pictures of its coarse grids as they arrive. */
+export function SimulationView({ frames, aspectRatio }: SimulationViewProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const frame = useCurrentFrame(frames);
+  // Left to the garbage collector: the UI thread may still be drawing the previous image.
+  const image = useMemo(() => (frame ? createFrameImage(frame) : null), [frame]);
+  return (
+    <View
+      testID={image ? 'simulation-frame' : undefined}
+      accessible
+      role="img"
+      aria-label={t('create.progress.preview')}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={[styles.view, { aspectRatio }]}
+    >
+      <Icon name="earth" size={56} color="outline" />
+      <Canvas style={StyleSheet.absoluteFill}>
+        <Image
+          image={image}
+          width={width}
+          height={height}
+          fit="cover"
+          sampling={MitchellCubicSampling}
+        />
+      </Canvas>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  view: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surfaceSunken,
+    overflow: 'hidden',
+  },
+}));

@@ -1,0 +1,55 @@
+import { i18n } from '@i18n/i18n';
+import type { MapProject } from '@model/project';
+import { requestChoice } from '@store/dialogStore';
+import { deleteProject, duplicateProject, useLibraryStore } from '@store/libraryStore';
+import { showErrorToast, showToast } from '@store/toastStore';
+
+import { countRegions, getCopyName } from './libraryQueries';
+
+/** Duplicates the map under an unused name and tells the user the outcome. */
+export async function duplicateMap(project: MapProject): Promise<void> {
+  const usedNames = useLibraryStore.getState().projects.map(({ name }) => name);
+  const name = getCopyName(project.name, i18n.t('library.actions.copySuffix'), usedNames);
+  try {
+    await duplicateProject(project.id, name);
+    showToast({ message: i18n.t('library.actions.duplicated', { name }), tone: 'success' });
+  } catch (error) {
+    showErrorToast(error);
+  }
+}
+
+function requestDeleteOptions(
+  id: string,
+  name?: string,
+): Promise<{ keepRegions: boolean } | undefined> {
+  const { t } = i18n;
+  const title = name ? t('library.delete.title', { name }) : t('library.delete.unnamedTitle');
+  const regionCount = countRegions(useLibraryStore.getState().projects, id);
+  if (regionCount === 0) {
+    return requestChoice({
+      title,
+      message: t('library.delete.message'),
+      choices: [{ value: { keepRegions: false }, label: t('common.delete'), variant: 'danger' }],
+    });
+  }
+  return requestChoice<{ keepRegions: boolean }>({
+    title,
+    message: t('library.delete.planetMessage', { count: regionCount }),
+    choices: [
+      { value: { keepRegions: true }, label: t('library.delete.keepRegions') },
+      { value: { keepRegions: false }, label: t('library.delete.withRegions'), variant: 'danger' },
+    ],
+  });
+}
+
+/** Asks first, and for a planet whether to keep its regions. A damaged map has no `name`. */
+export async function confirmAndDeleteMap(id: string, name?: string): Promise<void> {
+  const options = await requestDeleteOptions(id, name);
+  if (!options) return;
+  try {
+    await deleteProject(id, options);
+    showToast({ message: i18n.t('library.delete.done'), tone: 'success' });
+  } catch (error) {
+    showErrorToast(error);
+  }
+}
