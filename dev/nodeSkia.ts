@@ -12,6 +12,7 @@ const FONT_FILES = {
   bold: '@expo-google-fonts/alegreya/700Bold/Alegreya_700Bold.ttf',
   italic: '@expo-google-fonts/alegreya/500Medium_Italic/Alegreya_500Medium_Italic.ttf',
   hangul: '@expo-google-fonts/nanum-myeongjo/700Bold/NanumMyeongjo_700Bold.ttf',
+  japanese: '@expo-google-fonts/sawarabi-mincho/400Regular/SawarabiMincho_400Regular.ttf',
 };
 
 /** The app's Skia API on CanvasKit, which draws on the CPU. */

@@ -7,9 +7,11 @@ export type SkiaApi = typeof SkiaModule.Skia;
 // members that drawing uses; the type checker compares each number with the package's.
 type Members<Enum, Name extends keyof Enum> = Pick<Enum, Name>;
 
-export const AlphaType: Members<typeof SkiaModule.AlphaType, 'Opaque'> = { Opaque: 1 };
-export const BlendMode: Members<typeof SkiaModule.BlendMode, 'Src' | 'Modulate'> = {
-  Src: 1,
+export const AlphaType: Members<typeof SkiaModule.AlphaType, 'Opaque' | 'Premul'> = {
+  Opaque: 1,
+  Premul: 2,
+};
+export const BlendMode: Members<typeof SkiaModule.BlendMode, 'Modulate'> = {
   Modulate: 13,
 };
 export const ClipOp: Members<typeof SkiaModule.ClipOp, 'Difference' | 'Intersect'> = {
@@ -21,12 +23,13 @@ export const FilterMode: Members<typeof SkiaModule.FilterMode, 'Nearest' | 'Line
   Nearest: 0,
   Linear: 1,
 };
+export const FontHinting: Members<typeof SkiaModule.FontHinting, 'None'> = { None: 0 };
 export const MipmapMode: Members<typeof SkiaModule.MipmapMode, 'None'> = { None: 0 };
 export const PaintStyle: Members<typeof SkiaModule.PaintStyle, 'Stroke'> = { Stroke: 1 };
-export const PathVerb: Members<typeof SkiaModule.PathVerb, 'Move' | 'Line' | 'Quad' | 'Close'> = {
+export const PathVerb: Members<typeof SkiaModule.PathVerb, 'Move' | 'Line' | 'Cubic' | 'Close'> = {
   Move: 0,
   Line: 1,
-  Quad: 2,
+  Cubic: 4,
   Close: 5,
 };
 export const StrokeCap: Members<typeof SkiaModule.StrokeCap, 'Round'> = { Round: 1 };

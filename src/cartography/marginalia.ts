@@ -1,0 +1,57 @@
+import { minBy, range, sumBy } from 'es-toolkit';
+
+import type { GridSize, Point, Rect } from '@model/geometry';
+import { isFlooded } from '@model/water';
+import type { WorldMap } from '@model/worldMap';
+
+/** A title, compass rose, legend or scale bar. Its size is in cells. */
+export interface MarginItem extends GridSize {
+  /** Where it goes if all corners are equally open: 0 is left or top, 1 is right or bottom. */
+  preferredAnchor: Point;
+}
+
+const ANCHORS: Point[] = [
+  [0, 0],
+  [1, 0],
+  [0, 1],
+  [1, 1],
+  [0.5, 0],
+  [0.5, 1],
+  [0, 0.5],
+  [1, 0.5],
+];
+const PROBES_PER_SIDE = 8;
+
+function countLandProbes(map: WorldMap, { x, y, width, height }: Rect): number {
+  const shares = range(PROBES_PER_SIDE).map((index) => index / (PROBES_PER_SIDE - 1));
+  return sumBy(shares, (shareY) =>
+    sumBy(shares, (shareX) =>
+      Number(!isFlooded(map, { x: x + shareX * width, y: y + shareY * height })),
+    ),
+  );
+}
+
+function doRectsOverlap(first: Rect, second: Rect): boolean {
+  return (
+    first.x < second.x + second.width &&
+    second.x < first.x + first.width &&
+    first.y < second.y + second.height &&
+    second.y < first.y + first.height
+  );
+}
+
+/** Gives each item, in order, the free position `inset` cells from the edge that hides least land. */
+export function placeMarginItems(map: WorldMap, items: MarginItem[], inset: number): Rect[] {
+  const placed: Rect[] = [];
+  for (const { width, height, preferredAnchor } of items) {
+    const candidates = [preferredAnchor, ...ANCHORS].map((anchor) => ({
+      x: inset + anchor[0] * (map.grid.width - 2 * inset - width),
+      y: inset + anchor[1] * (map.grid.height - 2 * inset - height),
+      width,
+      height,
+    }));
+    const free = candidates.filter((rect) => !placed.some((other) => doRectsOverlap(rect, other)));
+    placed.push(minBy(free, (rect) => countLandProbes(map, rect)) ?? candidates[0]);
+  }
+  return placed;
+}

@@ -1,0 +1,133 @@
+import type { GridSize } from '@model/geometry';
+import type { JobContext } from '@model/jobContext';
+
+/** The summits on which Sepia draws mountains and hills, by peak index, most prominent first. */
+export interface Peaks {
+  cellIndices: Int32Array;
+  /** A blend of local relief and elevation, in metres. It selects the symbol. */
+  prominences: Float32Array;
+  /** The smallest zoom step at which the peak's symbol has room. */
+  minZoomSteps: Int32Array;
+}
+
+interface Summit {
+  x: number;
+  y: number;
+  prominence: number;
+  minZoomStep: number;
+}
+
+const MIN_ZOOM_STEP = -5;
+const MAX_ZOOM_STEP = 8;
+const NOT_PLACED = MAX_ZOOM_STEP + 1;
+
+/** Each block of cells offers its highest cell as a summit. */
+const BLOCK_CELLS = 3;
+/** Local relief is measured against the cells this far away. */
+const RELIEF_RADIUS_CELLS = 4;
+const MIN_SUMMIT_ELEVATION = 120;
+const ELEVATION_WEIGHT = 0.12;
+export const MIN_HILL_PROMINENCE = 190;
+export const MIN_MOUNTAIN_PROMINENCE = 520;
+/** The half axes of the ellipse that a symbol keeps free, as shares of the mountain width. */
+const CLEARANCE = { x: 0.62, y: 0.36 };
+
+/** Symbols are laid out for steps of scale, each larger than the last by the square root of two. */
+export function getZoomStep(scale: number): number {
+  return Math.max(MIN_ZOOM_STEP, Math.min(MAX_ZOOM_STEP, Math.round(2 * Math.log2(scale))));
+}
+
+export function getZoomStepScale(zoomStep: number): number {
+  return 2 ** (zoomStep / 2);
+}
+
+/** In screen points. It grows more slowly than the map, so zooming in reveals more peaks. */
+export function getMountainWidth(zoomStep: number): number {
+  return 23 * getZoomStepScale(zoomStep) ** 0.42;
+}
+
+function findHighestCell(elevation: Float32Array, width: number, center: number): number {
+  let highest = center;
+  for (let rowCenter = center - width; rowCenter <= center + width; rowCenter += width) {
+    for (let index = rowCenter - 1; index <= rowCenter + 1; index++) {
+      if (elevation[index] > elevation[highest]) highest = index;
+    }
+  }
+  return highest;
+}
+
+/** How far the ground falls on both sides of the cell, along the axis where it falls most. */
+function measureRidgeHeight(elevation: Float32Array, axisSteps: number[], index: number): number {
+  let lowestFlank = elevation[index];
+  for (let axis = 0; axis < axisSteps.length; axis++) {
+    const before = elevation[index - axisSteps[axis]];
+    const after = elevation[index + axisSteps[axis]];
+    const isRidge = before < elevation[index] && after < elevation[index];
+    const flank = (before + after) / 2;
+    if (isRidge && flank < lowestFlank) lowestFlank = flank > 0 ? flank : 0;
+  }
+  return elevation[index] - lowestFlank;
+}
+
+function findSummits({ width, height }: GridSize, elevation: Float32Array): Summit[] {
+  const axisSteps = [1, width, width + 1, width - 1].map((step) => step * RELIEF_RADIUS_CELLS);
+  const margin = RELIEF_RADIUS_CELLS + 1;
+  const summits: Summit[] = [];
+  for (let y = margin; y < height - margin; y += BLOCK_CELLS) {
+    for (let x = margin; x < width - margin; x += BLOCK_CELLS) {
+      if (elevation[y * width + x] < MIN_SUMMIT_ELEVATION) continue;
+      const index = findHighestCell(elevation, width, y * width + x);
+      const ridgeHeight = measureRidgeHeight(elevation, axisSteps, index);
+      // Elevation at most triples the ridge height, so that a high plateau stays free of mountains.
+      const prominence =
+        ridgeHeight + Math.min(2 * ridgeHeight, ELEVATION_WEIGHT * elevation[index]);
+      if (prominence < MIN_HILL_PROMINENCE) continue;
+      const column = index % width;
+      summits.push({ x: column, y: (index - column) / width, prominence, minZoomStep: NOT_PLACED });
+    }
+  }
+  return summits.sort(
+    (first, second) =>
+      second.prominence - first.prominence || first.y - second.y || first.x - second.x,
+  );
+}
+
+/** Places at `zoomStep` each summit that the symbols of the more prominent ones leave free. */
+function placeSummits(grid: GridSize, summits: Summit[], zoomStep: number): void {
+  const widthCells = getMountainWidth(zoomStep) / getZoomStepScale(zoomStep);
+  // With buckets of half the clearance, a symbol blocks the 3 by 3 buckets round it.
+  const bucketWidth = (widthCells * CLEARANCE.x) / 1.5;
+  const bucketHeight = (widthCells * CLEARANCE.y) / 1.5;
+  const columnCount = Math.ceil(grid.width / bucketWidth) + 2;
+  const isBlocked = new Uint8Array(columnCount * (Math.ceil(grid.height / bucketHeight) + 2));
+  const getBucket = ({ x, y }: Summit): number =>
+    ((y / bucketHeight + 1) | 0) * columnCount + ((x / bucketWidth + 1) | 0);
+  const blockAround = (bucket: number): void => {
+    for (let center = bucket - columnCount; center <= bucket + columnCount; center += columnCount) {
+      isBlocked[center - 1] = isBlocked[center] = isBlocked[center + 1] = 1;
+    }
+  };
+  summits.forEach((summit) => {
+    if (summit.minZoomStep < zoomStep) blockAround(getBucket(summit));
+  });
+  summits.forEach((summit) => {
+    const bucket = getBucket(summit);
+    if (isBlocked[bucket]) return;
+    summit.minZoomStep = zoomStep;
+    blockAround(bucket);
+  });
+}
+
+export function findPeaks(grid: GridSize, elevation: Float32Array, context: JobContext): Peaks {
+  const summits = findSummits(grid, elevation);
+  for (let zoomStep = MIN_ZOOM_STEP; zoomStep <= MAX_ZOOM_STEP; zoomStep++) {
+    context.throwIfCancelled();
+    placeSummits(grid, summits, zoomStep);
+  }
+  const placed = summits.filter(({ minZoomStep }) => minZoomStep !== NOT_PLACED);
+  return {
+    cellIndices: new Int32Array(placed.map(({ x, y }) => y * grid.width + x)),
+    prominences: new Float32Array(placed.map(({ prominence }) => prominence)),
+    minZoomSteps: new Int32Array(placed.map(({ minZoomStep }) => minZoomStep)),
+  };
+}

@@ -1,0 +1,87 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { delay } from 'es-toolkit';
+
+import { throwIfAborted } from '@model/errors';
+import type { GridSize } from '@model/geometry';
+import type { DistanceUnit, ViewSettings } from '@model/viewSettings';
+import type { WorldMap } from '@model/worldMap';
+
+import type { DrawOptions } from './drawMap';
+import type { LegendKey } from './legend';
+import { renderImage } from './renderImage';
+import type { Scene } from './scene';
+import { createTargetSurface, drawTile, getTiles } from './tileRenderer';
+
+/** Pixels per cell. */
+export const EXPORT_SCALES = [1, 2, 4] as const;
+
+interface ExportOptions {
+  map: WorldMap;
+  viewSettings: ViewSettings;
+  title: string;
+  /** One of `EXPORT_SCALES`. */
+  scale: number;
+  distanceUnit: DistanceUnit;
+  getLegendText: (key: LegendKey) => string;
+}
+
+interface ExportControls {
+  onProgress?: (fraction: number) => void;
+  signal?: AbortSignal;
+}
+
+export function getExportSize(grid: GridSize, scale: number): GridSize {
+  return { width: grid.width * scale, height: grid.height * scale };
+}
+
+function getDrawOptions(options: ExportOptions): DrawOptions {
+  const { map, viewSettings, title, distanceUnit, getLegendText } = options;
+  // A higher resolution is shared equally between sharper lines and room for more labels.
+  const pixelRatio = Math.sqrt(options.scale);
+  const scale = options.scale / pixelRatio;
+  const viewport = { x: 0, y: 0, scale, ...getExportSize(map.grid, scale) };
+  return {
+    map,
+    viewSettings,
+    title,
+    viewport,
+    pixelRatio,
+    mapKey: { distanceUnit, getLegendText },
+  };
+}
+
+/** The whole map as a raster image, which the caller disposes. Other work runs between tiles. */
+export async function renderExportImage(
+  scene: Scene,
+  { onProgress, signal, ...options }: ExportOptions & ExportControls,
+): Promise<SkImage> {
+  const drawOptions = getDrawOptions(options);
+  const size = getExportSize(options.map.grid, options.scale);
+  const tiles = getTiles(size);
+  const target = createTargetSurface(scene.skia, size);
+  try {
+    for (const [index, tile] of tiles.entries()) {
+      await delay(0);
+      throwIfAborted(signal);
+      drawTile(target, scene, drawOptions, tile);
+      onProgress?.((index + 1) / tiles.length);
+    }
+    // On a phone the snapshot takes over the surface's pixels, so the image is in memory only once.
+    return target.makeImageSnapshot();
+  } finally {
+    target.dispose();
+  }
+}
+
+/** The picture that `renderExportImage` makes, reduced to `widthPixels`. The caller disposes it. */
+export function renderExportPreview(
+  scene: Scene,
+  options: ExportOptions,
+  widthPixels: number,
+): SkImage {
+  const drawOptions = getDrawOptions(options);
+  return renderImage(scene, {
+    ...drawOptions,
+    pixelRatio: widthPixels / drawOptions.viewport.width,
+  });
+}

@@ -1,0 +1,80 @@
+import type { SkPath } from '@shopify/react-native-skia';
+
+import { type BorderLevel, getBorderArcs } from '@cartography/lines/outlines';
+import type { Line } from '@cartography/lines/projection';
+import { getZoomLevel, isZoomAtLeast } from '@cartography/zoomLevels';
+import { UNIT_LEVELS, type UnitLevel } from '@model/politics';
+import type { ZoomLevel } from '@model/viewSettings';
+
+import type { DrawContext } from '../drawContext';
+import { type Stroke, withOpacity } from '../painter';
+import { ClipOp } from '../skiaApi';
+
+const BORDER_MIN_ZOOM: Record<BorderLevel, ZoomLevel> = {
+  country: 'overview',
+  province: 'regional',
+  commandery: 'detail',
+  county: 'regional',
+};
+
+const EMPHASIZED_BORDER_WIDTHS: Record<UnitLevel, number> = {
+  country: 1.5,
+  province: 0.95,
+  commandery: 0.6,
+};
+const COUNTY_BORDER = { width: 0.35, opacity: 0.3 };
+
+function strokeLines(context: DrawContext, lines: Line[], strokes: Stroke[]): void {
+  if (lines.length === 0) return;
+  const path = context.painter.createCurves(lines);
+  strokes.forEach((stroke) => context.painter.strokePath(path, stroke, context.lineWeight));
+}
+
+function strokeBorders(context: DrawContext, level: BorderLevel, strokes: Stroke[]): void {
+  const lines = context.arcProjector.projectArcs(getBorderArcs(context.map)[level]);
+  strokeLines(context, lines, strokes);
+}
+
+function isBorderLevelShown({ viewport }: DrawContext, level: BorderLevel): boolean {
+  return isZoomAtLeast(getZoomLevel(viewport.scale), BORDER_MIN_ZOOM[level]);
+}
+
+/** The clip ends each river exactly at the current coast, and hides lakes that the sea covers. */
+export function drawInlandWater(context: DrawContext, land: SkPath): void {
+  const { painter, style, lines, lineWeight } = context;
+  painter.isolateState(() => {
+    painter.canvas.clipPath(land, ClipOp.Intersect, true);
+    for (const reaches of lines.rivers) {
+      const stroke = { color: style.river.color, width: reaches.width };
+      painter.strokePath(painter.createCurves(reaches.lines), stroke, style.river.weight);
+    }
+    const lakes = painter.createCurves(lines.lakeShores);
+    painter.fillPath(lakes, style.lakeColor);
+    painter.strokePath(lakes, style.lakeShore, lineWeight);
+  });
+}
+
+export function drawRoads(context: DrawContext): void {
+  strokeLines(context, context.lines.roads.minor, context.style.roads.minor);
+  strokeLines(context, context.lines.roads.major, context.style.roads.major);
+}
+
+export function drawBorders(context: DrawContext): void {
+  UNIT_LEVELS.filter((level) => isBorderLevelShown(context, level))
+    .reverse()
+    .forEach((level) => strokeBorders(context, level, context.style.borders[level]));
+}
+
+/** Solid borders down to `emphasizedLevel` at any zoom, over the hairlines of the counties. */
+export function drawEmphasizedBorders(context: DrawContext, emphasizedLevel: UnitLevel): void {
+  const { ink } = context.style.symbols;
+  const levelCount = UNIT_LEVELS.indexOf(emphasizedLevel) + 1;
+  if (isBorderLevelShown(context, 'county')) {
+    const hairline = { color: withOpacity(ink, COUNTY_BORDER.opacity), width: COUNTY_BORDER.width };
+    const lowerLevels: BorderLevel[] = [...UNIT_LEVELS.slice(levelCount), 'county'];
+    lowerLevels.forEach((level) => strokeBorders(context, level, [hairline]));
+  }
+  for (const level of UNIT_LEVELS.slice(0, levelCount)) {
+    strokeBorders(context, level, [{ color: ink, width: EMPHASIZED_BORDER_WIDTHS[level] }]);
+  }
+}

@@ -1,0 +1,179 @@
+import type { SkCanvas } from '@shopify/react-native-skia';
+
+import { BIOME_COLORS } from '@cartography/biomeColors';
+import type { Line } from '@cartography/lines/projection';
+import { getReliefSize, type ReliefKind } from '@cartography/relief/reliefKinds';
+import { LANDMARK_KINDS } from '@model/landmarks';
+import { SETTLEMENT_KINDS } from '@model/politics';
+import { DEPOSIT_KINDS, type PlateBoundary, type RockName } from '@model/terrain';
+import type { MapStyleName } from '@model/viewSettings';
+import { isFlooded } from '@model/water';
+import type { WorldMap } from '@model/worldMap';
+
+import { drawReliefSymbol } from './artwork/reliefAtlas';
+import { drawBoundaryLines } from './layers/geologyLines';
+import { type ArtworkName, drawPointSymbol } from './layers/pointSymbols';
+import { type Painter, type Stroke, withOpacity, withPainter } from './painter';
+import type { SkiaApi } from './skiaApi';
+import { MAP_STYLES } from './styles/mapStyles';
+import type { MapStyle } from './styles/types';
+
+const RELIEF_SAMPLES = {
+  mountains: 'lowMountain',
+  hills: 'hill',
+  forest: 'broadleafGrove',
+  coniferForest: 'coniferGrove',
+  marsh: 'marsh',
+  desert: 'dune',
+} satisfies Record<string, ReliefKind>;
+
+type LineKey = keyof ReturnType<typeof getLineStrokes> | 'mineLine';
+
+export type LegendKey =
+  | ArtworkName
+  | RockName
+  | PlateBoundary['kind']
+  | LineKey
+  | keyof typeof BIOME_COLORS
+  | keyof typeof RELIEF_SAMPLES;
+
+export type Swatch =
+  | { kind: 'fill'; color: string }
+  | { kind: 'line'; strokes: Stroke[] }
+  | { kind: 'boundary'; boundaryKind: PlateBoundary['kind']; stroke: Stroke }
+  | { kind: 'symbol'; name: ArtworkName }
+  | { kind: 'relief'; reliefKind: ReliefKind };
+
+export interface LegendEntry {
+  key: LegendKey;
+  swatch: Swatch;
+}
+
+/** In screen points. */
+export const LEGEND_SWATCH_SIZE = { width: 28, height: 18 };
+
+const SWATCH_CENTER = { x: LEGEND_SWATCH_SIZE.width / 2, y: LEGEND_SWATCH_SIZE.height / 2 };
+const SWATCH_BOX = { x: 2, y: 2.5, width: 24, height: 13 };
+const SWATCH_LINE: Line = [
+  [SWATCH_BOX.x, SWATCH_CENTER.y],
+  [SWATCH_BOX.x + SWATCH_BOX.width, SWATCH_CENTER.y],
+];
+const SWATCH_LINE_WEIGHT = 1.3;
+const SWATCH_ZOOM_STEP = 1;
+const SYMBOL_RADII: Partial<Record<ArtworkName, number>> = { city: 6, town: 4.5, village: 3 };
+const DEFAULT_SYMBOL_RADIUS = 7;
+
+function getLineStrokes({
+  borders,
+  roads,
+  river,
+}: MapStyle): Record<
+  'countryBorder' | 'provinceBorder' | 'commanderyBorder' | 'majorRoad' | 'minorRoad' | 'river',
+  Stroke[]
+> {
+  return {
+    countryBorder: borders.country,
+    provinceBorder: borders.province,
+    commanderyBorder: borders.commandery,
+    majorRoad: roads.major,
+    minorRoad: roads.minor,
+    river: [{ color: river.color, width: river.weight }],
+  };
+}
+
+function createEntries<Key extends LegendKey, Value>(
+  values: Record<Key, Value> | undefined,
+  createSwatch: (value: Value, key: Key) => Swatch,
+): LegendEntry[] {
+  if (!values) return [];
+  const keys = Object.keys(values) as Key[];
+  return keys.map((key) => ({ key, swatch: createSwatch(values[key], key) }));
+}
+
+function createSymbolEntries(names: readonly ArtworkName[]): LegendEntry[] {
+  return names.map((name) => ({ key: name, swatch: { kind: 'symbol', name } }));
+}
+
+/** What only this style shows: its biomes, rocks, deposits, plate boundaries or drawn relief. */
+export function getThematicLegend(style: MapStyle): LegendEntry[] {
+  const { land, mineLine, plateBoundaries, isHandDrawn } = style;
+  const createFill = (color: string): Swatch => ({ kind: 'fill', color });
+  return [
+    ...createEntries(land.kind === 'landCover' ? BIOME_COLORS : undefined, createFill),
+    ...createEntries(land.kind === 'rock' ? land.rockColors : undefined, createFill),
+    ...createSymbolEntries(mineLine ? DEPOSIT_KINDS : []),
+    ...createEntries(mineLine && { mineLine }, (stroke) => ({ kind: 'line', strokes: [stroke] })),
+    ...createEntries(plateBoundaries, (stroke, boundaryKind) => ({
+      kind: 'boundary',
+      boundaryKind,
+      stroke,
+    })),
+    ...createEntries(isHandDrawn ? RELIEF_SAMPLES : undefined, (reliefKind) => ({
+      kind: 'relief',
+      reliefKind,
+    })),
+  ];
+}
+
+export function getLegend(map: WorldMap, styleName: MapStyleName): LegendEntry[] {
+  const style = MAP_STYLES[styleName];
+  const hasFlooded = map.politics.settlements.some((settlement) => isFlooded(map, settlement));
+  return [
+    ...getThematicLegend(style),
+    ...createSymbolEntries(['capital', ...SETTLEMENT_KINDS]),
+    ...createSymbolEntries(hasFlooded ? ['flooded'] : []),
+    ...createSymbolEntries(
+      LANDMARK_KINDS.filter((kind) => map.landmarks.some((landmark) => landmark.kind === kind)),
+    ),
+    ...createEntries(getLineStrokes(style), (strokes) => ({ kind: 'line', strokes })),
+  ];
+}
+
+export function drawSwatch(painter: Painter, style: MapStyle, swatch: Swatch): void {
+  const { canvas } = painter;
+  switch (swatch.kind) {
+    case 'fill': {
+      const outline = { color: withOpacity(style.symbols.ink, 0.6), width: 0.6 };
+      canvas.drawRect(SWATCH_BOX, painter.getFillPaint(swatch.color));
+      return canvas.drawRect(SWATCH_BOX, painter.getStrokePaint(outline));
+    }
+    case 'line':
+      return swatch.strokes.forEach((stroke) =>
+        painter.strokePath(painter.createPolylines([SWATCH_LINE]), stroke, SWATCH_LINE_WEIGHT),
+      );
+    case 'boundary':
+      return drawBoundaryLines(
+        painter,
+        { kind: swatch.boundaryKind, lines: [SWATCH_LINE] },
+        swatch.stroke,
+        1,
+      );
+    case 'symbol': {
+      const radius = SYMBOL_RADII[swatch.name] ?? DEFAULT_SYMBOL_RADIUS;
+      return drawPointSymbol(painter, style, swatch.name, { ...SWATCH_CENTER, radius });
+    }
+    case 'relief':
+      return painter.isolateState(() => {
+        const { height } = getReliefSize(swatch.reliefKind, SWATCH_ZOOM_STEP);
+        canvas.translate(SWATCH_CENTER.x, SWATCH_CENTER.y + height / 2);
+        drawReliefSymbol(painter, { kind: swatch.reliefKind, variant: 0 }, SWATCH_ZOOM_STEP);
+      });
+  }
+}
+
+/** Draws `swatch` at the origin on the style's paper, so that it reads in the dark theme too. */
+export function drawLegendSwatch(
+  canvas: SkCanvas,
+  skia: SkiaApi,
+  styleName: MapStyleName,
+  swatch: Swatch,
+): void {
+  const style = MAP_STYLES[styleName];
+  withPainter(skia, canvas, (painter) => {
+    canvas.drawRect(
+      { x: 0, y: 0, ...LEGEND_SWATCH_SIZE },
+      painter.getFillPaint(style.symbols.paper),
+    );
+    drawSwatch(painter, style, swatch);
+  });
+}

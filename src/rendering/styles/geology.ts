@@ -1,0 +1,71 @@
+import { OPEN_SEA_BAND_INDEX } from '../shaders/sea';
+import type { MapStyle } from './types';
+
+const DEPTH_COLORS = ['#edf4f5', '#e6f0f2', '#dfebef', '#d8e6ec', '#d2e2e9', '#c6d8e2'];
+
+export const GEOLOGY_STYLE: MapStyle = {
+  backgroundColor: DEPTH_COLORS[OPEN_SEA_BAND_INDEX],
+  marginColor: '#f7f4ec',
+  sea: { depthColors: DEPTH_COLORS, hasBands: true },
+  land: {
+    kind: 'rock',
+    reliefStrength: 0.55,
+    // Survey hues, except limestone, whose usual blue would read as water.
+    rockColors: {
+      oceanicBasalt: '#8f8a82',
+      granite: '#ee9a9c',
+      gneiss: '#e9bfd0',
+      greenstone: '#6fae7c',
+      schist: '#b79ac9',
+      andesite: '#e8855a',
+      floodBasalt: '#a8747c',
+      sandstone: '#ecc07f',
+      limestone: '#c5d8a0',
+      shale: '#b9b197',
+      alluvium: '#faf0b4',
+      evaporite: '#f8e9e0',
+    },
+  },
+  shoreStrokes: [],
+  coast: { color: '#2f4756', width: 0.7 },
+  lakeColor: '#dfebef',
+  lakeShore: { color: '#44799e', width: 0.5 },
+  river: { color: '#4783b0', weight: 0.85 },
+  borders: {
+    country: [{ color: '#33292499', width: 0.7, dash: [4, 2, 0.1, 2] }],
+    province: [{ color: '#33292459', width: 0.45, dash: [2.6, 1.9] }],
+    commandery: [{ color: '#3329244d', width: 0.5, dash: [0.1, 1.9] }],
+  },
+  roads: {
+    major: [
+      { color: '#4a3f3880', width: 1.5 },
+      { color: '#fffdf7', width: 0.8 },
+    ],
+    minor: [{ color: '#fffdf7cc', width: 0.6 }],
+  },
+  plateBoundaries: {
+    collision: { color: '#231a1c', width: 1.2 },
+    subduction: { color: '#27405e', width: 1.1 },
+    rift: { color: '#b3261e', width: 1.1 },
+    transform: { color: '#231a1cbf', width: 1, dash: [5, 3] },
+  },
+  mineLine: { color: '#5a1712', width: 0.9, dash: [0.1, 1.8] },
+  settlementArtwork: 'geometric',
+  symbols: {
+    ink: '#231a1c',
+    paper: '#fffdf7',
+    accent: '#231a1c',
+    water: '#2f6d9b',
+    landmark: '#fffdf7',
+  },
+  labels: {
+    halo: '#fffdf7d9',
+    seaHalo: '#dfebef99',
+    country: '#3b302c',
+    province: '#54463f',
+    settlement: '#1d1718',
+    water: '#2b5d84',
+    relief: '#4a2f1a',
+  },
+  hexGrid: { color: '#231a1c59', width: 0.6 },
+};

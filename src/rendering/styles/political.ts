@@ -1,0 +1,53 @@
+import { OPEN_SEA_BAND_INDEX } from '../shaders/sea';
+import type { MapStyle } from './types';
+
+const DEPTH_COLORS = ['#dcedf2', '#cfe5ee', '#c1dcea', '#b4d3e5', '#a8cae0', '#9bbfd9'];
+
+export const POLITICAL_STYLE: MapStyle = {
+  backgroundColor: DEPTH_COLORS[OPEN_SEA_BAND_INDEX],
+  marginColor: '#f3efe6',
+  sea: { depthColors: DEPTH_COLORS, hasBands: true },
+  land: { kind: 'nations', reliefStrength: 0.55 },
+  shoreStrokes: [{ color: '#5b93b826', width: 3.4 }],
+  coast: { color: '#3d6a8a', width: 0.7 },
+  lakeColor: '#cfe5ee',
+  lakeShore: { color: '#4a84ad', width: 0.55 },
+  river: { color: '#4a8bbb', weight: 1 },
+  borders: {
+    country: [
+      { color: '#4a3a4a66', width: 0.7 },
+      { color: '#43323f', width: 0.85, dash: [4, 2, 0.1, 2] },
+    ],
+    province: [
+      { color: '#ffffff59', width: 1.9 },
+      { color: '#54434fb3', width: 0.55, dash: [2.6, 1.7] },
+    ],
+    commandery: [{ color: '#54434f8c', width: 0.6, dash: [0.1, 1.7] }],
+  },
+  borderBand: { widths: [11, 7, 3.6], opacity: 0.27 },
+  roads: {
+    major: [
+      { color: '#fffaf0b3', width: 1.7 },
+      { color: '#b5452f', width: 0.75 },
+    ],
+    minor: [{ color: '#9c5a3ccc', width: 0.5 }],
+  },
+  settlementArtwork: 'geometric',
+  symbols: {
+    ink: '#2b2326',
+    paper: '#fffdf7',
+    accent: '#c22f2a',
+    water: '#2f6d9b',
+    landmark: '#e9c46a',
+  },
+  labels: {
+    halo: '#fffdf7d9',
+    seaHalo: '#c1dcea99',
+    country: '#3a2a38',
+    province: '#5f4a5a',
+    settlement: '#211b1d',
+    water: '#26608c',
+    relief: '#5c4330',
+  },
+  hexGrid: { color: '#2b232659', width: 0.6 },
+};

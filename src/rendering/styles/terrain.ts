@@ -1,0 +1,49 @@
+import { OPEN_SEA_BAND_INDEX } from '../shaders/sea';
+import type { MapStyle } from './types';
+
+const DEPTH_COLORS = ['#c4e6e6', '#a3d3e0', '#86bfd8', '#6ea9cd', '#5e98c2', '#3c6fa3'];
+
+export const TERRAIN_STYLE: MapStyle = {
+  backgroundColor: DEPTH_COLORS[OPEN_SEA_BAND_INDEX],
+  marginColor: '#f3efe6',
+  sea: { depthColors: DEPTH_COLORS, hasBands: false },
+  land: { kind: 'landCover', reliefStrength: 1 },
+  shoreStrokes: [{ color: '#f0fbf859', width: 3 }],
+  coast: { color: '#35657f', width: 0.55 },
+  lakeColor: '#9fd0e2',
+  lakeShore: { color: '#3a7aa6', width: 0.5 },
+  river: { color: '#3d83b8', weight: 1.1 },
+  borders: {
+    country: [
+      { color: '#8e3a6b38', width: 2.8 },
+      { color: '#6b2850d9', width: 0.7, dash: [4, 2, 0.1, 2] },
+    ],
+    province: [{ color: '#6b285080', width: 0.5, dash: [2.6, 1.9] }],
+    commandery: [{ color: '#6b285066', width: 0.55, dash: [0.1, 1.9] }],
+  },
+  roads: {
+    major: [
+      { color: '#fff6dc8c', width: 1.6 },
+      { color: '#a3452b', width: 0.7 },
+    ],
+    minor: [{ color: '#7a4a2cbf', width: 0.5 }],
+  },
+  settlementArtwork: 'geometric',
+  symbols: {
+    ink: '#231f1a',
+    paper: '#fffdf4',
+    accent: '#c22f2a',
+    water: '#1d527d',
+    landmark: '#f3dfae',
+  },
+  labels: {
+    halo: '#fbf8ead1',
+    seaHalo: '#a3d3e073',
+    country: '#47203a',
+    province: '#57384b',
+    settlement: '#1d1a16',
+    water: '#143f66',
+    relief: '#4a2f1a',
+  },
+  hexGrid: { color: '#1d1a1666', width: 0.6 },
+};

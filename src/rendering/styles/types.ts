@@ -1,0 +1,58 @@
+import type { Road, UnitLevel } from '@model/politics';
+import type { PlateBoundary, RockName } from '@model/terrain';
+
+import type { LabelPalette } from '../labels/labelLayer';
+import type { Stroke } from '../painter';
+
+interface SeaStyle {
+  /** From the shore to the trenches: one more than `DEPTH_BAND_LIMITS`. */
+  depthColors: string[];
+  /** Flat bands, or else a continuous blend over a shaded floor. */
+  hasBands: boolean;
+}
+
+type LandStyle =
+  | { kind: 'flat'; color: string }
+  | { kind: 'nations'; reliefStrength: number }
+  | { kind: 'landCover'; reliefStrength: number }
+  | { kind: 'rock'; reliefStrength: number; rockColors: Record<RockName, string> };
+
+/** The colours that artwork refers to by role. */
+export interface SymbolPalette {
+  ink: string;
+  paper: string;
+  accent: string;
+  water: string;
+  /** The body of a landmark. */
+  landmark: string;
+}
+
+/** Everything that tells one style from another. Colours are `#rrggbb` or `#rrggbbaa`. */
+export interface MapStyle {
+  /** The open sea, which continues beyond the grid. */
+  backgroundColor: string;
+  /** Surrounds a map that ends at a neatline. */
+  marginColor: string;
+  /** Without it, the sea is the background colour. */
+  sea?: SeaStyle;
+  land: LandStyle;
+  /** Drawn in order along the coast and under the land, so only their seaward half shows. */
+  shoreStrokes: Stroke[];
+  coast: Stroke;
+  lakeColor: string;
+  lakeShore: Stroke;
+  river: { color: string; weight: number };
+  /** Each border is its strokes drawn in order. */
+  borders: Record<UnitLevel, Stroke[]>;
+  /** Strokes of a deeper shade of each nation's colour, inside its border. */
+  borderBand?: { widths: number[]; opacity: number };
+  roads: Record<Road['rank'], Stroke[]>;
+  plateBoundaries?: Record<PlateBoundary['kind'], Stroke>;
+  mineLine?: Stroke;
+  settlementArtwork: 'geometric' | 'pictorial';
+  symbols: SymbolPalette;
+  labels: LabelPalette;
+  hexGrid: Stroke;
+  /** Drawn mountains and woods, aged paper, a frame, a compass rose and a title. */
+  isHandDrawn?: boolean;
+}
