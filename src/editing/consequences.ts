@@ -12,9 +12,13 @@ import type { PaintPayload } from './paint';
 import { getMovedCountyIds, listOwnerIds } from './units';
 
 /** An effect of an operation that the user did not ask for directly, and so is told about. */
-export type Consequence =
-  | { kind: 'disconnected' | 'landTransferred' | 'dissolved'; names: string[] }
-  | { kind: 'noteTransferred' | 'capitalChanged'; names: string[]; otherName: string };
+export interface Consequence {
+  kind: 'disconnected' | 'landTransferred' | 'dissolved' | 'noteTransferred' | 'capitalChanged';
+  /** The units that it affects. */
+  names: string[];
+  /** The country that took the note, or the new capital. */
+  otherName?: string;
+}
 
 /** The target and the units that gave it counties, where they are now in more pieces. */
 function listDisconnectedNames(before: WorldMap, after: WorldMap, payload: PaintPayload): string[] {

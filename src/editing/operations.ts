@@ -1,4 +1,5 @@
 import { updateRoads } from '@generation/roads/updateRoads';
+import { getById } from '@model/memoize';
 import type { WorldMap } from '@model/worldMap';
 
 import { mergeUnits, type MergePayload } from './merge';
@@ -33,14 +34,27 @@ export function applyOperation(map: WorldMap, operation: EditOperation): WorldMa
   }
 }
 
-/** Routes roads to the capitals founded since `base`, which is too slow for each operation. */
-export function finishOperations(base: WorldMap, edited: WorldMap): WorldMap {
-  return edited.politics.settlements
-    .slice(base.politics.settlements.length)
-    .reduce((map, { id }) => updatePolitics(map, { roads: updateRoads(map, id) }), edited);
+/** The capitals that operations have founded. They append settlements and remove none. */
+export function listFoundedSettlementIds(base: WorldMap, edited: WorldMap): number[] {
+  return edited.politics.settlements.slice(base.politics.settlements.length).map(({ id }) => id);
+}
+
+function connectSettlement(map: WorldMap, settlementId: number): WorldMap {
+  const { settlements, placementSeaLevel } = map.politics;
+  // Only a road to one of the user's settlements may cross what was sea at `placementSeaLevel`.
+  const seaLevel = getById(settlements, settlementId).isUserEdited
+    ? map.seaLevel
+    : Math.max(map.seaLevel, placementSeaLevel);
+  return updatePolitics(map, { roads: updateRoads({ ...map, seaLevel }, settlementId) });
+}
+
+/** Routes roads to new settlements. That is too slow for each operation, so Done does it. */
+export function connectSettlements(map: WorldMap, settlementIds: readonly number[]): WorldMap {
+  return settlementIds.reduce(connectSettlement, map);
 }
 
 /** The result of making `operations` in Edit Regions and pressing Done. */
 export function applyOperations(map: WorldMap, operations: readonly EditOperation[]): WorldMap {
-  return finishOperations(map, operations.reduce(applyOperation, map));
+  const edited = operations.reduce(applyOperation, map);
+  return connectSettlements(edited, listFoundedSettlementIds(map, edited));
 }

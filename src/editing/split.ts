@@ -14,26 +14,25 @@ import type { WorldMap } from '@model/worldMap';
 
 import { NO_CAPITAL } from './capitals';
 import { repairHierarchy } from './hierarchy';
-import { createRefusalError } from './refusal';
+import { createRefusalError, type Refusal } from './refusal';
 import { requireDryUnit, updateEntity, updatePolitics, type UnitPayload } from './units';
 
-export const PARENT_LEVELS = { province: 'country', commandery: 'province' } as const;
-type SplitLevel = keyof typeof PARENT_LEVELS;
-
-function getParent(politics: Politics, level: SplitLevel, unitId: number): Country | Province {
-  const { seatCountyId } = getUnit(politics, level, unitId);
-  return getCountyOwners(politics, seatCountyId)[PARENT_LEVELS[level]];
-}
-
-/** Whether the unit's parent has other dry land, on which it survives the split. */
-export function canSplitUnit(map: WorldMap, level: SplitLevel, unitId: number): boolean {
-  const { politics, topology } = map;
-  const ownerIds = getCountyOwnerIds(politics, level);
-  return getUnitCountyIds(
-    politics,
-    PARENT_LEVELS[level],
-    getParent(politics, level, unitId).id,
-  ).some((countyId) => ownerIds[countyId] !== unitId && hasDryLand(topology, countyId));
+/** A split is refused unless the unit has a parent that survives it on other dry land. */
+export function findSplitRefusal(
+  { politics, topology }: WorldMap,
+  { unitLevel, unitId }: UnitPayload,
+): Refusal | undefined {
+  if (unitLevel === 'country') return { reason: 'highestLevel' };
+  const isProvince = unitLevel === 'province';
+  const parentLevel = isProvince ? 'country' : 'province';
+  const { seatCountyId } = getUnit(politics, unitLevel, unitId);
+  const parent = getCountyOwners(politics, seatCountyId)[parentLevel];
+  const ownerIds = getCountyOwnerIds(politics, unitLevel);
+  const hasOtherLand = getUnitCountyIds(politics, parentLevel, parent.id).some(
+    (countyId) => ownerIds[countyId] !== unitId && hasDryLand(topology, countyId),
+  );
+  if (hasOtherLand) return undefined;
+  return { reason: isProvince ? 'onlyProvince' : 'onlyCommandery', entityName: parent.name };
 }
 
 function createParent(
@@ -77,22 +76,16 @@ function splitCommandery(map: WorldMap, commanderyId: number): Partial<Politics>
 }
 
 /** Makes a province a new country, or a commandery a new province. */
-export function splitUnit(map: WorldMap, { unitLevel, unitId }: UnitPayload): WorldMap {
+export function splitUnit(map: WorldMap, payload: UnitPayload): WorldMap {
+  const { unitLevel, unitId } = payload;
   requireDryUnit(map, unitLevel, unitId);
-  if (unitLevel === 'country') {
+  const refusal = findSplitRefusal(map, payload);
+  if (refusal) {
     throw createRefusalError(
-      { reason: 'highestLevel' },
-      `Cannot split country ${unitId}: unitLevel must be province or commandery`,
+      refusal,
+      `Cannot split ${unitLevel} ${unitId}: it needs a parent that has another ${unitLevel} with dry land`,
     );
   }
-  const isProvince = unitLevel === 'province';
-  if (!canSplitUnit(map, unitLevel, unitId)) {
-    const parent = getParent(map.politics, unitLevel, unitId);
-    throw createRefusalError(
-      { reason: isProvince ? 'onlyProvince' : 'onlyCommandery', entityName: parent.name },
-      `Cannot split ${unitLevel} ${unitId}: it is the only one of ${PARENT_LEVELS[unitLevel]} ${parent.id} with dry land`,
-    );
-  }
-  const changes = isProvince ? splitProvince(map, unitId) : splitCommandery(map, unitId);
-  return repairHierarchy(map.politics, updatePolitics(map, changes));
+  const split = unitLevel === 'province' ? splitProvince : splitCommandery;
+  return repairHierarchy(map.politics, updatePolitics(map, split(map, unitId)));
 }

@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 
-import { hasDryLand, type PoliticalMap } from '@model/adjacency';
+import { getCountyBorders, hasDryLand, type PoliticalMap } from '@model/adjacency';
 import { indexById } from '@model/memoize';
 import { getCountyOwnerIds, getUnitCountyIds, getUnits, type UnitByLevel } from '@model/ownership';
 import type { Politics, UnitLevel } from '@model/politics';
@@ -26,6 +26,18 @@ export function requireUnit<Level extends UnitLevel>(
 
 export function getDryCountyIds(map: PoliticalMap, level: UnitLevel, unitId: number): number[] {
   return getUnitCountyIds(map.politics, level, unitId).filter((id) => hasDryLand(map.topology, id));
+}
+
+export function hasLandNeighbor(
+  { politics, topology }: PoliticalMap,
+  level: UnitLevel,
+  unitId: number,
+): boolean {
+  const ownerIds = getCountyOwnerIds(politics, level);
+  const countyBorders = getCountyBorders(topology);
+  return getUnitCountyIds(politics, level, unitId).some((memberId) =>
+    countyBorders[memberId].some(({ countyId }) => ownerIds[countyId] !== unitId),
+  );
 }
 
 /** Like `requireUnit`, and also refuses a unit that is wholly under water. */

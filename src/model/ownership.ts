@@ -62,6 +62,11 @@ export function getCountyOwners(politics: Politics, countyId: number): UnitByLev
   return { commandery, province, country: getById(politics.countries, province.countryId) };
 }
 
+/** The country that a unit is, or belongs to. */
+export function getUnitCountry(politics: Politics, level: UnitLevel, unitId: number): Country {
+  return getCountyOwners(politics, getUnit(politics, level, unitId).seatCountyId).country;
+}
+
 const groupCountyIds = memoizeByIdentity((ownerIds: Int32Array) =>
   groupBy(Array.from(ownerIds.keys()), (countyId) => ownerIds[countyId]),
 );

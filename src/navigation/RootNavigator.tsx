@@ -3,7 +3,10 @@ import type { ReactElement } from 'react';
 
 import { ParametersScreen } from '@screens/create/ParametersScreen';
 import { ProgressScreen } from '@screens/create/ProgressScreen';
+import { EditRegionsScreen } from '@screens/editing/EditRegionsScreen';
+import { AboutScreen } from '@screens/settings/AboutScreen';
 import { CrashReportScreen } from '@screens/settings/CrashReportScreen';
+import { LicensesScreen } from '@screens/settings/LicensesScreen';
 
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -21,7 +24,14 @@ export function RootNavigator(): ReactElement {
         component={ProgressScreen}
         options={{ gestureEnabled: false }}
       />
+      <Stack.Screen
+        name="EditRegions"
+        component={EditRegionsScreen}
+        options={{ animation: 'fade' }}
+      />
       <Stack.Screen name="CrashReport" component={CrashReportScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
     </Stack.Navigator>
   );
 }

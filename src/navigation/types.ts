@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CameraPose } from '@components/map/cameraMath';
 import type { RegionRect } from '@model/geometry';
 
 export type TabParamList = {
@@ -23,9 +24,12 @@ export type RootStackParamList = {
   Parameters: ParametersParams;
   Progress: undefined;
   MapViewer: { projectId: string };
+  /** Lies above the Map Viewer whose map it edits. */
+  EditRegions: { pose?: CameraPose };
   PlanetViewer: { projectId: string };
   CrashReport: undefined;
   About: undefined;
+  Licenses: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

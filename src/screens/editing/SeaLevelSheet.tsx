@@ -1,0 +1,124 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { Button } from '@components/Button';
+import { ButtonRow } from '@components/ButtonRow';
+import { Notice } from '@components/Notice';
+import { RowGroup } from '@components/RowGroup';
+import { Sheet } from '@components/Sheet';
+import { SwitchRow } from '@components/SwitchRow';
+import { Text } from '@components/Text';
+import { getSeaLevelImpact } from '@editing/seaLevelImpact';
+import { useOpenMap } from '@store/mapStore';
+
+import { formatLevelChange } from './messages';
+import { applySeaLevel, confirmSeaLevelChange } from './seaLevel/applySeaLevel';
+import { SeaLevelSlider } from './seaLevel/SeaLevelSlider';
+import { SeaLevelSummary } from './seaLevel/SeaLevelSummary';
+import { useSeaLevelProfile } from './seaLevel/useSeaLevelProfile';
+import { useExclusiveTask } from './useExclusiveTask';
+
+interface SeaLevelSheetProps {
+  onClose: () => void;
+  /** The level that the map's shader previews: the slider's while the sheet is open, else null. */
+  previewSeaLevel: SharedValue<number | null>;
+  onHeightChange?: (height: number) => void;
+}
+
+export function SeaLevelSheet({
+  isOpen,
+  ...sheetProps
+}: SeaLevelSheetProps & { isOpen: boolean }): ReactElement | null {
+  const { map } = useOpenMap();
+  return isOpen ? <OpenSeaLevelSheet key={map.seaLevel} {...sheetProps} /> : null;
+}
+
+function compareWithOriginal(seaLevel: number): 'at' | 'above' | 'below' {
+  if (seaLevel === 0) return 'at';
+  return seaLevel > 0 ? 'above' : 'below';
+}
+
+function OpenSeaLevelSheet({
+  onClose,
+  previewSeaLevel,
+  onHeightChange,
+}: SeaLevelSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const openMap = useOpenMap();
+  const { project, map } = openMap;
+  const { profile, error } = useSeaLevelProfile(map);
+  const { runningTask, runTask } = useExclusiveTask<'apply'>();
+  const [seaLevel, setSeaLevel] = useState(map.seaLevel);
+  const [shouldRegeneratePolitics, setShouldRegeneratePolitics] = useState(false);
+
+  const change = { seaLevel, shouldRegeneratePolitics };
+  const levelChange = seaLevel - map.seaLevel;
+  const impact = profile && getSeaLevelImpact(map, profile, change);
+  const isBusy = runningTask === 'apply';
+  const canApply = impact && !impact.refusal && (levelChange !== 0 || shouldRegeneratePolitics);
+
+  async function handleApply(): Promise<void> {
+    if (!profile || !(await confirmSeaLevelChange(map, profile, change))) return;
+    await runTask('apply', (signal) => applySeaLevel(openMap, change, signal).then(onClose));
+  }
+
+  return (
+    <Sheet
+      isOpen
+      hasBackdrop={false}
+      onClose={onClose}
+      onHeightChange={onHeightChange}
+      title={t('editing.seaLevel.title')}
+      subtitle={t(`editing.seaLevel.original.${compareWithOriginal(seaLevel)}`, {
+        count: Math.abs(seaLevel),
+      })}
+      headerAccessory={
+        <Text testID="sea-level-change" variant="heading" color="primary">
+          {formatLevelChange(levelChange)}
+        </Text>
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            testID="sea-level-cancel"
+            variant="secondary"
+            label={t('common.cancel')}
+            onPress={onClose}
+          />
+          <Button
+            testID="sea-level-apply"
+            label={t('common.apply')}
+            isBusy={isBusy}
+            isDisabled={!canApply}
+            onPress={handleApply}
+          />
+        </ButtonRow>
+      }
+    >
+      <View style={{ pointerEvents: isBusy ? 'none' : 'auto' }}>
+        <SeaLevelSummary levelChange={levelChange} impact={impact} error={error} />
+        <SeaLevelSlider
+          currentLevel={map.seaLevel}
+          value={seaLevel}
+          onChange={setSeaLevel}
+          previewSeaLevel={previewSeaLevel}
+        />
+      </View>
+      <RowGroup>
+        <SwitchRow
+          testID="sea-level-regenerate"
+          title={t('editing.regenerate.title')}
+          description={t('editing.regenerate.description')}
+          isDisabled={isBusy}
+          value={shouldRegeneratePolitics}
+          onChange={setShouldRegeneratePolitics}
+        />
+      </RowGroup>
+      {project.parentPlanetId ? (
+        <Notice icon="planet-outline" message={t('editing.regionOnly')} />
+      ) : null}
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@components/Row';
+import { RowGroup } from '@components/RowGroup';
+import { useOpenMap } from '@store/mapStore';
+
+import { undoWithToast } from './changeToasts';
+import { useExclusiveTask } from './useExclusiveTask';
+
+/** Offers the open map's previous revision, while the project store holds one. */
+export function UndoLastChangeRow(): ReactElement | null {
+  const { t } = useTranslation();
+  const { project } = useOpenMap();
+  const { runningTask, runTask } = useExclusiveTask<'undo'>();
+  if (!project.undoableChange) return null;
+  return (
+    <RowGroup>
+      <Row
+        testID="undo-last-change"
+        icon="arrow-undo-outline"
+        title={t('editing.undo.action')}
+        description={t(`editing.undo.changes.${project.undoableChange}`)}
+        isDisabled={runningTask === 'undo'}
+        onPress={() => runTask('undo', () => undoWithToast(project.id))}
+      />
+    </RowGroup>
+  );
+}

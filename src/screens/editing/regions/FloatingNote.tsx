@@ -1,0 +1,63 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { FLOATING_FONT_SCALE } from '@components/map/StatusCard';
+import { Text } from '@components/Text';
+import { createThemedStyles } from '@hooks/useTheme';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@theme/tokens';
+
+interface FloatingNoteProps {
+  message: string;
+  detail?: string;
+  leading?: ReactNode;
+  /** Icon buttons. */
+  trailing?: ReactNode;
+  testID: string;
+}
+
+/** A line of text over the map. Screen readers announce it when it changes. */
+export function FloatingNote({
+  message,
+  detail,
+  leading,
+  trailing,
+  testID,
+}: FloatingNoteProps): ReactElement {
+  const styles = useStyles();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return (
+    <View style={[styles.note, Boolean(trailing) && styles.noteWithButtons]}>
+      {leading}
+      <View style={styles.text}>
+        <Text testID={testID} variant="label" maxFontSizeMultiplier={FLOATING_FONT_SCALE}>
+          {message}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={FLOATING_FONT_SCALE}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {trailing ? <View style={styles.buttons}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
+  note: {
+    maxWidth: MAX_CONTENT_WIDTH,
+    marginHorizontal: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.floatingSurface,
+    boxShadow: floatingShadow,
+  },
+  noteWithButtons: { paddingRight: 0 },
+  text: { flexShrink: 1, paddingVertical: SPACING.sm },
+  buttons: { flexDirection: 'row' },
+}));

@@ -1,0 +1,63 @@
+import { compact } from 'es-toolkit';
+import { t } from 'i18next';
+
+import { listConsequences, type Consequence } from '@editing/consequences';
+import type { RegionOperation } from '@editing/operations';
+import { getCountyOwners, getUnit } from '@model/ownership';
+import type { WorldMap } from '@model/worldMap';
+
+import { formatNames } from '../messages';
+
+export interface EditFeedback {
+  message: string;
+  tone: 'success' | 'warning' | 'danger';
+}
+
+/** Paint has no sentence of its own: the map shows its result. */
+function describeResult(
+  before: WorldMap,
+  after: WorldMap,
+  { type, payload }: RegionOperation,
+): string | undefined {
+  const getName = (unitId: number): string =>
+    getUnit(before.politics, payload.unitLevel, unitId).name;
+  switch (type) {
+    case 'merge':
+      return t('editing.regions.results.merge', {
+        name: getName(payload.sourceId),
+        otherName: getName(payload.targetId),
+      });
+    case 'remove':
+      return t('editing.regions.results.remove', { name: getName(payload.unitId) });
+    case 'split': {
+      const { seatCountyId } = getUnit(after.politics, payload.unitLevel, payload.unitId);
+      const { country, province } = getCountyOwners(after.politics, seatCountyId);
+      return t('editing.regions.results.split', {
+        name: getName(payload.unitId),
+        otherName: payload.unitLevel === 'province' ? country.name : province.name,
+      });
+    }
+    case 'paint':
+      return undefined;
+  }
+}
+
+function describeConsequence({ kind, names, otherName = '' }: Consequence): string {
+  return t(`editing.regions.consequences.${kind}`, { names: formatNames(names), otherName });
+}
+
+/** What to tell the user about an operation; undefined when there is nothing to add to the map. */
+export function describeEdit(
+  before: WorldMap,
+  after: WorldMap,
+  operation: RegionOperation,
+): EditFeedback | undefined {
+  const consequences = listConsequences(before, after, operation);
+  const sentences = compact([
+    describeResult(before, after, operation),
+    ...consequences.map(describeConsequence),
+  ]);
+  if (sentences.length === 0) return undefined;
+  const isWarning = consequences.some(({ kind }) => kind !== 'capitalChanged');
+  return { message: sentences.join(' '), tone: isWarning ? 'warning' : 'success' };
+}

@@ -1,0 +1,123 @@
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { t } from 'i18next';
+import { useEffect, useEffectEvent } from 'react';
+
+import type { EditHistory } from '@editing/history';
+import { getErrorMessage } from '@i18n/errorMessage';
+import { getServices } from '@services/registry';
+import { recordUnexpectedError } from '@store/crashReportStore';
+import { requestChoice, requestConfirmation } from '@store/dialogStore';
+import {
+  closeEditSession,
+  commitPendingEdits,
+  countPendingEdits,
+  openEditSession,
+  revertPendingEdits,
+  useEditSessionStore,
+} from '@store/editSessionStore';
+import type { OpenMap } from '@store/mapStore';
+import { hideToast, showErrorToast, showToast } from '@store/toastStore';
+
+import { showChangeToast } from '../changeToasts';
+import { useExclusiveTask } from '../useExclusiveTask';
+
+interface EditSessionControls {
+  /** Undefined while stored edits are restored. */
+  history?: EditHistory;
+  isSaving: boolean;
+  confirmRevert: () => Promise<void>;
+  finishEditing: () => Promise<void>;
+}
+
+function askHowToLeave(): Promise<'finish' | 'discard' | undefined> {
+  return requestChoice({
+    title: t('editing.regions.leaveTitle'),
+    message: t('editing.regions.leaveMessage', { count: countPendingEdits() }),
+    choices: [
+      { value: 'finish', label: t('editing.regions.finish') },
+      { value: 'discard', label: t('common.discard'), variant: 'danger' },
+    ],
+  });
+}
+
+function confirmDiscardOfStoredEdits(error: unknown): Promise<boolean> {
+  return requestConfirmation({
+    title: t('editing.regions.restoreFailed'),
+    message: getErrorMessage(error),
+    confirmLabel: t('common.discard'),
+    isDestructive: true,
+  });
+}
+
+async function confirmRevert(): Promise<void> {
+  const isConfirmed = await requestConfirmation({
+    title: t('editing.regions.revertTitle'),
+    message: t('editing.regions.revertMessage'),
+    confirmLabel: t('editing.regions.revert'),
+    isDestructive: true,
+  });
+  if (isConfirmed) revertPendingEdits();
+}
+
+/** Holds the edit session while the calling screen is mounted, and guards every way to leave it. */
+export function useEditSession({ project, map }: OpenMap): EditSessionControls {
+  const navigation = useNavigation();
+  const history = useEditSessionStore(({ session }) => session?.history);
+  const { runningTask, runTask } = useExclusiveTask<'save'>();
+  const isSaving = runningTask === 'save';
+
+  // The viewer reopens this screen while edits are stored, so keeping them means closing the map.
+  async function handleRestoreFailure(error: unknown): Promise<void> {
+    recordUnexpectedError(error);
+    if (await confirmDiscardOfStoredEdits(error)) {
+      await getServices().projectStore.saveEditSession(project.id, []).catch(showErrorToast);
+      navigation.goBack();
+    } else {
+      navigation.dispatch(StackActions.popToTop());
+    }
+  }
+
+  const openSession = useEffectEvent(async (signal: AbortSignal) => {
+    // The Undo of an earlier toast would change the map under the session.
+    hideToast();
+    try {
+      await openEditSession(project.id, map, signal);
+      const count = countPendingEdits();
+      if (count > 0) showToast({ message: t('editing.regions.restored', { count }) });
+    } catch (error) {
+      if (!signal.aborted) await handleRestoreFailure(error);
+    }
+  });
+  useEffect(() => {
+    const controller = new AbortController();
+    openSession(controller.signal);
+    return () => {
+      controller.abort();
+      closeEditSession();
+    };
+  }, []);
+
+  function saveEdits(): Promise<void> {
+    return runTask('save', async () => {
+      await commitPendingEdits();
+      showChangeToast(project.id, t('editing.regions.saved'));
+    });
+  }
+
+  // Covers the Back button, the iOS swipe and Android Back, all of which remove the screen.
+  usePreventRemove(Boolean(history?.entries.length), async ({ data }) => {
+    if (countPendingEdits() > 0 && !isSaving) {
+      const choice = await askHowToLeave();
+      if (choice === 'finish') await saveEdits();
+      if (choice === 'discard') revertPendingEdits();
+    }
+    if (countPendingEdits() === 0) navigation.dispatch(data.action);
+  });
+
+  async function finishEditing(): Promise<void> {
+    if (countPendingEdits() > 0) await saveEdits();
+    if (countPendingEdits() === 0 && navigation.isFocused()) navigation.goBack();
+  }
+
+  return { history, isSaving, confirmRevert, finishEditing };
+}

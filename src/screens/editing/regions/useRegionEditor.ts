@@ -1,0 +1,93 @@
+import { useState } from 'react';
+
+import type { RegionOperation } from '@editing/operations';
+import { getRefusal, type Refusal } from '@editing/refusal';
+import {
+  changeLevel,
+  changeTool,
+  resolveTap,
+  type RegionTool,
+  type ToolState,
+} from '@editing/tools';
+import type { Point } from '@model/geometry';
+import { indexById } from '@model/memoize';
+import { getUnits } from '@model/ownership';
+import type { UnitLevel } from '@model/politics';
+import type { WorldMap } from '@model/worldMap';
+import { addPendingEdit, getDraftMap } from '@store/editSessionStore';
+import { playHaptic } from '@store/haptics';
+import { showErrorToast } from '@store/toastStore';
+
+import { getRefusalMessage } from '../messages';
+import { describeEdit, type EditFeedback } from './describeEdit';
+
+interface RegionEditor {
+  toolState: ToolState;
+  /** About the last tap or stroke. It lapses when the map or the tool state changes again. */
+  feedback?: EditFeedback;
+  chooseLevel: (level: UnitLevel) => void;
+  chooseTool: (tool: RegionTool) => void;
+  clearSelection: () => void;
+  handleTap: (point: Point) => void;
+  handleStroke: (countyIds: number[]) => void;
+}
+
+/** Turns taps and strokes on the draft `map` into pending edits. */
+export function useRegionEditor(map: WorldMap): RegionEditor {
+  const [chosenState, setChosenState] = useState<ToolState>({ level: 'country', tool: 'select' });
+  const [report, setReport] = useState<{ map: WorldMap; feedback?: EditFeedback }>();
+
+  // Undo or Revert can take the selected unit away.
+  const { level, tool, selectedId } = chosenState;
+  const isSelectionLost =
+    selectedId !== undefined && !indexById(getUnits(map.politics, level)).has(selectedId);
+  const toolState = isSelectionLost ? { level, tool } : chosenState;
+
+  function updateToolState(state: ToolState): void {
+    setChosenState(state);
+    setReport(undefined);
+  }
+
+  function reportRefusal(refusal: Refusal): void {
+    playHaptic('error');
+    setReport({ map, feedback: { message: getRefusalMessage(refusal), tone: 'danger' } });
+  }
+
+  function applyEdit(operation: RegionOperation): void {
+    const before = getDraftMap();
+    try {
+      addPendingEdit(operation);
+    } catch (error) {
+      const refusal = getRefusal(error);
+      return refusal ? reportRefusal(refusal) : showErrorToast(error);
+    }
+    const after = getDraftMap();
+    playHaptic('success');
+    if (operation.type !== 'paint') setChosenState({ level, tool });
+    setReport({ map: after, feedback: describeEdit(before, after, operation) });
+  }
+
+  function handleTap(point: Point): void {
+    const outcome = resolveTap(map, toolState, point);
+    if (outcome.kind === 'apply') return applyEdit(outcome.operation);
+    if (outcome.kind === 'refuse') return reportRefusal(outcome.refusal);
+    playHaptic('selection');
+    updateToolState({ level, tool, selectedId: outcome.selectedId });
+  }
+
+  function handleStroke(countyIds: number[]): void {
+    const targetId = toolState.selectedId;
+    if (targetId === undefined || countyIds.length === 0) return;
+    applyEdit({ type: 'paint', payload: { unitLevel: level, targetId, countyIds } });
+  }
+
+  return {
+    toolState,
+    feedback: report?.map === map ? report.feedback : undefined,
+    chooseLevel: (nextLevel) => updateToolState(changeLevel(toolState, nextLevel)),
+    chooseTool: (nextTool) => updateToolState(changeTool(toolState, nextTool)),
+    clearSelection: () => updateToolState({ level, tool }),
+    handleTap,
+    handleStroke,
+  };
+}

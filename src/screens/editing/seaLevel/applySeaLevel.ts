@@ -1,0 +1,48 @@
+import { t } from 'i18next';
+
+import { forecastRegeneration } from '@editing/regenerationForecast';
+import type { SeaLevelChange } from '@editing/seaLevel';
+import type { SeaLevelProfile } from '@editing/seaLevelProfile';
+import type { WorldMap } from '@model/worldMap';
+import { getServices } from '@services/registry';
+import { commitChange, type OpenMap } from '@store/mapStore';
+
+import { showChangeToast } from '../changeToasts';
+import { confirmRegeneration } from '../confirmRegeneration';
+
+/** Asks first if Re-place would remove something that the user has edited. */
+export async function confirmSeaLevelChange(
+  map: WorldMap,
+  { countyPeakElevations }: SeaLevelProfile,
+  { seaLevel, shouldRegeneratePolitics }: SeaLevelChange,
+): Promise<boolean> {
+  if (!shouldRegeneratePolitics) return true;
+  const isCountyDry = (countyId: number): boolean => countyPeakElevations[countyId] > seaLevel;
+  const forecast = forecastRegeneration({ ...map, seaLevel }, isCountyDry);
+  return forecast.lostEntities.length === 0 || confirmRegeneration(forecast);
+}
+
+function getResultMessage(levelChange: number): string {
+  if (levelChange === 0) return t('editing.regenerate.done');
+  const direction = levelChange > 0 ? 'raised' : 'lowered';
+  return t(`editing.seaLevel.${direction}`, { count: Math.abs(levelChange) });
+}
+
+export async function applySeaLevel(
+  { project, map }: OpenMap,
+  change: SeaLevelChange,
+  signal: AbortSignal,
+): Promise<void> {
+  const changedParts = await getServices().jobRunner.run(
+    'changeSeaLevel',
+    { map, change },
+    { signal },
+  );
+  const levelChange = change.seaLevel - map.seaLevel;
+  await commitChange(
+    project.id,
+    { ...map, ...changedParts },
+    levelChange === 0 ? 'politics' : 'seaLevel',
+  );
+  showChangeToast(project.id, getResultMessage(levelChange));
+}
