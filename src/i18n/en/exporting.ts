@@ -7,12 +7,12 @@ export const exporting = {
   saveToFiles: 'Save to Files',
   preparing: 'Preparing the file',
   saved: 'Saved {{name}}',
+  outOfMemory: 'This device does not have enough free memory for a file of this size.',
   png: {
     title: 'PNG image',
     preview: 'Preview of the image',
     resolution: 'Resolution',
     size: '{{style}} · {{width}} × {{height}} pixels',
-    outOfMemory: 'This phone does not have enough free memory for an image of this size.',
     useSmaller: 'Try 2× instead',
   },
   json: {
@@ -42,7 +42,7 @@ export const exporting = {
     },
     heightmapPng: {
       title: 'Heightmap',
-      summary: '16-bit grey PNG',
+      summary: '16-bit gray PNG',
       details:
         '{{width}} × {{height}} pixels. Black is the lowest point and white the highest; the file name gives both heights.',
     },

@@ -10,12 +10,12 @@ export const exporting: Translation<typeof english> = {
   saveToFiles: 'ファイルに保存',
   preparing: 'ファイルを作成しています',
   saved: '{{name}}を保存しました',
+  outOfMemory: 'このサイズのファイルを作るにはメモリが足りません。',
   png: {
     title: 'PNG画像',
     preview: '画像のプレビュー',
     resolution: '解像度',
     size: '{{style}} · {{width}} × {{height}}ピクセル',
-    outOfMemory: 'このサイズの画像を作るにはメモリが足りません。',
     useSmaller: '2×に変更する',
   },
   json: {

@@ -10,12 +10,12 @@ export const exporting: Translation<typeof english> = {
   saveToFiles: '파일에 저장',
   preparing: '파일을 만드는 중',
   saved: '{{name}} 파일을 저장했어요',
+  outOfMemory: '이 크기의 파일을 만들 메모리가 부족해요.',
   png: {
     title: 'PNG 이미지',
     preview: '이미지 미리 보기',
     resolution: '해상도',
     size: '{{style}} · {{width}} × {{height}}픽셀',
-    outOfMemory: '이 크기의 이미지를 만들 메모리가 부족해요.',
     useSmaller: '2×로 바꾸기',
   },
   json: {

@@ -1,0 +1,107 @@
+import { Canvas, Fill, FilterMode, Group, Image, MipmapMode } from '@shopify/react-native-skia';
+import { wcagLuminance } from 'culori';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { findHit, type MapHit } from '@cartography/hitTest';
+import { useTheme } from '@hooks/useTheme';
+import type { Point } from '@model/geometry';
+import { getBackgroundColor } from '@rendering/neatline';
+import type { Scene } from '@rendering/scene';
+
+import { LoadingState } from '../LoadingState';
+import type { MapDrawing } from './frameRenderer';
+import type { Camera } from './useCamera';
+import { useMapFrames } from './useMapFrames';
+import { useMapGestures, type StrokeHandlers } from './useMapGestures';
+
+export interface MapTap {
+  /** In cells. */
+  point: Point;
+  hit?: MapHit;
+}
+
+interface MapCanvasProps {
+  scene: Scene;
+  camera: Camera;
+  /** Each new value redraws the map, so memoize it. */
+  drawing: MapDrawing;
+  /** Read by screen readers. */
+  label: string;
+  onTap?: (tap: MapTap) => void;
+  onLongPress?: (point: Point) => void;
+  /** When set, one finger strokes and two move the camera. */
+  stroke?: StrokeHandlers;
+  /** A double tap zooms in, at the price of a short delay of single taps. */
+  isDoubleTapEnabled?: boolean;
+  /** Set once the map is drawn. */
+  testID?: string;
+  /** Skia elements above the map, in cells. */
+  children?: ReactNode;
+}
+
+const FRAME_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.None };
+/** Above this luminance, black has more contrast than white. */
+const MIN_LIGHT_LUMINANCE = 0.18;
+
+/** A map that fills its parent. During a gesture, the UI thread only transforms finished frames. */
+export function MapCanvas({
+  scene,
+  camera,
+  drawing,
+  label,
+  onTap,
+  onLongPress,
+  stroke,
+  isDoubleTapEnabled = false,
+  testID,
+  children,
+}: MapCanvasProps): ReactElement {
+  const { colors } = useTheme();
+  const { view, backdrop, hasDrawn, getLayout } = useMapFrames(scene, drawing, camera);
+  const gesture = useMapGestures(camera, {
+    onTap: (point) => onTap?.({ point, hit: findHit(getLayout(), point, camera.scale.get()) }),
+    onLongPress,
+    stroke,
+    isDoubleTapEnabled,
+  });
+  const backgroundColor = getBackgroundColor(drawing.map, drawing.viewSettings.style);
+  const isLight = wcagLuminance(backgroundColor) > MIN_LIGHT_LUMINANCE;
+
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={label}
+          testID={hasDrawn ? testID : undefined}
+          style={[StyleSheet.absoluteFill, { backgroundColor }]}
+        >
+          <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
+            <Fill color={backgroundColor} />
+            <Group transform={camera.transform}>
+              <Image
+                image={backdrop.image}
+                rect={backdrop.rect}
+                fit="fill"
+                sampling={FRAME_SAMPLING}
+              />
+              <Image image={view.image} rect={view.rect} fit="fill" sampling={FRAME_SAMPLING} />
+              {children}
+            </Group>
+          </Canvas>
+        </View>
+      </GestureDetector>
+      {hasDrawn ? (
+        <StatusBar style={isLight ? 'dark' : 'light'} />
+      ) : (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
+          <LoadingState />
+        </View>
+      )}
+    </>
+  );
+}

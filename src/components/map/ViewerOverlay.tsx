@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@theme/tokens';
+
+import type { Insets } from './cameraMath';
+import { STATUS_CARD_HEIGHT } from './StatusCard';
+import { TOOLBAR_HEIGHT } from './Toolbar';
+
+/** Between the safe area and the floating parts, in points. */
+const MARGIN = SPACING.md;
+/** The header and footer grow no wider than this on tablets and in landscape, in points. */
+const MAX_BAR_WIDTH = 440;
+
+interface ViewerOverlayProps {
+  header: ReactNode;
+  /** Round buttons, in a column on the right. */
+  controls?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** The strips of the screen that the safe area, a status card and a toolbar cover. */
+export function useViewerInsets(): Insets {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return {
+    top: top + MARGIN + STATUS_CARD_HEIGHT,
+    bottom: bottom + MARGIN + TOOLBAR_HEIGHT,
+    right,
+    left,
+  };
+}
+
+/** Floats a viewer's parts over its canvas. Touches between them reach the canvas. */
+export function ViewerOverlay({ header, controls, footer }: ViewerOverlayProps): ReactElement {
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  return (
+    <View style={[styles.overlay, { top, right, bottom, left }]}>
+      <View style={styles.bar}>{header}</View>
+      <View style={styles.controls}>{controls}</View>
+      <View style={styles.bar}>{footer}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', margin: MARGIN, gap: SPACING.md, pointerEvents: 'box-none' },
+  bar: {
+    width: '100%',
+    maxWidth: MAX_BAR_WIDTH,
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  controls: { flex: 1, alignSelf: 'flex-end', gap: SPACING.sm, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Hint } from '@components/Hint';
+import type { IconName } from '@components/Icon';
+import { IconButton } from '@components/IconButton';
+import { ScaleBar } from '@components/map/ScaleBar';
+import { StatusCard } from '@components/map/StatusCard';
+import { Toolbar } from '@components/map/Toolbar';
+import type { Camera } from '@components/map/useCamera';
+import { ViewerOverlay } from '@components/map/ViewerOverlay';
+import { ZoomIndicator } from '@components/map/ZoomIndicator';
+import type { MapGrid } from '@model/geometry';
+import type { MapProject } from '@model/project';
+
+export type SheetName = 'style' | 'search' | 'seaLevel' | 'settlements' | 'export' | 'info';
+
+const TOOLBAR_ACTIONS = [
+  { action: 'seaLevel', icon: 'water-outline' },
+  { action: 'settlements', icon: 'home-outline' },
+  { action: 'editRegions', icon: 'flag-outline' },
+  { action: 'export', icon: 'share-outline' },
+  { action: 'info', icon: 'information-circle-outline' },
+] as const satisfies { action: string; icon: IconName }[];
+
+interface ViewerControlsProps {
+  project: MapProject;
+  grid: MapGrid;
+  camera: Camera;
+  onOpenSheet: (sheetName: SheetName) => void;
+}
+
+/** Everything that floats over the Map Viewer's canvas. */
+export function ViewerControls({
+  project,
+  grid,
+  camera,
+  onOpenSheet,
+}: ViewerControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { style, isPlayerView } = project.viewSettings;
+  const styleName = t(`terms.styles.${style}`);
+
+  const toolbarItems = TOOLBAR_ACTIONS.map(({ action, icon }) => ({
+    icon,
+    label: t(`viewer.toolbar.${action}`),
+    testID: `toolbar-${action}`,
+    onPress: () => {
+      if (action === 'editRegions') navigation.navigate('EditRegions', { pose: camera.getPose() });
+      else onOpenSheet(action);
+    },
+  }));
+
+  return (
+    <ViewerOverlay
+      header={
+        <StatusCard
+          title={project.name}
+          subtitle={isPlayerView ? `${styleName} · ${t('viewer.style.playerView')}` : styleName}
+          trailing={<ZoomIndicator camera={camera} />}
+          onBack={() => {
+            // The second tap of a double tap arrives after the screen has lost focus.
+            if (navigation.isFocused()) navigation.goBack();
+          }}
+        />
+      }
+      controls={
+        <>
+          <IconButton
+            testID="open-style"
+            variant="floating"
+            icon="layers-outline"
+            label={t('viewer.style.open')}
+            onPress={() => onOpenSheet('style')}
+          />
+          <IconButton
+            testID="open-search"
+            variant="floating"
+            icon="search"
+            label={t('common.search')}
+            onPress={() => onOpenSheet('search')}
+          />
+          <IconButton
+            testID="fit-map"
+            variant="floating"
+            icon="scan-outline"
+            label={t('viewer.fit')}
+            onPress={camera.fitContent}
+          />
+        </>
+      }
+      footer={
+        <>
+          <ScaleBar camera={camera} grid={grid} />
+          <Hint id="mapViewer" message={t('viewer.hint')} />
+          <Toolbar items={toolbarItems} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { Alegreya_700Bold } from '@expo-google-fonts/alegreya/700Bold';
+import { NanumMyeongjo_700Bold } from '@expo-google-fonts/nanum-myeongjo/700Bold';
+import { useFonts } from 'expo-font';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile } from '@components/IconTile';
+import { Text } from '@components/Text';
+import { SPACING, TOUCH_TARGET } from '@theme/tokens';
+
+import type { EntitySummary } from '../describeEntity';
+
+const TITLE_FONTS = { Alegreya_700Bold, NanumMyeongjo_700Bold };
+const HANGUL_SYLLABLE = /[\uac00-\ud7a3]/;
+
+/** A name in the map's own typeface, with its icon. `children` are the buttons beside it. */
+export function CardHeader({
+  icon,
+  tone,
+  title,
+  description,
+  children,
+}: PropsWithChildren<EntitySummary>): ReactElement {
+  const [hasFonts] = useFonts(TITLE_FONTS);
+  const titleStyle = HANGUL_SYLLABLE.test(title) ? styles.hangulTitle : styles.latinTitle;
+  return (
+    <View style={styles.header}>
+      <IconTile icon={icon} tone={tone} size={TOUCH_TARGET} />
+      <View style={styles.text}>
+        <Text testID="card-title" role="heading" variant="heading" style={hasFonts && titleStyle}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {description}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flex: 1, paddingLeft: SPACING.xs },
+  // The files are bold already. With a bold weight, Android would fall back to the system font.
+  latinTitle: {
+    fontFamily: 'Alegreya_700Bold',
+    fontWeight: 'normal',
+    fontSize: 24,
+    lineHeight: 29,
+  },
+  hangulTitle: { fontFamily: 'NanumMyeongjo_700Bold', fontWeight: 'normal', lineHeight: 29 },
+});

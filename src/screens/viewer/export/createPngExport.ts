@@ -1,0 +1,44 @@
+import { t } from 'i18next';
+
+import { getSafeFileName } from '@export/fileNames';
+import { throwIfAborted } from '@model/errors';
+import { getVisibleMap } from '@model/playerView';
+import type { DistanceUnit } from '@model/viewSettings';
+import { renderExportImage, type ExportOptions } from '@rendering/exportImage';
+import type { Scene } from '@rendering/scene';
+import { createExportFile } from '@services/exportFile';
+import { getServices } from '@services/registry';
+import type { ExportFile } from '@services/types';
+import type { TransferOptions } from '@storage/types';
+import type { OpenMap } from '@store/mapStore';
+
+/** The picture that the screen shows, for the whole map. */
+export function getPngOptions(
+  { project, map }: OpenMap,
+  scale: number,
+  distanceUnit: DistanceUnit,
+): ExportOptions {
+  const { name, viewSettings } = project;
+  return {
+    map: getVisibleMap(map, viewSettings),
+    viewSettings,
+    title: name,
+    scale,
+    distanceUnit,
+    getLegendText: (key) => t(`legend.${key}`),
+  };
+}
+
+export async function createPngExport(
+  scene: Scene,
+  options: ExportOptions,
+  { onProgress, signal }: TransferOptions,
+): Promise<ExportFile> {
+  const image = await renderExportImage(scene, { ...options, onProgress, signal });
+  const bytes = await getServices()
+    .pngEncoder.encode(image)
+    .finally(() => image.dispose());
+  throwIfAborted(signal);
+  const suffix = `-${options.viewSettings.style}-${options.scale}x.png`;
+  return createExportFile(getSafeFileName(options.title, suffix), 'image/png', bytes);
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@components/Row';
+import { RowGroup } from '@components/RowGroup';
+import { Sheet } from '@components/Sheet';
+import { useFormatters } from '@hooks/useFormatters';
+import { getVisibleMap } from '@model/playerView';
+import { getMapStatistics } from '@model/statistics';
+import type { WorldMap } from '@model/worldMap';
+import { UndoLastChangeRow } from '@screens/editing/UndoLastChangeRow';
+import { useOpenMap } from '@store/mapStore';
+
+import { StatGrid } from '../StatGrid';
+import { Legend } from './Legend';
+import { NationList } from './NationList';
+import { ParameterList } from './ParameterList';
+
+interface InfoSheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  onSelectCountry?: (countryId: number) => void;
+  /** Further sections, shown after the figures. */
+  children?: ReactNode;
+}
+
+/** The figures, legend, nations and parameters of the open map. */
+export function InfoSheet({
+  isOpen,
+  onClose,
+  onSelectCountry,
+  children,
+}: InfoSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openMap = useOpenMap();
+  const { project } = openMap;
+  const map = getVisibleMap(openMap.map, project.viewSettings);
+  const seedText = `${t('create.parameters.seed')} ${project.params.seed}`;
+
+  function openParameters(): void {
+    onClose();
+    navigation.navigate('Parameters', { regenerateProjectId: project.id });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={project.name}
+      subtitle={`${t(`common.modes.${project.mode}`)} · ${seedText}`}
+    >
+      <MapFigures map={map} />
+      <UndoLastChangeRow />
+      {children}
+      <Legend map={map} styleName={project.viewSettings.style} />
+      <NationList map={map} onSelectCountry={onSelectCountry} />
+      <ParameterList project={project} />
+      <RowGroup>
+        <Row
+          testID="regenerate"
+          icon="dice"
+          title={t('viewer.info.regenerate')}
+          description={t('viewer.info.regenerateDescription')}
+          hasChevron
+          onPress={openParameters}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+function MapFigures({ map }: { map: WorldMap }): ReactElement {
+  const { t } = useTranslation();
+  const { formatArea, formatNumber } = useFormatters();
+  const { areaKm2, population } = getMapStatistics(map);
+  const peakHeight = Math.round(map.terrain.highestPeak.elevation - map.seaLevel);
+  const stats = [
+    { label: t('viewer.info.landArea'), value: formatArea(areaKm2) },
+    { label: t('viewer.card.population'), value: formatNumber(population) },
+    { label: t('viewer.info.highestPeak'), value: t('terms.metres', { value: peakHeight }) },
+  ];
+  return <StatGrid stats={stats} />;
+}
