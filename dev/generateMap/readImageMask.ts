@@ -15,7 +15,7 @@ import { MIN_MASK_SHARE } from '@model/limits';
 import type { ColorLegend, InputMask } from '@model/project';
 
 /** Does the work of the phone's decoder: upright, over white, and fitted to the mask grid. */
-async function decodeImage(path: string): Promise<RgbaImage> {
+export async function decodeImage(path: string): Promise<RgbaImage> {
   function throwNotAnImage(cause: Error): never {
     throw createAppError('notAnImage', `${path} is not a readable image: ${cause.message}`, cause);
   }
@@ -25,14 +25,20 @@ async function decodeImage(path: string): Promise<RgbaImage> {
   const { autoOrient: uprightSize } = await source.metadata().catch(throwNotAnImage);
   assertImageSize(uprightSize);
   const { width, height } = fitInside(uprightSize, MASK_SIZE);
-  const pixels = await source
+  // sharp shifts an image by a fraction of a pixel when it enlarges, except by a whole factor.
+  const factor = Math.ceil(width / uprightSize.width);
+  const { data, info } = await source
     .flatten({ background: 'white' })
-    .resize(width, height, { fit: 'fill' })
+    .resize(uprightSize.width * factor, uprightSize.height * factor, { kernel: 'nearest' })
     .toColorspace('srgb')
+    .raw()
+    .toBuffer({ resolveWithObject: true })
+    .catch(throwNotAnImage);
+  const pixels = await sharp(data, { raw: info })
+    .resize(width, height, { fit: 'fill' })
     .ensureAlpha()
     .raw()
-    .toBuffer()
-    .catch(throwNotAnImage);
+    .toBuffer();
   return { width, height, pixels: new Uint8Array(pixels) };
 }
 

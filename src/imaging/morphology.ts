@@ -1,0 +1,99 @@
+import { type Component, labelComponents } from '@grid/components';
+import { createNeighborOffsets, ORTHOGONAL_NEIGHBOR_COUNT } from '@grid/neighbors';
+import type { GridSize } from '@model/geometry';
+
+export type Bit = 0 | 1;
+
+export const NO_LABEL = -1;
+
+/** Grows the cells that equal `value` by a square of `radius`. `cells` holds only 0 and 1. */
+export function dilateCells(
+  { width, height }: GridSize,
+  cells: Uint8Array,
+  value: Bit,
+  radius: number,
+): Uint8Array {
+  const dilated = cells.slice();
+  for (let y = 0; y < height; y++) {
+    const row = cells.subarray(y * width, (y + 1) * width);
+    const lastY = Math.min(height - 1, y + radius);
+    let runStart = row.indexOf(value);
+    while (runStart !== -1) {
+      const nextIndex = row.indexOf(1 - value, runStart);
+      const runEnd = nextIndex === -1 ? width : nextIndex;
+      const left = Math.max(0, runStart - radius);
+      const right = Math.min(width, runEnd + radius);
+      for (let targetY = Math.max(0, y - radius); targetY <= lastY; targetY++) {
+        dilated.fill(value, targetY * width + left, targetY * width + right);
+      }
+      runStart = row.indexOf(value, runEnd);
+    }
+  }
+  return dilated;
+}
+
+/** Morphological opening: inverts the parts of `value` that are at most `2 * radius` cells wide. */
+export function removeThinParts(
+  grid: GridSize,
+  cells: Uint8Array,
+  value: Bit,
+  radius: number,
+): Uint8Array {
+  const eroded = dilateCells(grid, cells, value === 1 ? 0 : 1, radius);
+  return dilateCells(grid, eroded, value, radius);
+}
+
+/** Inverts the connected components, of either value, that `isSpeck` accepts. */
+export function removeSpecks(
+  grid: GridSize,
+  cells: Uint8Array,
+  isSpeck: (component: Component) => boolean,
+): Uint8Array {
+  const { labels, components } = labelComponents(grid, cells, 4);
+  const values = components.map((component) =>
+    isSpeck(component) ? 1 - component.value : component.value,
+  );
+  return mapLabels(labels, values);
+}
+
+/** The grid that holds `valueByLabel[label]` in each cell. */
+export function mapLabels(labels: ArrayLike<number>, valueByLabel: ArrayLike<number>): Uint8Array {
+  const cellCount = labels.length;
+  const cells = new Uint8Array(cellCount);
+  for (let index = 0; index < cellCount; index++) cells[index] = valueByLabel[labels[index]];
+  return cells;
+}
+
+/**
+ * Gives each `NO_LABEL` cell the nearest label, in place. With `classes`, a label spreads only
+ * between cells of the same class, so cells that it cannot reach stay unlabelled.
+ */
+export function growLabels(
+  { width, height }: GridSize,
+  labels: Int32Array,
+  classes?: Uint8Array,
+): void {
+  const offsetsByColumn = createNeighborOffsets({ width, height, kmPerCell: 1 });
+  const queue: number[] = [];
+  for (
+    let index = labels.indexOf(NO_LABEL);
+    index !== -1;
+    index = labels.indexOf(NO_LABEL, index + 1)
+  ) {
+    const offsets = offsetsByColumn[index % width];
+    for (let direction = 0; direction < ORTHOGONAL_NEIGHBOR_COUNT; direction++) {
+      if (labels[index + offsets[direction]] > NO_LABEL) queue.push(index + offsets[direction]);
+    }
+  }
+  for (let head = 0; head < queue.length; head++) {
+    const index = queue[head];
+    const offsets = offsetsByColumn[index % width];
+    for (let direction = 0; direction < ORTHOGONAL_NEIGHBOR_COUNT; direction++) {
+      const neighbor = index + offsets[direction];
+      if (labels[neighbor] !== NO_LABEL || (classes && classes[neighbor] !== classes[index]))
+        continue;
+      labels[neighbor] = labels[index];
+      queue.push(neighbor);
+    }
+  }
+}

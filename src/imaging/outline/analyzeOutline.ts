@@ -1,0 +1,120 @@
+import { clamp, uniq } from 'es-toolkit';
+
+import type { RgbaImage } from '@model/generationRequest';
+import type { JobContext } from '@model/jobContext';
+
+import { findMaskProblem, measureLandShare } from '../maskGrid';
+import {
+  countLevels,
+  findOtsuThreshold,
+  findQuantile,
+  type GreyImage,
+  poolMaximum,
+} from './greyImage';
+import { eraseSpecks } from './inkSpecks';
+import { measureInkStrength } from './inkStrength';
+import {
+  findPageBounds,
+  listEdgeCells,
+  markMargin,
+  type PageBounds,
+  WHOLE_IMAGE,
+} from './pageBounds';
+import { eraseRuledLines } from './ruledLines';
+import { type InkMap, type OutlineSettings, traceLand } from './traceLand';
+
+export const THRESHOLD_RANGE = { min: 4, max: 90 };
+export const GAP_WIDTH_RANGE = { min: 6, max: 62, step: 8 };
+
+/** Mask cells per cell of the grid that the live preview uses. */
+const PREVIEW_CELL_SIZE = 4;
+/** Gap widths to try, in mask cells. */
+const CANDIDATE_GAP_WIDTHS = [6, 14, 30];
+/** Thresholds to try, as multiples of Otsu's. A coast is often fainter than the lettering. */
+const CANDIDATE_THRESHOLD_FACTORS = [1.25, 1.05, 0.88, 0.72, 0.58, 0.45];
+const FRAME_THRESHOLD_FACTOR = 0.7;
+/** The paper's texture reaches about `TEXTURE_FACTOR` times this quantile of the strengths. */
+const PAPER_QUANTILE = 0.4;
+const TEXTURE_FACTOR = 1.6;
+const MAX_TEXTURE_STRENGTH = 25;
+/** Two thresholds agree when the smaller land share is at least this part of the larger. */
+const MIN_AGREEMENT = 0.9;
+/** A threshold that finds less than this part of the largest stable land share misses a coast. */
+const MIN_COMPLETENESS = 0.6;
+
+export interface OutlineAnalysis {
+  inkMap: InkMap;
+  previewInkMap: InkMap;
+  /** The automatic starting point of the sliders. */
+  settings: OutlineSettings;
+}
+
+function createInkMap(ink: GreyImage, bounds: PageBounds, cellSize: number): InkMap {
+  const isMargin = markMargin(ink, bounds, PREVIEW_CELL_SIZE / cellSize);
+  return { ...ink, isMargin, edgeCells: listEdgeCells(ink, isMargin), cellSize };
+}
+
+/**
+ * A closed coast encloses the same land over a range of thresholds, whereas a leak or the paper's
+ * texture changes it abruptly. Returns the narrowest gap and the highest of the descending
+ * `thresholds` that lie in such a range.
+ */
+function findStableSettings(
+  inkMap: InkMap,
+  thresholds: number[],
+  context: JobContext,
+): OutlineSettings | undefined {
+  const stableTrials = CANDIDATE_GAP_WIDTHS.flatMap((gapWidth) => {
+    const trials = thresholds.map((threshold) => {
+      context.throwIfCancelled();
+      const settings = { threshold, gapWidth };
+      return { settings, landShare: measureLandShare(traceLand(inkMap, settings).cells) };
+    });
+    return trials.filter(({ landShare }, index) => {
+      if (index === 0 || findMaskProblem(landShare)) return false;
+      const shares = [landShare, trials[index - 1].landShare];
+      return Math.min(...shares) >= Math.max(...shares) * MIN_AGREEMENT;
+    });
+  });
+  const maxLandShare = Math.max(...stableTrials.map(({ landShare }) => landShare));
+  return stableTrials.find(({ landShare }) => landShare >= maxLandShare * MIN_COMPLETENESS)
+    ?.settings;
+}
+
+/** Does the work that the sliders do not affect, and chooses their starting values. */
+export function analyzeOutline(image: RgbaImage, context: JobContext): OutlineAnalysis {
+  const ink = measureInkStrength(image);
+  context.throwIfCancelled();
+  eraseRuledLines(ink);
+  context.throwIfCancelled();
+  const textureStrength = Math.round(
+    findQuantile(countLevels(ink.levels), PAPER_QUANTILE) * TEXTURE_FACTOR,
+  );
+  const minThreshold = clamp(textureStrength, THRESHOLD_RANGE.min, MAX_TEXTURE_STRENGTH);
+  eraseSpecks(ink, minThreshold);
+
+  const previewInk = poolMaximum(ink, PREVIEW_CELL_SIZE);
+  const otsuThreshold = findOtsuThreshold(
+    countLevels(previewInk.levels.map((level) => Math.max(level, minThreshold))),
+  );
+  const scaleThreshold = (factor: number): number =>
+    clamp(Math.round(otsuThreshold * factor), minThreshold, THRESHOLD_RANGE.max);
+  const thresholds = uniq(CANDIDATE_THRESHOLD_FACTORS.map(scaleThreshold));
+
+  const createAnalysis = (bounds: PageBounds, settings: OutlineSettings): OutlineAnalysis => ({
+    inkMap: createInkMap(ink, bounds, 1),
+    previewInkMap: createInkMap(previewInk, bounds, PREVIEW_CELL_SIZE),
+    settings,
+  });
+  const pageBounds = findPageBounds(previewInk, scaleThreshold(FRAME_THRESHOLD_FACTOR));
+  // A frame with nothing inside it may be a rectangular coast.
+  for (const bounds of [pageBounds, WHOLE_IMAGE]) {
+    const previewInkMap = createInkMap(previewInk, bounds, PREVIEW_CELL_SIZE);
+    const settings = findStableSettings(previewInkMap, thresholds, context);
+    if (settings) return createAnalysis(bounds, settings);
+  }
+  return createAnalysis(pageBounds, {
+    threshold: scaleThreshold(1),
+    gapWidth: CANDIDATE_GAP_WIDTHS[0],
+  });
+}

@@ -1,0 +1,63 @@
+import { sum } from 'es-toolkit';
+
+import type { GridSize } from '@model/geometry';
+
+export const MAX_LEVEL = 255;
+
+/** One byte per pixel, in row-major order. */
+export interface GreyImage extends GridSize {
+  levels: Uint8Array;
+}
+
+/** Downscales by `factor` and keeps the maximum of each block, so thin lines survive. */
+export function poolMaximum({ width, height, levels }: GreyImage, factor: number): GreyImage {
+  const pooledWidth = Math.ceil(width / factor);
+  const pooledHeight = Math.ceil(height / factor);
+  const pooled = new Uint8Array(pooledWidth * pooledHeight);
+  for (let y = 0; y < height; y++) {
+    const pooledRowStart = Math.floor(y / factor) * pooledWidth;
+    for (let x = 0; x < width; x++) {
+      const level = levels[y * width + x];
+      const pooledIndex = pooledRowStart + ((x / factor) | 0);
+      if (level > pooled[pooledIndex]) pooled[pooledIndex] = level;
+    }
+  }
+  return { width: pooledWidth, height: pooledHeight, levels: pooled };
+}
+
+export function countLevels(levels: ArrayLike<number>): number[] {
+  const histogram = new Array<number>(MAX_LEVEL + 1).fill(0);
+  const levelCount = levels.length;
+  for (let index = 0; index < levelCount; index++) histogram[levels[index]]++;
+  return histogram;
+}
+
+/** The lowest level that `share` (0 to 1) of the counted values do not exceed. */
+export function findQuantile(histogram: number[], share: number): number {
+  let remainingCount = sum(histogram) * share;
+  for (let level = 0; level < MAX_LEVEL; level++) {
+    remainingCount -= histogram[level];
+    if (remainingCount <= 0) return level;
+  }
+  return MAX_LEVEL;
+}
+
+/** Otsu's method: the level halfway between the means of the two best separated classes. */
+export function findOtsuThreshold(histogram: number[]): number {
+  const totalCount = sum(histogram);
+  const totalSum = sum(histogram.map((count, level) => count * level));
+  let lowCount = 0;
+  let lowSum = 0;
+  let best = { variance: 0, threshold: 0 };
+  histogram.forEach((count, level) => {
+    lowCount += count;
+    lowSum += count * level;
+    const highCount = totalCount - lowCount;
+    if (lowCount === 0 || highCount === 0) return;
+    const lowMean = lowSum / lowCount;
+    const highMean = (totalSum - lowSum) / highCount;
+    const variance = lowCount * highCount * (highMean - lowMean) ** 2;
+    if (variance > best.variance) best = { variance, threshold: (lowMean + highMean) / 2 };
+  });
+  return Math.round(best.threshold);
+}

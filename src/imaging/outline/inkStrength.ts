@@ -1,0 +1,116 @@
+import { median, medianBy, range } from 'es-toolkit';
+
+import type { RgbaImage } from '@model/generationRequest';
+
+import { countLevels, findQuantile, type GreyImage, MAX_LEVEL, poolMaximum } from './greyImage';
+
+/** Ink strength is the percentage by which a pixel is darker than the paper around it. */
+const MAX_STRENGTH = 100;
+/** The paper's brightness is the maximum over 3×3 blocks of this many pixels a side. */
+const PAPER_BLOCK_SIZE = 6;
+/** Below this share of the brightest paper, an area is solid ink and not a shadow. */
+const MIN_SHADOW_BRIGHTNESS = 0.4;
+const BRIGHT_PAPER_QUANTILE = 0.9;
+/** Light ink needs a background that is darker than this level. */
+const MAX_DARK_BACKGROUND_LEVEL = 150;
+/** Least ratio between light and dark lines that decides which of them are the ink. */
+const DECISIVE_LINE_RATIO = 2;
+/** A line differs by at least this many levels from the pixels `LINE_RADIUS` to each side. */
+const MIN_LINE_CONTRAST = 20;
+const LINE_RADIUS = 5;
+/** Paper is grainy when neighbouring pixels typically differ by this share of its brightness. */
+const MIN_GRAIN_SHARE = 0.014;
+
+function convertToGrey({ width, height, pixels }: RgbaImage): GreyImage {
+  const pixelCount = width * height;
+  const levels = new Uint8Array(pixelCount);
+  for (let index = 0; index < pixelCount; index++) {
+    const offset = index * 4;
+    // Equal weights, unlike luma, keep yellow and green ink visible on white paper.
+    levels[index] = (pixels[offset] + pixels[offset + 1] + pixels[offset + 2]) / 3;
+  }
+  return { width, height, levels };
+}
+
+function isGrainy({ width, levels }: GreyImage): boolean {
+  // A step that is not a multiple of the width spreads the samples over the columns.
+  const indices = range(0, levels.length - 2, Math.ceil(width / 3) + 1);
+  const steps = indices.map((index) => Math.abs(levels[index + 2] - levels[index]));
+  return median(steps) > medianBy(indices, (index) => levels[index]) * MIN_GRAIN_SHARE;
+}
+
+/** Averages each pixel with its four neighbours, which weakens grain far more than a line. */
+function smoothGrain({ width, levels }: GreyImage): Uint8Array {
+  const smoothed = levels.slice();
+  const endIndex = levels.length - width;
+  for (let index = width; index < endIndex; index++) {
+    const rowSum = levels[index - 1] + levels[index] + levels[index + 1];
+    smoothed[index] = (rowSum + levels[index - width] + levels[index + width]) / 5;
+  }
+  return smoothed;
+}
+
+/** Counts the pixels of light and of dark thin lines, on a sample of the rows. */
+function countLinePixels({ width, height, levels }: GreyImage): { light: number; dark: number } {
+  const counts = { light: 0, dark: 0 };
+  for (let y = 0; y < height; y += PAPER_BLOCK_SIZE) {
+    for (let index = y * width + LINE_RADIUS; index < (y + 1) * width - LINE_RADIUS; index++) {
+      const leftContrast = levels[index] - levels[index - LINE_RADIUS];
+      const rightContrast = levels[index] - levels[index + LINE_RADIUS];
+      if (leftContrast > MIN_LINE_CONTRAST && rightContrast > MIN_LINE_CONTRAST) counts.light++;
+      if (leftContrast < -MIN_LINE_CONTRAST && rightContrast < -MIN_LINE_CONTRAST) counts.dark++;
+    }
+  }
+  return counts;
+}
+
+/** A dark border may be dark paper, a dim photo or a table. The thin lines tell which. */
+function isLightOnDark(grey: GreyImage): boolean {
+  const { width, height, levels } = grey;
+  const borderLevels = [
+    ...range(width).flatMap((x) => [levels[x], levels[(height - 1) * width + x]]),
+    ...range(height).flatMap((y) => [levels[y * width], levels[(y + 1) * width - 1]]),
+  ];
+  if (median(borderLevels) > MAX_DARK_BACKGROUND_LEVEL) return false;
+  const { light, dark } = countLinePixels(grey);
+  // Fewer dark pixels than one line across the image gives are a strait between light shapes.
+  return dark <= Math.max(light * DECISIVE_LINE_RATIO, height / PAPER_BLOCK_SIZE);
+}
+
+/** Brightness of the bare paper in each block, which follows shadows and uneven light. */
+function estimatePaper(grey: GreyImage): GreyImage {
+  const { width, height, levels } = poolMaximum(grey, PAPER_BLOCK_SIZE);
+  const brightLevel = findQuantile(countLevels(levels), BRIGHT_PAPER_QUANTILE);
+  const paper = new Uint8Array(width * height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      let maximum = Math.max(1, brightLevel * MIN_SHADOW_BRIGHTNESS);
+      for (let row = Math.max(0, y - 1); row <= Math.min(height - 1, y + 1); row++) {
+        const left = levels[row * width + Math.max(0, x - 1)];
+        const right = levels[row * width + Math.min(width - 1, x + 1)];
+        maximum = Math.max(maximum, left, levels[row * width + x], right);
+      }
+      paper[y * width + x] = maximum;
+    }
+  }
+  return { width, height, levels: paper };
+}
+
+/** Ink strength of each pixel, from 0 to 100, whatever the light and the colour of the paper. */
+export function measureInkStrength(image: RgbaImage): GreyImage {
+  const grey = convertToGrey(image);
+  if (isLightOnDark(grey)) grey.levels = grey.levels.map((level) => MAX_LEVEL - level);
+  if (isGrainy(grey)) grey.levels = smoothGrain(grey);
+  const { width, height, levels } = grey;
+  const { width: paperWidth, levels: paperLevels } = estimatePaper(grey);
+  const strengths = new Uint8Array(width * height);
+  for (let y = 0; y < height; y++) {
+    const paperRowStart = Math.floor(y / PAPER_BLOCK_SIZE) * paperWidth;
+    for (let x = 0; x < width; x++) {
+      const paperLevel = paperLevels[paperRowStart + ((x / PAPER_BLOCK_SIZE) | 0)];
+      const darkness = paperLevel - levels[y * width + x];
+      if (darkness > 0) strengths[y * width + x] = (darkness * MAX_STRENGTH) / paperLevel;
+    }
+  }
+  return { width, height, levels: strengths };
+}
