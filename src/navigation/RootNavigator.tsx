@@ -7,6 +7,7 @@ import { EditRegionsScreen } from '@screens/editing/EditRegionsScreen';
 import { AboutScreen } from '@screens/settings/AboutScreen';
 import { CrashReportScreen } from '@screens/settings/CrashReportScreen';
 import { LicensesScreen } from '@screens/settings/LicensesScreen';
+import { MapViewerScreen } from '@screens/viewer/MapViewerScreen';
 
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -22,6 +23,11 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen
         name="Progress"
         component={ProgressScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen
+        name="MapViewer"
+        component={MapViewerScreen}
         options={{ gestureEnabled: false }}
       />
       <Stack.Screen

@@ -15,7 +15,7 @@ import { createTargetSurface, drawTile, getTiles } from './tileRenderer';
 /** Pixels per cell. */
 export const EXPORT_SCALES = [1, 2, 4] as const;
 
-interface ExportOptions {
+export interface ExportOptions {
   map: WorldMap;
   viewSettings: ViewSettings;
   title: string;

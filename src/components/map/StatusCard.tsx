@@ -26,7 +26,7 @@ export function StatusCard({ title, subtitle, onBack, trailing }: StatusCardProp
   const styles = useStyles();
   const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: FLOATING_FONT_SCALE };
   return (
-    <View style={styles.card}>
+    <View testID="status-card" style={styles.card}>
       <IconButton
         testID="back"
         icon="chevron-back"

@@ -43,6 +43,7 @@ export function PngOptions({ scene, options, onChangeScale }: PngOptionsProps): 
       <View style={[styles.preview, { aspectRatio, maxWidth }]}>
         {uri ? (
           <Image
+            testID="export-preview"
             accessible
             aria-label={t('exporting.png.preview')}
             source={{ uri }}

@@ -1,0 +1,96 @@
+import type { Page } from '@playwright/test';
+
+import type { NameLanguage } from '@model/project';
+import { MAP_STYLE_NAMES } from '@model/viewSettings';
+
+import { createRandomMap } from '../../browser/createMap';
+import { pinchFingers } from '../../browser/gestures';
+import { chooseStyle, closeSheet, goToSettlement, waitForCamera } from '../../browser/viewer';
+import type { Scenario } from '../scenario';
+
+/** One pinch by this factor reaches the next zoom level. */
+const LEVEL_ZOOM_FACTOR = 3.6;
+
+async function zoomToNextLevel(page: Page): Promise<void> {
+  const { width = 0, height = 0 } = page.viewportSize() ?? {};
+  await pinchFingers(page, { x: width / 2, y: height / 2 }, LEVEL_ZOOM_FACTOR);
+  await waitForCamera(page);
+}
+
+function createZoomScenario(nameLanguage: NameLanguage): Scenario {
+  return {
+    name: `viewer-zoom-${nameLanguage}`,
+    run: async (page, capture) => {
+      await createRandomMap(page, { size: 'medium', nameLanguage });
+      await capture('overview');
+      await page.getByTestId('hint-dismiss').click();
+      for (const zoomLevel of ['regional', 'detail', 'village']) {
+        await zoomToNextLevel(page);
+        await capture(zoomLevel);
+      }
+    },
+  };
+}
+
+export const VIEWER_SCENARIOS: Scenario[] = [
+  createZoomScenario('en'),
+  createZoomScenario('ko'),
+  {
+    name: 'viewer-style',
+    run: async (page, capture) => {
+      await createRandomMap(page, { size: 'medium' });
+      await page.getByTestId('hint-dismiss').click();
+      await zoomToNextLevel(page);
+      for (const styleName of MAP_STYLE_NAMES.slice(1)) {
+        await chooseStyle(page, styleName);
+        await capture(styleName);
+      }
+      await page.getByTestId('open-style').click();
+      await waitForCamera(page);
+      await capture('sheet');
+      await page.getByTestId('hex-grid').click();
+      await page.getByTestId('hex-numbers').click();
+      await capture('hex-grid');
+    },
+  },
+  {
+    name: 'viewer-cards',
+    run: async (page, capture) => {
+      await createRandomMap(page);
+      await chooseStyle(page, 'geology');
+      await page.getByTestId('open-search').click();
+      await page.getByTestId('search-field').fill('ar');
+      await capture('search');
+      await page.getByTestId('search-field').fill('zzz');
+      await capture('search-empty');
+      await closeSheet(page);
+      await goToSettlement(page, '');
+      await capture('settlement');
+      await closeSheet(page);
+      await page.getByTestId('toolbar-info').click();
+      await capture('info');
+      await page.getByTestId('regenerate').scrollIntoViewIfNeeded();
+      await capture('info-parameters');
+      await page.getByTestId('nation-row').first().click();
+      await waitForCamera(page);
+      await capture('nation');
+    },
+  },
+  {
+    name: 'viewer-export',
+    run: async (page, capture) => {
+      await createRandomMap(page);
+      await page.getByTestId('toolbar-export').click();
+      await page.getByTestId('export-preview').waitFor();
+      await capture('png');
+      await page.getByTestId('export-format-json').click();
+      await capture('json');
+      await page.getByTestId('export-format-unityRaw').click();
+      await capture('heightmap');
+      await page.getByTestId('export-back').click();
+      await page.getByTestId('export-scale-4').click();
+      await page.getByTestId('export-save').click();
+      await capture('progress');
+    },
+  },
+];
