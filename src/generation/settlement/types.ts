@@ -1,22 +1,16 @@
-import type { GenerationProgress } from '@model/generationRequest';
-import type { MapGrid } from '@model/geometry';
-import type { JobContext } from '@model/jobContext';
 import type { Country, Province, Settlement } from '@model/politics';
-import type { NameLanguage } from '@model/project';
-import type { NaturalFeature, Terrain, TerrainLayers } from '@model/terrain';
+import type { NaturalFeature, Terrain } from '@model/terrain';
+import type { WorldMap } from '@model/worldMap';
 
-/** The flow of water on the full grid, at the original sea level. */
-export interface Drainage {
-  /** By cell index, the adjacent cell that a land or lake cell drains to; itself for a sink. */
-  receivers: Int32Array;
-  /** The indices of all land and lake cells, each after its receiver. */
-  order: Int32Array;
+/** The parts of a map from which politics are placed. A stored map has all of them. */
+export interface Geography extends Pick<WorldMap, 'grid' | 'seaLevel' | 'topology'> {
+  terrain: Pick<Terrain, 'layers' | 'rivers' | 'lakes' | 'deposits'>;
 }
 
-/** A river, lake or feature that already has a `name` keeps it. */
-export interface UnnamedTerrain extends Omit<Terrain, 'layers' | 'features'> {
-  layers: Omit<TerrainLayers, 'countyId'>;
-  features: (Omit<NaturalFeature, 'name'> & { name?: string })[];
+/** A position in cells. */
+export interface Position {
+  x: number;
+  y: number;
 }
 
 /** What a region takes over from its planet, with the planet's ids. */
@@ -25,20 +19,10 @@ export interface InheritedPolitics {
   provinceIds: Int32Array;
   countries: Country[];
   provinces: Province[];
-  /** In the region's coordinates. One that is not on dry land moves to the nearest shore. */
+  /** In the region's coordinates, on dry land. */
   settlements: Settlement[];
+  /** The planet's ranges and seas, clipped to the region. */
+  features: NaturalFeature[];
   /** Names that the region must not generate. */
   reservedNames: string[];
 }
-
-export interface UnsettledWorld {
-  grid: MapGrid;
-  seed: number;
-  nameLanguage: NameLanguage;
-  terrain: UnnamedTerrain;
-  drainage: Drainage;
-  inherited?: InheritedPolitics;
-}
-
-/** `fraction` runs from 0 to 1 over the Settlement and Roads stages. */
-export type SettlementContext = JobContext<GenerationProgress>;

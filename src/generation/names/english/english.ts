@@ -1,0 +1,73 @@
+import { splitWordList, type Language } from '../lexicon';
+
+const VOWELS = 'aeiou';
+
+/** Refused anywhere in a name, across the spaces in it too. */
+const OFFENSIVE_PARTS = `anal anus arse bitch bollock boob chink clit cock coon crap cum cunt dago
+  damn dick dildo dyke fag fart fuck gook hitler homo jap jew jizz kike kkk nazi negr nigg niger
+  orgas orgy paki pedo penis piss poo porn prick pube puke puss rape rectum semen sex shag shit
+  slut sperm spic tard tit turd twat urin vagin vulv wank whore`;
+
+/** Real places, the places of well-known books, brands and common words that the stems can form. */
+const FAMOUS_NAMES = `alabama albania alexandria amaretto arcadia argentia arkadia astoria belgrad
+  blackpool calamare camelot cassino corvette darwen delos flavia florence gondor hallmark lorien
+  lorraine moravia mordor narnia naxos nirvana ravenna rhodos rivendell rohan salerno serbia
+  smolensk sorrento summerland sunderland thermos valinor valentia verona westeros winterfell`;
+
+const OFFENSIVE_PATTERN = new RegExp(`${splitWordList(OFFENSIVE_PARTS).join('|')}|^ass|ass$`);
+/** A repeated element as in "Holtholt", a stutter as in "Ananan", or a pile of consonants. */
+const AWKWARD_PATTERN = /(...).*\1|(..)\2|(.)\3\3|[^aeiouyh]{5}|[aeiou]{4}/;
+const FAMOUS_KEYS = new Set(splitWordList(FAMOUS_NAMES));
+
+/** Joins two parts of a word. Where they meet, a vowel drops before a vowel, and so does a double. */
+function joinParts(first: string, second: string): string {
+  const last = first.charAt(first.length - 1);
+  const next = second.charAt(0);
+  const isElided =
+    next !== '' && (last === next || (VOWELS.includes(last) && VOWELS.includes(next)));
+  return (isElided ? first.slice(0, -1) : first) + second;
+}
+
+function applyPattern(pattern: string, stem: string): string {
+  const stemIndex = pattern.indexOf('*');
+  if (stemIndex < 0) return pattern;
+  const prefix = pattern.slice(0, stemIndex);
+  const startsWord = prefix === '' || prefix.endsWith(' ') || prefix.endsWith('-');
+  const head = startsWord ? prefix + stem : joinParts(prefix, stem.toLowerCase());
+  return joinParts(head, pattern.slice(stemIndex + 1));
+}
+
+function isAcceptable(name: string): boolean {
+  const letters = name.toLowerCase().replace(/[ -]/g, '');
+  return (
+    !FAMOUS_KEYS.has(letters) && !AWKWARD_PATTERN.test(letters) && !OFFENSIVE_PATTERN.test(letters)
+  );
+}
+
+export const ENGLISH: Language = {
+  applyPattern,
+  isAcceptable,
+  grandNounTopic: 'country',
+  features: {
+    river: 'River_* *_River',
+    lake: 'Lake_* Lake_* *_Lake *_Mere',
+    mountains: `*_Mountains *_Mountains *_Mountains *_Range *_Range *_Peaks *_Heights *_Crags
+      Spine_of_* Crown_of_* *_Wall`,
+    hills: '*_Hills *_Hills *_Downs *_Highlands *_Uplands *_Ridge',
+    gulf: 'Gulf_of_* Gulf_of_* Bay_of_* *_Bay *_Sound *_Bight',
+    sea: `Sea_of_* Sea_of_* Sea_of_* Sea_of_* *_Sea *_Sea *_Sea *_Sea *_Sea *_Deep Sea_of_Glass
+      Sea_of_Mists Sea_of_Lanterns Sea_of_Gales Pale_Sea Jade_Sea Sundering_Deep Pewter_Sea`,
+    ocean: `*_Ocean *_Ocean *_Ocean Ocean_of_* Great_*_Sea Boundless_Ocean Twilight_Ocean
+      Sapphire_Ocean Ocean_of_Dawn`,
+    continent: '*',
+    region: '*_Marches *_Reach Lands_of_* *_Country *_Frontier',
+    planet: '*',
+    ruin: 'Ruins_of_* Old_* Fallen_* *_Stones',
+    castle: 'Castle_* *_Keep *_Hold Fort_*',
+    tower: 'Tower_of_* *_Spire *_Watch *_Beacon',
+    cave: '*_Caverns Caves_of_* *_Grotto *_Hollow',
+    temple: 'Temple_of_* Shrine_of_* *_Abbey *_Sanctuary',
+    battlefield: 'Field_of_* *_Field *_Barrows Last_Stand_of_*',
+    lair: 'Lair_of_* Den_of_* *_Roost *_Pit',
+  },
+};

@@ -1,0 +1,123 @@
+import { createRandom, type Random } from '@generation/random';
+import { getEntities, NAMED_ENTITY_KINDS } from '@model/entities';
+import { getNameKey } from '@model/names';
+import type { NameLanguage } from '@model/project';
+import type { WorldMap } from '@model/worldMap';
+
+import { CULTURES } from './cultures';
+import { ENGLISH } from './english/english';
+import { KOREAN } from './korean/korean';
+import {
+  splitWordList,
+  type FeatureTopic,
+  type Language,
+  type Lexicon,
+  type PlaceTopic,
+  type WordList,
+} from './lexicon';
+
+/** Every name that it returns differs from the earlier ones and from the reserved ones. */
+export interface NameGenerator {
+  /** The name shares the stem of `namesake`, if that is a name of the same culture. */
+  createPlaceName: (cultureId: number, topic: PlaceTopic, namesake?: string) => string;
+  createFeatureName: (cultureId: number, topic: FeatureTopic) => string;
+  random: Random;
+}
+
+const LANGUAGES: Record<NameLanguage, Language> = { en: ENGLISH, ko: KOREAN };
+
+/** As a culture runs out of names, attempts move on to forms that it has more of. */
+const FIRST_VILLAGE_PATTERN_ATTEMPT = 3;
+const FIRST_QUALIFIED_ATTEMPT = 6;
+const FIRST_DOUBLE_ATTEMPT = 10;
+/** Units are few, so they can afford many attempts before they take a qualifier. */
+const UNIT_ATTEMPT_SHARE = 0.1;
+const UNIT_TOPICS: PlaceTopic[] = ['country', 'province', 'commandery'];
+/** These are named after the land beside them, and take the stems of countries. */
+const GRAND_TOPICS: FeatureTopic[] = ['sea', 'ocean', 'continent', 'planet'];
+
+/** Makes a function that draws from a list as from a deck, so entries repeat as late as possible. */
+function createDealer(random: Random): (list: WordList) => string {
+  const decks = new Map<WordList, { entries: string[]; remainingCount: number }>();
+  return (list) => {
+    let deck = decks.get(list);
+    if (!deck) decks.set(list, (deck = { entries: splitWordList(list), remainingCount: 0 }));
+    const { entries } = deck;
+    if (deck.remainingCount === 0) deck.remainingCount = entries.length;
+    const index = random.nextIndex(deck.remainingCount--);
+    const entry = entries[index];
+    entries[index] = entries[deck.remainingCount];
+    entries[deck.remainingCount] = entry;
+    return entry;
+  };
+}
+
+export function createNameGenerator(
+  nameLanguage: NameLanguage,
+  random: Random,
+  reservedNames: readonly string[],
+): NameGenerator {
+  const { applyPattern, isAcceptable, features, grandNounTopic } = LANGUAGES[nameLanguage];
+  const drawEntry = createDealer(random);
+  const usedKeys = new Set(reservedNames.map(getNameKey));
+  const origins = new Map<string | undefined, { lexicon: Lexicon; stem: string }>();
+
+  const claimName = (name: string, lexicon: Lexicon, stem: string): boolean => {
+    const key = getNameKey(name);
+    if (usedKeys.has(key)) return false;
+    usedKeys.add(key);
+    origins.set(name, { lexicon, stem });
+    return isAcceptable(name);
+  };
+  const drawStem = (lexicon: Lexicon, isGrand: boolean): string =>
+    drawEntry((isGrand && lexicon.countryStems) || lexicon.stems);
+  const extendName = (lexicon: Lexicon, name: string, attempt: number): string => {
+    if (attempt < FIRST_QUALIFIED_ATTEMPT) return name;
+    if (attempt < FIRST_DOUBLE_ATTEMPT) return applyPattern(drawEntry(lexicon.qualifiers), name);
+    return `${applyPattern(drawEntry(lexicon.properNoun), drawStem(lexicon, false))} ${name}`;
+  };
+
+  const createPlaceName: NameGenerator['createPlaceName'] = (cultureId, topic, namesake) => {
+    const lexicon = CULTURES[cultureId % CULTURES.length][nameLanguage];
+    const origin = origins.get(namesake);
+    const isUnit = UNIT_TOPICS.includes(topic);
+    for (let attempt = 0; ; attempt += isUnit ? UNIT_ATTEMPT_SHARE : 1) {
+      const stem =
+        attempt === 0 && origin?.lexicon === lexicon
+          ? origin.stem
+          : drawStem(lexicon, topic === 'country');
+      const patterns =
+        isUnit || attempt < FIRST_VILLAGE_PATTERN_ATTEMPT ? lexicon[topic] : lexicon.village;
+      const name = extendName(lexicon, applyPattern(drawEntry(patterns), stem), attempt);
+      if (claimName(name, lexicon, stem)) return name;
+    }
+  };
+
+  const createFeatureName: NameGenerator['createFeatureName'] = (cultureId, topic) => {
+    const lexicon = CULTURES[cultureId % CULTURES.length][nameLanguage];
+    const isGrand = GRAND_TOPICS.includes(topic);
+    for (let attempt = 0; ; attempt += UNIT_ATTEMPT_SHARE) {
+      const stem = drawStem(lexicon, isGrand);
+      const noun = applyPattern(drawEntry(lexicon[isGrand ? grandNounTopic : 'properNoun']), stem);
+      const name = applyPattern(drawEntry(features[topic]), extendName(lexicon, noun, attempt));
+      if (claimName(name, lexicon, stem)) return name;
+    }
+  };
+
+  return { createPlaceName, createFeatureName, random };
+}
+
+/** A generator that avoids every name on `map`. Regions of one planet get different streams. */
+export function createMapNameGenerator(
+  map: WorldMap,
+  streamName: string,
+  reservedNames: readonly string[] = [],
+): NameGenerator {
+  const usedNames = NAMED_ENTITY_KINDS.flatMap((kind) =>
+    getEntities(map, kind).map(({ name }) => name ?? ''),
+  );
+  const { bounds } = map.grid;
+  const location = bounds ? [bounds.lon0, bounds.lat0, bounds.lon1].join() : '';
+  const random = createRandom(map.seed, `names for ${streamName} ${location}`);
+  return createNameGenerator(map.nameLanguage, random, usedNames.concat(reservedNames));
+}

@@ -1,0 +1,107 @@
+import { maxBy, minBy } from 'es-toolkit';
+
+import { rankByScore } from '@generation/ranking';
+import { UNNAMED } from '@generation/settlement/draftSettlement';
+import { createDistanceMetric } from '@generation/settlement/positions';
+import { getCellIndex, isWrapped, type Point } from '@model/geometry';
+import { isPlanetId } from '@model/ids';
+import { getUnitCountyIds } from '@model/ownership';
+import {
+  NO_COUNTY,
+  type Lake,
+  type NaturalFeature,
+  type River,
+  type Terrain,
+} from '@model/terrain';
+import type { WorldMap } from '@model/worldMap';
+
+import type { FeatureTopic } from './lexicon';
+import type { NameGenerator } from './nameGenerator';
+import { getCountyCultureIds } from './namePolitics';
+
+/** A map names one river, and at most one lake, for each this many cells of its width. */
+const CELLS_PER_NAMED_RIVER = 28;
+const CELLS_PER_NAMED_LAKE = 64;
+const MIN_NAMED_LAKE_CELLS = 30;
+const MIN_MOUNTAIN_METERS = 1200;
+/** Limits of a sea's breadth, as shares of the map's width. */
+const MAX_GULF_BREADTH_SHARE = 0.07;
+const MIN_OCEAN_BREADTH_SHARE = 0.2;
+/** A planet shows so much more that its seas take this share of those limits. */
+const PLANET_BREADTH_FACTOR = 0.35;
+
+/** The culture of the county at `point`, or, out at sea, of the nearest settlement. */
+export function findCultureId(map: WorldMap, [x, y]: Point): number {
+  const cultureIds = getCountyCultureIds(map.politics);
+  const countyId = map.terrain.layers.countyId[getCellIndex(map.grid, x, y)];
+  if (countyId !== NO_COUNTY) return cultureIds[countyId];
+  const getDistance = createDistanceMetric(map.grid);
+  const position = { x, y };
+  const nearest = minBy(map.politics.settlements, (settlement) =>
+    getDistance(settlement, position),
+  );
+  return cultureIds[nearest?.countyId ?? 0];
+}
+
+/** Tells hills from mountains, and a gulf from a sea and an ocean. */
+export function getFeatureTopic(
+  { grid, terrain }: WorldMap,
+  feature: NaturalFeature,
+): FeatureTopic {
+  if (feature.kind === 'range') {
+    const isHigh = ([x, y]: Point): boolean =>
+      terrain.layers.elevation[getCellIndex(grid, x, y)] >= MIN_MOUNTAIN_METERS;
+    return feature.spine.some(isHigh) ? 'mountains' : 'hills';
+  }
+  const breadthShare = feature.breadth / grid.width / (isWrapped(grid) ? PLANET_BREADTH_FACTOR : 1);
+  if (breadthShare <= MAX_GULF_BREADTH_SHARE) return 'gulf';
+  return breadthShare >= MIN_OCEAN_BREADTH_SHARE ? 'ocean' : 'sea';
+}
+
+/** The map takes its name from the culture of its largest country. */
+export function nameMap({ grid, politics }: WorldMap, names: NameGenerator): string {
+  const largest = maxBy(
+    politics.countries,
+    ({ id }) => getUnitCountyIds(politics, 'country', id).length,
+  );
+  const boundedTopic = isWrapped(grid) ? 'planet' : 'region';
+  return names.createFeatureName(largest?.cultureId ?? 0, grid.bounds ? boundedTopic : 'continent');
+}
+
+function selectMajorRivers({ grid, terrain }: WorldMap): River[] {
+  const getImportance = (river: River): number => river.points.length * Math.sqrt(river.discharge);
+  return rankByScore(terrain.rivers, getImportance).slice(0, grid.width / CELLS_PER_NAMED_RIVER);
+}
+
+function selectMajorLakes({ grid, terrain }: WorldMap): Lake[] {
+  const minAreaKm2 = MIN_NAMED_LAKE_CELLS * grid.kmPerCell * grid.kmPerCell;
+  const largeLakes = terrain.lakes.filter((lake) => lake.areaKm2 >= minAreaKm2);
+  return rankByScore(largeLakes, (lake) => lake.areaKm2).slice(
+    0,
+    grid.width / CELLS_PER_NAMED_LAKE,
+  );
+}
+
+/** Names the ranges, seas, and major rivers and lakes. Only a planet names what it owns. */
+export function nameTerrain(map: WorldMap, names: NameGenerator): Terrain {
+  const { terrain } = map;
+  const createName = (topic: FeatureTopic, points: Point[]): string =>
+    names.createFeatureName(findCultureId(map, points[points.length >> 1]), topic);
+  const majorWaters = new Set([...selectMajorRivers(map), ...selectMajorLakes(map)]);
+  const needsName = (water: River | Lake): boolean =>
+    majorWaters.has(water) && !isPlanetId(water.id);
+  return {
+    ...terrain,
+    features: terrain.features.map((feature) =>
+      feature.name === UNNAMED
+        ? { ...feature, name: createName(getFeatureTopic(map, feature), feature.spine) }
+        : feature,
+    ),
+    rivers: terrain.rivers.map((river) =>
+      needsName(river) ? { ...river, name: createName('river', river.points) } : river,
+    ),
+    lakes: terrain.lakes.map((lake) =>
+      needsName(lake) ? { ...lake, name: createName('lake', lake.rings[0]) } : lake,
+    ),
+  };
+}

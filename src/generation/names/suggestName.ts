@@ -1,0 +1,63 @@
+import { minBy } from 'es-toolkit';
+
+import { draftSettlement } from '@generation/settlement/draftSettlement';
+import { createDistanceMetric } from '@generation/settlement/positions';
+import { createSiteSurveyor } from '@generation/settlement/sites/surveySite';
+import type { Position } from '@generation/settlement/types';
+import { getEntities } from '@model/entities';
+import type { LandmarkKind } from '@model/landmarks';
+import type { EntityKind, WorldMap } from '@model/worldMap';
+
+import type { FeatureTopic } from './lexicon';
+import { createMapNameGenerator, type NameGenerator } from './nameGenerator';
+import { createSettlementNamer } from './namePolitics';
+import { findCultureId, getFeatureTopic, nameMap } from './nameTerrain';
+
+/** What is to be named, with any position inside it. It need not be on the map yet. */
+export interface NameSubject extends Position {
+  kind: EntityKind | 'map';
+  landmarkKind?: LandmarkKind;
+}
+
+function suggestSettlementName(map: WorldMap, { x, y }: Position, names: NameGenerator): string {
+  const existing = map.politics.settlements.find((other) => other.x === x && other.y === y);
+  const site = createSiteSurveyor(map)({ x, y });
+  const draft = draftSettlement(site, { id: 0, kind: existing?.kind ?? 'town', basePopulation: 0 });
+  return createSettlementNamer(map, names)(draft, site).name;
+}
+
+function findFeatureTopic(map: WorldMap, kind: 'range' | 'sea', position: Position): FeatureTopic {
+  const getDistance = createDistanceMetric(map.grid);
+  const nearest = minBy(getEntities(map, kind), ({ spine }) =>
+    Math.min(...spine.map(([x, y]) => getDistance({ x, y }, position))),
+  );
+  if (nearest) return getFeatureTopic(map, nearest);
+  return kind === 'range' ? 'mountains' : 'sea';
+}
+
+/** A name in the local culture that nothing on the map has. Each `attemptIndex` gives another. */
+export function suggestName(map: WorldMap, subject: NameSubject, attemptIndex: number): string {
+  const { kind, x, y } = subject;
+  const names = createMapNameGenerator(map, `suggestion ${attemptIndex} for ${kind} at ${x}, ${y}`);
+  const cultureId = findCultureId(map, [x, y]);
+  switch (kind) {
+    case 'map':
+      return nameMap(map, names);
+    case 'country':
+    case 'province':
+    case 'commandery':
+      return names.createPlaceName(cultureId, kind);
+    case 'settlement':
+      return suggestSettlementName(map, subject, names);
+    case 'deposit':
+      return names.createPlaceName(cultureId, 'mine');
+    case 'landmark':
+      return names.createFeatureName(cultureId, subject.landmarkKind ?? 'ruin');
+    case 'river':
+    case 'lake':
+      return names.createFeatureName(cultureId, kind);
+    case 'range':
+    case 'sea':
+      return names.createFeatureName(cultureId, findFeatureTopic(map, kind, subject));
+  }
+}

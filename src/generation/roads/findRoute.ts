@@ -1,0 +1,132 @@
+import { clamp } from 'es-toolkit';
+import FlatQueue from 'flatqueue';
+
+import { getCellAspects } from '@generation/settlement/positions';
+import type { Point } from '@model/geometry';
+
+import {
+  computeEdgeCost,
+  DIRECTION_COUNT,
+  getSquare,
+  pinNode,
+  type RoadLattice,
+} from './roadLattice';
+
+/**
+ * The points of a cheap road on dry land, or undefined if there is none. The road stays within the
+ * ellipse whose points are `maxDetour` times as far from both ends as these are from each other.
+ */
+export type RouteFinder = (from: Point, to: Point, maxDetour: number) => Point[] | undefined;
+
+/** An existing road costs this share of a new one, so routes gather into trunks. */
+const ROAD_COST_SHARE = 0.5;
+/** About the cost per cell of easy land. It exceeds that of a road, which keeps the search narrow. */
+const ESTIMATED_COST_PER_CELL = 1.15;
+/** Straightening a bend may raise its cost by this factor at most. */
+const MAX_STRAIGHTENING_COST = 1.1;
+const POSITION_STEPS_PER_CELL = 4;
+
+/** Moves an unpinned node toward the line between its neighbours, which hides the lattice. */
+function straightenNode(lattice: RoadLattice, before: Point, node: number, after: Point): Point {
+  const x = lattice.xs[node];
+  const y = lattice.ys[node];
+  if (lattice.isPinned[node]) return [x, y];
+  const square = getSquare(lattice, node);
+  const snapInside = (value: number, start: number, length: number): number => {
+    const lastStep = length * POSITION_STEPS_PER_CELL - 1;
+    return (
+      start +
+      clamp(Math.round((value - start) * POSITION_STEPS_PER_CELL), 1, lastStep) /
+        POSITION_STEPS_PER_CELL
+    );
+  };
+  const getBendCost = (bendX: number, bendY: number): number =>
+    lattice.getSegmentCost(before[0], before[1], bendX, bendY) +
+    lattice.getSegmentCost(bendX, bendY, after[0], after[1]);
+  const movedX = snapInside((before[0] + x + after[0]) / 3, square.x, square.width);
+  const movedY = snapInside((before[1] + y + after[1]) / 3, square.y, square.height);
+  return getBendCost(movedX, movedY) < MAX_STRAIGHTENING_COST * getBendCost(x, y)
+    ? [movedX, movedY]
+    : [x, y];
+}
+
+/** An end differs from its node when another road or settlement has pinned that square. */
+function shapeRoute(
+  lattice: RoadLattice,
+  from: Point,
+  nodes: number[],
+  to: Point,
+): Point[] | undefined {
+  const { xs, ys, getSegmentCost } = lattice;
+  const points = [from];
+  const addPoint = (point: Point): void => {
+    const previous = points[points.length - 1];
+    if (point[0] !== previous[0] || point[1] !== previous[1]) points.push(point);
+  };
+  nodes.forEach((node, index) => {
+    const nextNode = nodes[index + 1] ?? node;
+    addPoint(
+      straightenNode(lattice, points[points.length - 1], node, [xs[nextNode], ys[nextNode]]),
+    );
+  });
+  addPoint(to);
+  const lastNode = nodes[nodes.length - 1];
+  const endCost =
+    getSegmentCost(from[0], from[1], xs[nodes[0]], ys[nodes[0]]) +
+    getSegmentCost(xs[lastNode], ys[lastNode], to[0], to[1]);
+  return endCost < Infinity && points.length > 1 ? points : undefined;
+}
+
+/** Makes an A* search on `lattice`. */
+export function createRouteFinder(lattice: RoadLattice): RouteFinder {
+  const { xs, ys, offsets, edgeCosts, roadMasks } = lattice;
+  const cellAspects = getCellAspects(lattice.geography.grid);
+  const costs = new Float64Array(xs.length);
+  const parents = new Int32Array(xs.length);
+  // Each search has its own two marks, so the arrays are never cleared.
+  const marks = new Int32Array(xs.length);
+  let lastMark = 0;
+
+  const searchNodes = (start: number, goal: number, maxDetour: number): boolean => {
+    const openMark = ++lastMark;
+    const closedMark = ++lastMark;
+    const cellAspect = cellAspects[Math.floor(ys[goal])];
+    const getDistance = (node: number, other: number): number => {
+      const deltaX = (xs[node] - xs[other]) * cellAspect;
+      const deltaY = ys[node] - ys[other];
+      return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+    };
+    const maxLength = maxDetour * (getDistance(start, goal) + lattice.strideCells);
+    const queue = new FlatQueue<number>();
+    costs[start] = 0;
+    for (let node: number | undefined = start; node !== undefined; node = queue.pop()) {
+      if (node === goal) return true;
+      if (marks[node] === closedMark) continue;
+      marks[node] = closedMark;
+      if (getDistance(node, start) + getDistance(node, goal) > maxLength) continue;
+      for (let direction = 0; direction < DIRECTION_COUNT; direction++) {
+        const neighbor = node + offsets[direction];
+        if (marks[neighbor] === closedMark) continue;
+        const edgeCost =
+          edgeCosts[node * DIRECTION_COUNT + direction] ||
+          computeEdgeCost(lattice, node, direction);
+        const cost =
+          costs[node] + edgeCost * (roadMasks[node] & (1 << direction) ? ROAD_COST_SHARE : 1);
+        if (cost >= (marks[neighbor] === openMark ? costs[neighbor] : Infinity)) continue;
+        marks[neighbor] = openMark;
+        costs[neighbor] = cost;
+        parents[neighbor] = node;
+        queue.push(neighbor, cost + ESTIMATED_COST_PER_CELL * getDistance(neighbor, goal));
+      }
+    }
+    return false;
+  };
+
+  return (from, to, maxDetour) => {
+    const start = pinNode(lattice, from);
+    const nodes = [pinNode(lattice, to)];
+    if (!searchNodes(start, nodes[0], maxDetour)) return undefined;
+    while (nodes[nodes.length - 1] !== start) nodes.push(parents[nodes[nodes.length - 1]]);
+    return shapeRoute(lattice, from, nodes.reverse(), to);
+  };
+}

@@ -1,0 +1,72 @@
+import { getRiverDischarges } from '@generation/settlement/riverSizes';
+import { getCellAspects } from '@generation/settlement/positions';
+import type { Geography } from '@generation/settlement/types';
+import { BIOME } from '@model/terrain';
+
+/** The effort of a straight road in cells of level ground; `Infinity` if it touches sea or a lake. */
+export type SegmentCost = (fromX: number, fromY: number, toX: number, toY: number) => number;
+
+/** A climb or descent of this many metres per cell doubles the cost. */
+const DOUBLING_GRADIENT = 28;
+const DOUBLING_ALTITUDE_METERS = 1800;
+/** For each cell of a river's channel. They make roads share bridges and keep to one bank. */
+const FORD_COST = 0.6;
+const BRIDGE_COST = 5;
+const BIOME_FACTORS: Record<number, number | undefined> = {
+  [BIOME.ice]: 4,
+  [BIOME.marsh]: 2.2,
+  [BIOME.saltFlat]: 1.5,
+  [BIOME.tropicalForest]: 1.25,
+  [BIOME.desert]: 1.2,
+  [BIOME.temperateRainforest]: 1.15,
+};
+
+export function createSegmentCost({ grid, seaLevel, terrain }: Geography): SegmentCost {
+  const { width } = grid;
+  const { elevation, biome, flowAccum } = terrain.layers;
+  const { small: fordDischarge, navigable: bridgeDischarge } = getRiverDischarges(grid);
+  const cellAspects = getCellAspects(grid);
+  const lakeBiome = BIOME.lake;
+
+  return (fromX, fromY, toX, toY) => {
+    // Positions are not negative, so `| 0` is their floor.
+    const spanX = toX > fromX ? toX - fromX : fromX - toX;
+    const spanY = toY > fromY ? toY - fromY : fromY - toY;
+    const columnStep = toX > fromX ? 1 : -1;
+    const rowStep = toY > fromY ? 1 : -1;
+    let columnCount = ((toX | 0) - (fromX | 0)) * columnStep;
+    let rowCount = ((toY | 0) - (fromY | 0)) * rowStep;
+    // Negative while the line reaches the next column before the next row.
+    let lead =
+      (toX > fromX ? 1 - (fromX % 1) : fromX % 1) * spanY -
+      (toY > fromY ? 1 - (fromY % 1) : fromY % 1) * spanX;
+    let cell = (fromY | 0) * width + (fromX | 0);
+    let height = elevation[cell];
+    let climb = 0;
+    let crossingCost = 0;
+    while (columnCount + rowCount > 0) {
+      if (rowCount === 0 || (columnCount > 0 && lead < 0)) {
+        cell += columnStep;
+        lead += spanY;
+        columnCount--;
+      } else {
+        cell += rowStep * width;
+        lead -= spanX;
+        rowCount--;
+      }
+      const nextHeight = elevation[cell];
+      if (nextHeight <= seaLevel || biome[cell] === lakeBiome) return Infinity;
+      climb += nextHeight > height ? nextHeight - height : height - nextHeight;
+      height = nextHeight;
+      const discharge = flowAccum[cell];
+      if (discharge >= fordDischarge)
+        crossingCost += discharge >= bridgeDischarge ? BRIDGE_COST : FORD_COST;
+    }
+    const eastSpan = spanX * cellAspects[toY | 0];
+    const length = Math.sqrt(eastSpan * eastSpan + spanY * spanY);
+    const gradient = climb > 0 ? climb / (length * DOUBLING_GRADIENT) : 0;
+    const hardship =
+      1 + (gradient * (1 + gradient)) / 2 + (height - seaLevel) / DOUBLING_ALTITUDE_METERS;
+    return length * hardship * (BIOME_FACTORS[biome[cell]] ?? 1) + crossingCost;
+  };
+}

@@ -1,0 +1,93 @@
+import { clamp, uniq } from 'es-toolkit';
+
+import type { PhysicalWorld } from '@generation/types';
+import { isWrapped } from '@model/geometry';
+import type { JobContext } from '@model/jobContext';
+import { NO_COUNTY } from '@model/terrain';
+
+import { getCellCenter } from '../positions';
+import { cutCatchments, type Catchment } from './catchments';
+import { createNearestFinder, mergeSlivers } from './mergeSlivers';
+import { findFrontier, spreadCounties, UNCLAIMED, type CountyLayer } from './spreadCounties';
+
+/** The area in cells at which a catchment is cut, on a map that is all land. */
+const FULL_LAND_TARGET_AREA = 390;
+/** Keeps the counties of a map with little land large enough to tap. */
+const MIN_TARGET_AREA = 150;
+const PLANET_TARGET_AREA = 250;
+/** A catchment below this share of the target area is a sliver. */
+const SLIVER_AREA_SHARE = 0.55;
+/** A prime, so that samples at this interval do not line up in columns. */
+const LAND_SAMPLE_INTERVAL = 101;
+
+/** Counties grow with the land share, which keeps their number in a narrow range. */
+function chooseTargetArea({ grid, terrain }: PhysicalWorld): number {
+  if (isWrapped(grid)) return PLANET_TARGET_AREA;
+  const { elevation } = terrain.layers;
+  let landCellCount = 0;
+  for (let cell = elevation.length - 1; cell >= 0; cell -= LAND_SAMPLE_INTERVAL) {
+    if (elevation[cell] > 0) landCellCount += LAND_SAMPLE_INTERVAL;
+  }
+  const targetArea = FULL_LAND_TARGET_AREA * Math.sqrt(landCellCount / elevation.length);
+  return clamp(targetArea, MIN_TARGET_AREA, FULL_LAND_TARGET_AREA);
+}
+
+/** Gives each bank or islet that deep water cuts off to the nearest county of its province. */
+function claimDetachedCells(layer: CountyLayer, cells: number[], counties: Catchment[]): void {
+  const { grid, countyIds, provinceIds } = layer;
+  const findNearest = createNearestFinder(counties);
+  // A province that has no catchment in this map gets one county of its own.
+  const extraCountyIds = new Map<number | undefined, number>();
+  for (let index = cells.length - 1; index >= 0; index--) {
+    const cell = cells[index];
+    if (countyIds[cell] !== UNCLAIMED) continue;
+    const provinceId = provinceIds?.[cell];
+    const nearest = findNearest(
+      getCellCenter(grid, cell),
+      (other) => other.provinceId === provinceId,
+    );
+    if (nearest) {
+      countyIds[cell] = counties.indexOf(nearest);
+    } else {
+      countyIds[cell] = extraCountyIds.get(provinceId) ?? counties.length + extraCountyIds.size;
+      extraCountyIds.set(provinceId, countyIds[cell]);
+    }
+    spreadCounties(layer, [cell]);
+  }
+}
+
+/**
+ * Divides every cell that a sea level can expose into counties, numbered from 0. On land they are
+ * catchments. In a region, none straddles two values of `provinceIds`.
+ */
+export function createCountyLayer(
+  world: PhysicalWorld,
+  { throwIfCancelled }: Pick<JobContext, 'throwIfCancelled'>,
+  provinceIds?: Int32Array,
+): Int32Array {
+  const targetArea = chooseTargetArea(world);
+  const catchmentMap = cutCatchments(world, targetArea, provinceIds);
+  throwIfCancelled();
+  const mergedCatchments = mergeSlivers(world.grid, catchmentMap, targetArea * SLIVER_AREA_SHARE);
+  const counties = uniq(mergedCatchments);
+  const idsByCounty = new Map(counties.map((county, countyId) => [county, countyId]));
+  const idsByLabel = mergedCatchments.map((county) => idsByCounty.get(county) ?? NO_COUNTY);
+  throwIfCancelled();
+
+  const { order } = world.drainage;
+  const countyIds = catchmentMap.labels;
+  const unclaimedCells: number[] = [];
+  for (let orderIndex = order.length - 1; orderIndex >= 0; orderIndex--) {
+    const cell = order[orderIndex];
+    const label = countyIds[cell];
+    if (label < 0) unclaimedCells.push(cell);
+    countyIds[cell] = label < 0 ? UNCLAIMED : idsByLabel[label];
+  }
+  throwIfCancelled();
+
+  const layer = { grid: world.grid, countyIds, provinceIds };
+  spreadCounties(layer, findFrontier(layer, unclaimedCells));
+  throwIfCancelled();
+  claimDetachedCells(layer, unclaimedCells, counties);
+  return countyIds;
+}

@@ -1,0 +1,60 @@
+import { isWrapped, type MapGrid } from '@model/geometry';
+
+/** Marks a cell that needs a county and has none yet. */
+export const UNCLAIMED = -2;
+
+/** A large prime. Multiplying a cell index by it scatters the choice of the next cell. */
+const SCATTER_FACTOR = 7919;
+
+export interface CountyLayer {
+  grid: MapGrid;
+  countyIds: Int32Array;
+  /** Set in a region only. */
+  provinceIds: Int32Array | undefined;
+}
+
+/**
+ * Grows counties from the cells of `frontier`, which it overwrites, over the adjoining `UNCLAIMED`
+ * cells of the same province. The order is scattered, because a queue leaves ruler-straight borders.
+ */
+export function spreadCounties(
+  { grid, countyIds, provinceIds }: CountyLayer,
+  frontier: number[],
+): void {
+  const { width } = grid;
+  const seamOffset = isWrapped(grid) ? width - 1 : 0;
+  const unclaimed = UNCLAIMED;
+  let cellCount = frontier.length;
+  const claimCell = (source: number, cell: number): void => {
+    if (provinceIds && provinceIds[cell] !== provinceIds[source]) return;
+    countyIds[cell] = countyIds[source];
+    frontier[cellCount++] = cell;
+  };
+  let cell = 0;
+  while (cellCount > 0) {
+    const frontierIndex = (cell * SCATTER_FACTOR) % cellCount;
+    cell = frontier[frontierIndex];
+    frontier[frontierIndex] = frontier[--cellCount];
+    const x = cell % width;
+    const west = x > 0 ? cell - 1 : cell + seamOffset;
+    const east = x < width - 1 ? cell + 1 : cell - seamOffset;
+    if (countyIds[west] === unclaimed) claimCell(cell, west);
+    if (countyIds[east] === unclaimed) claimCell(cell, east);
+    if (countyIds[cell - width] === unclaimed) claimCell(cell, cell - width);
+    if (countyIds[cell + width] === unclaimed) claimCell(cell, cell + width);
+  }
+}
+
+/** The cells that have a county and adjoin one of `unclaimedCells`. */
+export function findFrontier({ grid, countyIds }: CountyLayer, unclaimedCells: number[]): number[] {
+  const { width } = grid;
+  const frontier: number[] = [];
+  for (let index = unclaimedCells.length - 1; index >= 0; index--) {
+    const cell = unclaimedCells[index];
+    if (countyIds[cell - 1] >= 0) frontier.push(cell - 1);
+    if (countyIds[cell + 1] >= 0) frontier.push(cell + 1);
+    if (countyIds[cell - width] >= 0) frontier.push(cell - width);
+    if (countyIds[cell + width] >= 0) frontier.push(cell + width);
+  }
+  return frontier;
+}

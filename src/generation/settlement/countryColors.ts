@@ -1,0 +1,96 @@
+import { minBy, sumBy } from 'es-toolkit';
+
+import type { Random } from '@generation/random';
+import { rankByScore } from '@generation/ranking';
+
+/** Atlas tints. None is blue, which would read as water. */
+const PALETTE = {
+  butter: '#f7e9a3',
+  rose: '#f5c4d0',
+  lime: '#bdd682',
+  lilac: '#d9c8f3',
+  apricot: '#f4bc8b',
+  mint: '#c4ead2',
+  coral: '#df8a78',
+  teal: '#6fb7a6',
+  violet: '#a799dd',
+  ochre: '#d9b054',
+  mauve: '#c78bb0',
+  sage: '#8fae78',
+};
+type ColorName = keyof typeof PALETTE;
+
+export const COUNTRY_COLORS: readonly string[] = Object.values(PALETTE);
+
+/**
+ * The pairs that protanopia, deuteranopia or tritanopia brings within 10 CIEDE2000 units. They are
+ * listed, and checked by a test, because colour conversions differ between engines.
+ */
+const CONFUSABLE_PAIRS: [ColorName, ColorName][] = [
+  ['butter', 'rose'],
+  ['butter', 'apricot'],
+  ['butter', 'lime'],
+  ['rose', 'apricot'],
+  ['rose', 'mint'],
+  ['apricot', 'lime'],
+  ['apricot', 'ochre'],
+  ['apricot', 'sage'],
+  ['lime', 'ochre'],
+  ['coral', 'ochre'],
+  ['coral', 'sage'],
+  ['coral', 'mauve'],
+  ['ochre', 'sage'],
+  ['teal', 'mauve'],
+  ['violet', 'mauve'],
+];
+const CONFUSABLE_KEYS = new Set(
+  CONFUSABLE_PAIRS.map(([first, second]) => PALETTE[first] + PALETTE[second]),
+);
+
+/** Penalties, where each earlier use of a colour anywhere on the map counts 1. */
+const CONFUSABLE_PENALTY = 100;
+const SAME_COLOR_PENALTY = 10_000;
+const MAX_COLORING_ATTEMPTS = 20;
+
+function getClashPenalty(color: string, neighborColors: readonly string[]): number {
+  return sumBy(neighborColors, (other) => {
+    if (other === color) return SAME_COLOR_PENALTY;
+    const isConfusable = CONFUSABLE_KEYS.has(color + other) || CONFUSABLE_KEYS.has(other + color);
+    return isConfusable ? CONFUSABLE_PENALTY : 0;
+  });
+}
+
+/** The least used of the colours that every reader can tell from `neighborColors`. */
+export function chooseCountryColor(
+  neighborColors: readonly string[],
+  usedColors: readonly string[],
+): string {
+  const getPenalty = (color: string): number =>
+    getClashPenalty(color, neighborColors) + usedColors.filter((used) => used === color).length;
+  return minBy(COUNTRY_COLORS, getPenalty) ?? COUNTRY_COLORS[0];
+}
+
+/**
+ * Colours countries one by one, those with many neighbours first, and tries another order if two
+ * neighbours clash. Arrays are by country index; `keptColors` is undefined for a new country.
+ */
+export function colorCountries(
+  neighborIndices: number[][],
+  keptColors: (string | undefined)[],
+  random: Random,
+): string[] {
+  const newIndices = keptColors.flatMap((color, index) => (color ? [] : [index]));
+  let best = { colors: [] as string[], penalty: Infinity };
+  for (let attempt = 0; attempt < MAX_COLORING_ATTEMPTS && best.penalty > 0; attempt++) {
+    const colors = keptColors.map((color) => color ?? '');
+    const getPriority = (index: number): number =>
+      neighborIndices[index].length * (1 + random.nextFloat());
+    const penalty = sumBy(rankByScore(newIndices, getPriority), (index) => {
+      const neighborColors = neighborIndices[index].map((neighborIndex) => colors[neighborIndex]);
+      colors[index] = chooseCountryColor(neighborColors, colors);
+      return getClashPenalty(colors[index], neighborColors);
+    });
+    if (penalty < best.penalty) best = { colors, penalty };
+  }
+  return best.colors;
+}

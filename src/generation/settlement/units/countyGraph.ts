@@ -1,0 +1,141 @@
+import { sumBy } from 'es-toolkit';
+
+import { createDistanceMetric, getCellCenter, type DistanceMetric } from '../positions';
+import { getRiverDischarges } from '../riverSizes';
+import { findNeighborPairs } from '../triangulate';
+import type { Geography, Position } from '../types';
+
+export interface CountyLink {
+  countyId: number;
+  /** The effort to extend a unit across the link, in cells of level ground. */
+  cost: number;
+  isOverWater: boolean;
+}
+
+export interface CountyNode extends Position {
+  id: number;
+  /** Dry land, in cells; 0 for a county under water. */
+  area: number;
+  /** Of all counties that can be reached from this one by land, in cells. */
+  landmassArea: number;
+  elevation: number;
+  biome: number;
+  links: CountyLink[];
+}
+
+export interface CountyGraph {
+  /** By county id. */
+  nodes: CountyNode[];
+  getDistance: DistanceMetric;
+}
+
+/** Barriers, as the distance in cells that takes the same effort. */
+const GREAT_RIVER_COST = 110;
+const COST_PER_METER_OF_RIDGE = 0.22;
+const COST_PER_METER_OF_ALTITUDE = 0.012;
+/** A border this short doubles the cost of crossing it, which keeps units compact. */
+const NARROW_BORDER_CELLS = 5;
+const WATER_COST_PER_CELL = 8;
+/** Where each border is sampled, as shares of its points. */
+const BORDER_SAMPLE_SHARES = [0.2, 0.5, 0.8];
+/** A prime, so that samples at this interval do not line up in columns. */
+const SUBMERGED_SAMPLE_INTERVAL = 23;
+
+/** By county id, its centre cell, or any of its cells if it is under water. */
+export function locateCounties({ terrain, topology }: Geography): Int32Array {
+  const { countyId: countyIds } = terrain.layers;
+  const cellIndices = topology.countyCenterCellIndices.slice();
+  if (!cellIndices.includes(-1)) return cellIndices;
+  for (let cell = countyIds.length - 1; cell >= 0; cell -= SUBMERGED_SAMPLE_INTERVAL) {
+    const countyId = countyIds[cell];
+    if (countyId >= 0 && cellIndices[countyId] < 0) cellIndices[countyId] = cell;
+  }
+  return cellIndices.map((cell, countyId) => (cell < 0 ? countyIds.indexOf(countyId) : cell));
+}
+
+/** The cost of the ridge or great river along an arc, between counties at `floorElevation`. */
+function measureBarrier(geography: Geography, arcIndex: number, floorElevation: number): number {
+  const { grid, seaLevel, terrain, topology } = geography;
+  const { elevation, flowAccum } = terrain.layers;
+  const greatDischarge = getRiverDischarges(grid).great;
+  const start = topology.arcOffsets[arcIndex];
+  const pointCount = topology.arcOffsets[arcIndex + 1] - start;
+  const totalCost = sumBy(BORDER_SAMPLE_SHARES, (share) => {
+    const pointIndex = start + Math.floor(share * pointCount);
+    // The top left of the four cells around the point, which lie on both sides of the border.
+    const column = Math.max(0, Math.round(topology.coordinates[2 * pointIndex]) - 1);
+    const row = Math.max(0, Math.round(topology.coordinates[2 * pointIndex + 1]) - 1);
+    const cell = row * grid.width + column;
+    const below = cell + grid.width;
+    const discharge = Math.max(
+      flowAccum[cell],
+      flowAccum[cell + 1],
+      flowAccum[below],
+      flowAccum[below + 1],
+    );
+    if (discharge >= greatDischarge) return GREAT_RIVER_COST;
+    return (
+      COST_PER_METER_OF_RIDGE * Math.max(0, elevation[cell] - floorElevation) +
+      COST_PER_METER_OF_ALTITUDE * Math.max(0, elevation[cell] - seaLevel)
+    );
+  });
+  return totalCost / BORDER_SAMPLE_SHARES.length;
+}
+
+function addLink(from: CountyNode, to: CountyNode, cost: number, isOverWater: boolean): void {
+  from.links.push({ countyId: to.id, cost, isOverWater });
+  to.links.push({ countyId: from.id, cost, isOverWater });
+}
+
+function linkByLand(geography: Geography, { nodes, getDistance }: CountyGraph): void {
+  const { grid, topology } = geography;
+  topology.arcRightCountyIds.forEach((rightId, arcIndex) => {
+    if (rightId < 0) return;
+    const left = nodes[topology.arcLeftCountyIds[arcIndex]];
+    const right = nodes[rightId];
+    const lengthCells = Math.max(1, topology.arcLengthsKm[arcIndex] / grid.kmPerCell);
+    const barrier = measureBarrier(geography, arcIndex, (left.elevation + right.elevation) / 2);
+    const cost = (getDistance(left, right) + barrier) * (1 + NARROW_BORDER_CELLS / lengthCells);
+    addLink(left, right, cost, false);
+  });
+}
+
+/** Sets each `landmassArea`, and returns by county id the id of the first county of its landmass. */
+function measureLandmasses(nodes: CountyNode[]): Int32Array {
+  const landmassIds = new Int32Array(nodes.length).fill(-1);
+  nodes.forEach((first) => {
+    if (landmassIds[first.id] >= 0) return;
+    landmassIds[first.id] = first.id;
+    const members = [first];
+    for (let index = 0; index < members.length; index++) {
+      members[index].links.forEach(({ countyId }) => {
+        if (landmassIds[countyId] >= 0) return;
+        landmassIds[countyId] = first.id;
+        members.push(nodes[countyId]);
+      });
+    }
+    const landmassArea = sumBy(members, (member) => member.area);
+    members.forEach((member) => (member.landmassArea = landmassArea));
+  });
+  return landmassIds;
+}
+
+/** Links counties that share a border, and those that face each other across water. */
+export function buildCountyGraph(geography: Geography): CountyGraph {
+  const { grid, terrain, topology } = geography;
+  const nodes = Array.from(locateCounties(geography), (cellIndex, id): CountyNode => {
+    const { x, y } = getCellCenter(grid, cellIndex);
+    const area = topology.countyAreasKm2[id] / (grid.kmPerCell * grid.kmPerCell);
+    const elevation = terrain.layers.elevation[cellIndex];
+    const biome = terrain.layers.biome[cellIndex];
+    return { id, x, y, area, landmassArea: area, elevation, biome, links: [] };
+  });
+  const graph = { nodes, getDistance: createDistanceMetric(grid) };
+  linkByLand(geography, graph);
+  const landmassIds = measureLandmasses(nodes);
+  findNeighborPairs(nodes).forEach(({ from, to }) => {
+    if (landmassIds[from.id] === landmassIds[to.id]) return;
+    addLink(from, to, WATER_COST_PER_CELL * graph.getDistance(from, to), true);
+  });
+  return graph;
+}
