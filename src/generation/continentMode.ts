@@ -1,8 +1,9 @@
 import { scaleGrid } from '@grid/resample';
 import { KM_PER_DEGREE, type GridSize } from '@model/geometry';
-import { CONTINENT_KM_PER_CELL, GRID_SIZES } from '@model/limits';
+import { CONTINENT_KM_PER_CELL, getGridSize, GRID_SIZES } from '@model/limits';
 import type { GenParams } from '@model/project';
 
+import { sinkOceanMargin } from './plates/oceanMargin';
 import { createRandom } from './random';
 import type { ModeSetup } from './types';
 
@@ -12,6 +13,14 @@ const MIN_LATITUDE_DEG = 28;
 const MAX_LATITUDE_DEG = 48;
 /** Climate zones are narrower than on Earth, so that a medium map holds several. */
 const LATITUDE_EXAGGERATION = 1.7;
+
+/** Random mode: a continent with open sea on every side. */
+export function createRandomMode(params: GenParams): ModeSetup {
+  return {
+    ...createContinentSetup(getGridSize('random', params.size), params),
+    constrainCrust: (coarseGrid, crust) => sinkOceanMargin(coarseGrid, crust, params.seed),
+  };
+}
 
 /** The flat map, with one wind, that Random, Outline and From Map modes share. */
 export function createContinentSetup({ width, height }: GridSize, params: GenParams): ModeSetup {

@@ -1,6 +1,7 @@
 import { doubleField, scaleGrid } from '@grid/resample';
-import type { MapGrid } from '@model/geometry';
+import { isWrapped, type MapGrid } from '@model/geometry';
 
+import { createSphereNoise } from './planet/sphere/sphereNoise';
 import type { Random } from './random';
 
 /** A prime, so that the repeats of a noise table line up with no grid width. */
@@ -32,7 +33,12 @@ export function createFractalNoise(
   random: Random,
   options: NoiseOptions,
 ): Float32Array {
-  return standardizeField(sumOctaves(grid, createNoiseTable(random), options, 1));
+  const table = createNoiseTable(random);
+  return standardizeField(
+    isWrapped(grid)
+      ? createSphereNoise(grid.width, table, options)
+      : sumOctaves(grid, table, options, 1),
+  );
 }
 
 function sumOctaves(

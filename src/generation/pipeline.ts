@@ -8,14 +8,13 @@ import {
   type GenerationStage,
 } from '@model/generationRequest';
 import type { JobContext } from '@model/jobContext';
-import { getGridSize } from '@model/limits';
 
 import { simulateClimate } from './climate/simulateClimate';
 import { collidePlates } from './collision/collidePlates';
-import { createContinentSetup } from './continentMode';
+import { createRandomMode } from './continentMode';
 import { erodeTerrain } from './erosion/erodeTerrain';
 import { formRocks } from './geology/formRocks';
-import { sinkOceanMargin } from './plates/oceanMargin';
+import { createMaskMode } from './maskMode';
 import { simulatePlates } from './plates/simulatePlates';
 import { completeTerrain } from './rivers/completeTerrain';
 import { buildRoads } from './roads/buildRoads';
@@ -82,11 +81,10 @@ function runPhysicalStages({ stages, startStage }: Pipeline): PhysicalWorld {
 }
 
 function createMode(request: GenerationRequest): GenerationMode {
-  const setup = createContinentSetup(
-    getGridSize(request.mode, request.params.size),
-    request.params,
-  );
-  return { ...setup, constrainCrust: sinkOceanMargin };
+  if (request.mode === 'outline' || request.mode === 'fromMap') {
+    return createMaskMode(request.mode, request.mask, request.params);
+  }
+  return createRandomMode(request.params);
 }
 
 function createPipeline(

@@ -28,10 +28,11 @@ export function refineLabels(
   return refineLabels(doubledGrid, doubleLabels(fromGrid, labels, chooseLabel), toGrid, random);
 }
 
-function doubleLabels(
+/** `chooseLabel` decides each new cell on a border, given the labels of the nearest old cells. */
+export function doubleLabels(
   grid: MapGrid,
   labels: Uint16Array,
-  chooseLabel: (own: number, horizontal: number, vertical: number) => number,
+  chooseLabel: (own: number, horizontal: number, vertical: number, cellIndex: number) => number,
 ): Uint16Array {
   const { width, height } = grid;
   const doubled = new Uint16Array(width * height * 4);
@@ -51,10 +52,10 @@ function doubleLabels(
       if (own === west && own === east && own === north && own === south) {
         doubled[top] = doubled[top + 1] = doubled[bottom] = doubled[bottom + 1] = own;
       } else {
-        doubled[top] = chooseLabel(own, west, north);
-        doubled[top + 1] = chooseLabel(own, east, north);
-        doubled[bottom] = chooseLabel(own, west, south);
-        doubled[bottom + 1] = chooseLabel(own, east, south);
+        doubled[top] = chooseLabel(own, west, north, top);
+        doubled[top + 1] = chooseLabel(own, east, north, top + 1);
+        doubled[bottom] = chooseLabel(own, west, south, bottom);
+        doubled[bottom + 1] = chooseLabel(own, east, south, bottom + 1);
       }
       west = own;
       own = east;

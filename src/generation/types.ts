@@ -84,6 +84,8 @@ export interface Surface {
   discharge: Float32Array;
   drainage: Drainage;
   lakeBasins: LakeBasin[];
+  /** Cell indices of each branch of a delta, from its fork to the end of the shelf. */
+  distributaries: number[][];
   /** Flood plains and deltas. */
   alluviumCellIndices: number[];
 }
@@ -111,10 +113,7 @@ export interface ClimateBand {
 }
 
 export interface Constraints {
-  /**
-   * Rewrites `elevation`, which lies on `levelGrid`, before each routing at each resolution and
-   * once after the last erosion. Cells keep the side of sea level that the last call gives them.
-   */
+  /** Rewrites `elevation`, which lies on `levelGrid`, before each routing at each resolution. */
   constrainElevation: (levelGrid: MapGrid, elevation: Float32Array) => void;
   /** Cells of `levelGrid` that take in water, as the sea does, and are never eroded or filled. */
   getFixedCellIndices?: (levelGrid: MapGrid) => number[];
@@ -133,6 +132,8 @@ export interface ModeSetup {
   getClimateBand: (yShare: number) => ClimateBand;
   /** Rewrites the crust of the coarse grid after Collision has added the roots of its ranges. */
   constrainCrust?: (coarseGrid: MapGrid, crust: Float32Array) => void;
+  /** Erosion then makes no inlets or deltas, and moves no cell across sea level. */
+  hasFixedCoast?: boolean;
   constraints?: Constraints;
 }
 

@@ -10,7 +10,8 @@ export function blurField(grid: MapGrid, field: Float32Array, radiusCells: numbe
   return blurColumns(grid, blurColumns(grid, blurredRows, radiusCells), radiusCells);
 }
 
-function blurRows(grid: MapGrid, field: Float32Array, radiusCells: number): Float32Array {
+/** A horizontal box blur. */
+export function blurRows(grid: MapGrid, field: Float32Array, radiusCells: number): Float32Array {
   const offsets = Int32Array.from({ length: grid.width + 2 * radiusCells }, (_, position) =>
     resolveColumn(grid, position - radiusCells),
   );

@@ -15,13 +15,18 @@ export function scaleGrid(grid: MapGrid, factor: number): MapGrid {
 }
 
 /** Interpolates `field` bilinearly onto the grid of twice the width and height. */
-export function doubleField(grid: MapGrid, field: Float32Array): Float32Array {
+export function doubleField(
+  grid: MapGrid,
+  field: Float32Array,
+  throwIfCancelled?: () => void,
+): Float32Array {
   const { width, height } = grid;
   const doubled = new Float32Array(width * height * 4);
   const columnBeforeFirst = resolveColumn(grid, -1);
   const columnAfterLast = resolveColumn(grid, width);
   let outputIndex = 0;
   for (let outputRow = 0; outputRow < height * 2; outputRow++) {
+    throwIfCancelled?.();
     const row = outputRow >> 1;
     const nearStart = row * width;
     const farStart = clamp(outputRow % 2 ? row + 1 : row - 1, 0, height - 1) * width;

@@ -5,15 +5,15 @@ import { atan2 } from '@model/portableMath';
 
 import { createRandomCurve, offsetCurve } from '../curves';
 import type { BoundarySegment } from './boundaries';
-import { addLandform, type Landforms } from './landforms';
+import { addLandform, addVolcanoes, type Landforms } from './landforms';
 
-const FOLD_BELT = { radiusKm: 62, heightM: 1800 };
-const FOOTHILLS = { radiusKm: 150, heightM: 520 };
+const FOLD_BELT = { radiusKm: 62, heightM: 2000 };
+const FOOTHILLS = { radiusKm: 120, heightM: 380 };
 const CORDILLERA = { radiusKm: 58, heightM: 2000 };
-const ISLAND_ARC = { radiusKm: 42, heightM: 1300 };
-const TRENCH = { radiusKm: 38, heightM: 3200 };
+
+const TRENCH = { radiusKm: 38, heightM: 2200 };
 const RIFT_VALLEY = { radiusKm: 45, heightM: 1000 };
-const RIFT_SHOULDER = { radiusKm: 60, heightM: 650 };
+const RIFT_SHOULDER = { radiusKm: 60, heightM: 450 };
 const OCEAN_RIDGE = { radiusKm: 120, heightM: 1300 };
 const PLATEAU = { radiusKm: 210, heightM: 1000 };
 const ARC_OFFSET_KM = 45;
@@ -25,7 +25,7 @@ const EXTENSION_STEP_KM = 36;
 const MAX_EXTENSION_STEP_COUNT = 12;
 const EXTENSION_TURN_RAD = 0.13;
 /** Bounds of the factor by which the closing speed scales a range. */
-const MIN_INTENSITY = 0.5;
+const MIN_INTENSITY = 0.3;
 const MAX_INTENSITY = 1.2;
 
 /** Adds what a plate boundary builds. `massifFactor` scales the ranges of a collision. */
@@ -34,7 +34,7 @@ export function addBoundaryLandforms(
   segment: BoundarySegment,
   massifFactor: number,
 ): void {
-  const intensity = clamp(Math.sqrt(Math.abs(segment.closingSpeed)), MIN_INTENSITY, MAX_INTENSITY);
+  const intensity = clamp(segment.closingSpeed, MIN_INTENSITY, MAX_INTENSITY);
   if (segment.kind === 'collision') addFoldBelt(landforms, segment, intensity * massifFactor);
   if (segment.kind === 'subduction') addSubductionZone(landforms, segment, intensity);
   if (segment.kind === 'rift') addRift(landforms, segment);
@@ -79,8 +79,14 @@ function addSubductionZone(
 ): void {
   const { cellsPerKm } = landforms;
   const spine = offsetCurve(segment.points, ARC_OFFSET_KM * cellsPerKm);
-  const size = segment.isContinental ? CORDILLERA : ISLAND_ARC;
-  addLandform(landforms, 'arc', spine, { ...size, heightM: size.heightM * intensity });
+  if (segment.isContinental) {
+    addLandform(landforms, 'arc', spine, {
+      ...CORDILLERA,
+      heightM: CORDILLERA.heightM * intensity,
+    });
+  } else {
+    addVolcanoes(landforms, spine);
+  }
   addLandform(
     landforms,
     'trench',

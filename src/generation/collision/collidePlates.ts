@@ -8,28 +8,46 @@ import type { PlateState, StageContext, Tectonics } from '../types';
 import { findBoundarySegments } from './boundaries';
 import { addBoundaryLandforms } from './boundaryLandforms';
 import { addInlandRanges } from './inlandRanges';
+import { addHotSpotChains } from './islandChains';
 import { createLandforms } from './landforms';
+import { addPaintedMountains, type PaintedMountains } from './paintedMountains';
 import { composeSurface } from './surface';
 
 /** Uplift of a massif for one overlapping footprint at the default massif strength. */
-const BASE_MASSIF_UPLIFT_M = 1200;
+const BASE_MASSIF_UPLIFT_M = 1100;
+const MASSIF_BLUR_RADIUS_CELLS = 2;
 
 /** The Collision stage: turns overlaps and plate boundaries into the surface before erosion. */
-export function collidePlates(context: StageContext, plateState: PlateState): Tectonics {
+export function collidePlates(
+  context: StageContext,
+  plateState: PlateState,
+  paintedMountains?: PaintedMountains,
+): Tectonics {
   const { grid, coarseGrid } = context;
   const { seed, massifStrength, inlandRanges } = context.request.params;
   const massifFactor = massifStrength / DEFAULT_PARAMS.massifStrength;
-  const massif = blurField(coarseGrid, plateState.overlapCount, 2).map(
-    (overlapCount) => BASE_MASSIF_UPLIFT_M * massifFactor * overlapCount,
-  );
-  const segments = findBoundarySegments(context, plateState);
   const landforms = createLandforms(context, createRandom(seed, 'collision'));
+  landforms.fields.massif = blurField(
+    coarseGrid,
+    plateState.overlapCount,
+    MASSIF_BLUR_RADIUS_CELLS,
+  ).map((overlapCount) => BASE_MASSIF_UPLIFT_M * massifFactor * overlapCount);
+  const segments = findBoundarySegments(context, plateState);
   for (const segment of segments) {
     addBoundaryLandforms(landforms, segment, massifFactor);
     context.throwIfCancelled();
   }
+  addHotSpotChains(context, landforms, plateState);
+  // Last in the random stream, so that the number of ranges changes nothing else.
   addInlandRanges(landforms, plateState.crust, inlandRanges);
-  const surface = composeSurface(context, landforms, plateState.crust, massif);
+  if (paintedMountains) addPaintedMountains(landforms, paintedMountains, massifFactor);
+  context.reportProgress(1 / 2);
+
+  const surface = composeSurface(
+    context,
+    { ...landforms, random: createRandom(seed, 'surface') },
+    plateState.crust,
+  );
   context.reportProgress(1, drawReliefFrame(coarseGrid, surface.elevation));
   const plateBoundaries = segments.map(({ kind, points }) => ({
     kind,

@@ -5,10 +5,10 @@ import { getCellIndex, type Point } from '@model/geometry';
 import { createRandomCurve, getCellCenter } from '../curves';
 import { addLandform, type Landforms } from './landforms';
 
-const INLAND_RANGE = { radiusKm: 52, heightM: 1300 };
-const INLAND_FOOTHILLS = { radiusKm: 125, heightM: 380 };
-const OLD_OROGEN = { radiusKm: 110, heightM: 520 };
-const OLD_OROGEN_COUNT = 3;
+const INLAND_RANGE = { radiusKm: 52, heightM: 1500 };
+const INLAND_FOOTHILLS = { radiusKm: 100, heightM: 300 };
+const OLD_OROGEN = { radiusKm: 110, heightM: 420 };
+const OLD_OROGEN_COUNT = 2;
 const CANDIDATE_COUNT = 14;
 const STEP_KM = 45;
 const MIN_STEP_COUNT = 8;

@@ -5,7 +5,9 @@ import { createTaperedStroke, stampStroke } from '../strokes';
 import type { ModeSetup } from '../types';
 
 const LANDFORM_KINDS = [
+  'massif',
   'foldBelt',
+  'volcano',
   'arc',
   'oldOrogen',
   'foothills',
@@ -15,6 +17,12 @@ const LANDFORM_KINDS = [
   'oceanRidge',
 ] as const;
 type LandformKind = (typeof LANDFORM_KINDS)[number];
+
+/** Bounds of the size of a volcanic island, its submarine slopes included. */
+const MIN_VOLCANO = { radiusKm: 26, heightM: 900 };
+const MAX_VOLCANO = { radiusKm: 58, heightM: 1900 };
+const VOLCANO_SCATTER_KM = 16;
+const VOLCANO_CHANCE = 0.8;
 
 /** Accumulates the landforms of the Collision stage on the coarse grid. */
 export interface Landforms {
@@ -52,4 +60,21 @@ export function addLandform(
   { radiusKm, heightM }: LandformSize,
 ): void {
   stampStroke(grid, fields[kind], createTaperedStroke(points, radiusKm * cellsPerKm, heightM));
+}
+
+/** Scatters volcanoes along `points`. The large ones reach the surface as a chain of islands. */
+export function addVolcanoes(
+  { grid, cellsPerKm, fields, random }: Landforms,
+  points: Point[],
+): void {
+  const drawOffset = (): number => random.nextInRange(-1, 1) * VOLCANO_SCATTER_KM * cellsPerKm;
+  for (const [x, y] of points) {
+    if (random.nextFloat() > VOLCANO_CHANCE) continue;
+    const radiusCells = random.nextInRange(MIN_VOLCANO.radiusKm, MAX_VOLCANO.radiusKm) * cellsPerKm;
+    const height = random.nextInRange(MIN_VOLCANO.heightM, MAX_VOLCANO.heightM);
+    stampStroke(grid, fields.volcano, [
+      { point: [x + drawOffset(), y + drawOffset()], radiusCells, height },
+      { point: [x + drawOffset(), y + drawOffset()], radiusCells, height },
+    ]);
+  }
 }

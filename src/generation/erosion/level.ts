@@ -11,7 +11,7 @@ import type { Drainage, ModeSetup } from '../types';
 export const MIN_LAND_ELEVATION_M = 0.5;
 /** Resolution of the flood's queue on the full grid. */
 const BUCKETS_PER_M = 8;
-/** Without constraints, an enclosed sea shallower than this silts up. */
+/** Unless the coast is fixed, an enclosed sea shallower than this silts up. */
 const MIN_ENCLOSED_SEA_DEPTH_M = 70;
 /** A prime, so that the weights repeat along no grid axis. */
 const WEIGHT_SET_COUNT = 509;
@@ -44,7 +44,7 @@ export interface Flow extends Drainage {
 }
 
 export function createLevel(
-  { grid, constraints }: ModeSetup,
+  { grid, constraints, hasFixedCoast }: ModeSetup,
   fields: LevelFields,
   random: Random,
 ): Level {
@@ -56,7 +56,7 @@ export function createLevel(
     ...fields,
     cellSize,
     fixedCellIndices: constraints?.getFixedCellIndices?.(fields.grid) ?? [],
-    minEnclosedSeaDepthM: constraints ? 0 : MIN_ENCLOSED_SEA_DEPTH_M,
+    minEnclosedSeaDepthM: hasFixedCoast ? 0 : MIN_ENCLOSED_SEA_DEPTH_M,
     bucketsPerM: BUCKETS_PER_M / cellSize,
     noiseTable: createNoiseTable(random),
     slopeWeights: range(WEIGHT_SET_COUNT).map(() =>

@@ -4,7 +4,7 @@ import { BIOME, ROCK_TYPE, type Deposit, type DepositKind } from '@model/terrain
 import { isDryLand } from '@model/water';
 
 import { getCellCenter, scalePoint } from '../curves';
-import { getTypicalDischarge } from '../erosion/streamPower';
+import { getTypicalDischarge } from '../erosion/discharge';
 import { createRandom } from '../random';
 import { NO_RECEIVER, TECTONIC_SETTING, type StageContext, type UnnamedTerrain } from '../types';
 

@@ -1,3 +1,4 @@
+import { blurField } from '@grid/blur';
 import type { MapGrid } from '@model/geometry';
 
 import { drawPlateFrame } from '../frames/plateFrame';
@@ -6,7 +7,7 @@ import { CONTINENTAL_CRUST, type PlateLayout } from './layout';
 
 const DRIFT_STEP_COUNT = 8;
 /** How far a plate of speed 1 travels, at `landformScale` 1. */
-const DRIFT_KM = 130;
+const DRIFT_KM = 115;
 /** Buoyancy that a cell loses in each step that no footprint covers it. */
 const STRETCH_PER_STEP = 0.11;
 const YOUNG_OCEAN_CRUST = -0.5;
@@ -58,7 +59,9 @@ export function driftPlates(
     stretchUncoveredCrust(fields.crust, isCovered);
     context.reportProgress(timeShare, drawPlateFrame(coarseGrid, fields));
   }
-  return { ...fields, plates, getVelocity: (plateId) => plates[plateId].velocity };
+  // The blur softens the steps in the crust at the edges of footprints.
+  const crust = blurField(coarseGrid, fields.crust, 1);
+  return { ...fields, crust, plates, getVelocity: (plateId) => plates[plateId].velocity };
 }
 
 /** Where footprints overlap, the more buoyant one stays on top. Returns the covered cells. */

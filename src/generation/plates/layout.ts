@@ -24,7 +24,7 @@ const FOREIGN_CRUST_PENALTY = 2.2;
 /** Crust above this buoyancy, which includes the shelves, belongs to a continent. */
 export const CONTINENTAL_CRUST = -0.2;
 /** The share of a plate's velocity that points to the centre of the map. */
-const CONVERGENCE_SHARE = 0.42;
+const CONVERGENCE_SHARE = 0.36;
 
 export interface PlateLayout {
   plates: Plate[];

@@ -1,24 +1,38 @@
+import { doubleField, scaleGrid } from '@grid/resample';
 import type { MapGrid } from '@model/geometry';
 
-/** Width of the margin as a share of the grid's height. */
-const MARGIN_SHARE = 0.15;
+import { createFractalNoise } from '../noise';
+import { createRandom } from '../random';
+
+/** Mean width of the margin, and the least that noise leaves of it, as shares of the height. */
+const MARGIN_SHARE = 0.14;
+const MIN_MARGIN_SHARE = 0.06;
+const MARGIN_DEVIATION_SHARE = 0.05;
+const MARGIN_NOISE = { wavelengthCells: 8, persistence: 0.55 };
 const EDGE_CRUST = -0.6;
 
 /** Fades `crust` into deep ocean toward the edges, so that the frame cuts no coast. */
-export function sinkOceanMargin({ width, height }: MapGrid, crust: Float32Array): void {
-  const getWeight = (position: number, length: number): number => {
-    const edgeShare = Math.max(
-      0,
-      1 - Math.min(position, length - 1 - position) / (MARGIN_SHARE * height),
-    );
-    return 1 - edgeShare * edgeShare;
-  };
-  const columnWeights = new Float32Array(width).map((_, column) => getWeight(column, width));
+export function sinkOceanMargin(grid: MapGrid, crust: Float32Array, seed: number): void {
+  const { width, height } = grid;
+  const halfGrid = scaleGrid(grid, 1 / 2);
+  const noise = doubleField(
+    halfGrid,
+    createFractalNoise(halfGrid, createRandom(seed, 'margin'), MARGIN_NOISE),
+  );
   for (let row = 0; row < height; row++) {
-    const rowWeight = getWeight(row, height);
+    const rowDistance = Math.min(row, height - 1 - row);
     for (let column = 0; column < width; column++) {
       const index = row * width + column;
-      crust[index] = EDGE_CRUST + (crust[index] - EDGE_CRUST) * rowWeight * columnWeights[column];
+      const marginCells =
+        height * Math.max(MIN_MARGIN_SHARE, MARGIN_SHARE + MARGIN_DEVIATION_SHARE * noise[index]);
+      const columnDistance = column < width / 2 ? column : width - 1 - column;
+      if (rowDistance > marginCells && columnDistance > marginCells) continue;
+      const weight = easeOut(rowDistance / marginCells) * easeOut(columnDistance / marginCells);
+      crust[index] = EDGE_CRUST + (crust[index] - EDGE_CRUST) * weight;
     }
   }
+}
+
+function easeOut(share: number): number {
+  return share < 1 ? share * (2 - share) : 1;
 }

@@ -1,17 +1,21 @@
-import { doubleField, sampleField, scaleGrid } from '@grid/resample';
-import type { MapGrid, Point } from '@model/geometry';
+import { range } from 'es-toolkit';
 
-import { smoothStep } from '../interpolation';
+import { doubleField, sampleField, scaleGrid } from '@grid/resample';
+
 import { createFractalNoise } from '../noise';
 import type { Random } from '../random';
 import type { ModeSetup } from '../types';
 
 /** Bounds of the share of the grid that is continent before the drift. */
-const MIN_LAND_SHARE = 0.4;
-const MAX_LAND_SHARE = 0.47;
-const CRUST_NOISE = { wavelengthCells: 16, persistence: 0.55 };
-const WARP_NOISE = { wavelengthCells: 16, persistence: 0.4 };
+const MIN_LAND_SHARE = 0.43;
+const MAX_LAND_SHARE = 0.48;
+const CRUST_NOISE = { wavelengthCells: 16, persistence: 0.52 };
+const CRUST_DEVIATION = 0.33;
+/** Warping draws the round forms of the noise out into peninsulas and gulfs. */
+const WARP_NOISE = { wavelengthCells: 16, persistence: 0.45 };
 const WARP_CELLS = 4;
+/** Extra buoyancy at the centre of the map, which gathers the land there. */
+const CENTER_BUOYANCY = 1.15;
 /** Every this many cells contribute to the estimate of a quantile. */
 const QUANTILE_STRIDE = 11;
 
@@ -25,13 +29,10 @@ export function createRandomCrust({ coarseGrid }: ModeSetup, random: Random): Fl
   const crust = noise.map((_, index) => {
     const x = index % width;
     const y = (index - x) / width;
-    const u = (2 * x) / width - 1;
-    const v = (2 * y) / height - 1;
-    const inside = (1 - u * u * u * u) * (1 - v * v * v * v);
     return (
-      0.33 *
+      CRUST_DEVIATION *
         sampleField(grid, noise, x + WARP_CELLS * warpX[index], y + WARP_CELLS * warpY[index]) +
-      0.9 * inside
+      CENTER_BUOYANCY * getCentrality(x / width) * getCentrality(y / height)
     );
   });
   const shoreline = findQuantile(crust, 1 - random.nextInRange(MIN_LAND_SHARE, MAX_LAND_SHARE));
@@ -41,7 +42,16 @@ export function createRandomCrust({ coarseGrid }: ModeSetup, random: Random): Fl
   );
 }
 
+/** 0 where `share` is 0 or 1, and close to 1 over the whole middle, which leaves room for seas. */
+function getCentrality(share: number): number {
+  const squaredOffset = (2 * share - 1) * (2 * share - 1);
+  return 1 - squaredOffset * squaredOffset;
+}
+
 function findQuantile(field: Float32Array, share: number): number {
-  const samples = field.filter((_, index) => index % QUANTILE_STRIDE === 0).sort();
+  const samples = Float32Array.from(
+    range(0, field.length, QUANTILE_STRIDE),
+    (index) => field[index],
+  ).sort();
   return samples[Math.floor(share * samples.length)];
 }

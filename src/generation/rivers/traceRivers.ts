@@ -1,12 +1,16 @@
+import { range } from 'es-toolkit';
+
 import type { MapGrid, Point } from '@model/geometry';
 import type { River } from '@model/terrain';
 
-import { getTypicalDischarge } from '../erosion/streamPower';
+import { getTypicalDischarge } from '../erosion/discharge';
 import { NO_RECEIVER, type Surface } from '../types';
 
 /** A stream is mapped from where it has the discharge of this many temperate cells. */
 const MIN_BASIN_CELL_COUNT = 220;
 const MIN_LAND_LENGTH_CELLS = 9;
+/** The share of a river's discharge that one branch of its delta carries. */
+const DISTRIBUTARY_SHARE = 0.15;
 /** A smoothed point stays this close to the centre of its cell, and so inside the cell. */
 const MAX_POINT_OFFSET_CELLS = 0.45;
 /** Coordinates and discharges are rounded to the reciprocal of this, to keep saved maps small. */
@@ -14,28 +18,38 @@ const ROUNDING_FACTOR = 100;
 
 /** The rivers of `surface`, largest first. A tributary ends on a point of its trunk. */
 export function traceRivers(grid: MapGrid, surface: Surface): River[] {
-  const { elevation, discharge } = surface;
-  const courses = findCourses(grid, surface).flatMap((course) => splitAtAntimeridian(grid, course));
-  const endIndices = new Set(courses.map((course) => course[course.length - 1]));
-  const rivers = courses.map((course) => {
-    const lastPosition = course.length - 1;
-    const points: Point[] = [];
-    const pointDischarges: number[] = [];
-    let mouthDischarge = 0;
-    course.forEach((index, position) => {
-      // The last cell of a tributary holds the discharge of its trunk.
-      const ownDischarge = roundValue(
-        discharge[position < lastPosition ? index : course[position - 1]],
-      );
-      if (elevation[index] > 0) mouthDischarge = ownDischarge;
-      const isEnd = endIndices.has(index);
-      if (position % 2 === 1 && !isEnd) return;
-      points.push(getSmoothedPoint(grid, course, position, isEnd));
-      pointDischarges.push(ownDischarge);
-    });
-    return { id: course[0], points, pointDischarges, discharge: mouthDischarge };
-  });
+  const { elevation, discharge, distributaries } = surface;
+  const splitCourse = (course: number[]): number[][] => splitAtAntimeridian(grid, course);
+  const courses = findCourses(grid, surface).flatMap(splitCourse);
+  const branches = distributaries.flatMap((course) => splitCourse(course).slice(0, 1));
+  const pinnedIndices = new Set(
+    [...courses, ...branches].flatMap((course) => [course[0], course[course.length - 1]]),
+  );
+  const createRiver = (course: number[], getDischarge: (position: number) => number): River => {
+    const positions = range(course.length).filter(
+      (position) => position % 2 === 0 || pinnedIndices.has(course[position]),
+    );
+    const landLength = course.filter((index) => elevation[index] > 0).length;
+    return {
+      id: 0,
+      points: positions.map((position) =>
+        getSmoothedPoint(grid, course, position, pinnedIndices.has(course[position])),
+      ),
+      pointDischarges: positions.map((position) => roundValue(getDischarge(position))),
+      discharge: roundValue(getDischarge(Math.max(0, landLength - 1))),
+    };
+  };
+  const rivers = [
+    // The last cell of a tributary holds the discharge of its trunk.
+    ...courses.map((course) =>
+      createRiver(course, (position) => discharge[course[Math.min(position, course.length - 2)]]),
+    ),
+    ...branches.map((course) =>
+      createRiver(course, () => DISTRIBUTARY_SHARE * discharge[course[0]]),
+    ),
+  ];
   return rivers
+    .map((river, id) => ({ ...river, id }))
     .sort((first, second) => second.discharge - first.discharge || first.id - second.id)
     .map((river, id) => ({ ...river, id }));
 }
@@ -100,7 +114,7 @@ function getSmoothedPoint(
   isPinned: boolean,
 ): Point {
   const index = course[position];
-  const before = isPinned || position === 0 ? index : course[position - 1];
+  const before = isPinned ? index : course[position - 1];
   const after = isPinned ? index : course[position + 1];
   return [
     smoothCoordinate(before % width, index % width, after % width),

@@ -1,0 +1,66 @@
+import { resolveColumn } from '@grid/neighbors';
+import type { Point } from '@model/geometry';
+
+import { NOISE_TABLE_LENGTH } from '../noise';
+import { NO_RECEIVER } from '../types';
+import { getTypicalDischarge } from './discharge';
+import { MIN_LAND_ELEVATION_M, type Flow, type Level, type LevelFields } from './level';
+
+/** A valley keeps its course through a doubling when it drains this many cells. */
+const MIN_BASIN_CELL_COUNT = 10;
+
+/** The land cells that carry a stream, each after its receiver. */
+export function findChannelIndices(
+  { grid, elevation }: Level,
+  { receivers, order, discharge }: Flow,
+): number[] {
+  const minDischarge = getTypicalDischarge(grid, MIN_BASIN_CELL_COUNT);
+  const channelIndices: number[] = [];
+  const orderLength = order.length;
+  for (let position = 0; position < orderLength; position++) {
+    const index = order[position];
+    if (
+      discharge[index] >= minDischarge &&
+      elevation[index] > 0 &&
+      receivers[index] !== NO_RECEIVER
+    ) {
+      channelIndices.push(index);
+    }
+  }
+  return channelIndices;
+}
+
+/**
+ * Cuts the beds of `level`'s streams into the doubled grid, where interpolation has dammed them.
+ * A stream passes a random point of each cell, or the point that `meanderPoints` gives.
+ */
+export function carveChannels(
+  level: Level,
+  receivers: Int32Array,
+  channelIndices: number[],
+  meanderPoints: Map<number, Point>,
+  { grid: fineGrid, elevation: fineElevation }: LevelFields,
+): void {
+  const { elevation, noiseTable } = level;
+  const { width } = level.grid;
+  const getPoint = (index: number): Point =>
+    meanderPoints.get(index) ?? [
+      2 * (index % width) + 1 + noiseTable[index % NOISE_TABLE_LENGTH],
+      2 * ((index / width) | 0) + 1 + noiseTable[(2 * index + 1) % NOISE_TABLE_LENGTH],
+    ];
+  channelIndices.forEach((index) => {
+    const from = getPoint(index);
+    const to = getPoint(receivers[index]);
+    // The remainder takes the short way across the antimeridian.
+    const deltaX = ((to[0] - from[0] + 3 * width) % (2 * width)) - width;
+    const deltaY = to[1] - from[1];
+    const drop = elevation[index] - Math.max(MIN_LAND_ELEVATION_M, elevation[receivers[index]]);
+    const shareStep = 1 / Math.max(deltaX, -deltaX, deltaY, -deltaY);
+    for (let share = 0; share < 1; share += shareStep) {
+      const row = (from[1] + share * deltaY) | 0;
+      const fineIndex = 2 * width * row + resolveColumn(fineGrid, (from[0] + share * deltaX) | 0);
+      const bed = elevation[index] - share * drop;
+      if (bed < fineElevation[fineIndex]) fineElevation[fineIndex] = bed;
+    }
+  });
+}

@@ -1,0 +1,88 @@
+import { visitDisc } from '@grid/disc';
+import type { Point } from '@model/geometry';
+import { sin } from '@model/portableMath';
+
+import { getCellCenter, getLeftNormal, scalePoint } from '../curves';
+import { smoothStep } from '../interpolation';
+import type { Random } from '../random';
+import { getTypicalDischarge } from './discharge';
+import { followReceivers } from './downstream';
+import type { Flow, Level, LevelFields } from './level';
+
+/** A river builds a flood plain when it drains this many cells. */
+const MIN_BASIN_CELL_COUNT = 130;
+/** Flood plains narrow to nothing between these values of steepness. */
+const PLAIN_STEEPNESS_M = 150;
+const GORGE_STEEPNESS_M = 600;
+const MAX_MEANDER_AMPLITUDE_CELLS = 2.6;
+/** Bounds of the phase that a meander advances in one cell of the unrefined level. */
+const MIN_PHASE_STEP_RAD = 0.5;
+const MAX_PHASE_STEP_RAD = 1.7;
+/** A meander swings across the direction of this many cells downstream. */
+const DIRECTION_CELL_COUNT = 4;
+const PLAIN_RADIUS_PER_AMPLITUDE = 2.8;
+const BANK_HEIGHT_M = 4;
+/** The plain is level, and covered in alluvium, where the falloff of its disc exceeds this. */
+const LEVEL_FALLOFF = 0.6;
+
+/** One cell of a large river on a plain, in cells of the doubled grid. */
+export interface Reach {
+  cellIndex: number;
+  valleyPoint: Point;
+  meanderPoint: Point;
+  amplitudeCells: number;
+  bedElevation: number;
+}
+
+/** `channelIndices` lists each cell after its receiver. */
+export function findReaches(
+  { grid, elevation, steepness }: Level,
+  { receivers, discharge }: Flow,
+  channelIndices: number[],
+  random: Random,
+): Reach[] {
+  const minDischarge = getTypicalDischarge(grid, MIN_BASIN_CELL_COUNT);
+  const phases = new Map<number, number>();
+  return channelIndices
+    .filter((index) => discharge[index] >= minDischarge && steepness[index] < GORGE_STEEPNESS_M)
+    .map((index) => {
+      const phaseRad =
+        (phases.get(receivers[index]) ?? 0) +
+        random.nextInRange(MIN_PHASE_STEP_RAD, MAX_PHASE_STEP_RAD);
+      phases.set(index, phaseRad);
+      const amplitudeCells =
+        Math.min(
+          MAX_MEANDER_AMPLITUDE_CELLS,
+          Math.sqrt(Math.sqrt(discharge[index] / minDischarge)),
+        ) * smoothStep(GORGE_STEEPNESS_M, PLAIN_STEEPNESS_M, steepness[index]);
+      const path = followReceivers(receivers, index, (_, length) => length < DIRECTION_CELL_COUNT);
+      const center = getCellCenter(grid, index);
+      const normal = getLeftNormal([center, getCellCenter(grid, path[path.length - 1])], 0);
+      const offsetCells = amplitudeCells * sin(phaseRad);
+      const valleyPoint = scalePoint(center, 2);
+      return {
+        cellIndex: index,
+        valleyPoint,
+        meanderPoint: [
+          valleyPoint[0] + normal[0] * offsetCells,
+          valleyPoint[1] + normal[1] * offsetCells,
+        ],
+        amplitudeCells,
+        bedElevation: elevation[index],
+      };
+    });
+}
+
+/** Levels the land beside each reach just above its bed. Returns the cells that were levelled. */
+export function depositFloodPlains(reaches: Reach[], { grid, elevation }: LevelFields): number[] {
+  const alluviumCellIndices: number[] = [];
+  for (const { valleyPoint, amplitudeCells, bedElevation } of reaches) {
+    visitDisc(grid, valleyPoint, PLAIN_RADIUS_PER_AMPLITUDE * amplitudeCells, (index, falloff) => {
+      if (elevation[index] <= 0) return;
+      const share = smoothStep(0, LEVEL_FALLOFF, falloff);
+      elevation[index] += share * (bedElevation + BANK_HEIGHT_M - elevation[index]);
+      if (share === 1) alluviumCellIndices.push(index);
+    });
+  }
+  return alluviumCellIndices;
+}

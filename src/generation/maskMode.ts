@@ -1,0 +1,86 @@
+import { memoize } from 'es-toolkit';
+
+import { halveField, scaleGrid } from '@grid/resample';
+import type { MapGrid } from '@model/geometry';
+import { MASK_CLASS, type GenParams, type InputMask } from '@model/project';
+
+import { collidePlates } from './collision/collidePlates';
+import { createContinentSetup } from './continentMode';
+import { fitPlates } from './plates/simulatePlates';
+import { createMaskCrust, restoreMaskCrust } from './plates/maskCrust';
+import type { GenerationMode } from './types';
+
+/** A coarse cell with less land is sea, so that a strait one cell wide is open at every level. */
+const MIN_LAND_SHARE = 0.8;
+/** Bounds of the height or depth that a cell gets when it is moved to its side of the coast. */
+const MIN_SHORE_OFFSET_M = 3;
+const MAX_SHORE_OFFSET_M = 60;
+/** Height of a painted mountain on land too narrow for the coarser levels to hold. */
+const NARROW_MOUNTAIN_HEIGHT_M = 1400;
+
+/** By cell of a level, the share of the mask's cells in it that are land, and that are mountain. */
+interface ClassShares {
+  land: Float32Array;
+  mountain: Float32Array;
+}
+
+/** Outline and From Map modes: the coast is the mask's, cell for cell, and its mountains rise. */
+export function createMaskMode(
+  mode: 'outline' | 'fromMap',
+  mask: InputMask,
+  params: GenParams,
+): GenerationMode {
+  const setup = createContinentSetup(mask, params);
+  const { grid, coarseGrid } = setup;
+  const getShares = memoize((width: number): ClassShares => {
+    if (width === grid.width) return splitClasses(mask);
+    const finerGrid = scaleGrid(grid, (2 * width) / grid.width);
+    const { land, mountain } = getShares(2 * width);
+    return { land: halveField(finerGrid, land), mountain: halveField(finerGrid, mountain) };
+  });
+  const { land, mountain } = getShares(coarseGrid.width);
+  const maskCrust = createMaskCrust(
+    setup,
+    land.map((share) => share - MIN_LAND_SHARE),
+    params.seed,
+  );
+  return {
+    ...setup,
+    hasFixedCoast: true,
+    constrainCrust: (_, crust) => restoreMaskCrust(crust, maskCrust),
+    constraints: {
+      constrainElevation: ({ width }, elevation) => imposeMask(elevation, getShares(width)),
+    },
+    stages: {
+      plates: (context) => fitPlates(context, maskCrust),
+      collision: (context, plateState) =>
+        collidePlates(context, plateState, {
+          shares: mountain,
+          isComplete: mode === 'fromMap' && mask.cells.includes(MASK_CLASS.mountain),
+        }),
+    },
+  };
+}
+
+function splitClasses({ cells }: InputMask): ClassShares {
+  const land = new Float32Array(cells);
+  const mountain = new Float32Array(cells.length);
+  for (
+    let index = cells.indexOf(MASK_CLASS.mountain);
+    index >= 0;
+    index = cells.indexOf(MASK_CLASS.mountain, index + 1)
+  ) {
+    land[index] = mountain[index] = 1;
+  }
+  return { land, mountain };
+}
+
+/** Mirrors each cell that lies on the wrong side of sea level to the right side. */
+function imposeMask(elevation: Float32Array, { land, mountain }: ClassShares): void {
+  for (let index = elevation.length - 1; index >= 0; index--) {
+    const isLand = land[index] >= MIN_LAND_SHARE;
+    if (isLand === elevation[index] > 0) continue;
+    const offsetM = Math.min(MAX_SHORE_OFFSET_M, MIN_SHORE_OFFSET_M + Math.abs(elevation[index]));
+    elevation[index] = isLand ? offsetM + NARROW_MOUNTAIN_HEIGHT_M * mountain[index] : -offsetM;
+  }
+}

@@ -1,0 +1,49 @@
+import { blurField } from '@grid/blur';
+import { computeDistanceKm } from '@grid/distance';
+
+import { createFractalNoise } from '../noise';
+import { createRandom } from '../random';
+import type { ModeSetup } from '../types';
+
+/** At this distance from the coast, crust has half of its greatest buoyancy or density. */
+const HALF_CRUST_DISTANCE_KM = 240;
+const MARGIN_NOISE = { wavelengthCells: 32, persistence: 0.55 };
+/** Relative deviation of the width of shelves and coastal plains. */
+const MARGIN_DEVIATION = 0.4;
+const MIN_MARGIN_FACTOR = 0.3;
+/** The share of the mask's crust that rifts and ranges leave in place. */
+const KEPT_CRUST_SHARE = 0.35;
+
+/** Crust on the coarse grid that is continent exactly where `landSign` is positive. */
+export function createMaskCrust(
+  { coarseGrid, landformScale }: ModeSetup,
+  landSign: Float32Array,
+  seed: number,
+): Float32Array {
+  const isLand = new Uint8Array(landSign.map((sign) => (sign > 0 ? 1 : 0)));
+  const offshoreKm = computeDistanceKm(coarseGrid, isLand);
+  const inlandKm = computeDistanceKm(
+    coarseGrid,
+    isLand.map((value) => 1 - value),
+  );
+  const noise = createFractalNoise(coarseGrid, createRandom(seed, 'maskCrust'), MARGIN_NOISE);
+  const halfDistanceKm = HALF_CRUST_DISTANCE_KM * landformScale;
+  const crust = noise.map((deviation, index) => {
+    const distanceKm =
+      (offshoreKm[index] + inlandKm[index] - coarseGrid.kmPerCell / 2) *
+      Math.max(MIN_MARGIN_FACTOR, 1 + MARGIN_DEVIATION * deviation);
+    return (isLand[index] ? 1 : -1) / (1 + halfDistanceKm / distanceKm);
+  });
+  // The blur removes the creases of the distance field.
+  const smoothCrust = blurField(coarseGrid, crust, 2);
+  restoreMaskCrust(smoothCrust, crust);
+  return smoothCrust;
+}
+
+/** Returns each cell of `crust` to the side of the coast that it has in `maskCrust`. */
+export function restoreMaskCrust(crust: Float32Array, maskCrust: Float32Array): void {
+  for (let index = crust.length - 1; index >= 0; index--) {
+    const limit = KEPT_CRUST_SHARE * maskCrust[index];
+    if (limit > 0 === crust[index] < limit) crust[index] = limit;
+  }
+}
