@@ -15,6 +15,7 @@ import { createRandomMode } from './continentMode';
 import { erodeTerrain } from './erosion/erodeTerrain';
 import { formRocks } from './geology/formRocks';
 import { createMaskMode } from './maskMode';
+import { createPlanetMode } from './planet/planetMode';
 import { simulatePlates } from './plates/simulatePlates';
 import { completeTerrain } from './rivers/completeTerrain';
 import { buildRoads } from './roads/buildRoads';
@@ -84,6 +85,7 @@ function createMode(request: GenerationRequest): GenerationMode {
   if (request.mode === 'outline' || request.mode === 'fromMap') {
     return createMaskMode(request.mode, request.mask, request.params);
   }
+  if (request.mode === 'planet') return createPlanetMode();
   return createRandomMode(request.params);
 }
 

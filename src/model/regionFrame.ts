@@ -3,6 +3,8 @@ import { clamp, minBy } from 'es-toolkit';
 import { KM_PER_DEGREE, type RegionRect } from './geometry';
 import { cos, RADIANS_PER_DEGREE } from './portableMath';
 
+// The Planet Viewer calls the functions marked as worklets on the UI thread.
+
 /** Degrees east and north. */
 export type LonLat = readonly [lon: number, lat: number];
 
@@ -21,10 +23,12 @@ const OVERLAP_TOLERANCE = 1e-6;
 
 /** The equivalent of `lon` in [-180, 180). */
 export function wrapLongitude(lon: number): number {
+  'worklet';
   return lon - 360 * Math.floor((lon + 180) / 360);
 }
 
 export function getFrameCenter({ lon0, lat0, lon1, lat1 }: RegionRect): LonLat {
+  'worklet';
   return [(lon0 + lon1) / 2, (lat0 + lat1) / 2];
 }
 
@@ -48,6 +52,7 @@ export function createFrame([lon, lat]: LonLat, requestedWidthKm: number): Regio
 
 /** North-west, north-east, south-east, south-west. */
 export function getFrameCorners({ lon0, lat0, lon1, lat1 }: RegionRect): LonLat[] {
+  'worklet';
   return [
     [lon0, lat1],
     [lon1, lat1],
@@ -79,7 +84,18 @@ export function resizeFrame(frame: RegionRect, cornerIndex: number, pointer: Lon
   return createFrame([centerLon, centerLat], widthKm);
 }
 
+/** Distance from the frame's centre as a share of its size: 0.5 on every edge. */
+function getRelativeOffset(frame: RegionRect, [lon, lat]: LonLat): number {
+  'worklet';
+  const [centerLon, centerLat] = getFrameCenter(frame);
+  return Math.max(
+    Math.abs(wrapLongitude(lon - centerLon)) / (frame.lon1 - frame.lon0),
+    Math.abs(lat - centerLat) / (frame.lat1 - frame.lat0),
+  );
+}
+
 export function containsLonLat(frame: RegionRect, point: LonLat): boolean {
+  'worklet';
   return getRelativeOffset(frame, point) <= 0.5;
 }
 
@@ -123,15 +139,6 @@ export function findSnapFrame(
 
 function getKmPerLongitudeDegree(lat: number): number {
   return KM_PER_DEGREE * cos(lat * RADIANS_PER_DEGREE);
-}
-
-/** Distance from the frame's centre as a share of its size: 0.5 on every edge. */
-function getRelativeOffset(frame: RegionRect, [lon, lat]: LonLat): number {
-  const [centerLon, centerLat] = getFrameCenter(frame);
-  return Math.max(
-    Math.abs(wrapLongitude(lon - centerLon)) / (frame.lon1 - frame.lon0),
-    Math.abs(lat - centerLat) / (frame.lat1 - frame.lat0),
-  );
 }
 
 /** The height depends on the middle parallel, which depends on the height: iterate to the solution. */

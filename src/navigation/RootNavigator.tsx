@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ParametersScreen } from '@screens/create/ParametersScreen';
 import { ProgressScreen } from '@screens/create/ProgressScreen';
 import { EditRegionsScreen } from '@screens/editing/EditRegionsScreen';
+import { PlanetViewerScreen } from '@screens/planet/PlanetViewerScreen';
 import { AboutScreen } from '@screens/settings/AboutScreen';
 import { CrashReportScreen } from '@screens/settings/CrashReportScreen';
 import { LicensesScreen } from '@screens/settings/LicensesScreen';
@@ -34,6 +35,11 @@ export function RootNavigator(): ReactElement {
         name="EditRegions"
         component={EditRegionsScreen}
         options={{ animation: 'fade' }}
+      />
+      <Stack.Screen
+        name="PlanetViewer"
+        component={PlanetViewerScreen}
+        options={{ gestureEnabled: false }}
       />
       <Stack.Screen name="CrashReport" component={CrashReportScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

@@ -2,8 +2,10 @@ import { common } from './common';
 import { create } from './create';
 import { editing } from './editing';
 import { errors } from './errors';
+import { gazetteer } from './gazetteer';
 import { legend } from './legend';
 import { library } from './library';
+import { planet } from './planet';
 import { settings } from './settings';
 import { terms } from './terms';
 import { viewer } from './viewer';
@@ -14,8 +16,10 @@ export const en = {
   create,
   editing,
   errors,
+  gazetteer,
   legend,
   library,
+  planet,
   settings,
   terms,
   viewer,

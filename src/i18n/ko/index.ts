@@ -4,8 +4,10 @@ import { common } from './common';
 import { create } from './create';
 import { editing } from './editing';
 import { errors } from './errors';
+import { gazetteer } from './gazetteer';
 import { legend } from './legend';
 import { library } from './library';
+import { planet } from './planet';
 import { settings } from './settings';
 import { terms } from './terms';
 import { viewer } from './viewer';
@@ -16,8 +18,10 @@ export const ko: Translation<typeof en> = {
   create,
   editing,
   errors,
+  gazetteer,
   legend,
   library,
+  planet,
   settings,
   terms,
   viewer,

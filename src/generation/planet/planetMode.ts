@@ -1,0 +1,37 @@
+import { completeTerrain } from '@generation/rivers/completeTerrain';
+import { buildRoads } from '@generation/roads/buildRoads';
+import type { GenerationMode } from '@generation/types';
+import { scaleGrid } from '@grid/resample';
+import { GRID_SIZES } from '@model/limits';
+
+import { getPlanetClimateBand } from './climateBands';
+import { assignPlanetIds } from './planetIds';
+import { filterPolarRows, freezePolarSeas } from './poles';
+import { driftSpherePlates } from './sphere/driftPlates';
+import { createPlanetGrid } from './sphere/sphereGrid';
+
+const PLANET_LANDFORM_SCALE = 5;
+
+/** Planet mode: the shared stages on a wrapped grid, with plates and winds of its own. */
+export function createPlanetMode(): GenerationMode {
+  const grid = createPlanetGrid(GRID_SIZES.planet.width);
+  return {
+    grid,
+    coarseGrid: scaleGrid(grid, 1 / 4),
+    landformScale: PLANET_LANDFORM_SCALE,
+    getClimateBand: getPlanetClimateBand,
+    constraints: { constrainElevation: filterPolarRows },
+    stages: {
+      plates: driftSpherePlates,
+      rivers: (context, coarseWorld, surface) => {
+        const world = completeTerrain(context, coarseWorld, surface);
+        freezePolarSeas(context, coarseWorld.climate.temperature, world.terrain.layers);
+        return world;
+      },
+      roads: (context, settled) => {
+        const { name, map } = buildRoads(context, settled);
+        return { name, map: assignPlanetIds(map) };
+      },
+    },
+  };
+}

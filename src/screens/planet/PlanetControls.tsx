@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Badge } from '@components/Badge';
+import { Hint } from '@components/Hint';
+import { IconButton } from '@components/IconButton';
+import { StatusCard } from '@components/map/StatusCard';
+import { Toolbar } from '@components/map/Toolbar';
+import { ViewerOverlay } from '@components/map/ViewerOverlay';
+import type { PlanetLook } from '@rendering/planet/planetStyle';
+import type { ProjectionName } from '@rendering/planet/projection';
+import { SPACING } from '@theme/tokens';
+
+const TOOLBAR_ITEMS = [
+  { action: 'newRegion', icon: 'crop-outline', labelKey: 'planet.toolbar.newRegion' },
+  { action: 'regions', icon: 'albums-outline', labelKey: 'planet.toolbar.regions' },
+  { action: 'export', icon: 'share-outline', labelKey: 'viewer.toolbar.export' },
+  { action: 'info', icon: 'information-circle-outline', labelKey: 'viewer.toolbar.info' },
+] as const;
+
+export type ToolbarAction = (typeof TOOLBAR_ITEMS)[number]['action'];
+
+/** On a lower screen, a panel at the bottom would cover the frame, so it moves to the side. */
+const MIN_HEIGHT_FOR_BOTTOM_PANEL = 520;
+const SIDE_PANEL_WIDTH = 320;
+
+interface PlanetControlsProps {
+  name: string;
+  regionCount: number;
+  projection: ProjectionName;
+  look: PlanetLook;
+  /** Replaces the toolbar while there is a frame. */
+  framePanel?: ReactNode;
+  onChangeProjection: (projection: ProjectionName) => void;
+  onChangeLook: (look: PlanetLook) => void;
+  onShowWholePlanet: () => void;
+  onAction: (action: ToolbarAction) => void;
+}
+
+/** Everything that floats over the Planet Viewer's canvas. */
+export function PlanetControls(props: PlanetControlsProps): ReactElement {
+  const { name, regionCount, projection, look, framePanel, onAction } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { left, bottom } = useSafeAreaInsets();
+  const hasSidePanel = useSafeAreaFrame().height < MIN_HEIGHT_FOR_BOTTOM_PANEL;
+  const toolbarItems = TOOLBAR_ITEMS.map(({ action, icon, labelKey }) => ({
+    icon,
+    label: t(labelKey),
+    testID: `planet-${action}`,
+    onPress: () => onAction(action),
+  }));
+  return (
+    <>
+      <ViewerOverlay
+        header={
+          <StatusCard
+            title={name}
+            subtitle={`${t(`planet.projections.${projection}`)} · ${t(`terms.styles.${look}`)}`}
+            trailing={
+              regionCount > 0 && <Badge label={t('planet.regionCount', { count: regionCount })} />
+            }
+            onBack={() => navigation.isFocused() && navigation.goBack()}
+          />
+        }
+        controls={<ViewButtons {...props} />}
+        footer={
+          <>
+            {!hasSidePanel && framePanel}
+            {!framePanel && <Hint id="planetViewer" message={t('planet.hint')} />}
+            {!framePanel && <Toolbar items={toolbarItems} />}
+          </>
+        }
+      />
+      {hasSidePanel && <View style={[styles.sidePanel, { left, bottom }]}>{framePanel}</View>}
+    </>
+  );
+}
+
+function ViewButtons(props: PlanetControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const otherProjection = props.projection === 'globe' ? 'flat' : 'globe';
+  const otherLook = props.look === 'terrain' ? 'political' : 'terrain';
+  return (
+    <>
+      <IconButton
+        testID="planet-projection"
+        variant="floating"
+        icon={otherProjection === 'flat' ? 'map-outline' : 'globe-outline'}
+        label={t(`planet.show.${otherProjection}`)}
+        onPress={() => props.onChangeProjection(otherProjection)}
+      />
+      <IconButton
+        testID="planet-look"
+        variant="floating"
+        icon="layers-outline"
+        label={t(`planet.show.${otherLook}`)}
+        onPress={() => props.onChangeLook(otherLook)}
+      />
+      <IconButton
+        testID="planet-fit"
+        variant="floating"
+        icon="scan-outline"
+        label={t('planet.show.wholePlanet')}
+        onPress={props.onShowWholePlanet}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidePanel: { position: 'absolute', width: SIDE_PANEL_WIDTH, margin: SPACING.md },
+});

@@ -1,0 +1,47 @@
+import type { ComponentType, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState } from '@components/ErrorState';
+import { LoadingState } from '@components/LoadingState';
+import { useMapScene } from '@components/map/useMapScene';
+import { Screen } from '@components/Screen';
+import { ScreenHeader } from '@components/ScreenHeader';
+import { useProjectMap } from '@hooks/useProjectMap';
+import { getErrorMessage } from '@i18n/errorMessage';
+import type { Scene } from '@rendering/scene';
+import type { OpenMap } from '@store/mapStore';
+
+type Viewer = ComponentType<{ openMap: OpenMap; scene: Scene }>;
+
+/** Opens a project and its scene, with loading and error states, and then shows `Viewer`. */
+export function ViewerLoader({
+  projectId,
+  Viewer,
+}: {
+  projectId: string;
+  Viewer: Viewer;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { openMap, error, retry } = useProjectMap(projectId);
+  if (openMap) return <SceneLoader openMap={openMap} Viewer={Viewer} />;
+  if (!error) return <OpeningScreen />;
+  return (
+    <Screen header={<ScreenHeader title="" />}>
+      <ErrorState title={t('viewer.openFailed')} message={getErrorMessage(error)} onRetry={retry} />
+    </Screen>
+  );
+}
+
+function SceneLoader({ openMap, Viewer }: { openMap: OpenMap; Viewer: Viewer }): ReactElement {
+  const scene = useMapScene(openMap.renderData);
+  return scene ? <Viewer openMap={openMap} scene={scene} /> : <OpeningScreen />;
+}
+
+function OpeningScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen isScrollable={false}>
+      <LoadingState label={t('viewer.opening')} />
+    </Screen>
+  );
+}
