@@ -1,4 +1,12 @@
 import type { Scenario } from '../scenario';
+import { CREATE_SCENARIOS } from './create';
+import { LIBRARY_SCENARIOS } from './library';
+import { SETTINGS_SCENARIOS } from './settings';
 import { VIEWER_SCENARIOS } from './viewer';
 
-export const SCENARIOS: Scenario[] = [...VIEWER_SCENARIOS];
+export const SCENARIOS: Scenario[] = [
+  ...LIBRARY_SCENARIOS,
+  ...CREATE_SCENARIOS,
+  ...SETTINGS_SCENARIOS,
+  ...VIEWER_SCENARIOS,
+];

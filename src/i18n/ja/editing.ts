@@ -10,7 +10,7 @@ export const editing: Translation<typeof english> = {
       seaLevel: '海面',
       politics: '国と都市の再配置',
       villages: '村の追加',
-      regions: '領域の編集',
+      regions: '領土の編集',
       rename: '名前または色',
       place: '場所またはメモ',
     },
@@ -87,7 +87,7 @@ export const editing: Translation<typeof english> = {
     unchanged: 'すでにこの密度になっています。',
   },
   regions: {
-    map: '領域を編集する地図',
+    map: '領土を編集する地図',
     level: '行政区分',
     toolbar: 'ツール',
     tools: { select: '選択', merge: '併合', remove: '削除', paint: '塗る', split: '分離' },
@@ -129,7 +129,7 @@ export const editing: Translation<typeof english> = {
     leaveTitle: '編集を完了しますか？',
     leaveMessage_other: 'まだ地図に反映していない編集が{{count, number}}件あります。',
     finish: '保存して完了',
-    saved: '領域を保存しました。',
+    saved: '領土を保存しました。',
   },
   nameList: { separator: '、', more: '{{names}}ほか{{count, number}}か所' },
   refusals: {

@@ -10,7 +10,7 @@ export const editing: Translation<typeof english> = {
       seaLevel: '해수면',
       politics: '국가·도시 재배치',
       villages: '마을 채우기',
-      regions: '영역 편집',
+      regions: '영토 편집',
       rename: '이름 또는 색상',
       place: '장소 또는 메모',
     },
@@ -88,7 +88,7 @@ export const editing: Translation<typeof english> = {
     unchanged: '이미 이 밀도로 채워져 있어요.',
   },
   regions: {
-    map: '영역 편집용 지도',
+    map: '영토 편집용 지도',
     level: '행정 단위',
     toolbar: '도구',
     tools: { select: '선택', merge: '병합', remove: '제거', paint: '칠하기', split: '분리' },
@@ -131,7 +131,7 @@ export const editing: Translation<typeof english> = {
     leaveTitle: '편집을 마칠까요?',
     leaveMessage_other: '아직 지도에 반영하지 않은 편집이 {{count, number}}건 있어요.',
     finish: '저장하고 마치기',
-    saved: '영역을 저장했어요.',
+    saved: '영토를 저장했어요.',
   },
   nameList: { separator: ', ', more: '{{names}} 외 {{count, number}}곳' },
   refusals: {

@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_SCALE } from '@cartography/zoomLevels';
 import { Button } from '@components/Button';
 import { ButtonRow } from '@components/ButtonRow';
 import { Icon } from '@components/Icon';
 import { IconButton } from '@components/IconButton';
-import { useCamera } from '@components/map/useCamera';
-import { useViewerInsets, ViewerOverlay } from '@components/map/ViewerOverlay';
+import { useMapCamera } from '@components/map/useMapCamera';
+import { ViewerOverlay } from '@components/map/ViewerOverlay';
 import { createThemedStyles } from '@hooks/useTheme';
 import type { RootScreenProps } from '@navigation/types';
 import { addPendingEdit, undoPendingEdit } from '@store/editSessionStore';
@@ -41,13 +40,7 @@ export function EditRegionsScreen({ route }: RootScreenProps<'EditRegions'>): Re
   const map = history?.map ?? openMap.map;
   const { toolState, feedback, ...editor } = useRegionEditor(map);
   const [isRenaming, setIsRenaming] = useState(false);
-  const camera = useCamera({
-    contentSize: map.grid,
-    viewSize: useSafeAreaFrame(),
-    insets: useViewerInsets(),
-    maxScale: MAX_SCALE,
-    initialPose: route.params.pose,
-  });
+  const camera = useMapCamera(map.grid, route.params.pose);
   const hasEdits = Boolean(history?.entries.length);
 
   return (
