@@ -13,7 +13,7 @@ import type { WorldMap } from '@model/worldMap';
 
 import type { NameGenerator } from './nameGenerator';
 
-/** The chance that a settlement's name tells of its site. */
+/** The chance that the name of a town or village tells of its site. */
 const SITE_NAME_CHANCES: Record<Exclude<SiteKind, 'plain'>, number> = {
   mine: 0.8,
   mouth: 0.6,
@@ -21,11 +21,18 @@ const SITE_NAME_CHANCES: Record<Exclude<SiteKind, 'plain'>, number> = {
   lakeside: 0.7,
   ford: 0.45,
   oasis: 0.5,
-  hill: 0.6,
+  hill: 0.5,
   forest: 0.25,
 };
-/** A city is more often named for its rank than for its site. */
-const CITY_SITE_NAME_FACTOR = 0.6;
+/** A city is more often named for its rank. */
+const CITY_SITE_NAME_CHANCES = {
+  ...SITE_NAME_CHANCES,
+  mine: 0,
+  mouth: 0.4,
+  harbor: 0.5,
+  ford: 0.25,
+  oasis: 0,
+};
 const RIVER_REACH_CELLS = 2;
 /** Exceeds the width of any grid, so that a column and a row make one key. */
 const KEY_ROW_LENGTH = 4096;
@@ -72,9 +79,10 @@ export function createSettlementNamer(
   const cultureIds = getCountyCultureIds(map.politics);
   const createName = ({ kind }: Settlement, site: Site, river: River | undefined): string => {
     const cultureId = cultureIds[site.countyId];
-    const roll = names.random.nextFloat() / (kind === 'city' ? CITY_SITE_NAME_FACTOR : 1);
-    if (site.kind === 'plain' || roll >= SITE_NAME_CHANCES[site.kind])
+    const chances = kind === 'city' ? CITY_SITE_NAME_CHANCES : SITE_NAME_CHANCES;
+    if (site.kind === 'plain' || names.random.nextFloat() >= chances[site.kind]) {
       return names.createPlaceName(cultureId, kind);
+    }
     return names.createPlaceName(
       cultureId,
       site.kind,

@@ -23,7 +23,7 @@ const ROAD_COST_SHARE = 0.5;
 /** About the cost per cell of easy land. It exceeds that of a road, which keeps the search narrow. */
 const ESTIMATED_COST_PER_CELL = 1.15;
 /** Straightening a bend may raise its cost by this factor at most. */
-const MAX_STRAIGHTENING_COST = 1.1;
+const MAX_STRAIGHTENING_COST = 1.25;
 const POSITION_STEPS_PER_CELL = 4;
 
 /** Moves an unpinned node toward the line between its neighbours, which hides the lattice. */

@@ -1,3 +1,4 @@
+import { getRiverDischarges } from '@generation/settlement/riverSizes';
 import type { Geography } from '@generation/settlement/types';
 import type { Point, Rect } from '@model/geometry';
 import { BIOME } from '@model/terrain';
@@ -10,8 +11,10 @@ const LAST_DIRECTION = DIRECTION_COUNT - 1;
 /** Values of `RoadLattice.xs` that are not positions. */
 const UNLOCATED = 0;
 const NO_LAND = -1;
-/** A square whose middle is water is searched for land at this interval, in cells. */
-const SHORE_SAMPLE_STEP = 2;
+/** A square of 6 by 6 cells gets five scattered samples at this interval. */
+const NODE_SAMPLE_INTERVAL = 8;
+/** Puts a node on the bank of a river, unless that is this much higher than the channel. */
+const CHANNEL_PENALTY_METERS = 150;
 
 /**
  * The coarse grid on which roads are routed. Each square of `strideCells` has one node, at a dry
@@ -33,6 +36,7 @@ export interface RoadLattice {
   roadMasks: Uint8Array;
   /** By node and direction; 0 until computed. */
   edgeCosts: Float32Array;
+  channelDischarge: number;
   getSegmentCost: SegmentCost;
 }
 
@@ -63,6 +67,7 @@ export function createRoadLattice(
     isPinned: new Uint8Array(nodeCount),
     roadMasks: new Uint8Array(nodeCount),
     edgeCosts: new Float32Array(nodeCount * DIRECTION_COUNT),
+    channelDischarge: getRiverDischarges(geography.grid).small,
     getSegmentCost: createSegmentCost(geography),
   };
 }
@@ -86,27 +91,25 @@ export function getSquare({ extent, strideCells, columnCount }: RoadLattice, nod
   };
 }
 
-/** Puts the node on the dry cell nearest to the middle of its square. */
+/** Puts the node on the lowest of a few dry cells of its square, so that roads follow valleys. */
 function locateNode(lattice: RoadLattice, node: number): void {
   const { grid, seaLevel, terrain } = lattice.geography;
-  const { elevation, biome } = terrain.layers;
+  const { elevation, biome, flowAccum } = terrain.layers;
   const { x, y, width, height } = getSquare(lattice, node);
-  const middleColumn = x + (width >> 1);
-  const middleRow = y + (height >> 1);
-  let bestDistance = Infinity;
-  const considerCell = (column: number, row: number): void => {
+  const cellCount = width > 0 && height > 0 ? width * height : 0;
+  let lowestHeight = Infinity;
+  lattice.xs[node] = NO_LAND;
+  for (let index = 0; index < cellCount; index += NODE_SAMPLE_INTERVAL) {
+    const column = x + (index % width);
+    const row = y + ((index / width) | 0);
     const cell = row * grid.width + column;
-    if (elevation[cell] <= seaLevel || biome[cell] === BIOME.lake) return;
-    const distance = Math.abs(column - middleColumn) + Math.abs(row - middleRow);
-    if (distance >= bestDistance) return;
-    bestDistance = distance;
+    if (elevation[cell] <= seaLevel || biome[cell] === BIOME.lake) continue;
+    const isChannel = flowAccum[cell] >= lattice.channelDischarge;
+    const siteHeight = elevation[cell] + (isChannel ? CHANNEL_PENALTY_METERS : 0);
+    if (siteHeight >= lowestHeight) continue;
+    lowestHeight = siteHeight;
     lattice.xs[node] = column + 0.5;
     lattice.ys[node] = row + 0.5;
-  };
-  lattice.xs[node] = NO_LAND;
-  if (width > 0 && height > 0) considerCell(middleColumn, middleRow);
-  for (let row = y; row < y + height && bestDistance > 0; row += SHORE_SAMPLE_STEP) {
-    for (let column = x; column < x + width; column += SHORE_SAMPLE_STEP) considerCell(column, row);
   }
 }
 

@@ -9,9 +9,8 @@ export type SegmentCost = (fromX: number, fromY: number, toX: number, toY: numbe
 /** A climb or descent of this many metres per cell doubles the cost. */
 const DOUBLING_GRADIENT = 28;
 const DOUBLING_ALTITUDE_METERS = 1800;
-/** For each cell of a river's channel. They make roads share bridges and keep to one bank. */
-const FORD_COST = 0.6;
-const BRIDGE_COST = 5;
+/** Of touching a great river. It makes roads share bridges and keep to one bank. */
+const BRIDGE_COST = 12;
 const BIOME_FACTORS: Record<number, number | undefined> = {
   [BIOME.ice]: 4,
   [BIOME.marsh]: 2.2,
@@ -24,7 +23,7 @@ const BIOME_FACTORS: Record<number, number | undefined> = {
 export function createSegmentCost({ grid, seaLevel, terrain }: Geography): SegmentCost {
   const { width } = grid;
   const { elevation, biome, flowAccum } = terrain.layers;
-  const { small: fordDischarge, navigable: bridgeDischarge } = getRiverDischarges(grid);
+  const navigableDischarge = getRiverDischarges(grid).navigable;
   const cellAspects = getCellAspects(grid);
   const lakeBiome = BIOME.lake;
 
@@ -41,9 +40,8 @@ export function createSegmentCost({ grid, seaLevel, terrain }: Geography): Segme
       (toX > fromX ? 1 - (fromX % 1) : fromX % 1) * spanY -
       (toY > fromY ? 1 - (fromY % 1) : fromY % 1) * spanX;
     let cell = (fromY | 0) * width + (fromX | 0);
-    let height = elevation[cell];
-    let climb = 0;
-    let crossingCost = 0;
+    const startHeight = elevation[cell];
+    let maxDischarge = 0;
     while (columnCount + rowCount > 0) {
       if (rowCount === 0 || (columnCount > 0 && lead < 0)) {
         cell += columnStep;
@@ -54,14 +52,13 @@ export function createSegmentCost({ grid, seaLevel, terrain }: Geography): Segme
         lead -= spanX;
         rowCount--;
       }
-      const nextHeight = elevation[cell];
-      if (nextHeight <= seaLevel || biome[cell] === lakeBiome) return Infinity;
-      climb += nextHeight > height ? nextHeight - height : height - nextHeight;
-      height = nextHeight;
-      const discharge = flowAccum[cell];
-      if (discharge >= fordDischarge)
-        crossingCost += discharge >= bridgeDischarge ? BRIDGE_COST : FORD_COST;
+      if (elevation[cell] <= seaLevel || biome[cell] === lakeBiome) return Infinity;
+      if (flowAccum[cell] > maxDischarge) maxDischarge = flowAccum[cell];
     }
+    const height = elevation[cell];
+    const middleHeight = elevation[((fromY + toY) >> 1) * width + ((fromX + toX) >> 1)];
+    const climb = Math.abs(middleHeight - startHeight) + Math.abs(height - middleHeight);
+    const crossingCost = (BRIDGE_COST * maxDischarge) / (maxDischarge + navigableDischarge);
     const eastSpan = spanX * cellAspects[toY | 0];
     const length = Math.sqrt(eastSpan * eastSpan + spanY * spanY);
     const gradient = climb > 0 ? climb / (length * DOUBLING_GRADIENT) : 0;

@@ -19,7 +19,7 @@ const RANK_SIZE_EXPONENT = 0.85;
 const CITY_POPULATION_JITTER = 0.08;
 /** The least distance between cities, as a share of their mean distance. */
 const CITY_SPACING_SHARE = 0.6;
-const MIN_CITY_SUITABILITY = 0.4;
+const MIN_CITY_PROSPERITY = 0.4;
 const MIN_TOWN_SUITABILITY = 0.06;
 /** Below this suitability, towns get no sparser. */
 const SPARSEST_SUITABILITY = 0.2;
@@ -36,7 +36,7 @@ export function getLandCellCount({ grid, topology }: Geography): number {
 
 function chooseCities(
   geography: Geography,
-  ranked: Candidate[],
+  candidates: Candidate[],
   kept: Settlement[],
   townMask: ExclusionMask,
 ): Candidate[] {
@@ -48,9 +48,10 @@ function chooseCities(
   keptCities.forEach((city) => cityMask.excludeAround(city, spacingCells));
 
   const cities: Candidate[] = [];
-  ranked.forEach((candidate) => {
-    const { site, suitability } = candidate;
-    if (cities.length >= cityCount || suitability < MIN_CITY_SUITABILITY) return;
+  const prosperous = candidates.filter(({ prosperity }) => prosperity >= MIN_CITY_PROSPERITY);
+  rankByScore(prosperous, ({ prosperity }) => prosperity).forEach((candidate) => {
+    const { site } = candidate;
+    if (cities.length >= cityCount) return;
     if (cityMask.isExcluded(site) || townMask.isExcluded(site)) return;
     cityMask.excludeAround(site, spacingCells);
     townMask.excludeAround(site, townSpacingCells);
@@ -59,10 +60,11 @@ function chooseCities(
   return cities;
 }
 
-function chooseTowns(grid: MapGrid, ranked: Candidate[], townMask: ExclusionMask): Candidate[] {
+function chooseTowns(grid: MapGrid, candidates: Candidate[], townMask: ExclusionMask): Candidate[] {
   const { townSpacingCells } = getSettlementScale(grid);
   const towns: Candidate[] = [];
-  ranked.forEach((candidate) => {
+  const available = candidates.filter(({ site }) => !townMask.isExcluded(site));
+  rankByScore(available, ({ suitability }) => suitability).forEach((candidate) => {
     const { site, suitability } = candidate;
     if (suitability < MIN_TOWN_SUITABILITY || townMask.isExcluded(site)) return;
     const density = clamp(suitability, SPARSEST_SUITABILITY, DENSEST_SUITABILITY);
@@ -94,7 +96,7 @@ export function placeTowns(
 ): Settlement[] {
   const { grid } = geography;
   const { townSpacingCells } = getSettlementScale(grid);
-  const ranked = rankByScore(candidates, (candidate) => candidate.suitability);
+
   const townMask = createExclusionMask(grid);
   kept.forEach((settlement) => {
     const isVillage = settlement.kind === 'village';
@@ -102,12 +104,12 @@ export function placeTowns(
   });
 
   let nextId = getNextId(kept);
-  const cities = chooseCities(geography, ranked, kept, townMask).map(({ site }, index, all) => {
+  const cities = chooseCities(geography, candidates, kept, townMask).map(({ site }, index, all) => {
     const jitter = random.nextInRange(1, 1 + CITY_POPULATION_JITTER);
     const basePopulation = getCityPopulation(grid, index + 1, all.length) * jitter;
     return draftSettlement(site, { id: nextId++, kind: 'city', basePopulation });
   });
-  const towns = chooseTowns(grid, ranked, townMask).map(({ site, suitability }) => {
+  const towns = chooseTowns(grid, candidates, townMask).map(({ site, suitability }) => {
     const basePopulation = getTownPopulation(grid, suitability, random);
     return draftSettlement(site, { id: nextId++, kind: 'town', basePopulation });
   });

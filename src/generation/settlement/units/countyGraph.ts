@@ -9,6 +9,8 @@ export interface CountyLink {
   countyId: number;
   /** The effort to extend a unit across the link, in cells of level ground. */
   cost: number;
+  /** Mean height of the border above the sea, in metres. */
+  altitude: number;
   isOverWater: boolean;
 }
 
@@ -30,14 +32,13 @@ export interface CountyGraph {
 }
 
 /** Barriers, as the distance in cells that takes the same effort. */
-const GREAT_RIVER_COST = 110;
+const GREAT_RIVER_COST = 400;
 const COST_PER_METER_OF_RIDGE = 0.22;
-const COST_PER_METER_OF_ALTITUDE = 0.012;
+
 /** A border this short doubles the cost of crossing it, which keeps units compact. */
 const NARROW_BORDER_CELLS = 5;
 const WATER_COST_PER_CELL = 8;
-/** Where each border is sampled, as shares of its points. */
-const BORDER_SAMPLE_SHARES = [0.2, 0.5, 0.8];
+const BORDER_SAMPLE_COUNT = 2;
 /** A prime, so that samples at this interval do not line up in columns. */
 const SUBMERGED_SAMPLE_INTERVAL = 23;
 
@@ -53,50 +54,58 @@ export function locateCounties({ terrain, topology }: Geography): Int32Array {
   return cellIndices.map((cell, countyId) => (cell < 0 ? countyIds.indexOf(countyId) : cell));
 }
 
-/** The cost of the ridge or great river along an arc, between counties at `floorElevation`. */
-function measureBarrier(geography: Geography, arcIndex: number, floorElevation: number): number {
-  const { grid, seaLevel, terrain, topology } = geography;
-  const { elevation, flowAccum } = terrain.layers;
-  const greatDischarge = getRiverDischarges(grid).great;
-  const start = topology.arcOffsets[arcIndex];
-  const pointCount = topology.arcOffsets[arcIndex + 1] - start;
-  const totalCost = sumBy(BORDER_SAMPLE_SHARES, (share) => {
-    const pointIndex = start + Math.floor(share * pointCount);
+/** The mean elevation of an arc, and the share of it that follows a great river. */
+function measureBorder(
+  geography: Geography,
+  arcIndex: number,
+  greatDischarge: number,
+): { elevation: number; riverShare: number } {
+  const { width } = geography.grid;
+  const { elevation, flowAccum } = geography.terrain.layers;
+  const { arcOffsets, coordinates } = geography.topology;
+  const start = arcOffsets[arcIndex];
+  const pointCount = arcOffsets[arcIndex + 1] - start;
+  const border = { elevation: 0, riverShare: 0 };
+  for (let sample = 1; sample <= BORDER_SAMPLE_COUNT; sample++) {
+    const pointIndex = start + Math.floor((sample * pointCount) / (BORDER_SAMPLE_COUNT + 1));
     // The top left of the four cells around the point, which lie on both sides of the border.
-    const column = Math.max(0, Math.round(topology.coordinates[2 * pointIndex]) - 1);
-    const row = Math.max(0, Math.round(topology.coordinates[2 * pointIndex + 1]) - 1);
-    const cell = row * grid.width + column;
-    const below = cell + grid.width;
+    const column = Math.trunc(coordinates[2 * pointIndex] - 0.5);
+    const cell = Math.trunc(coordinates[2 * pointIndex + 1] - 0.5) * width + column;
+    const below = cell + width;
     const discharge = Math.max(
       flowAccum[cell],
       flowAccum[cell + 1],
       flowAccum[below],
       flowAccum[below + 1],
     );
-    if (discharge >= greatDischarge) return GREAT_RIVER_COST;
-    return (
-      COST_PER_METER_OF_RIDGE * Math.max(0, elevation[cell] - floorElevation) +
-      COST_PER_METER_OF_ALTITUDE * Math.max(0, elevation[cell] - seaLevel)
-    );
-  });
-  return totalCost / BORDER_SAMPLE_SHARES.length;
+    border.elevation += elevation[cell] / BORDER_SAMPLE_COUNT;
+    if (discharge >= greatDischarge) border.riverShare += 1 / BORDER_SAMPLE_COUNT;
+  }
+  return border;
 }
 
-function addLink(from: CountyNode, to: CountyNode, cost: number, isOverWater: boolean): void {
-  from.links.push({ countyId: to.id, cost, isOverWater });
-  to.links.push({ countyId: from.id, cost, isOverWater });
+function addLink(
+  from: CountyNode,
+  to: CountyNode,
+  { cost, altitude, isOverWater }: Omit<CountyLink, 'countyId'>,
+): void {
+  from.links.push({ countyId: to.id, cost, altitude, isOverWater });
+  to.links.push({ countyId: from.id, cost, altitude, isOverWater });
 }
 
 function linkByLand(geography: Geography, { nodes, getDistance }: CountyGraph): void {
-  const { grid, topology } = geography;
+  const { grid, seaLevel, topology } = geography;
+  const greatDischarge = getRiverDischarges(grid).great;
   topology.arcRightCountyIds.forEach((rightId, arcIndex) => {
     if (rightId < 0) return;
     const left = nodes[topology.arcLeftCountyIds[arcIndex]];
     const right = nodes[rightId];
+    const { elevation, riverShare } = measureBorder(geography, arcIndex, greatDischarge);
+    const ridgeHeight = Math.max(0, elevation - (left.elevation + right.elevation) / 2);
+    const barrier = GREAT_RIVER_COST * riverShare + COST_PER_METER_OF_RIDGE * ridgeHeight;
     const lengthCells = Math.max(1, topology.arcLengthsKm[arcIndex] / grid.kmPerCell);
-    const barrier = measureBarrier(geography, arcIndex, (left.elevation + right.elevation) / 2);
     const cost = (getDistance(left, right) + barrier) * (1 + NARROW_BORDER_CELLS / lengthCells);
-    addLink(left, right, cost, false);
+    addLink(left, right, { cost, altitude: elevation - seaLevel, isOverWater: false });
   });
 }
 
@@ -135,7 +144,8 @@ export function buildCountyGraph(geography: Geography): CountyGraph {
   const landmassIds = measureLandmasses(nodes);
   findNeighborPairs(nodes).forEach(({ from, to }) => {
     if (landmassIds[from.id] === landmassIds[to.id]) return;
-    addLink(from, to, WATER_COST_PER_CELL * graph.getDistance(from, to), true);
+    const cost = WATER_COST_PER_CELL * graph.getDistance(from, to);
+    addLink(from, to, { cost, altitude: 0, isOverWater: true });
   });
   return graph;
 }

@@ -35,6 +35,11 @@ const SEAT_SPACING_SHARE = 0.9;
 const SMALL_ISLAND_SHARE = 0.35;
 /** Exceeds the cost of any route by land, so a unit crosses water only to land that has no seat. */
 const OVERSEAS_COST = 1e6;
+/**
+ * No unit crosses a border before its cost reaches the border's altitude times this, times the
+ * width of a unit in counties. Lowlands fill first, so units climb a range together and meet on top.
+ */
+const ALTITUDE_COST_PER_METER = 0.07;
 
 function addSeats<Unit>(
   { graph, seatWeights }: DivisionContext,
@@ -94,13 +99,15 @@ export function divideTerritory<Unit>(
   }));
   const strengths = drawStrengths(territories.length, maxStrength, context.random);
 
+  const costPerMeter = Math.sqrt(countyIds.length / territories.length) * ALTITUDE_COST_PER_METER;
+
   const queue = new FlatQueue<{ countyId: number; ownerIndex: number; cost: number }>();
   const enqueueNeighbors = (fromId: number, ownerIndex: number, fromCost: number): void =>
     nodes[fromId].links.forEach((link) => {
       if (!freeIds.has(link.countyId)) return;
       const cost = link.isOverWater
         ? Math.max(fromCost, OVERSEAS_COST) + link.cost
-        : fromCost + link.cost / strengths[ownerIndex];
+        : Math.max(fromCost, link.altitude * costPerMeter) + link.cost / strengths[ownerIndex];
       queue.push({ countyId: link.countyId, ownerIndex, cost }, cost);
     });
   territories.forEach((territory, ownerIndex) =>
