@@ -1,6 +1,8 @@
 import { createCoreServices } from '@services/coreServices';
+import { createImageSource } from '@services/device/imageSource';
 import type { Services } from '@services/types';
 
+import { createFixedPermissions } from '../fixedPermissions';
 import { createRecordingMail } from '../recordingMail';
 import { browserFilePicker, createBrowserExporter, createBrowserFileSystem } from './browserFiles';
 import { previewErrorMonitor } from './previewErrorMonitor';
@@ -19,6 +21,11 @@ export function createPreviewServices(query: URLSearchParams): Services {
     exporter: createBrowserExporter(query),
     filePicker: browserFilePicker,
     mail: createRecordingMail({ hasAccount: query.get('mail') !== 'noAccount' }),
+    permissions: createFixedPermissions({
+      camera: query.get('camera'),
+      photos: query.get('photos'),
+    }),
+    imageSource: createImageSource((uri) => URL.revokeObjectURL(uri)),
     errorMonitor: previewErrorMonitor,
   };
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ParametersScreen } from '@screens/create/ParametersScreen';
 import { ProgressScreen } from '@screens/create/ProgressScreen';
 import { EditRegionsScreen } from '@screens/editing/EditRegionsScreen';
+import { InputScreen } from '@screens/input/InputScreen';
 import { PlanetViewerScreen } from '@screens/planet/PlanetViewerScreen';
 import { AboutScreen } from '@screens/settings/AboutScreen';
 import { CrashReportScreen } from '@screens/settings/CrashReportScreen';
@@ -20,6 +21,8 @@ export function RootNavigator(): ReactElement {
     // iOS 26 lets the back swipe start anywhere by default, where it would compete with sliders.
     <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="OutlineInput" component={InputScreen} />
+      <Stack.Screen name="FromMapInput" component={InputScreen} />
       <Stack.Screen name="Parameters" component={ParametersScreen} />
       <Stack.Screen
         name="Progress"

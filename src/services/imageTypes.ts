@@ -1,3 +1,8 @@
+import type { Framing } from '@imaging/framing';
+import type { RgbaImage } from '@model/generationRequest';
+import type { GridSize } from '@model/geometry';
+
+/** `blocked`: the system will not ask again, so only its settings can grant the permission. */
 export type PermissionStatus = 'granted' | 'denied' | 'blocked';
 
 export interface Permissions {
@@ -6,14 +11,18 @@ export interface Permissions {
   openSystemSettings(): Promise<void>;
 }
 
-export interface PickedImage {
-  uri: string;
-  width: number;
-  height: number;
+/** An upright photo that exists only in memory, without its metadata. */
+export interface Photo extends GridSize {
+  /** The framed part over white, scaled without distortion to fit the mask grid. */
+  readPixels(framing: Framing): Promise<RgbaImage>;
+  release(): void;
 }
 
-/** Both calls resolve with undefined if the user cancels. */
+/**
+ * Both calls resolve with undefined if the user cancels. They reject with `notAnImage`,
+ * `imageTooLarge` or `cameraUnavailable`.
+ */
 export interface ImageSource {
-  pickPhoto(): Promise<PickedImage | undefined>;
-  takePhoto(): Promise<PickedImage | undefined>;
+  pickPhoto(): Promise<Photo | undefined>;
+  takePhoto(): Promise<Photo | undefined>;
 }

@@ -4,11 +4,13 @@ import { jobHost } from '@jobs/index';
 import { createCoreServices } from '@services/coreServices';
 import type { Services } from '@services/types';
 
+import { createFixedPermissions } from '../../dev/fixedPermissions';
 import { createInlineJobChannel } from '../../dev/inlineJobChannel';
 import { createKeyValueFileSystem } from '../../dev/keyValueFileSystem';
 import { createRecordingMail } from '../../dev/recordingMail';
 import { createFakeExporter } from './fakeExporter';
 import { createFakeGenerator } from './fakeGenerator';
+import { createFakeImageSource } from './fakeImageSource';
 
 /** The real project store and jobs, in memory, with a fake for everything else. */
 export function createFakeServices() {
@@ -22,6 +24,8 @@ export function createFakeServices() {
     pngEncoder: { encode: async (image) => image.encodeToBytes() },
     exporter: createFakeExporter(),
     mail: createRecordingMail(),
+    permissions: createFixedPermissions(),
+    imageSource: createFakeImageSource(),
     errorMonitor: { setListener: jest.fn() },
     filePicker: { pickFile: async () => undefined },
   } satisfies Services;

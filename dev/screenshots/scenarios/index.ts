@@ -2,11 +2,13 @@ import type { Scenario } from '../scenario';
 import { CREATE_SCENARIOS } from './create';
 import { LIBRARY_SCENARIOS } from './library';
 import { SETTINGS_SCENARIOS } from './settings';
+import { INPUT_SCENARIOS } from './input';
 import { VIEWER_SCENARIOS } from './viewer';
 
 export const SCENARIOS: Scenario[] = [
   ...LIBRARY_SCENARIOS,
   ...CREATE_SCENARIOS,
   ...SETTINGS_SCENARIOS,
+  ...INPUT_SCENARIOS,
   ...VIEWER_SCENARIOS,
 ];

@@ -3,6 +3,7 @@ import { create } from './create';
 import { editing } from './editing';
 import { errors } from './errors';
 import { gazetteer } from './gazetteer';
+import { input } from './input';
 import { legend } from './legend';
 import { library } from './library';
 import { planet } from './planet';
@@ -17,6 +18,7 @@ export const en = {
   editing,
   errors,
   gazetteer,
+  input,
   legend,
   library,
   planet,

@@ -5,6 +5,7 @@ import { create } from './create';
 import { editing } from './editing';
 import { errors } from './errors';
 import { gazetteer } from './gazetteer';
+import { input } from './input';
 import { legend } from './legend';
 import { library } from './library';
 import { planet } from './planet';
@@ -19,6 +20,7 @@ export const ja: Translation<typeof en> = {
   editing,
   errors,
   gazetteer,
+  input,
   legend,
   library,
   planet,

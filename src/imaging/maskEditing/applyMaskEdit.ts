@@ -1,3 +1,5 @@
+import { groupBy, maxBy, range } from 'es-toolkit';
+
 import { labelComponents } from '@grid/components';
 import { createNeighborOffsets, ORTHOGONAL_NEIGHBOR_COUNT } from '@grid/neighbors';
 import { getCellIndex, type Point } from '@model/geometry';

@@ -27,7 +27,7 @@ export const THRESHOLD_RANGE = { min: 4, max: 90 };
 export const GAP_WIDTH_RANGE = { min: 6, max: 62, step: 8 };
 
 /** Mask cells per cell of the grid that the live preview uses. */
-const PREVIEW_CELL_SIZE = 4;
+export const PREVIEW_CELL_SIZE = 4;
 /** Gap widths to try, in mask cells. */
 const CANDIDATE_GAP_WIDTHS = [6, 14, 30];
 /** Thresholds to try, as multiples of Otsu's. A coast is often fainter than the lettering. */

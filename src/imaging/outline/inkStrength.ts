@@ -19,7 +19,7 @@ const DECISIVE_LINE_RATIO = 2;
 const MIN_LINE_CONTRAST = 20;
 const LINE_RADIUS = 5;
 /** Paper is grainy when neighbouring pixels typically differ by this share of its brightness. */
-const MIN_GRAIN_SHARE = 0.014;
+const MIN_GRAIN_SHARE = 0.01;
 
 function convertToGrey({ width, height, pixels }: RgbaImage): GreyImage {
   const pixelCount = width * height;

@@ -6,13 +6,17 @@ import type { Services } from '../types';
 import { createWorkletJobChannel, createWorkletPngEncoder } from './backgroundRuntime';
 import { createDeviceErrorMonitor } from './deviceErrorMonitor';
 import { deviceMail } from './deviceMail';
+import { devicePermissions } from './devicePermissions';
 import { deviceExporter } from './exporter';
 import { deviceFilePicker } from './filePicker';
 import { createDeviceFileSystem } from './fileSystem';
+import { createImageSource } from './imageSource';
+import { clearPhotoCache, deleteCachedPhoto } from './photoCache';
 
 /** Call it once: a worklet runtime cannot be disposed of. */
 export function createDeviceServices(): Services {
   const runtime = createWorkletRuntime({ name: 'jobs' });
+  clearPhotoCache();
   return {
     ...createCoreServices(
       createWorkletJobChannel(runtime),
@@ -23,6 +27,8 @@ export function createDeviceServices(): Services {
     exporter: deviceExporter,
     filePicker: deviceFilePicker,
     mail: deviceMail,
+    permissions: devicePermissions,
+    imageSource: createImageSource(deleteCachedPhoto),
     errorMonitor: createDeviceErrorMonitor(),
   };
 }

@@ -1,0 +1,18 @@
+import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
+import { useEffect, useMemo } from 'react';
+
+import type { GridSize } from '@model/geometry';
+
+/**
+ * A Skia image of RGBA pixels, or of one alpha byte per pixel. Call it in a child of the `Canvas`,
+ * so that a replaced image is disposed of only after the canvas has stopped drawing it.
+ */
+export function useRasterImage({ width, height }: GridSize, bytes: Uint8Array): SkImage | null {
+  const image = useMemo(() => {
+    const colorType = bytes.length === width * height ? ColorType.Alpha_8 : ColorType.RGBA_8888;
+    const info = { width, height, colorType, alphaType: AlphaType.Premul };
+    return Skia.Image.MakeImage(info, Skia.Data.fromBytes(bytes), bytes.length / height);
+  }, [width, height, bytes]);
+  useEffect(() => () => image?.dispose(), [image]);
+  return image;
+}

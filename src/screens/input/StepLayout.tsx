@@ -1,0 +1,142 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Insets } from '@components/map/cameraMath';
+import { STATUS_CARD_HEIGHT, StatusCard } from '@components/map/StatusCard';
+import { createThemedStyles } from '@hooks/useTheme';
+import type { GridSize } from '@model/geometry';
+import { returnToPreviousStep, type InputMode } from '@store/inputDraftStore';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
+
+/** In points. */
+const MARGIN = SPACING.md;
+const SIDE_PANEL_WIDTH = 320;
+
+/** The area beside the panel, and the strips of it that the floating parts cover. */
+export interface Stage {
+  size: GridSize;
+  insets: Insets;
+}
+
+interface StepLayoutProps {
+  mode: InputMode;
+  title: string;
+  subtitle: string;
+  hint?: ReactNode;
+  renderStage: (stage: Stage) => ReactNode;
+  /** The step's settings. They scroll when the panel is too small. */
+  children: ReactNode;
+  footer: ReactNode;
+}
+
+/** A canvas under a floating header, with a panel below it or, in landscape, beside it. */
+export function StepLayout({
+  mode,
+  title,
+  subtitle,
+  hint,
+  renderStage,
+  children,
+  footer,
+}: StepLayoutProps): ReactElement {
+  const styles = useStyles();
+  const safeArea = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const [size, setSize] = useState<GridSize>();
+  const isLandscape = frame.width > frame.height;
+  const insets = {
+    top: safeArea.top + STATUS_CARD_HEIGHT + 2 * MARGIN,
+    right: MARGIN,
+    bottom: (isLandscape ? safeArea.bottom : 0) + TOUCH_TARGET + 2 * MARGIN,
+    left: safeArea.left + MARGIN,
+  };
+  const sidePanelStyle = {
+    width: SIDE_PANEL_WIDTH + safeArea.right,
+    paddingTop: safeArea.top,
+    paddingRight: safeArea.right,
+  };
+
+  return (
+    <View style={[styles.screen, isLandscape && styles.landscape]}>
+      <View
+        style={styles.stage}
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A screen that another one covers may be laid out with no size.
+          if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+        }}
+      >
+        {size && renderStage({ size, insets })}
+        <View
+          style={[styles.header, { marginTop: safeArea.top + MARGIN, paddingLeft: insets.left }]}
+        >
+          <StatusCard title={title} subtitle={subtitle} onBack={() => returnToPreviousStep(mode)} />
+          {hint}
+        </View>
+      </View>
+      <View
+        style={[
+          styles.panel,
+          isLandscape ? [styles.sidePanel, sidePanelStyle] : styles.bottomPanel,
+          { paddingBottom: safeArea.bottom },
+        ]}
+      >
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.settings}>
+          {children}
+        </ScrollView>
+        <View style={styles.footer}>{footer}</View>
+      </View>
+    </View>
+  );
+}
+
+/** The row of round buttons at the bottom of a stage. */
+export function StageControls({
+  stage,
+  children,
+}: {
+  stage: Stage;
+  children: ReactNode;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.controls, { bottom: stage.insets.bottom - TOUCH_TARGET - MARGIN }]}>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
+  screen: { flex: 1, backgroundColor: colors.surfaceSunken },
+  landscape: { flexDirection: 'row' },
+  stage: { flex: 1 },
+  header: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    paddingRight: MARGIN,
+    pointerEvents: 'box-none',
+  },
+  controls: { position: 'absolute', right: MARGIN, flexDirection: 'row', gap: SPACING.sm },
+  panel: {
+    borderTopLeftRadius: RADIUS.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: floatingShadow,
+  },
+  bottomPanel: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    maxHeight: '50%',
+    alignSelf: 'center',
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  sidePanel: { borderBottomLeftRadius: RADIUS.sheet },
+  settings: { gap: SPACING.sm, paddingTop: SPACING.lg, paddingHorizontal: SPACING.gutter },
+  footer: {
+    gap: SPACING.sm,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+  },
+}));

@@ -1,0 +1,78 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@i18n/errorMessage';
+import { getServices } from '@services/registry';
+import { recordUnexpectedError } from '@store/crashReportStore';
+import { requestConfirmation } from '@store/dialogStore';
+import {
+  getDraft,
+  hasManualWork,
+  resumeDraft,
+  startDrawing,
+  startFromPhoto,
+  type InputMode,
+} from '@store/inputDraftStore';
+
+type PhotoOrigin = 'photos' | 'camera';
+
+interface SourceActions {
+  isOpening: boolean;
+  /** Why the last attempt gave no photo. */
+  failure?: { message: string; isPermissionDenied: boolean };
+  openPhoto: (origin: PhotoOrigin) => Promise<void>;
+  openDrawing: () => Promise<void>;
+}
+
+export function useSourceActions(mode: InputMode): SourceActions {
+  const { t } = useTranslation();
+  const [isOpening, setIsOpening] = useState(false);
+  const [failure, setFailure] = useState<SourceActions['failure']>();
+  // A double tap arrives before the render that disables the cards.
+  const isOpeningRef = useRef(false);
+
+  async function confirmReplacement(): Promise<boolean> {
+    if (!hasManualWork(getDraft(mode))) return true;
+    return requestConfirmation({
+      title: t('input.source.replaceTitle'),
+      message: t('input.source.replaceMessage'),
+      confirmLabel: t('input.source.replace'),
+      isDestructive: true,
+    });
+  }
+
+  async function loadPhoto(origin: PhotoOrigin): Promise<void> {
+    const { permissions, imageSource } = getServices();
+    const isCamera = origin === 'camera';
+    const status = await (isCamera ? permissions.requestCamera() : permissions.requestPhotos());
+    if (status !== 'granted') {
+      setFailure({ message: t(`input.source.denied.${origin}`), isPermissionDenied: true });
+      return;
+    }
+    const photo = await (isCamera ? imageSource.takePhoto() : imageSource.pickPhoto());
+    if (!photo) return;
+    if (await confirmReplacement()) await startFromPhoto(mode, photo);
+    else photo.release();
+  }
+
+  async function openPhoto(origin: PhotoOrigin): Promise<void> {
+    if (isOpeningRef.current) return;
+    isOpeningRef.current = true;
+    setIsOpening(true);
+    setFailure(undefined);
+    await loadPhoto(origin).catch((error: unknown) => {
+      recordUnexpectedError(error);
+      setFailure({ message: getErrorMessage(error), isPermissionDenied: false });
+    });
+    isOpeningRef.current = false;
+    setIsOpening(false);
+  }
+
+  async function openDrawing(): Promise<void> {
+    const draft = getDraft(mode);
+    if (!draft.source && hasManualWork(draft)) resumeDraft(mode);
+    else if (await confirmReplacement()) startDrawing(mode);
+  }
+
+  return { isOpening, failure, openPhoto, openDrawing };
+}
