@@ -38,8 +38,6 @@ const MAX_TURN = 0.6;
 /** In radians. A steeper name is hard to read, and a slighter tilt looks like a mistake. */
 const MAX_TILT = 1.2;
 const MIN_TILT = 0.2;
-/** A tilted chord is preferred once it is this many times as long as the level one. */
-const TILT_ADVANTAGE = 1.3;
 
 /** The direction in which `points` spread the most, between -π/2 and π/2. */
 function getPrincipalAngle(points: Point[], centroid: Point): number {
@@ -71,8 +69,8 @@ function traceChord(area: Area, arc: Arc): Chord {
 }
 
 /**
- * For each of several points in the area, most central first, a function that traces the chords
- * through that point, best first. Most labels fit at the first point, so tracing is deferred.
+ * For each of several points in the area, most central first, a function that traces a level chord
+ * and perhaps a tilted one through it. Most labels fit at the first point, so tracing is deferred.
  */
 export function listChordTracers(area: Area): (() => Chord[])[] {
   const { countyCenters, size } = area;
@@ -95,12 +93,7 @@ export function listChordTracers(area: Area): (() => Chord[])[] {
     once(() => {
       const [x, y] = anchor;
       if (!area.contains(x, y)) return [];
-      const chords = templates.map(({ angle, curvature }) =>
-        traceChord(area, { x, y, angle, curvature }),
-      );
-      const isTiltBetter =
-        chords.length > 1 && chords[1].length > chords[0].length * TILT_ADVANTAGE;
-      return isTiltBetter ? chords.reverse() : chords;
+      return templates.map(({ angle, curvature }) => traceChord(area, { x, y, angle, curvature }));
     }),
   );
 }

@@ -4,6 +4,7 @@ import type { UnitLevel } from '@model/politics';
 
 import { advanceArc } from './arcs';
 import type { Area, Chord } from './areaChords';
+import { doBoxesOverlap } from './boxes';
 import type { IsFree, LayoutContext } from './candidates';
 import {
   createTextLine,
@@ -13,7 +14,7 @@ import {
   type TextLine,
 } from './text';
 import { setTextOnArc } from './textShapes';
-import type { FontFace, TextShape } from './types';
+import type { Box, FontFace, TextShape } from './types';
 
 interface AreaFont {
   face: FontFace;
@@ -27,7 +28,7 @@ interface AreaFont {
 }
 
 const AREA_FONTS: Record<UnitLevel, AreaFont> = {
-  country: { face: 'bold', sizeShare: 0.125, minSize: 7.5, maxSize: 21, maxTracking: 0.5 },
+  country: { face: 'bold', sizeShare: 0.125, minSize: 7, maxSize: 19, maxTracking: 0.42 },
   province: { face: 'regular', sizeShare: 0.07, minSize: 9.5, maxSize: 15, maxTracking: 0.36 },
   commandery: { face: 'italic', sizeShare: 0.05, minSize: 9.5, maxSize: 12, maxTracking: 0.22 },
 };
@@ -40,6 +41,8 @@ const SPREAD_SHARE = 0.72;
 const SIZE_FACTORS = [1, 0.8, 0.6, 0];
 /** Positions along a chord, as shares of the length that the name leaves free. */
 const SLIDE_SHARES = [0, -0.4, 0.4];
+/** How many times as long as a level chord a tilted one must be to come first. */
+const TILT_ADVANTAGE = 1.3;
 /** Half the height of a capital letter, in ems. */
 const HALF_CAP_HEIGHT = 0.34;
 /** A name without spaces is broken only when it has more characters than this. */
@@ -64,6 +67,16 @@ function listLineBreakings(name: string): string[][] {
   return [halves, halves.flatMap((half) => (isLong(half) ? halveText(half) : [half]))];
 }
 
+/** The tilted chord comes first only where the level one is cramped and it is clearly longer. */
+function orderChords(chords: Chord[], spaciousLength: number): Chord[] {
+  const [level, tilted] = chords;
+  const isTiltBetter =
+    chords.length > 1 &&
+    level.length < spaciousLength &&
+    tilted.length > level.length * TILT_ADVANTAGE;
+  return isTiltBetter ? [tilted, level] : chords;
+}
+
 function fitOnChord(
   lines: TextLine[],
   chord: Chord,
@@ -84,16 +97,18 @@ function fitOnChord(
   return undefined;
 }
 
-export interface AreaLabelSubject {
+interface AreaLabelSubject {
   name: string;
   level: UnitLevel;
   area: Area;
   chordTracers: (() => Chord[])[];
+  /** Covered only if the name fits nowhere else. */
+  avoidedBox?: Box;
 }
 
 /** Sets a unit's name in spaced capitals inside its land, as large and as central as fits. */
 export function fitAreaLabel(
-  { name, level, area, chordTracers }: AreaLabelSubject,
+  { name, level, area, chordTracers, avoidedBox }: AreaLabelSubject,
   { scale, measureText }: LayoutContext,
   isFree: IsFree,
 ): TextShape | undefined {
@@ -103,19 +118,26 @@ export function fitAreaLabel(
   const lineBreakings = listLineBreakings(name.toUpperCase()).map((texts) =>
     texts.map((text) => createTextLine(text, face, measureText)),
   );
-  const isAllowed = (shape: TextShape): boolean =>
-    isShapeInside(shape, area) && isFree(shape.boxes);
+  let fallbackShape: TextShape | undefined;
+  const isAllowed = (shape: TextShape): boolean => {
+    if (!isShapeInside(shape, area) || !isFree(shape.boxes)) return false;
+    fallbackShape ??= shape;
+    return !avoidedBox || !shape.boxes.some((box) => doBoxesOverlap(box, avoidedBox));
+  };
 
   for (const size of sizes) {
     const font = { fontSize: size / scale, maxTracking };
     for (const traceChords of chordTracers) {
       for (const lines of lineBreakings) {
-        for (const chord of traceChords()) {
+        for (const chord of orderChords(
+          traceChords(),
+          (lines[0].width * font.fontSize) / SPREAD_SHARE,
+        )) {
           const shape = fitOnChord(lines, chord, font, isAllowed);
           if (shape) return shape;
         }
       }
     }
   }
-  return undefined;
+  return fallbackShape;
 }

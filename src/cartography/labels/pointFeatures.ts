@@ -69,7 +69,7 @@ function createSettlementCandidates(
   const symbol = createSymbol(map, ref, labelClass, settlement, {
     radius,
     scale,
-    priority: isOptional ? priority : raisePriority(priority),
+    priority: isOptional || zoomLevel === 'overview' ? priority : raisePriority(priority),
   });
   if (!hasName) return [symbol];
 

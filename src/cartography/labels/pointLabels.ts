@@ -19,7 +19,7 @@ const POINT_FONTS = {
 } satisfies Record<string, { face: FontFace; size: number }>;
 
 /** Names grow a little as the view comes closer and there is more room. */
-const ZOOM_FONT_FACTORS = { overview: 0.82, regional: 1, detail: 1.08, village: 1.18 };
+const ZOOM_FONT_FACTORS = { overview: 0.76, regional: 1, detail: 1.08, village: 1.18 };
 
 /** In screen points. It leaves room for the symbol within `MAX_LABEL_REACH`. */
 const MAX_LINE_WIDTH = 125;

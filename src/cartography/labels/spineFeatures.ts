@@ -4,13 +4,19 @@ import type { NaturalFeature } from '@model/terrain';
 import { isFlooded } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
-import { offsetArc } from './arcs';
+import { offsetArc, type Arc } from './arcs';
 import { expandBox, getBoundingBox } from './boxes';
 import { getPriority, type IsFree, type LayoutContext, type MapFeature } from './candidates';
-import { fitArcToStretch, measureLine, sampleStretch } from './measuredLine';
-import { createTextLine, getTrackedWidth, getTrackingForWidth } from './text';
+import { fitArcToStretch, measureLine, sampleStretch, type MeasuredLine } from './measuredLine';
+import {
+  createTextLine,
+  getTrackedWidth,
+  getTrackingForWidth,
+  halveText,
+  type TextLine,
+} from './text';
 import { setTextOnArc } from './textShapes';
-import type { TextShape } from './types';
+import type { MeasureText, TextShape } from './types';
 
 /** Sizes are in screen points, tracking in ems. */
 const SPINE_FONTS = {
@@ -29,39 +35,64 @@ const POSITION_SHARES = [0.5, 0.38, 0.62];
 /** Distances from the spine that are tried, in ems. */
 const SIDE_OFFSETS = [0, -1.1, 1.1];
 /** How far a name may extend beyond the box of its spine, in screen points. */
-const SPINE_MARGIN = 50;
+const SPINE_MARGIN = 70;
+/** A sea whose spine is steeper than this, in radians, gets a level name if there is room. */
+const MAX_SEA_TILT = 0.9;
+/** Of a level name, in ems. */
+const LEVEL_TRACKING = 0.16;
+
+/** One way to set a name. */
+interface TextSetting {
+  lines: TextLine[];
+  arc: Arc;
+  tracking: number;
+}
+
+/** The ways to set the name at one position on the spine, best first. */
+function listSettings(
+  { kind, name }: NaturalFeature,
+  spine: MeasuredLine,
+  { fontSize, positionShare }: { fontSize: number; positionShare: number },
+  measureText: MeasureText,
+): TextSetting[] {
+  const line = createTextLine(name, 'italic', measureText);
+  const spreadTracking = getTrackingForWidth(line, (spine.length * SPREAD_SHARE) / fontSize);
+  const tracking = clamp(spreadTracking, MIN_TRACKING, SPINE_FONTS[kind].maxTracking);
+  const width = getTrackedWidth(line, tracking) * fontSize;
+  const start = positionShare * spine.length - width / 2;
+  const arc = fitArcToStretch(sampleStretch(spine, start, start + width), width);
+  const curved = width < spine.length * MAX_LENGTH_RATIO ? [{ lines: [line], arc, tracking }] : [];
+  if (kind === 'range' || width / 2 >= spine.length * MAX_LENGTH_RATIO) return curved;
+
+  const texts = name.includes(' ') ? halveText(name) : [name];
+  const level = {
+    lines: texts.map((text) => createTextLine(text, 'italic', measureText)),
+    arc: { x: arc.x, y: arc.y, angle: 0, curvature: 0 },
+    tracking: LEVEL_TRACKING,
+  };
+  return Math.abs(arc.angle) > MAX_SEA_TILT ? [level, ...curved] : [...curved, level];
+}
 
 function fitAlongSpine(
   map: WorldMap,
-  { kind, name, spine }: NaturalFeature,
+  feature: NaturalFeature,
   { scale, measureText }: LayoutContext,
   isFree: IsFree,
 ): TextShape | undefined {
-  const { minSize, maxSize, maxTracking } = SPINE_FONTS[kind];
-  const measuredSpine = measureLine(spine);
-  const { length } = measuredSpine;
-  const line = createTextLine(name, 'italic', measureText);
+  const { minSize, maxSize } = SPINE_FONTS[feature.kind];
+  const spine = measureLine(feature.spine);
   const isOnOwnSurface = ({ runs }: TextShape): boolean =>
-    runs.every((run) => isFlooded(map, run) === (kind === 'sea'));
+    runs.every((run) => isFlooded(map, run) === (feature.kind === 'sea'));
 
-  for (const size of uniq([clamp(length * scale * SIZE_SHARE, minSize, maxSize), minSize])) {
+  for (const size of uniq([clamp(spine.length * scale * SIZE_SHARE, minSize, maxSize), minSize])) {
     const fontSize = size / scale;
-    const spreadTracking = getTrackingForWidth(line, (length * SPREAD_SHARE) / fontSize);
-    const tracking = clamp(spreadTracking, MIN_TRACKING, maxTracking);
-    const width = getTrackedWidth(line, tracking) * fontSize;
-    if (width >= length * MAX_LENGTH_RATIO) continue;
-
-    for (const share of POSITION_SHARES) {
-      const start = share * length - width / 2;
-      const arc = fitArcToStretch(sampleStretch(measuredSpine, start, start + width), width);
-      for (const sideOffset of SIDE_OFFSETS) {
-        const shape = setTextOnArc(
-          [line],
-          offsetArc(arc, sideOffset * fontSize),
-          fontSize,
-          tracking,
-        );
-        if (isOnOwnSurface(shape) && isFree(shape.boxes)) return shape;
+    for (const positionShare of POSITION_SHARES) {
+      const settings = listSettings(feature, spine, { fontSize, positionShare }, measureText);
+      for (const { lines, arc, tracking } of settings) {
+        for (const offset of SIDE_OFFSETS) {
+          const shape = setTextOnArc(lines, offsetArc(arc, offset * fontSize), fontSize, tracking);
+          if (isOnOwnSurface(shape) && isFree(shape.boxes)) return shape;
+        }
       }
     }
   }

@@ -2,15 +2,16 @@ import { once, sumBy } from 'es-toolkit';
 
 import { getCountyCenter } from '@model/adjacency';
 import { getCellWidthKm } from '@model/geometry';
-import { getCountyOwnerIds, getUnitCountyIds, getUnits } from '@model/ownership';
+import { getById } from '@model/memoize';
+import { getCountyOwnerIds, getUnit, getUnitCountyIds, getUnits } from '@model/ownership';
 import type { PoliticalUnit, UnitLevel } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
 
 import { listChordTracers, type Area } from './areaChords';
 import { fitAreaLabel } from './areaLabels';
-import { expandBox, getBoundingBox } from './boxes';
-import { getPriority, type Candidate, type MapFeature } from './candidates';
-import type { Box } from './types';
+import { createBox, expandBox, getBoundingBox } from './boxes';
+import { getPriority, type IsFree, type LayoutContext, type MapFeature } from './candidates';
+import type { Box, PlacedLabel } from './types';
 
 /**
  * The sizes on screen between which a unit is named, in points. Below the range its name would
@@ -22,8 +23,11 @@ const NAMED_SIZES: Record<UnitLevel, { min: number; max: number }> = {
   commandery: { min: 190, max: Infinity },
 };
 
+/** The room that a country's name leaves for its capital if it can, in screen points. */
+const CAPITAL_CLEARANCE = 5;
+
 /** Undefined for a unit that is wholly under water. */
-export function getUnitArea(map: WorldMap, level: UnitLevel, unitId: number): Area | undefined {
+function getUnitArea(map: WorldMap, level: UnitLevel, unitId: number): Area | undefined {
   const { grid, politics, seaLevel, topology } = map;
   const countyIds = getUnitCountyIds(politics, level, unitId);
   const countyCenters = countyIds
@@ -48,24 +52,41 @@ export function getUnitArea(map: WorldMap, level: UnitLevel, unitId: number): Ar
 }
 
 /** The box round the county centres, extended by the size of an average county. */
-export function estimateAreaBounds({ countyCenters, size }: Area): Box {
+function estimateAreaBounds({ countyCenters, size }: Area): Box {
   return expandBox(getBoundingBox(countyCenters), size / Math.sqrt(countyCenters.length));
 }
 
-function createUnitFeature(level: UnitLevel, { id, name }: PoliticalUnit, area: Area): MapFeature {
+function getCapitalBox(map: WorldMap, countryId: number, scale: number): Box {
+  const { capitalSettlementId } = getUnit(map.politics, 'country', countryId);
+  const { x, y } = getById(map.politics.settlements, capitalSettlementId);
+  return createBox(x, y, CAPITAL_CLEARANCE / scale);
+}
+
+function createUnitFeature(
+  map: WorldMap,
+  level: UnitLevel,
+  { id, name }: PoliticalUnit,
+  area: Area,
+): MapFeature {
   const extent = estimateAreaBounds(area);
   const getChordTracers = once(() => listChordTracers(area));
+
+  function placeName(context: LayoutContext, isFree: IsFree): PlacedLabel | undefined {
+    const avoidedBox = level === 'country' ? getCapitalBox(map, id, context.scale) : undefined;
+    const subject = { name, level, area, avoidedBox, chordTracers: getChordTracers() };
+    const shape = fitAreaLabel(subject, context, isFree);
+    return shape && { ...shape, ref: { kind: level, id }, labelClass: level };
+  }
+
   return {
     extent,
     createCandidates: (context) => {
       const screenSize = area.size * context.scale;
       if (screenSize < NAMED_SIZES[level].min || screenSize > NAMED_SIZES[level].max) return [];
-      const place: Candidate['place'] = (isFree) => {
-        const subject = { name, level, area, chordTracers: getChordTracers() };
-        const shape = fitAreaLabel(subject, context, isFree);
-        return shape && { ...shape, ref: { kind: level, id }, labelClass: level };
-      };
-      return [{ part: 'label', priority: getPriority(level, area.size), bounds: extent, place }];
+      const priority = getPriority(level, area.size);
+      return [
+        { part: 'label', priority, bounds: extent, place: (isFree) => placeName(context, isFree) },
+      ];
     },
   };
 }
@@ -73,6 +94,6 @@ function createUnitFeature(level: UnitLevel, { id, name }: PoliticalUnit, area: 
 export function listUnitFeatures(map: WorldMap, level: UnitLevel): MapFeature[] {
   return getUnits(map.politics, level).flatMap((unit) => {
     const area = getUnitArea(map, level, unit.id);
-    return area ? [createUnitFeature(level, unit, area)] : [];
+    return area ? [createUnitFeature(map, level, unit, area)] : [];
   });
 }

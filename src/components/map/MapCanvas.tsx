@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Canvas, Fill, FilterMode, Group, Image, MipmapMode } from '@shopify/react-native-skia';
 import { wcagLuminance } from 'culori';
 import { StatusBar } from 'expo-status-bar';
@@ -60,6 +61,7 @@ export function MapCanvas({
   children,
 }: MapCanvasProps): ReactElement {
   const { colors } = useTheme();
+  const isFocused = useIsFocused();
   const { view, backdrop, hasDrawn, getLayout } = useMapFrames(scene, drawing, camera);
   const gesture = useMapGestures(camera, {
     onTap: (point) => onTap?.({ point, hit: findHit(getLayout(), point, camera.scale.get()) }),
@@ -95,9 +97,8 @@ export function MapCanvas({
           </Canvas>
         </View>
       </GestureDetector>
-      {hasDrawn ? (
-        <StatusBar style={isLight ? 'dark' : 'light'} />
-      ) : (
+      {hasDrawn && isFocused && <StatusBar style={isLight ? 'dark' : 'light'} />}
+      {!hasDrawn && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
           <LoadingState />
         </View>
