@@ -16,3 +16,26 @@ export const BIOME_COLORS: Record<Exclude<BiomeName, 'deepSea' | 'lake'>, string
   marsh: '#86b299',
   saltFlat: '#f1eadb',
 };
+
+/** Snow, woodland and salt have sharp edges, so a shader needs their share of the ground. */
+const COVER_SHARES: Partial<Record<BiomeName, string>> = {
+  ice: '#ff0000',
+  taiga: '#00b400',
+  temperateForest: '#009600',
+  temperateRainforest: '#00d200',
+  tropicalForest: '#00d200',
+  grassland: '#003c00',
+  savanna: '#003200',
+  marsh: '#005000',
+  saltFlat: '#0000ff',
+};
+
+/** Water takes a neutral green, with which the shore blends. */
+export function getBiomeColor(biome: BiomeName): string {
+  return BIOME_COLORS[biome === 'deepSea' || biome === 'lake' ? 'grassland' : biome];
+}
+
+/** The shares of snow, woodland and salt as red, green and blue. */
+export function getCoverShares(biome: BiomeName): string {
+  return COVER_SHARES[biome] ?? '#000000';
+}

@@ -1,96 +1,73 @@
 import { blurField } from '@grid/blur';
 import { scaleGrid } from '@grid/resample';
 import type { RgbaImage } from '@model/generationRequest';
-import { isWrapped, type MapGrid } from '@model/geometry';
-import { BIOME, type TerrainLayers } from '@model/terrain';
+import type { MapGrid } from '@model/geometry';
+import type { JobContext } from '@model/jobContext';
+import { BIOME, type BiomeName } from '@model/terrain';
 
-import { BIOME_COLORS } from './biomeColors';
+import { packSlopeTexture } from './slopeTexture';
 
 /** The side of a coarse texel, in cells. */
 export const COARSE_TEXEL_CELLS = 4;
-/** The slope that packs to three quarters of the channel's range, in metres per cell. */
-export const PACKED_SLOPE_MIDPOINT = 40;
-/** The ruggedness that packs to half of the channel's range, in metres. */
-export const PACKED_RUGGEDNESS_MIDPOINT = 100;
 
-const CHANNEL_MAX = 255;
-const LAND_COVER_BLUR_RADIUS = 1;
+/** In metres per coarse texel. */
+const LANDFORM_MID_SLOPE = 700;
+const OPAQUE_ALPHA = 0xff << 24;
+/** Channels are summed in fields of this many bits, which four samples cannot overflow. */
+const FIELD_BITS = 10;
 
-function getCoarseGrid(grid: MapGrid): MapGrid {
-  return scaleGrid(grid, 1 / COARSE_TEXEL_CELLS);
-}
-
-/** The value of `layer` at the cell that lies `offset` cells right of and below each texel's corner. */
-function sampleLayer(grid: MapGrid, layer: ArrayLike<number>, offset: number): Float32Array {
-  const { width, height } = getCoarseGrid(grid);
+/** The slope of the smoothed surface, which lights a whole range as one mass. */
+export function packLandformTexture(
+  grid: MapGrid,
+  elevation: Float32Array,
+  context: JobContext,
+): RgbaImage {
+  const coarseGrid = scaleGrid(grid, 1 / COARSE_TEXEL_CELLS);
+  const { width, height } = coarseGrid;
+  const centerOffset = (COARSE_TEXEL_CELLS / 2) * (grid.width + 1);
   const samples = new Float32Array(width * height);
   for (let row = 0; row < height; row++) {
-    const rowStart = (row * COARSE_TEXEL_CELLS + offset) * grid.width + offset;
+    const rowStart = row * COARSE_TEXEL_CELLS * grid.width + centerOffset;
     for (let column = 0; column < width; column++) {
-      samples[row * width + column] = layer[rowStart + column * COARSE_TEXEL_CELLS];
+      samples[row * width + column] = elevation[rowStart + column * COARSE_TEXEL_CELLS];
     }
   }
-  return samples;
+  const packing = { midSlope: LANDFORM_MID_SLOPE, minElevation: -Infinity };
+  return packSlopeTexture(coarseGrid, blurField(coarseGrid, samples, 1), packing, context);
 }
 
-function packChannels({ width, height }: MapGrid, channels: Float32Array[]): RgbaImage {
-  const pixels = new Uint8Array(width * height * 4).fill(CHANNEL_MAX);
-  channels.forEach((values, channelIndex) => {
-    for (let index = 0; index < width * height; index++) {
-      pixels[index * 4 + channelIndex] = values[index] + 0.5;
+/** By biome value, the red, green and blue of its `#rrggbb` colour in three fields. */
+function spreadColors(getColor: (biome: BiomeName) => string): number[] {
+  const colors: number[] = [];
+  for (const name of Object.keys(BIOME) as BiomeName[]) {
+    const rgb = parseInt(getColor(name).slice(1), 16);
+    colors[BIOME[name]] =
+      (rgb >> 16) | (((rgb >> 8) & 0xff) << FIELD_BITS) | ((rgb & 0xff) << (2 * FIELD_BITS));
+  }
+  return colors;
+}
+
+/** Each texel is the mean colour of four of its cells, one from each row and column. */
+export function packBiomeTexture(
+  grid: MapGrid,
+  biome: Uint8Array,
+  getColor: (biome: BiomeName) => string,
+): RgbaImage {
+  const { width, height } = scaleGrid(grid, 1 / COARSE_TEXEL_CELLS);
+  const colors = spreadColors(getColor);
+  const rowStep = grid.width;
+  const texels = new Int32Array(width * height);
+  for (let row = 0; row < height; row++) {
+    for (let column = 0; column < width; column++) {
+      const corner = (row * rowStep + column) * COARSE_TEXEL_CELLS;
+      const upperSum = colors[biome[corner + 1]] + colors[biome[corner + rowStep + 3]];
+      const lowerSum =
+        colors[biome[corner + 2 * rowStep]] + colors[biome[corner + 3 * rowStep + 2]];
+      const mean = (upperSum + lowerSum) >> 2;
+      const green = (mean >> FIELD_BITS) & 0xff;
+      const blue = (mean >> (2 * FIELD_BITS)) & 0xff;
+      texels[row * width + column] = (mean & 0xff) | (green << 8) | (blue << 16) | OPAQUE_ALPHA;
     }
-  });
-  return { width, height, pixels };
-}
-
-function packSlope(slope: number): number {
-  const magnitude = slope < 0 ? -slope : slope;
-  return (CHANNEL_MAX / 2) * (1 + slope / (magnitude + PACKED_SLOPE_MIDPOINT));
-}
-
-/** The generalized slope in red and green, which lights a range as one mass; ruggedness in blue. */
-export function packLandformTexture(grid: MapGrid, { elevation }: TerrainLayers): RgbaImage {
-  const coarseGrid = getCoarseGrid(grid);
-  const { width, height } = coarseGrid;
-  const heights = sampleLayer(grid, elevation, COARSE_TEXEL_CELLS / 2);
-  const means = blurField(coarseGrid, heights, 1);
-  const slopesX = new Float32Array(width * height);
-  const slopesY = new Float32Array(width * height);
-  const ruggedness = new Float32Array(width * height);
-  const edgeStep = isWrapped(grid) ? width - 1 : 0;
-  for (let index = 0; index < width * height; index++) {
-    const column = index % width;
-    const west = column > 0 ? index - 1 : index + edgeStep;
-    const east = column < width - 1 ? index + 1 : index - edgeStep;
-    const north = index >= width ? index - width : index;
-    const south = index < width * (height - 1) ? index + width : index;
-    slopesX[index] = packSlope((means[east] - means[west]) / (2 * COARSE_TEXEL_CELLS));
-    slopesY[index] = packSlope((means[south] - means[north]) / (2 * COARSE_TEXEL_CELLS));
-    const deviation = Math.abs(heights[index] - means[index]);
-    ruggedness[index] = (CHANNEL_MAX * deviation) / (deviation + PACKED_RUGGEDNESS_MIDPOINT);
   }
-  return packChannels(coarseGrid, [slopesX, slopesY, blurField(coarseGrid, ruggedness, 1)]);
-}
-
-/** By biome value, one channel of its colour. Water takes a neutral green, which shores blend with. */
-function getBiomeChannel(channelIndex: number): number[] {
-  const colors: Record<string, string | undefined> = BIOME_COLORS;
-  const values: number[] = [];
-  for (const [name, biome] of Object.entries(BIOME)) {
-    const color = colors[name] ?? BIOME_COLORS.grassland;
-    values[biome] = parseInt(color.slice(1 + 2 * channelIndex, 3 + 2 * channelIndex), 16);
-  }
-  return values;
-}
-
-/** Biome colours that blend into each other, as in a physical atlas. */
-export function packLandCoverTexture(grid: MapGrid, { biome }: TerrainLayers): RgbaImage {
-  const coarseGrid = getCoarseGrid(grid);
-  const biomes = sampleLayer(grid, biome, COARSE_TEXEL_CELLS / 2);
-  const channels = [0, 1, 2].map((channelIndex) => {
-    const valuesByBiome = getBiomeChannel(channelIndex);
-    const values = biomes.map((value) => valuesByBiome[value]);
-    return blurField(coarseGrid, values, LAND_COVER_BLUR_RADIUS);
-  });
-  return packChannels(coarseGrid, channels);
+  return { width, height, pixels: new Uint8Array(texels.buffer) };
 }

@@ -1,30 +1,37 @@
 import type { RgbaImage } from '@model/generationRequest';
 import type { JobContext } from '@model/jobContext';
+import { MIN_SEA_LEVEL } from '@model/limits';
 import type { WorldMap } from '@model/worldMap';
 
-import { packLandCoverTexture, packLandformTexture } from './coarseTextures';
+import { getBiomeColor, getCoverShares } from './biomeColors';
+import { packBiomeTexture, packLandformTexture } from './coarseTextures';
 import { findPeaks, type Peaks } from './relief/peaks';
+import { packSlopeTexture } from './slopeTexture';
 import { packTerrainTexture } from './terrainTexture';
 
 /** Increase it whenever `prepareRenderData` changes its output, so that stored copies are rebuilt. */
-export const RENDER_DATA_VERSION = 1;
+export const RENDER_DATA_VERSION = 2;
+
+const LAND_SLOPE_PACKING = { midSlope: 300, minElevation: MIN_SEA_LEVEL };
 
 /** What drawing needs from a visit to every cell. It depends on neither sea level nor politics. */
 export interface RenderData {
-  terrainTexture: RgbaImage;
-  landformTexture: RgbaImage;
-  landCoverTexture: RgbaImage;
+  textures: Record<'terrain' | 'slope' | 'landform' | 'biomeColor' | 'coverShare', RgbaImage>;
   peaks: Peaks;
 }
 
 export function prepareRenderData(
-  { grid, terrain }: Pick<WorldMap, 'grid' | 'terrain'>,
+  { grid, terrain: { layers } }: Pick<WorldMap, 'grid' | 'terrain'>,
   context: JobContext,
 ): RenderData {
   return {
-    terrainTexture: packTerrainTexture(grid, terrain.layers, context),
-    landformTexture: packLandformTexture(grid, terrain.layers),
-    landCoverTexture: packLandCoverTexture(grid, terrain.layers),
-    peaks: findPeaks(grid, terrain.layers.elevation, context),
+    textures: {
+      terrain: packTerrainTexture(grid, layers, context),
+      biomeColor: packBiomeTexture(grid, layers.biome, getBiomeColor),
+      slope: packSlopeTexture(grid, layers.elevation, LAND_SLOPE_PACKING, context),
+      coverShare: packBiomeTexture(grid, layers.biome, getCoverShares),
+      landform: packLandformTexture(grid, layers.elevation, context),
+    },
+    peaks: findPeaks(grid, layers.elevation, context),
   };
 }

@@ -1,35 +1,64 @@
 import type { RgbaImage } from '@model/generationRequest';
 import type { GridSize } from '@model/geometry';
 import type { JobContext } from '@model/jobContext';
+import { MIN_SEA_LEVEL } from '@model/limits';
 import type { TerrainLayers } from '@model/terrain';
 
 /** The elevation that packs to zero, in metres. Deeper cells are clamped to it. */
 export const MIN_PACKED_ELEVATION = -7000;
 export const ELEVATION_STEPS_PER_METRE = 4;
-/** The blue channel holds `rockType * CLASS_COUNT + biome`. */
-export const CLASS_COUNT = 16;
+/** The blue channel holds `rockType * ROCK_STRIDE + majority`. */
+export const ROCK_STRIDE = 16;
+const FULL_ROCK_MAJORITY = 9;
 
 const MAX_PACKED_VALUE = 0xffff;
 const OPAQUE_ALPHA = 0xff << 24;
 const ROWS_PER_CANCEL_CHECK = 256;
 
-function packCells(layers: TerrainLayers, texels: Int32Array, start: number, end: number): void {
-  const { elevation, rockType, biome } = layers;
+/** By how many cells the cell's own rock outnumbers the others in its 3 by 3 block, or 0. */
+function measureRockMajority(rockType: Uint8Array, index: number, width: number): number {
+  const rock = rockType[index];
+  let majority = -FULL_ROCK_MAJORITY;
+  for (let center = index - width; center <= index + width; center += width) {
+    if (rockType[center - 1] === rock) majority += 2;
+    if (rockType[center] === rock) majority += 2;
+    if (rockType[center + 1] === rock) majority += 2;
+  }
+  return majority > 0 ? majority : 0;
+}
+
+function packRow(layers: TerrainLayers, row: number, width: number, texels: Int32Array): void {
+  const { elevation, rockType } = layers;
   const zeroValue = -MIN_PACKED_ELEVATION * ELEVATION_STEPS_PER_METRE;
-  for (let index = start; index < end; index++) {
+  const lowestLandValue = zeroValue + MIN_SEA_LEVEL * ELEVATION_STEPS_PER_METRE;
+  const end = (row + 1) * width;
+  for (let index = row * width; index < end; index++) {
     const steps = elevation[index] * ELEVATION_STEPS_PER_METRE;
     const truncated = steps | 0;
     let value = zeroValue + (truncated < steps ? truncated + 1 : truncated);
     if (value < 0) value = 0;
     else if (value > MAX_PACKED_VALUE) value = MAX_PACKED_VALUE;
-    const classes = rockType[index] * CLASS_COUNT + biome[index];
-    texels[index] = (value >> 8) | ((value & 0xff) << 8) | (classes << 16) | OPAQUE_ALPHA;
+    let blue = 0;
+    if (value > lowestLandValue) {
+      const rock = rockType[index];
+      const isInterior =
+        rockType[index - width - 1] === rock &&
+        rockType[index - width + 1] === rock &&
+        rockType[index + width - 1] === rock &&
+        rockType[index + width + 1] === rock;
+      const majority = isInterior
+        ? FULL_ROCK_MAJORITY
+        : measureRockMajority(rockType, index, width);
+      blue = rock * ROCK_STRIDE + majority;
+    }
+    texels[index] = (value >> 8) | ((value & 0xff) << 8) | (blue << 16) | OPAQUE_ALPHA;
   }
 }
 
 /**
- * One texel per cell: elevation in red (high byte) and green, rock and biome in blue. Elevation is
- * rounded up, so that a whole-metre sea level classifies every cell as the model does.
+ * One texel per cell: elevation in red (high byte) and green, rock type in blue. Elevation is
+ * rounded up, so that a whole-metre sea level classifies every cell as the model does. The rock's
+ * majority lets a shader draw a smooth contact from four texels.
  */
 export function packTerrainTexture(
   { width, height }: GridSize,
@@ -37,9 +66,9 @@ export function packTerrainTexture(
   context: JobContext,
 ): RgbaImage {
   const texels = new Int32Array(width * height);
-  for (let row = 0; row < height; row += ROWS_PER_CANCEL_CHECK) {
-    context.throwIfCancelled();
-    packCells(layers, texels, row * width, Math.min(height, row + ROWS_PER_CANCEL_CHECK) * width);
+  for (let row = 0; row < height; row++) {
+    if (row % ROWS_PER_CANCEL_CHECK === 0) context.throwIfCancelled();
+    packRow(layers, row, width, texels);
   }
   return { width, height, pixels: new Uint8Array(texels.buffer) };
 }

@@ -21,7 +21,7 @@ import {
   drawInlandWater,
   drawRoads,
 } from './layers/lineLayers';
-import { drawNations } from './layers/nations';
+import { drawBorderBands } from './layers/nations';
 import { drawPointSymbols } from './layers/pointSymbols';
 import { drawReliefSymbols } from './layers/reliefLayer';
 import { layOutMarginalia, type MarginaliaOptions } from './marginalia/marginalia';
@@ -75,12 +75,13 @@ function drawGeography(context: DrawContext, options: DrawOptions, layout: Label
   const coast = painter.createCurves(lines.coast);
   drawSea(context, land, coast);
   drawLand(context, land);
+  if (!style.isHandDrawn) drawBorderBands(context);
   drawInlandWater(context, land);
   if (!options.isCoastHidden) painter.strokePath(coast, style.coast, lineWeight);
   if (style.isHandDrawn) {
     drawReliefSymbols(context, layout);
     // The band is a wash over the ink, so it tints the symbols that it crosses.
-    drawNations(context);
+    drawBorderBands(context);
   }
   drawRoads(context);
   if (options.emphasizedLevel) drawEmphasizedBorders(context, options.emphasizedLevel);

@@ -26,6 +26,9 @@ export const FilterMode: Members<typeof SkiaModule.FilterMode, 'Nearest' | 'Line
 export const FontHinting: Members<typeof SkiaModule.FontHinting, 'None'> = { None: 0 };
 export const MipmapMode: Members<typeof SkiaModule.MipmapMode, 'None'> = { None: 0 };
 export const PaintStyle: Members<typeof SkiaModule.PaintStyle, 'Stroke'> = { Stroke: 1 };
+export const Path1DEffectStyle: Members<typeof SkiaModule.Path1DEffectStyle, 'Rotate'> = {
+  Rotate: 1,
+};
 export const PathVerb: Members<typeof SkiaModule.PathVerb, 'Move' | 'Line' | 'Cubic' | 'Close'> = {
   Move: 0,
   Line: 1,

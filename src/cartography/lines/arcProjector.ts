@@ -3,17 +3,10 @@ import { memoizeByIdentity } from '@model/memoize';
 import { getArcPoints } from '@model/polygons';
 import type { Topology } from '@model/topology';
 
+import { doBoxesOverlap } from '../labels/boxes';
 import type { Box } from '../labels/types';
 import type { Viewport } from '../viewport';
-import {
-  doBoxesIntersect,
-  extendBox,
-  getCullBox,
-  type Line,
-  projectLine,
-  projectPoint,
-  type Ring,
-} from './projection';
+import { getCullBox, type Line, projectLine, projectPoint, type Ring } from './projection';
 
 /** Turns signed arcs into screen geometry. A fill and its outline get identical vertices. */
 export interface ArcProjector {
@@ -27,8 +20,19 @@ const getArcBoxCache = memoizeByIdentity(
   (topology: Topology) => new Array<Box | undefined>(topology.arcLengthsKm.length),
 );
 
+function createEmptyBox(): Box {
+  return { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+}
+
+function extendBox(box: Box, x: number, y: number): void {
+  if (x < box.minX) box.minX = x;
+  if (x > box.maxX) box.maxX = x;
+  if (y < box.minY) box.minY = y;
+  if (y > box.maxY) box.maxY = y;
+}
+
 function measureArc({ coordinates, arcOffsets }: Topology, arcIndex: number): Box {
-  const box = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+  const box = createEmptyBox();
   for (let index = arcOffsets[arcIndex]; index < arcOffsets[arcIndex + 1]; index++) {
     extendBox(box, coordinates[2 * index], coordinates[2 * index + 1]);
   }
@@ -45,9 +49,20 @@ export function createArcProjector(topology: Topology, viewport: Viewport): ArcP
   const cullBox = getCullBox(viewport);
   const linesByArcIndex = new Map<number, Line>();
 
-  function isVisible(signedArc: number): boolean {
+  function getBox(signedArc: number): Box {
     const arcIndex = getArcIndex(signedArc);
-    return doBoxesIntersect((arcBoxes[arcIndex] ??= measureArc(topology, arcIndex)), cullBox);
+    return (arcBoxes[arcIndex] ??= measureArc(topology, arcIndex));
+  }
+
+  const isVisible = (signedArc: number): boolean => doBoxesOverlap(getBox(signedArc), cullBox);
+
+  function isRingVisible(ring: readonly number[]): boolean {
+    const ringBox = createEmptyBox();
+    ring.map(getBox).forEach((box) => {
+      extendBox(ringBox, box.minX, box.minY);
+      extendBox(ringBox, box.maxX, box.maxY);
+    });
+    return doBoxesOverlap(ringBox, cullBox);
   }
 
   function projectArc(signedArc: number): Line {
@@ -69,7 +84,6 @@ export function createArcProjector(topology: Topology, viewport: Viewport): ArcP
 
   return {
     projectArcs: (signedArcs) => signedArcs.filter(isVisible).map(projectArc),
-    projectRings: (rings) =>
-      rings.filter((ring) => ring.length > 2 || ring.some(isVisible)).map(projectRing),
+    projectRings: (rings) => rings.filter(isRingVisible).map(projectRing),
   };
 }

@@ -1,6 +1,7 @@
 import type { Point } from '@model/geometry';
 import { memoizeByIdentity } from '@model/memoize';
 
+import { convertRectToBox, doBoxesOverlap, getBoundingBox } from '../labels/boxes';
 import type { Box } from '../labels/types';
 import { getVisibleRect, type Viewport } from '../viewport';
 
@@ -15,31 +16,10 @@ const CULL_MARGIN = 48;
 const MIN_VERTEX_SPACING = 1.1;
 
 export function getCullBox(viewport: Viewport): Box {
-  const { x, y, width, height } = getVisibleRect(viewport, CULL_MARGIN);
-  return { minX: x, minY: y, maxX: x + width, maxY: y + height };
+  return convertRectToBox(getVisibleRect(viewport, CULL_MARGIN));
 }
 
-export function doBoxesIntersect(first: Box, second: Box): boolean {
-  return (
-    first.minX <= second.maxX &&
-    first.maxX >= second.minX &&
-    first.minY <= second.maxY &&
-    first.maxY >= second.minY
-  );
-}
-
-export const getBoundingBox = memoizeByIdentity((points: readonly Point[]): Box => {
-  const box = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
-  points.forEach((point) => extendBox(box, point[0], point[1]));
-  return box;
-});
-
-export function extendBox(box: Box, x: number, y: number): void {
-  if (x < box.minX) box.minX = x;
-  if (x > box.maxX) box.maxX = x;
-  if (y < box.minY) box.minY = y;
-  if (y > box.maxY) box.maxY = y;
-}
+export const getMemoizedBox = memoizeByIdentity(getBoundingBox);
 
 export function projectPoint(viewport: Viewport, x: number, y: number): Point {
   return [(x - viewport.x) * viewport.scale, (y - viewport.y) * viewport.scale];
@@ -71,6 +51,6 @@ export function projectVisibleLines(
 ): Line[] {
   const cullBox = getCullBox(viewport);
   return polylines
-    .filter((points) => doBoxesIntersect(getBoundingBox(points), cullBox))
+    .filter((points) => doBoxesOverlap(getMemoizedBox(points), cullBox))
     .map((points) => projectLine(viewport, points));
 }

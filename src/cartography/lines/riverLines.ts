@@ -1,7 +1,8 @@
 import type { River } from '@model/terrain';
 
+import { doBoxesOverlap } from '../labels/boxes';
 import type { Viewport } from '../viewport';
-import { doBoxesIntersect, getBoundingBox, getCullBox, type Line, projectLine } from './projection';
+import { getMemoizedBox, getCullBox, type Line, projectLine } from './projection';
 
 /** The reaches of all rivers that have one width. */
 export interface RiverLines {
@@ -64,7 +65,7 @@ export function getRiverLines(
   }));
   rivers
     .filter(({ pointDischarges }) => pointDischarges[pointDischarges.length - 1] >= minDischarge)
-    .filter(({ points }) => doBoxesIntersect(getBoundingBox(points), cullBox))
+    .filter(({ points }) => doBoxesOverlap(getMemoizedBox(points), cullBox))
     .forEach((river) => addReaches(river, minDischarge, viewport, widthClasses));
   return widthClasses.filter(({ lines }) => lines.length > 0);
 }

@@ -1,12 +1,13 @@
 import type { Point } from '@model/geometry';
 import type { Road } from '@model/politics';
 
-/** Above any grid width, so that x and y of a vertex do not overlap in its key. */
-const KEY_STRIDE = 0x1000000;
+/** Above twice any grid width, so that x and y of a segment do not overlap in its key. */
+const KEY_STRIDE = 0x10000;
 
-/** The same for both directions of a segment. */
+/** From the segment's midpoint and slope, which are the same in both directions. */
 function getSegmentKey(from: Point, to: Point): number {
-  return (from[1] + to[1]) * KEY_STRIDE + (from[0] + to[0]);
+  const angle = Math.atan((to[1] - from[1]) / (to[0] - from[0]));
+  return (from[1] + to[1]) * KEY_STRIDE + (from[0] + to[0]) + (from[0] === to[0] ? Math.PI : angle);
 }
 
 /** The runs of `points` whose segments are not in `usedKeys`, which gains them. */

@@ -27,10 +27,10 @@ const BLOCK_CELLS = 3;
 const RELIEF_RADIUS_CELLS = 4;
 const MIN_SUMMIT_ELEVATION = 120;
 const ELEVATION_WEIGHT = 0.12;
-export const MIN_HILL_PROMINENCE = 190;
+export const MIN_HILL_PROMINENCE = 240;
 export const MIN_MOUNTAIN_PROMINENCE = 520;
 /** The half axes of the ellipse that a symbol keeps free, as shares of the mountain width. */
-const CLEARANCE = { x: 0.62, y: 0.36 };
+const CLEARANCE = { x: 0.5, y: 0.29 };
 
 /** Symbols are laid out for steps of scale, each larger than the last by the square root of two. */
 export function getZoomStep(scale: number): number {
@@ -43,7 +43,7 @@ export function getZoomStepScale(zoomStep: number): number {
 
 /** In screen points. It grows more slowly than the map, so zooming in reveals more peaks. */
 export function getMountainWidth(zoomStep: number): number {
-  return 23 * getZoomStepScale(zoomStep) ** 0.42;
+  return 20 * getZoomStepScale(zoomStep) ** 0.44;
 }
 
 function findHighestCell(elevation: Float32Array, width: number, center: number): number {

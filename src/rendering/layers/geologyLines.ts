@@ -7,51 +7,29 @@ import type { WorldMap } from '@model/worldMap';
 
 import type { DrawContext } from '../drawContext';
 import type { Painter, Stroke } from '../painter';
+import { Path1DEffectStyle } from '../skiaApi';
 
-/** The conventional mark of each boundary: along the line, then across it, in screen points. */
-const BOUNDARY_MARKS: Record<PlateBoundary['kind'], Point[]> = {
+/** The corners of the mark that repeats along each kind of boundary, in screen points. */
+const BOUNDARY_MARKS: Partial<Record<PlateBoundary['kind'], Line>> = {
   collision: [
-    [-2.2, 0],
-    [0, 2.8],
-    [2.2, 0],
-    [0, -2.8],
+    [-2, 0],
+    [0, 2.5],
+    [2, 0],
+    [0, -2.5],
   ],
   subduction: [
-    [-2.8, 0],
-    [0, 4.2],
-    [2.8, 0],
+    [-2.6, 0],
+    [0, -3.8],
+    [2.6, 0],
   ],
   rift: [
-    [-0.5, -3],
-    [0.5, -3],
-    [0.5, 3],
-    [-0.5, 3],
+    [-0.45, -2.6],
+    [0.45, -2.6],
+    [0.45, 2.6],
+    [-0.45, 2.6],
   ],
-  transform: [],
 };
 const MARK_SPACING = 13;
-
-/** Copies of `mark`, turned with `line` and spaced evenly along it. */
-function repeatMark(line: Line, mark: Point[], weight: number): Line[] {
-  const marks: Line[] = [];
-  let distance = (MARK_SPACING * weight) / 2;
-  for (let index = 1; index < line.length; index++) {
-    const [fromX, fromY] = line[index - 1];
-    const length = Math.hypot(line[index][0] - fromX, line[index][1] - fromY);
-    const directionX = (line[index][0] - fromX) / length;
-    const directionY = (line[index][1] - fromY) / length;
-    const placeCorner = (corner: Point): Point => {
-      const [along, across] = [distance + corner[0] * weight, corner[1] * weight];
-      return [
-        fromX + along * directionX + across * directionY,
-        fromY + along * directionY - across * directionX,
-      ];
-    };
-    for (; distance < length; distance += MARK_SPACING * weight) marks.push(mark.map(placeCorner));
-    distance -= length;
-  }
-  return marks;
-}
 
 export function drawBoundaryLines(
   painter: Painter,
@@ -59,9 +37,19 @@ export function drawBoundaryLines(
   stroke: Stroke,
   weight: number,
 ): void {
-  painter.strokePath(painter.createCurves(lines), stroke, weight);
-  const marks = lines.flatMap((line) => repeatMark(line, BOUNDARY_MARKS[kind], weight));
-  painter.fillPath(painter.createPolylines(marks), stroke.color);
+  const path = painter.createCurves(lines);
+  painter.strokePath(path, stroke, weight);
+  const mark = BOUNDARY_MARKS[kind];
+  if (!mark) return;
+  const { skia, track } = painter;
+  const scaledMark = painter.createPolylines([mark.map(([x, y]) => [x * weight, y * weight])]);
+  const spacing = MARK_SPACING * weight;
+  const paint = track(skia.Paint());
+  paint.setColor(skia.Color(stroke.color));
+  paint.setPathEffect(
+    track(skia.PathEffect.MakePath1D(scaledMark, spacing, spacing / 2, Path1DEffectStyle.Rotate)),
+  );
+  painter.canvas.drawPath(path, paint);
 }
 
 export function drawPlateBoundaries(context: DrawContext): void {

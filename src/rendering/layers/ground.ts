@@ -3,10 +3,9 @@ import type { SkPath } from '@shopify/react-native-skia';
 import { ROCK_TYPE, type RockName } from '@model/terrain';
 
 import type { DrawContext } from '../drawContext';
-import { createShader, getColorUniform } from '../shaders/createShader';
-import { DEPTH_BAND_LIMITS } from '../shaders/sea';
+import { createShader } from '../shaders/createShader';
 import { BlendMode, ClipOp } from '../skiaApi';
-import { drawNations } from './nations';
+import { fillNations } from './nations';
 
 const ROCK_NAMES = (Object.keys(ROCK_TYPE) as RockName[]).sort(
   (first, second) => ROCK_TYPE[first] - ROCK_TYPE[second],
@@ -16,11 +15,7 @@ export function drawSea(context: DrawContext, land: SkPath, coast: SkPath): void
   const { painter, style, lineWeight } = context;
   painter.canvas.drawPaint(painter.getFillPaint(style.backgroundColor));
   if (style.sea) {
-    const shader = createShader(context, 'sea', {
-      depthColors: getColorUniform(painter.skia, style.sea.depthColors),
-      depthLimits: DEPTH_BAND_LIMITS,
-      hasBands: Number(style.sea.hasBands),
-    });
+    const shader = createShader(context, style.sea.shader, { palette: style.sea.depthColors });
     painter.isolateState(() => {
       painter.canvas.clipPath(land, ClipOp.Difference, false);
       painter.canvas.drawPaint(painter.getFillPaint(shader));
@@ -33,21 +28,11 @@ export function drawSea(context: DrawContext, land: SkPath, coast: SkPath): void
 export function drawLand(context: DrawContext, land: SkPath): void {
   const { painter } = context;
   const landStyle = context.style.land;
-  if (landStyle.kind === 'flat') {
-    painter.fillPath(land, landStyle.color);
-    return;
-  }
-  const { reliefStrength } = landStyle;
-  if (landStyle.kind === 'nations') {
-    drawNations(context);
-    painter.fillPath(land, createShader(context, 'hillshade', { reliefStrength }));
-  } else if (landStyle.kind === 'landCover') {
-    painter.fillPath(land, createShader(context, 'landCover', { reliefStrength }));
-  } else {
-    const colors = ROCK_NAMES.map((name) => landStyle.rockColors[name]);
-    const rockColors = getColorUniform(painter.skia, colors);
-    painter.fillPath(land, createShader(context, 'rock', { reliefStrength, rockColors }));
-  }
+  if (landStyle.kind === 'flat') return painter.fillPath(land, landStyle.color);
+  const { kind, reliefStrength } = landStyle;
+  if (kind === 'nations') return fillNations(context, reliefStrength);
+  const palette = kind === 'rock' ? ROCK_NAMES.map((name) => landStyle.rockColors[name]) : [];
+  painter.fillPath(land, createShader(context, kind, { palette, uniforms: { reliefStrength } }));
 }
 
 export function drawPaper(context: DrawContext): void {

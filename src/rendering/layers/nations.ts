@@ -1,41 +1,63 @@
-import { formatHex, oklch } from 'culori';
+import { formatHex, interpolate, oklch } from 'culori';
 import { memoize } from 'es-toolkit';
 
 import { getCountryOutlines } from '@cartography/lines/outlines';
 
 import type { DrawContext } from '../drawContext';
 import { withOpacity } from '../painter';
+import { createShader } from '../shaders/createShader';
 import { ClipOp } from '../skiaApi';
 
-const BAND_LIGHTNESS_FACTOR = 0.8;
-const BAND_CHROMA_FACTOR = 1.9;
+const PAPER_COLOR = '#fffaf0';
+/** The share of paper in a fill: a little for a light colour, and more the darker the colour is. */
+const PAPER_SHARE = { base: 0.1, perDarkness: 0.75 };
+/** A warm grey, because a neutral one turns yellow to olive. */
+const SHADOW_COLOR = '#3f2f45';
+const SHADOW_SHARE = 0.42;
+const BAND_LIGHTNESS_FACTOR = 0.86;
+const BAND_CHROMA_FACTOR = 1.45;
 
-const getBandColor = memoize((countryColor: string): string => {
+const getNationColors = memoize((countryColor: string) => {
   const color = oklch(countryColor);
   if (!color) throw new Error(`countryColor ${countryColor} is not a colour`);
-  return formatHex({
-    ...color,
-    l: color.l * BAND_LIGHTNESS_FACTOR,
-    c: color.c * BAND_CHROMA_FACTOR,
-  });
+  const band = { ...color, l: color.l * BAND_LIGHTNESS_FACTOR, c: color.c * BAND_CHROMA_FACTOR };
+  const paperShare = PAPER_SHARE.base + PAPER_SHARE.perDarkness * (1 - color.l);
+  return {
+    fill: formatHex(interpolate([countryColor, PAPER_COLOR])(paperShare)),
+    shadow: formatHex(interpolate([formatHex(band), SHADOW_COLOR])(SHADOW_SHARE)),
+    band: formatHex(band),
+  };
 });
 
-/** Each nation's fill, if the style colours its land by nation, and the band inside its border. */
-export function drawNations(context: DrawContext): void {
-  const { painter, map, style, viewSettings, arcProjector, lineWeight } = context;
-  const band = viewSettings.overlays.borders ? style.borderBand : undefined;
-  for (const { color, rings, borderArcs } of getCountryOutlines(map)) {
+export function fillNations(context: DrawContext, reliefStrength: number): void {
+  const { painter, map, arcProjector } = context;
+  const getRgb = (color: string): number[] => Array.from(painter.skia.Color(color)).slice(0, 3);
+  for (const { color, rings } of getCountryOutlines(map)) {
     const visibleRings = arcProjector.projectRings(rings);
     if (visibleRings.length === 0) continue;
-    const area = painter.createArea(visibleRings);
-    if (style.land.kind === 'nations') painter.fillPath(area, color);
+    const { fill, shadow } = getNationColors(color);
+    const uniforms = { reliefStrength, levelColor: getRgb(fill), shadowColor: getRgb(shadow) };
+    painter.fillPath(
+      painter.createArea(visibleRings),
+      createShader(context, 'hillshade', { uniforms }),
+    );
+  }
+}
+
+/** A deeper shade of each nation's colour along the inside of its border. */
+export function drawBorderBands(context: DrawContext): void {
+  const { painter, map, style, viewSettings, arcProjector, lineWeight } = context;
+  const { borderBand } = style;
+  if (!borderBand || !viewSettings.overlays.borders) return;
+  for (const { color, rings, borderArcs } of getCountryOutlines(map)) {
     const borderLines = arcProjector.projectArcs(borderArcs);
-    if (!band || borderLines.length === 0) continue;
+    if (borderLines.length === 0) continue;
     const border = painter.createCurves(borderLines);
-    const bandColor = withOpacity(getBandColor(color), band.opacity);
+    const area = painter.createArea(arcProjector.projectRings(rings));
+    const bandColor = withOpacity(getNationColors(color).band, borderBand.opacity);
     painter.isolateState(() => {
       painter.canvas.clipPath(area, ClipOp.Intersect, true);
-      for (const width of band.widths) {
+      for (const width of borderBand.widths) {
         painter.strokePath(border, { color: bandColor, width }, lineWeight);
       }
     });

@@ -1,53 +1,53 @@
-import { COARSE_TEXEL_CELLS } from '@cartography/coarseTextures';
-import { CLASS_COUNT } from '@cartography/terrainTexture';
-import { BIOME } from '@model/terrain';
-
+import { TERRAIN_SKSL } from './common';
 import { RELIEF_SKSL } from './relief';
 
 /** The land of the Terrain style: biome colour, elevation tint, woods, snow and hillshade. */
 export const LAND_COVER_SHADER = `
 ${RELIEF_SKSL}
-uniform shader landCover;
+${TERRAIN_SKSL}
+uniform shader biomeColor;
+uniform shader coverShare;
 
-const float3 UPLAND_COLOR = float3(0.85, 0.76, 0.56);
-const float3 HIGHLAND_COLOR = float3(0.72, 0.6, 0.48);
-const float3 SUMMIT_COLOR = float3(0.78, 0.75, 0.73);
+// Upland, highland and summit tints: the heights in metres over which each appears, and its strength.
+const float3 TINT_STARTS = float3(100.0, 1200.0, 2800.0);
+const float3 TINT_ENDS = float3(1400.0, 3000.0, 4600.0);
+const float3 TINT_STRENGTHS = float3(0.3, 0.45, 0.6);
+const float3 UPLAND_COLOR = float3(0.89, 0.81, 0.6);
+const float3 HIGHLAND_COLOR = float3(0.78, 0.65, 0.51);
+const float3 SUMMIT_COLOR = float3(0.8, 0.77, 0.75);
+
 const float3 SNOW_COLOR = float3(0.97, 0.98, 1.0);
 const float3 SALT_COLOR = float3(0.97, 0.95, 0.9);
-const float3 CANOPY_TINT = float3(0.8, 0.89, 0.82);
-
-float3 applyElevationTint(float3 color, float height) {
-  color = mix(color, UPLAND_COLOR, 0.34 * smoothstep(150.0, 1400.0, height));
-  color = mix(color, HIGHLAND_COLOR, 0.5 * smoothstep(1100.0, 2800.0, height));
-  return mix(color, SUMMIT_COLOR, 0.6 * smoothstep(2800.0, 4600.0, height));
-}
-
-// Breaks green land into woods and clearings, which appear as the view closes in.
-float3 applyWoods(float3 color, float3 cover, float2 position, float3 mottle) {
-  float closeness = smoothstep(1.0, 6.0, scale);
-  if (closeness == 0.0) return color;
-  float density = smoothstep(0.8, 0.42, cover.r);
-  float3 crowns = readNoise(NEXT_OCTAVE * position * 2.6) * smoothstep(8.0, 20.0, pixelsPerCell);
-  float woods = smoothstep(0.44, 0.56, density * 0.75 + 0.55 * mottle.z + 0.25 * crowns.x);
-  float3 tint = mix(float3(1.03 + 0.04 * crowns.y), CANOPY_TINT * (1.06 + 0.22 * crowns.y), woods);
-  return color * mix(float3(1.0), tint, closeness);
-}
+const float3 CANOPY_ABSORPTION = float3(0.2, 0.1, 0.17);
+const float3 SHADOW_TINT = float3(0.3, 0.36, 0.47);
+const float3 SKY_LIGHT = float3(0.04, 0.06, 0.1);
+const float3 SUN_LIGHT = float3(0.55, 0.53, 0.42);
 
 half4 main(float2 screenPoint) {
-  float2 position = getPosition(screenPoint);
-  Ground ground = readGround(position);
-  float relief = getRelief(position, ground);
-  float3 mottle = readFractalNoise(position * 0.45) * smoothstep(0.5, 2.0, pixelsPerCell);
-  float3 cover = landCover.eval((position + 5.0 * mottle.xy) / ${COARSE_TEXEL_CELLS}.0).rgb;
-  float3 color = applyWoods(applyElevationTint(cover, ground.elevation - seaLevel), cover, position, mottle);
+  float2 position = origin + screenPoint / scale;
+  float relief = getRelief(position);
+  float3 mottle = readNoise(position * min(1.3, pixelsPerCell));
+  float2 coarsePosition = position * COARSE_TEXELS_PER_CELL + 1.7 * mottle.xy;
+  float3 color = biomeColor.eval(coarsePosition).rgb;
 
-  float3x3 biomes = float3x3(
-    mod(ground.classes[0], ${CLASS_COUNT}.0), mod(ground.classes[1], ${CLASS_COUNT}.0), mod(ground.classes[2], ${CLASS_COUNT}.0));
-  float edge = min(0.06 + 0.6 / pixelsPerCell, 0.4);
-  float salt = getCoverage(ground, biomes, ${BIOME.saltFlat}.0);
-  color = mix(color, SALT_COLOR, smoothstep(0.5 - edge, 0.5 + edge, salt * (1.0 + 0.5 * mottle.x)));
+  float height = readElevation(position).x - seaLevel;
+  float3 tints = TINT_STRENGTHS * smoothstep(TINT_STARTS, TINT_ENDS, float3(height));
+  color = mix(mix(mix(color, UPLAND_COLOR, tints.x), HIGHLAND_COLOR, tints.y), SUMMIT_COLOR, tints.z);
+
+  float3 shares = coverShare.eval(coarsePosition).rgb;
+  float grain = 0.0;
+  if (pixelsPerCell > 6.0) {
+    // Tree crowns, which gather into woods.
+    float closeness = smoothstep(6.0, 18.0, pixelsPerCell);
+    grain = readNoise(position * 5.5).z * closeness;
+    float woods = smoothstep(0.46, 0.54, shares.g + 0.9 * mottle.x + 0.3 * grain);
+    color *= 1.0 - CANOPY_ABSORPTION * (closeness * (woods * (0.9 + grain) - 0.6 * shares.g) + 0.2 * grain);
+  }
   // Snow reaches further down the shaded gullies.
-  float snow = getCoverage(ground, biomes, ${BIOME.ice}.0);
-  snow += snow * (1.0 - snow) * (2.0 * mottle.y - relief);
-  return applyRelief(mix(color, SNOW_COLOR, smoothstep(0.5 - edge, 0.5 + edge, snow)), relief);
+  float2 crusts = shares.rb * (1.0 + (1.0 - shares.rb) * (0.5 * grain - 0.7 * relief));
+  float edge = 0.04 + 0.5 / (1.0 + pixelsPerCell);
+  crusts = smoothstep(0.5 - edge, 0.5 + edge, crusts);
+  color = mix(mix(color, SALT_COLOR, crusts.y), SNOW_COLOR, crusts.x);
+  float3 shadowColor = color * (SHADOW_TINT + 0.16 * crusts.x) + SKY_LIGHT;
+  return applyRelief(color, shadowColor, min(color * 0.62 + SUN_LIGHT, 1.0), relief);
 }`;

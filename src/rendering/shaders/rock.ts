@@ -1,55 +1,42 @@
-import { CLASS_COUNT } from '@cartography/terrainTexture';
-import { ROCK_TYPE } from '@model/terrain';
+import { ROCK_STRIDE } from '@cartography/terrainTexture';
 
+import { PALETTE_SKSL } from './common';
 import { RELIEF_SKSL } from './relief';
-
-const ROCK_COUNT = Object.keys(ROCK_TYPE).length;
 
 /** The land of the Geology style: rock units with inked contacts, over hillshade. */
 export const ROCK_SHADER = `
 ${RELIEF_SKSL}
-uniform float3 rockColors[${ROCK_COUNT}];
+${PALETTE_SKSL}
+uniform shader terrain;
 
 const float3 CONTACT_COLOR = float3(0.25, 0.2, 0.18);
-const float CONTACT_HALF_WIDTH = 0.22;
-
-float3 getRockColor(float rock) {
-  float3 color = rockColors[0];
-  for (int index = 1; index < ${ROCK_COUNT}; index++) {
-    color = mix(color, rockColors[index], float(float(index) == rock));
-  }
-  return color;
-}
-
-// The rock that covers most, other than the excluded one, and its coverage.
-float2 findLeadingRock(Ground ground, float3x3 rocks, float excludedRock) {
-  float2 leader = float2(excludedRock, 0.0);
-  for (int row = 0; row < 3; row++) {
-    for (int column = 0; column < 3; column++) {
-      float rock = rocks[row][column];
-      if (rock != excludedRock && rock != leader.x) {
-        float coverage = getCoverage(ground, rocks, rock);
-        if (coverage > leader.y) leader = float2(rock, coverage);
-      }
-    }
-  }
-  return leader;
-}
+const float CONTACT_HALF_WIDTH = 0.2;
+const float3 SHADOW_TINT = float3(0.4, 0.38, 0.44);
 
 half4 main(float2 screenPoint) {
-  float2 position = getPosition(screenPoint);
-  float2 wobble = readNoise(NEXT_OCTAVE * position * 0.3).xy * 0.7;
-  Ground ground = readGround(position + wobble);
-  float3x3 shifted = ground.classes / ${CLASS_COUNT}.0;
-  float3x3 rocks = float3x3(floor(shifted[0]), floor(shifted[1]), floor(shifted[2]));
-  float2 first = findLeadingRock(ground, rocks, -1.0);
-  float2 second = findLeadingRock(ground, rocks, first.x);
+  float2 position = origin + screenPoint / scale;
+  // Noise of under a cell takes the steps out of a contact.
+  float2 warped = position + 1.8 * readNoise(position * 1.6).xy;
+  float2 corner = floor(warped - 0.5) + 0.5;
+  float4 bytes = floor(0.5 + 255.0 * float4(
+    terrain.eval(corner).b, terrain.eval(corner + float2(1.0, 0.0)).b,
+    terrain.eval(corner + float2(0.0, 1.0)).b, terrain.eval(corner + 1.0).b));
+  float4 rocks = floor(bytes / ${ROCK_STRIDE}.0);
+  float4 majorities = bytes - rocks * ${ROCK_STRIDE}.0 + 0.01;
 
-  // Across a straight contact, the lead in coverage grows by 1.5 per cell.
-  float contactPixels = (first.y - second.y) / 1.5 * max(pixelsPerCell, 1.0);
-  float3 color = mix(getRockColor(second.x), getRockColor(first.x), min(0.5 + contactPixels, 1.0));
+  // The four cells vote, by nearness and by how firmly each lies in its unit.
+  float4 shares = float4(1.0 - warped + corner, warped - corner);
+  float4 weights = shares.xzxz * shares.yyww * majorities;
+  float4 votes = weights + float4(equal(rocks, rocks.yzwx)) * weights.yzwx
+    + float4(equal(rocks, rocks.zwxy)) * weights.zwxy + float4(equal(rocks, rocks.wxyz)) * weights.wxyz;
+  float4 finalists = mix(float4(votes.xy, rocks.xy), float4(votes.zw, rocks.zw), step(votes.xy, votes.zw).xyxy);
+  float2 winner = finalists.x > finalists.y ? finalists.xz : finalists.yw;
+  float4 otherVotes = votes * float4(notEqual(rocks, winner.yyyy));
+  float lead = winner.x - max(max(otherVotes.x, otherVotes.y), max(otherVotes.z, otherVotes.w));
+
+  // Away from a contact the lead grows by about 6 per cell.
   float halfWidthPixels = CONTACT_HALF_WIDTH * pixelsPerCell / scale;
-  float ink = saturate(halfWidthPixels + 0.5 - contactPixels) * saturate(second.y * 8.0);
-  color = mix(color, CONTACT_COLOR, ink * mix(0.2, 0.6, smoothstep(0.4, 3.0, scale)));
-  return applyRelief(color, getRelief(position, ground));
+  float ink = saturate(halfWidthPixels + 0.5 - lead * max(pixelsPerCell, 1.0) / 6.0) * saturate(3.0 * (winner.x - lead));
+  float3 color = mix(readPalette(winner.y), CONTACT_COLOR, ink * min(0.2 + 0.12 * scale, 0.6));
+  return applyRelief(color, color * SHADOW_TINT, float3(1.0), getRelief(position));
 }`;

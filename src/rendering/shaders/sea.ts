@@ -1,66 +1,62 @@
-import { CLASS_COUNT } from '@cartography/terrainTexture';
-import { BIOME } from '@model/terrain';
+import { LANDFORM_SKSL, PALETTE_SKSL, TERRAIN_SKSL, VIEW_SKSL } from './common';
 
-import { GROUND_SKSL } from './common';
+/** A style's sea colours are for shoals, shelf, slope, open sea and trenches, in that order. */
+export const OPEN_SEA_COLOR_INDEX = 3;
 
-/** The depths at which each of a style's sea colours gives way to the next, in metres. */
-export const DEPTH_BAND_LIMITS = [60, 200, 1200, 3000, 5200];
-
-const LIMIT_COUNT = DEPTH_BAND_LIMITS.length;
-/** The band that the sea settles into beyond the grid. */
-export const OPEN_SEA_BAND_INDEX = LIMIT_COUNT - 1;
-
-/** Depth tints, in bands or continuous, over a shaded floor. */
-export const SEA_SHADER = `
-${GROUND_SKSL}
-uniform float3 depthColors[${LIMIT_COUNT + 1}];
-uniform float depthLimits[${LIMIT_COUNT}];
-uniform float hasBands;
-
+const SEA_SKSL = `
+${VIEW_SKSL}
+${TERRAIN_SKSL}
+${PALETTE_SKSL}
 
 const float OPEN_SEA_DEPTH = 4100.0;
-const float FLOOR_RELIEF = 0.2;
 // Beyond the grid, the floor reaches the open sea's depth within this share of the map's height.
 const float FADE_SHARE = 0.07;
-const float3 SEA_ICE_COLOR = float3(0.92, 0.95, 0.97);
 
-float3 getBandColor(float depth, float metresPerPixel) {
-  float3 color = depthColors[0];
-  for (int index = 0; index < ${LIMIT_COUNT}; index++) {
-    color = mix(color, depthColors[index + 1], saturate(0.5 + (depth - depthLimits[index]) / metresPerPixel));
-  }
-  return color;
+// 0 on the grid, rising to 1 where only open sea remains.
+float getFade(float2 position) {
+  float overshoot = length(position - clamp(position, float2(0.0), gridSize));
+  return smoothstep(0.0, FADE_SHARE * gridSize.y, overshoot);
 }
 
-// Each colour is pure in the middle of its band.
-float3 getBlendedColor(float depth) {
-  float3 color = depthColors[0];
-  float shallower = 0.0;
-  for (int index = 1; index < ${LIMIT_COUNT}; index++) {
-    float middle = 0.5 * (depthLimits[index - 1] + depthLimits[index]);
-    color = mix(color, depthColors[index], saturate((depth - shallower) / (middle - shallower)));
-    shallower = middle;
-  }
-  return mix(color, depthColors[${LIMIT_COUNT}], saturate((depth - shallower) / (0.6 * shallower)));
-}
+float2 mirrorIntoGrid(float2 position) {
+  return gridSize - abs(gridSize - abs(position));
+}`;
+
+/** Flat depth bands. */
+export const DEPTH_BANDS_SHADER = `
+${SEA_SKSL}
+
+// The depths at which each colour gives way to the next, in metres.
+const float4 BAND_LIMITS = float4(70.0, 300.0, 2600.0, 5200.0);
 
 half4 main(float2 screenPoint) {
-  float2 position = getPosition(screenPoint);
-  float overshoot = length(position - clamp(position, float2(0.0), gridSize)) / (FADE_SHARE * gridSize.y);
-  if (overshoot >= 1.0) return half4(depthColors[${OPEN_SEA_BAND_INDEX}], 1.0);
+  float2 position = origin + screenPoint / scale;
+  float fade = getFade(position);
+  float3 seaFloor = readElevation(mirrorIntoGrid(position));
+  float depth = mix(seaLevel - seaFloor.x, OPEN_SEA_DEPTH, fade);
+  float metresPerPixel = (length(seaFloor.yz) + 60.0 * fade + 0.1) / pixelsPerCell;
+  return half4(readPalette(dot(saturate(0.5 + (depth - BAND_LIMITS) / metresPerPixel), float4(1.0))), 1.0);
+}`;
 
-  float fade = smoothstep(0.0, 1.0, overshoot);
-  Ground ground = readGround(position);
-  float depth = mix(seaLevel - ground.elevation, OPEN_SEA_DEPTH, fade);
-  if (hasBands > 0.0) {
-    float fadeSlope = min(overshoot * 100.0, 25.0);
-    return half4(getBandColor(depth, 1.3 * (length(ground.slope) + fadeSlope + 0.1) / pixelsPerCell), 1.0);
-  }
-  float2 slope = mix(ground.slope, readLandform(position).xy, 0.5);
-  float light = dot(slope, float2(0.707)) / (length(slope) + 160.0);
-  float3 color = getBlendedColor(depth) * (1.0 + FLOOR_RELIEF * light * (1.0 - fade));
-  float3x3 biomes = float3x3(
-    mod(ground.classes[0], ${CLASS_COUNT}.0), mod(ground.classes[1], ${CLASS_COUNT}.0), mod(ground.classes[2], ${CLASS_COUNT}.0));
-  float ice = smoothstep(0.3, 0.7, getCoverage(ground, biomes, ${BIOME.ice}.0));
-  return half4(mix(color, SEA_ICE_COLOR, 0.9 * ice * (1.0 - fade)), 1.0);
+/** Continuous depth tints over a shaded floor, and sea ice. */
+export const SEA_FLOOR_SHADER = `
+${SEA_SKSL}
+${LANDFORM_SKSL}
+uniform shader coverShare;
+
+// The depths over which each colour blends into the next, in metres.
+const float4 BLEND_STARTS = float4(0.0, 130.0, 1500.0, OPEN_SEA_DEPTH);
+const float4 BLEND_ENDS = float4(BLEND_STARTS.yzw, 7000.0);
+const float FLOOR_RELIEF = 0.1;
+const float3 SEA_ICE_COLOR = float3(0.9, 0.94, 0.97);
+
+half4 main(float2 screenPoint) {
+  float2 position = origin + screenPoint / scale;
+  float fade = getFade(position);
+  position = mirrorIntoGrid(position);
+  float depth = mix(seaLevel - readElevation(position).x, OPEN_SEA_DEPTH, fade);
+  float3 color = readPalette(dot(saturate((depth - BLEND_STARTS) / (BLEND_ENDS - BLEND_STARTS)), float4(1.0)));
+  color *= 1.0 + dot(readLandformTilt(position), float2(FLOOR_RELIEF)) * (1.0 - fade);
+  float ice = coverShare.eval(position * COARSE_TEXELS_PER_CELL).r - fade;
+  return half4(mix(color, SEA_ICE_COLOR, 0.9 * smoothstep(0.3, 0.7, ice)), 1.0);
 }`;

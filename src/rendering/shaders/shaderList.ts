@@ -1,33 +1,23 @@
+import type { RenderData } from '@cartography/renderData';
+
 import { LAND_COVER_SHADER } from './landCover';
 import { PAPER_SHADER } from './paper';
 import { HILLSHADE_SHADER } from './relief';
 import { ROCK_SHADER } from './rock';
-import { SEA_SHADER } from './sea';
+import { DEPTH_BANDS_SHADER, SEA_FLOOR_SHADER } from './sea';
 import { SEA_LEVEL_SHADER } from './seaLevel';
 
-export type TextureName = 'terrain' | 'noise' | 'landform' | 'landCover';
+export type TextureName = keyof RenderData['textures'] | 'noise';
 
-interface ShaderDefinition {
-  source: string;
-  /** In the order in which `source` declares them. */
-  textures: TextureName[];
-  /** The most texture reads that one pixel makes, at any zoom. */
-  readCount: number;
-}
-
-const GROUND_TEXTURES: TextureName[] = ['terrain', 'noise', 'landform'];
-
+/** `readCount` is the most texture reads that one pixel makes, at the closest zoom. */
 export const SHADERS = {
-  sea: { source: SEA_SHADER, textures: GROUND_TEXTURES, readCount: 10 },
-  hillshade: { source: HILLSHADE_SHADER, textures: GROUND_TEXTURES, readCount: 10 },
-  landCover: {
-    source: LAND_COVER_SHADER,
-    textures: [...GROUND_TEXTURES, 'landCover'],
-    readCount: 15,
-  },
-  rock: { source: ROCK_SHADER, textures: GROUND_TEXTURES, readCount: 11 },
-  paper: { source: PAPER_SHADER, textures: ['noise'], readCount: 8 },
-  seaLevel: { source: SEA_LEVEL_SHADER, textures: ['terrain'], readCount: 4 },
-} satisfies Record<string, ShaderDefinition>;
+  depthBands: { source: DEPTH_BANDS_SHADER, readCount: 5 },
+  seaFloor: { source: SEA_FLOOR_SHADER, readCount: 7 },
+  hillshade: { source: HILLSHADE_SHADER, readCount: 6 },
+  landCover: { source: LAND_COVER_SHADER, readCount: 14 },
+  rock: { source: ROCK_SHADER, readCount: 12 },
+  paper: { source: PAPER_SHADER, readCount: 2 },
+  seaLevel: { source: SEA_LEVEL_SHADER, readCount: 4 },
+};
 
 export type ShaderName = keyof typeof SHADERS;

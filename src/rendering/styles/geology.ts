@@ -1,12 +1,12 @@
-import { OPEN_SEA_BAND_INDEX } from '../shaders/sea';
+import { OPEN_SEA_COLOR_INDEX } from '../shaders/sea';
 import type { MapStyle } from './types';
 
-const DEPTH_COLORS = ['#edf4f5', '#e6f0f2', '#dfebef', '#d8e6ec', '#d2e2e9', '#c6d8e2'];
+const DEPTH_COLORS = ['#eff5f6', '#e6f0f3', '#dce9ee', '#d3e2ea', '#c7d9e3'];
 
 export const GEOLOGY_STYLE: MapStyle = {
-  backgroundColor: DEPTH_COLORS[OPEN_SEA_BAND_INDEX],
+  backgroundColor: DEPTH_COLORS[OPEN_SEA_COLOR_INDEX],
   marginColor: '#f7f4ec',
-  sea: { depthColors: DEPTH_COLORS, hasBands: true },
+  sea: { depthColors: DEPTH_COLORS, shader: 'depthBands' },
   land: {
     kind: 'rock',
     reliefStrength: 0.55,

@@ -1,13 +1,13 @@
-import { OPEN_SEA_BAND_INDEX } from '../shaders/sea';
+import { OPEN_SEA_COLOR_INDEX } from '../shaders/sea';
 import type { MapStyle } from './types';
 
-const DEPTH_COLORS = ['#dcedf2', '#cfe5ee', '#c1dcea', '#b4d3e5', '#a8cae0', '#9bbfd9'];
+const DEPTH_COLORS = ['#dfeff4', '#cfe5ef', '#bcd9e9', '#aacce2', '#9cc0db'];
 
 export const POLITICAL_STYLE: MapStyle = {
-  backgroundColor: DEPTH_COLORS[OPEN_SEA_BAND_INDEX],
+  backgroundColor: DEPTH_COLORS[OPEN_SEA_COLOR_INDEX],
   marginColor: '#f3efe6',
-  sea: { depthColors: DEPTH_COLORS, hasBands: true },
-  land: { kind: 'nations', reliefStrength: 0.55 },
+  sea: { depthColors: DEPTH_COLORS, shader: 'depthBands' },
+  land: { kind: 'nations', reliefStrength: 0.8 },
   shoreStrokes: [{ color: '#5b93b826', width: 3.4 }],
   coast: { color: '#3d6a8a', width: 0.7 },
   lakeColor: '#cfe5ee',
@@ -24,7 +24,7 @@ export const POLITICAL_STYLE: MapStyle = {
     ],
     commandery: [{ color: '#54434f8c', width: 0.6, dash: [0.1, 1.7] }],
   },
-  borderBand: { widths: [11, 7, 3.6], opacity: 0.27 },
+  borderBand: { widths: [11, 7, 3.6], opacity: 0.3 },
   roads: {
     major: [
       { color: '#fffaf0b3', width: 1.7 },

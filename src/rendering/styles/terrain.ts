@@ -1,12 +1,12 @@
-import { OPEN_SEA_BAND_INDEX } from '../shaders/sea';
+import { OPEN_SEA_COLOR_INDEX } from '../shaders/sea';
 import type { MapStyle } from './types';
 
-const DEPTH_COLORS = ['#c4e6e6', '#a3d3e0', '#86bfd8', '#6ea9cd', '#5e98c2', '#3c6fa3'];
+const DEPTH_COLORS = ['#c9e9e8', '#a6d5e2', '#86bdd9', '#68a3cb', '#4475ab'];
 
 export const TERRAIN_STYLE: MapStyle = {
-  backgroundColor: DEPTH_COLORS[OPEN_SEA_BAND_INDEX],
+  backgroundColor: DEPTH_COLORS[OPEN_SEA_COLOR_INDEX],
   marginColor: '#f3efe6',
-  sea: { depthColors: DEPTH_COLORS, hasBands: false },
+  sea: { depthColors: DEPTH_COLORS, shader: 'seaFloor' },
   land: { kind: 'landCover', reliefStrength: 1 },
   shoreStrokes: [{ color: '#f0fbf859', width: 3 }],
   coast: { color: '#35657f', width: 0.55 },

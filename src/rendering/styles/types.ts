@@ -5,10 +5,9 @@ import type { LabelPalette } from '../labels/labelLayer';
 import type { Stroke } from '../painter';
 
 interface SeaStyle {
-  /** From the shore to the trenches: one more than `DEPTH_BAND_LIMITS`. */
+  /** Shoals, shelf, slope, open sea and trenches. */
   depthColors: string[];
-  /** Flat bands, or else a continuous blend over a shaded floor. */
-  hasBands: boolean;
+  shader: 'depthBands' | 'seaFloor';
 }
 
 type LandStyle =

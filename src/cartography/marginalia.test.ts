@@ -1,0 +1,39 @@
+import { placeMarginItems } from './marginalia';
+
+const item = { width: 20, height: 10, preferredAnchor: [0, 0] };
+
+function createMap(isLand) {
+  const elevation = Float32Array.from({ length: 100 * 100 }, (_, index) =>
+    isLand(index % 100) ? 1 : -1,
+  );
+  return { grid: { width: 100, height: 100 }, seaLevel: 0, terrain: { layers: { elevation } } };
+}
+
+test('an item takes its preferred corner when that is open sea', () => {
+  expect(
+    placeMarginItems(
+      createMap(() => false),
+      [item],
+      5,
+    ),
+  ).toMatchObject([{ x: 5, y: 5 }]);
+});
+
+test('an item moves to open sea rather than hide land', () => {
+  expect(
+    placeMarginItems(
+      createMap((x) => x < 70),
+      [item],
+      5,
+    ),
+  ).toMatchObject([{ x: 75, y: 5 }]);
+});
+
+test('two items that prefer one corner do not overlap', () => {
+  const rects = placeMarginItems(
+    createMap(() => false),
+    [item, item],
+    5,
+  );
+  expect(rects).toMatchObject([{ x: 5 }, { x: 75 }]);
+});
