@@ -8,7 +8,7 @@ import { collidePlates } from './collision/collidePlates';
 import { createContinentSetup } from './continentMode';
 import { fitPlates } from './plates/simulatePlates';
 import { createMaskCrust, restoreMaskCrust } from './plates/maskCrust';
-import type { GenerationMode } from './types';
+import type { Constraints, GenerationMode } from './types';
 
 /** A coarse cell with less land is sea, so that a strait one cell wide is open at every level. */
 const MIN_LAND_SHARE = 0.8;
@@ -32,12 +32,7 @@ export function createMaskMode(
 ): GenerationMode {
   const setup = createContinentSetup(mask, params);
   const { grid, coarseGrid } = setup;
-  const getShares = memoize((width: number): ClassShares => {
-    if (width === grid.width) return splitClasses(mask);
-    const finerGrid = scaleGrid(grid, (2 * width) / grid.width);
-    const { land, mountain } = getShares(2 * width);
-    return { land: halveField(finerGrid, land), mountain: halveField(finerGrid, mountain) };
-  });
+  const getShares = createShareLevels(grid, mask);
   const { land, mountain } = getShares(coarseGrid.width);
   const maskCrust = createMaskCrust(
     setup,
@@ -60,6 +55,26 @@ export function createMaskMode(
         }),
     },
   };
+}
+
+/** Makes the function that puts each cell of a level on its side of the coast of `mask`. */
+export function createMaskConstraint(
+  grid: MapGrid,
+  mask: InputMask,
+): Constraints['constrainElevation'] {
+  const getShares = createShareLevels(grid, mask);
+  return ({ width }, elevation) => imposeMask(elevation, getShares(width));
+}
+
+/** Makes the function that gives the shares of the level with `width` columns. */
+function createShareLevels(grid: MapGrid, mask: InputMask): (width: number) => ClassShares {
+  const getShares = memoize((width: number): ClassShares => {
+    if (width === grid.width) return splitClasses(mask);
+    const finerGrid = scaleGrid(grid, (2 * width) / grid.width);
+    const { land, mountain } = getShares(2 * width);
+    return { land: halveField(finerGrid, land), mountain: halveField(finerGrid, mountain) };
+  });
+  return getShares;
 }
 
 function splitClasses({ cells }: InputMask): ClassShares {

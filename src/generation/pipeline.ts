@@ -16,6 +16,7 @@ import { erodeTerrain } from './erosion/erodeTerrain';
 import { formRocks } from './geology/formRocks';
 import { createMaskMode } from './maskMode';
 import { createPlanetMode } from './planet/planetMode';
+import { createRegionMode } from './planet/region/regionMode';
 import { simulatePlates } from './plates/simulatePlates';
 import { completeTerrain } from './rivers/completeTerrain';
 import { buildRoads } from './roads/buildRoads';
@@ -86,6 +87,7 @@ function createMode(request: GenerationRequest): GenerationMode {
     return createMaskMode(request.mode, request.mask, request.params);
   }
   if (request.mode === 'planet') return createPlanetMode();
+  if (request.mode === 'planetRegion') return createRegionMode(request.planet, request.regionRect);
   return createRandomMode(request.params);
 }
 

@@ -4,7 +4,8 @@ import type { GenerationMode } from '@generation/types';
 import { scaleGrid } from '@grid/resample';
 import { GRID_SIZES } from '@model/limits';
 
-import { getPlanetClimateBand } from './climateBands';
+import { getPlanetClimateBand, simulatePlanetClimate } from './climate';
+import { collideContinents } from './continents';
 import { assignPlanetIds } from './planetIds';
 import { filterPolarRows, freezePolarSeas } from './poles';
 import { driftSpherePlates } from './sphere/driftPlates';
@@ -23,6 +24,8 @@ export function createPlanetMode(): GenerationMode {
     constraints: { constrainElevation: filterPolarRows },
     stages: {
       plates: driftSpherePlates,
+      collision: collideContinents,
+      climate: simulatePlanetClimate,
       rivers: (context, coarseWorld, surface) => {
         const world = completeTerrain(context, coarseWorld, surface);
         freezePolarSeas(context, coarseWorld.climate.temperature, world.terrain.layers);

@@ -5,7 +5,7 @@ import { getCellWidthKm, type MapGrid } from '@model/geometry';
 import { BIOME } from '@model/terrain';
 
 /** The sea stays frozen where the annual mean is below this, in degrees Celsius. */
-const SEA_ICE_MAX_C = -10;
+const SEA_ICE_MAX_C = -13;
 
 /**
  * Removes detail narrower than a cell is tall from the rows near the poles, whose cells are very

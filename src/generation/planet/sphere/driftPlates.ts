@@ -8,11 +8,10 @@ import { doubleField } from '@grid/resample';
 import { getLonLat, PLANET_BOUNDS, type MapGrid } from '@model/geometry';
 import type { Plate } from '@model/terrain';
 
-import { createPlateLayout, mapFootprints, type Footprints } from './plateLayout';
+import { createPlateLayout, limitCrust, mapFootprints, type Footprints } from './plateLayout';
 import { MAX_PLATE_SPEED, simulatePlateMotion, type PlateMotion } from './plateMotion';
 import { createPlateProjector, NO_PLATE, type PlateSnapshot } from './projectPlates';
 import { createSphereGrid, findAreaQuantile } from './sphereGrid';
-import { addOctave } from './sphereNoise';
 import {
   getCrossProduct,
   getDirection,
@@ -25,13 +24,14 @@ import {
 /** Width of the grid on which the first frame and the plates' motion are computed. */
 const DRAFT_GRID_WIDTH = 128;
 /** Shares of the surface. Arcs and ranges add a little land later. */
-const MIN_CONTINENT_SHARE = 0.27;
-const MAX_CONTINENT_SHARE = 0.32;
+const MIN_CONTINENT_SHARE = 0.29;
+const MAX_CONTINENT_SHARE = 0.34;
 /** Rifting stretches a margin: its crust starts at no more than this and thins out to sea. */
 const RIFTED_MARGIN_CRUST = 0.12;
 const CRUST_THINNING_PER_KM = 1 / 700;
 const NEW_SEA_FLOOR_CRUST = -0.75;
-const COAST_NOISE_AMPLITUDE = 0.14;
+/** Steepens the crust across the coast, which narrows the shelves and keeps the interior dry. */
+const MARGIN_STEEPNESS = 2.2;
 /** A plate is continental when at least this share of its cells is continent. */
 const MIN_CONTINENTAL_SHARE = 0.25;
 /** Share of the stage that precedes the first time step. */
@@ -55,12 +55,11 @@ export function driftSpherePlates(context: StageContext): PlateState {
 
   const coarseGrid = createSphereGrid(context.coarseGrid.width);
   const crust = doubleField(grid, snapshot.crust);
-  addOctave(coarseGrid, crust, layout.crustTable, COAST_NOISE_AMPLITUDE);
   const continentShare = random.nextInRange(MIN_CONTINENT_SHARE, MAX_CONTINENT_SHARE);
   const coastValue = findAreaQuantile(coarseGrid, crust, continentShare);
   const state = {
     plateId: refineLabels(grid, snapshot.plateId, coarseGrid, random),
-    crust: crust.map((value) => value - coastValue),
+    crust: crust.map((value) => limitCrust(MARGIN_STEEPNESS * (value - coastValue))),
     overlapCount: doubleField(grid, snapshot.overlapCount),
   };
   return {

@@ -44,16 +44,16 @@ const SUPERCONTINENT_CANDIDATE_COUNT = 8;
 /** The largest advantage of one supercontinent over another, as a cosine. */
 const MAX_SUPERCONTINENT_EXTENT = 0.22;
 /** Above the final land share, because collisions consume continent. */
-const CONTINENT_AREA_SHARE = 0.34;
+const CONTINENT_AREA_SHARE = 0.33;
 const WARP_RADIANS = 0.55;
 /** Wavelengths are shares of the equator. */
 const WARP_WAVELENGTH = 1 / 8;
 const WARP_PERSISTENCE = 0.58;
 const CRUST_WAVELENGTH = 1 / 16;
-const CRUST_PERSISTENCE = 0.58;
+const CRUST_PERSISTENCE = 0.55;
 const CRUST_NOISE_AMPLITUDE = 1.1;
 /** Fall of the crust per unit of cosine from the centre of a supercontinent. */
-const SUPERCONTINENT_FALLOFF = 3;
+const SUPERCONTINENT_FALLOFF = 3.6;
 
 export function createPlateLayout(random: Random): PlateLayout {
   const plateCount = MIN_PLATE_COUNT + random.nextIndex(PLATE_COUNT_RANGE);
@@ -140,7 +140,7 @@ function createWarp(width: number, table: Float32Array): Float32Array {
 }
 
 /** Compresses any value smoothly into (-1, 1). */
-function limitCrust(value: number): number {
+export function limitCrust(value: number): number {
   return value / Math.sqrt(1 + value * value);
 }
 

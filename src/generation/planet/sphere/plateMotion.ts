@@ -41,11 +41,11 @@ const HISTORY_COUNT = 5;
 /** Steradians of overlap that give a planet enough mountain belts. */
 const AMPLE_COLLISION_AREA = 0.2;
 const AMPLE_CONTINENT_COUNT = 4.5;
-const AXIS_CANDIDATE_COUNT = 16;
-/** Sine of the latitude, about 58°, beyond which land is too cold to settle. */
-const POLAR_SINE = 0.85;
+const AXIS_CANDIDATE_COUNT = 24;
+/** Sine of the latitude, about 65°, beyond which land is too cold to settle. */
+const POLAR_SINE = 0.91;
 /** Half the width, in radians, of the strip in which the antimeridian cuts land on a flat map. */
-const CUT_HALF_WIDTH = 0.08;
+const CUT_HALF_WIDTH = 0.12;
 
 /**
  * Simulates a few histories on a small grid and keeps the one that ends with the most continents

@@ -32,7 +32,7 @@ export function createSphereNoise(
 }
 
 /** Adds to `field` the finest noise that `grid` can hold. */
-export function addOctave(
+function addOctave(
   grid: SphereGrid,
   field: Float32Array,
   table: Float32Array,

@@ -1,0 +1,145 @@
+import { range } from 'es-toolkit';
+
+import { getCellCenter } from '@generation/curves';
+import { MIN_LAND_ELEVATION_M } from '@generation/erosion/level';
+import type { GridSize, Point } from '@model/geometry';
+import { MIN_SEA_LEVEL } from '@model/limits';
+import { MASK_CLASS } from '@model/project';
+import type { River } from '@model/terrain';
+import { isDryLand } from '@model/water';
+
+import { listPlanetStreams } from './planetStreams';
+import { getMagnification, isInsideGrid, type PlanetWindow } from './planetWindow';
+import { findNearestCell, isDryCell, type Shores } from './shores';
+import { sampleStream, type CurveSample } from './streamCurves';
+
+export interface ChannelCell extends CurveSample {
+  index: number;
+}
+
+/** An unbroken stretch of one of the planet's streams, on the region's grid. */
+export interface Channel {
+  river?: River;
+  /** From source to mouth, never climbing. No two channels share a cell. */
+  cells: ChannelCell[];
+  /** The cell of an earlier channel that this one flows into. */
+  junction?: ChannelCell;
+}
+
+/** Shorter stretches come from a stream that only grazes its trunk or the shore. */
+const MIN_DRY_CELL_COUNT = 4;
+/** How far the refined shore can lie from the planet's, in planet cells. */
+const MAX_SHORE_SHIFT_CELLS = 2;
+
+/** Lays the planet's streams on the region's grid. A trunk precedes its tributaries. */
+export function layChannels(
+  window: PlanetWindow,
+  shores: Shores,
+  throwIfCancelled: () => void,
+): Channel[] {
+  const grid = window.regionGrid;
+  const claimedCells = new Map<number, ChannelCell>();
+  return listPlanetStreams(window).flatMap((stream) => {
+    throwIfCancelled();
+    const curve = sampleStream(window, stream);
+    const mouthIndex = stream.nodes[stream.nodes.length - 1].planetIndex;
+    const isTributary = isDryLand(window.planet.terrain.layers, 0, mouthIndex);
+    const samples = isTributary ? curve : extendToWater(window, shores, curve);
+    return splitCourse(grid, shores, samples, claimedCells)
+      .filter(
+        (channel) => isWorthMapping(grid, shores, channel) && hasOutlet(grid, shores, channel),
+      )
+      .map((channel) => {
+        const cells = gradeBed(shores, channel);
+        cells.forEach((cell) => claimedCells.set(cell.index, cell));
+        return { river: stream.river, cells, junction: channel.junction };
+      });
+  });
+}
+
+function getSampleIndex({ width }: GridSize, point: Point): number {
+  return Math.floor(point[1]) * width + Math.floor(point[0]);
+}
+
+/** Continues a stream in a straight line when the refined shore has moved past its mouth. */
+function extendToWater(
+  window: PlanetWindow,
+  shores: Shores,
+  samples: CurveSample[],
+): CurveSample[] {
+  const grid = window.regionGrid;
+  const mouth: CurveSample | undefined = samples[samples.length - 1];
+  if (!mouth || !isInsideGrid(grid, mouth.point)) return samples;
+  const radius = Math.ceil(MAX_SHORE_SHIFT_CELLS * getMagnification(window));
+  const waterIndex = findNearestCell(
+    grid,
+    mouth.point,
+    radius,
+    (index) => !isDryCell(shores, index),
+  );
+  if (waterIndex === undefined) return samples;
+  const [x, y] = mouth.point;
+  const [waterX, waterY] = getCellCenter(grid, waterIndex);
+  const extension = range(1, radius + 1).map((step): CurveSample => {
+    const share = step / radius;
+    return { ...mouth, point: [x + share * (waterX - x), y + share * (waterY - y)] };
+  });
+  return [...samples, ...extension];
+}
+
+/** Cuts a course where it leaves the grid, meets a claimed cell or comes out of the sea again. */
+function splitCourse(
+  grid: GridSize,
+  { mask }: Shores,
+  samples: CurveSample[],
+  claimedCells: Map<number, ChannelCell>,
+): Channel[] {
+  const channels: Channel[] = [];
+  const visitedIndices = new Set<number>();
+  let channel: Channel | undefined;
+  let isAtSea = false;
+  samples.forEach(({ point, bedM, discharge }) => {
+    const index = isInsideGrid(grid, point) ? getSampleIndex(grid, point) : undefined;
+    if (index === undefined || claimedCells.has(index)) {
+      if (channel && index !== undefined && !isAtSea) channel.junction = claimedCells.get(index);
+      channel = undefined;
+    } else if (!visitedIndices.has(index)) {
+      if (!channel || (isAtSea && mask[index] === MASK_CLASS.land)) {
+        channel = { cells: [] };
+        channels.push(channel);
+      }
+      channel.cells.push({ index, point, bedM, discharge });
+      visitedIndices.add(index);
+      isAtSea = mask[index] === MASK_CLASS.sea;
+    }
+  });
+  return channels;
+}
+
+function isOnEdge(grid: GridSize, { point }: ChannelCell): boolean {
+  return !isInsideGrid(grid, point, -1);
+}
+
+function isWorthMapping(grid: GridSize, shores: Shores, { cells }: Channel): boolean {
+  const dryCells = cells.filter(({ index }) => isDryCell(shores, index));
+  return dryCells.length >= MIN_DRY_CELL_COUNT || dryCells.some((cell) => isOnEdge(grid, cell));
+}
+
+function hasOutlet(grid: GridSize, shores: Shores, { cells, junction }: Channel): boolean {
+  const mouth = cells[cells.length - 1];
+  return junction !== undefined || isOnEdge(grid, mouth) || !isDryCell(shores, mouth.index);
+}
+
+/** Puts each cell's bed on its own side of sea level, and no lower than the next one downstream. */
+function gradeBed({ mask, lakeSurfaces }: Shores, { cells, junction }: Channel): ChannelCell[] {
+  let floorM = junction?.bedM ?? MIN_SEA_LEVEL + 1;
+  const graded = [...cells].reverse().map(({ index, point, bedM, discharge }) => {
+    const ownBedM =
+      mask[index] === MASK_CLASS.sea
+        ? Math.min(bedM, -MIN_LAND_ELEVATION_M)
+        : Math.max(bedM, MIN_LAND_ELEVATION_M);
+    floorM = Math.max(floorM, lakeSurfaces.get(index) ?? ownBedM);
+    return { index, point, bedM: floorM, discharge };
+  });
+  return graded.reverse();
+}

@@ -1,0 +1,89 @@
+import { orderBy } from 'es-toolkit';
+
+import { NO_RECEIVER, type PhysicalWorld } from '@generation/types';
+import { FIRST_PLANET_ID, isPlanetId } from '@model/ids';
+import type { River } from '@model/terrain';
+
+import type { Channel, ChannelCell } from './channels';
+
+/** Coordinates and discharges are cut to the reciprocal of this, to keep saved maps small. */
+const ROUNDING_FACTOR = 100;
+
+/**
+ * Erosion treats the planet's streams as outlets. This makes them rivers of `world` again, and
+ * joins their cells into its drainage, which it changes in place.
+ */
+export function inheritRivers(world: PhysicalWorld, channels: Channel[]): PhysicalWorld {
+  const { terrain, drainage } = world;
+  const { elevation, flowAccum } = terrain.layers;
+  const isChannel = new Uint8Array(elevation.length);
+  const channelOrder: number[] = [];
+  for (const { cells, junction } of channels) {
+    for (let position = cells.length - 1; position >= 0; position--) {
+      const { index, discharge } = cells[position];
+      const next: ChannelCell | undefined = cells[position + 1] ?? junction;
+      drainage.receivers[index] = next?.index ?? NO_RECEIVER;
+      flowAccum[index] = Math.max(flowAccum[index], discharge);
+      isChannel[index] = 1;
+      channelOrder.push(index);
+    }
+  }
+  const order = new Int32Array(drainage.order.length);
+  order.set(channelOrder);
+  order.set(
+    drainage.order.filter((index) => !isChannel[index]),
+    channelOrder.length,
+  );
+
+  const rivers = orderBy(
+    [...convertChannels(channels), ...terrain.rivers].map((river, position) => ({
+      river,
+      position,
+    })),
+    [({ river }) => -river.discharge, 'position'],
+    ['asc'],
+  ).map(({ river }, rank) => (isPlanetId(river.id) ? river : { ...river, id: rank }));
+  return { ...world, terrain: { ...terrain, rivers }, drainage: { ...drainage, order } };
+}
+
+/**
+ * A planet river's longest stretch has its id and name. Its other stretches get ids in the planet's
+ * range that the planet does not use, so that they are not named anew.
+ */
+function convertChannels(channels: Channel[]): River[] {
+  const junctions = new Set(channels.map(({ junction }) => junction));
+  const stretchCounts = new Map<number, number>();
+  return orderBy(
+    channels,
+    [({ cells }) => -cells.length, ({ cells }) => cells[0].index],
+    ['asc'],
+  ).flatMap(({ river, cells, junction }): River[] => {
+    const course = junction ? [...cells, junction] : cells;
+    if (course.length < 2) return [];
+    const kept = course.filter(
+      (cell, position) =>
+        position % 2 === 0 || position === course.length - 1 || junctions.has(cell),
+    );
+    const discharge = truncateValue(cells[cells.length - 1].discharge);
+    const shape: Omit<River, 'id'> = {
+      points: kept.map(({ point }) => [truncateValue(point[0]), truncateValue(point[1])]),
+      pointDischarges: kept.map((cell) =>
+        cell === junction ? discharge : truncateValue(cell.discharge),
+      ),
+      discharge,
+    };
+    if (!river) return [{ ...shape, id: 0 }];
+    const stretchCount = stretchCounts.get(river.id) ?? 0;
+    stretchCounts.set(river.id, stretchCount + 1);
+    return [
+      stretchCount === 0
+        ? { ...river, ...shape }
+        : { ...shape, id: river.id + stretchCount * FIRST_PLANET_ID },
+    ];
+  });
+}
+
+/** Rounds down, so that a point stays in its cell. */
+function truncateValue(value: number): number {
+  return Math.floor(value * ROUNDING_FACTOR) / ROUNDING_FACTOR;
+}
