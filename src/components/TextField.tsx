@@ -110,8 +110,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 0,
     fontSize: TYPOGRAPHY.row.fontSize,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multilineInput: {
     minHeight: 112,

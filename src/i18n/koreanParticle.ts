@@ -12,11 +12,11 @@ const FINAL_CONSONANT_READINGS: [ending: RegExp, syllable: string][] = [
   [/(ck|(^|[^aeiou])[aeiou]([ckpt]|tt))$/, '윽'],
 ];
 const VOWEL_READING = '으';
-/** Punctuation, spaces and combining accents, which do not change a name's final sound. */
-const SILENT_CHARACTERS = /[\s!-/:-@[-`{-~\u0300-\u036f\u2010-\u2027\u3001-\u3011]/g;
+/** Punctuation and spaces, which do not change a name's final sound. */
+const SILENT_CHARACTERS = /[\s!-/:-@[-`{-~\u2010-\u2027\u3001-\u3011]/g;
 
 function getHangulReading(name: string): string {
-  const letters = name.normalize('NFD').replace(SILENT_CHARACTERS, '').normalize('NFC');
+  const letters = name.normalize('NFKC').replace(SILENT_CHARACTERS, '');
   if (/[가-힣]$/.test(letters)) return letters;
   const digits = /\d{1,9}$/.exec(letters);
   if (digits) return numberToHangul(Number(digits[0]));

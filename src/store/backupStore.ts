@@ -26,7 +26,9 @@ export interface BackupSelection {
 }
 
 /** The backup that is being written or read, if any. */
-export const useBackupStore = create<{ transfer?: BackupTransfer }>(() => ({}));
+export const useBackupStore = create<{ isBusy: boolean; transfer?: BackupTransfer }>(() => ({
+  isBusy: false,
+}));
 
 async function trackTransfer<Result>(
   direction: BackupTransfer['direction'],
@@ -44,10 +46,19 @@ async function trackTransfer<Result>(
   }
 }
 
-function showFailure(title: string, error: unknown): void {
-  if (getErrorCode(error) === 'cancelled') return;
-  recordUnexpectedError(error);
-  showMessage({ title, message: getErrorMessage(error) });
+/** Reports a failure under `failureTitle`. A second tap while the file dialog opens does nothing. */
+async function runExclusively(failureTitle: string, runAction: () => Promise<void>): Promise<void> {
+  if (useBackupStore.getState().isBusy) return;
+  useBackupStore.setState({ isBusy: true });
+  try {
+    await runAction();
+  } catch (error) {
+    if (getErrorCode(error) === 'cancelled') return;
+    recordUnexpectedError(error);
+    showMessage({ title: failureTitle, message: getErrorMessage(error) });
+  } finally {
+    useBackupStore.setState({ isBusy: false });
+  }
 }
 
 /** Writes one `.landfold` file and tells the user the outcome. */
@@ -56,26 +67,34 @@ export async function exportBackup(
   destination: 'share' | 'saveToFiles',
 ): Promise<void> {
   const { exporter, projectStore } = getServices();
+  let damagedMapNames: string[] = [];
   const file: ExportFile = {
     name: getSafeFileName(name, '.landfold'),
     mimeType: 'application/octet-stream',
-    writeContent: (writer) =>
-      trackTransfer('exporting', (options) =>
+    async writeContent(writer) {
+      const summary = await trackTransfer('exporting', (options) =>
         projectStore.exportBackup(projectIds, writer, options),
-      ),
+      );
+      damagedMapNames = summary.damagedMapNames;
+    },
   };
-  try {
+  await runExclusively(i18n.t('library.backup.exportFailed'), async () => {
     const result = await exporter[destination](file);
-    if (result === 'saved') showToast({ message: i18n.t('library.backup.saved'), tone: 'success' });
-  } catch (error) {
-    showFailure(i18n.t('library.backup.exportFailed'), error);
-  }
+    if (damagedMapNames.length > 0) {
+      showMessage({
+        title: i18n.t('library.backup.incompleteTitle'),
+        message: i18n.t('library.backup.incompleteMessage', { names: damagedMapNames.join(', ') }),
+      });
+    } else if (result === 'saved') {
+      showToast({ message: i18n.t('library.backup.saved'), tone: 'success' });
+    }
+  });
 }
 
 /** Asks for a `.landfold` file, adds its maps and tells the user the outcome. */
 export async function importBackup(): Promise<void> {
   const { filePicker, projectStore } = getServices();
-  try {
+  await runExclusively(i18n.t('library.backup.importFailed'), async () => {
     const reader = await filePicker.pickFile();
     if (!reader) return;
     const projects = await trackTransfer('importing', (options) =>
@@ -84,7 +103,5 @@ export async function importBackup(): Promise<void> {
     await refreshLibrary();
     const message = i18n.t('library.backup.imported', { count: projects.length });
     showToast({ message, tone: 'success' });
-  } catch (error) {
-    showFailure(i18n.t('library.backup.importFailed'), error);
-  }
+  });
 }

@@ -20,7 +20,7 @@ export type CrashReport = z.infer<typeof crashReportSchema>;
 type CrashSource = 'render' | 'uncaughtError' | 'unhandledRejection' | 'generator' | 'action';
 
 /** The map that the user was working on. */
-interface CrashContext {
+export interface CrashContext {
   project?: MapProject;
   map?: WorldMap;
 }

@@ -71,14 +71,12 @@ export function startGeneration(recipe: MapRecipe, mask?: InputMask): Promise<vo
 /** Generates a failed or interrupted project again, at another `size` if one is given. */
 export function retryGeneration(
   { project, mask, isNewProject }: GenerationInput,
-  size = project.params.size,
+  size: MapSize | undefined = project.params.size,
 ): Promise<void> {
   const recipe = { ...project, params: { ...project.params, size } };
   const retriedProject: MapProject = {
     ...recipe,
     ...getGridFields(recipe),
-    status: 'generating',
-    failureReason: undefined,
     generatorVersion: GENERATOR_VERSION,
   };
   return runGeneration({ project: retriedProject, mask, isNewProject });
@@ -114,16 +112,23 @@ async function runGeneration(input: GenerationInput): Promise<void> {
   });
   try {
     const project = await generateAndSave(input, signal);
-    throwIfAborted(signal);
     updateGeneration(signal, { status: 'done', project });
   } catch (error) {
-    if (!signal.aborted) {
-      const project = await recordFailure(input.project, error);
-      updateGeneration(signal, { status: 'failed', project });
-    } else if (input.isNewProject) {
-      await getServices().projectStore.delete(input.project.id).catch(recordUnexpectedError);
+    if (signal.aborted) {
+      await discardRun(input).catch(recordUnexpectedError);
+      return;
     }
+    updateGeneration(signal, {
+      status: 'failed',
+      project: await recordFailure(input.project, error),
+    });
   }
+}
+
+async function discardRun({ project, isNewProject }: GenerationInput): Promise<void> {
+  const { projectStore } = getServices();
+  if (isNewProject) await projectStore.delete(project.id);
+  else await projectStore.save(project);
 }
 
 async function loadGeneratorParams(project: MapProject): Promise<GeneratorParams> {
@@ -148,7 +153,10 @@ async function generateAndSave(input: GenerationInput, signal: AbortSignal): Pro
   }
 
   // Stored first, so that the next launch can offer Retry if the system kills the app.
-  await projectStore.save(project, { mask: input.mask });
+  await projectStore.save(
+    { ...project, status: 'generating', failureReason: undefined },
+    { mask: input.mask },
+  );
   const params = await loadGeneratorParams(project);
   const mask = await loadMask(input);
   const { name, map, renderData } = await generator.run(

@@ -20,7 +20,7 @@ export const useLibraryStore = create<LibraryState>(() => ({
 /** Whether the project is being generated, or is about to be deleted after Cancel. */
 function isTransient(project: MapProject): boolean {
   const { generation } = useGenerationStore.getState();
-  if (generation?.project.id !== project.id) return false;
+  if (project.status !== 'generating' || generation?.project.id !== project.id) return false;
   return generation.status === 'cancelled'
     ? generation.isNewProject
     : isGenerationActive(generation);

@@ -1,5 +1,6 @@
 import type { Scenario } from '../scenario';
 import { CREATE_SCENARIOS } from './create';
+import { EDITING_SCENARIOS } from './editing';
 import { LIBRARY_SCENARIOS } from './library';
 import { SETTINGS_SCENARIOS } from './settings';
 import { INPUT_SCENARIOS } from './input';
@@ -11,4 +12,5 @@ export const SCENARIOS: Scenario[] = [
   ...SETTINGS_SCENARIOS,
   ...INPUT_SCENARIOS,
   ...VIEWER_SCENARIOS,
+  ...EDITING_SCENARIOS,
 ];

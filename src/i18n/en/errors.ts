@@ -11,7 +11,8 @@ export const errors = {
   notABackup: 'This file isn’t a Landfold backup. Choose a file that ends in .landfold.',
   damagedBackup:
     'This backup is incomplete or damaged. Copy the file again, or use another backup.',
-  backupTooLarge: 'This backup is too large. Back up and import the maps one at a time instead.',
+  backupTooLarge:
+    'This backup is too large. One file can hold up to {{maxMapCount, number}} maps and {{maxGigabytes}} GB.',
   notAnImage: 'This file can’t be read as an image. Choose a photo or a screenshot.',
   imageTooLarge: 'This image is too large. Choose a smaller copy or a screenshot of it.',
   cameraUnavailable: 'The camera isn’t available. Pick a photo or draw instead.',

@@ -63,6 +63,8 @@ export const library = {
     keepOpen: 'Keep Landfold open until this finishes.',
     imported_one: 'Imported {{count, number}} map',
     imported_other: 'Imported {{count, number}} maps',
+    incompleteTitle: 'Some maps were left out',
+    incompleteMessage: 'These maps are damaged, so the backup doesn’t include them: {{names}}',
     importFailed: 'Nothing was imported',
     exportFailed: 'The backup wasn’t made',
   },

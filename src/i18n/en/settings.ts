@@ -19,8 +19,10 @@ export const settings = {
     version: 'Version {{version}}',
     privacy:
       'Landfold works fully offline. It has no account, and sends nothing unless you share it.',
-    fonts: 'Font licenses',
-    libraries: 'Library licenses',
+    licenses: 'Licenses',
+    mapFont: 'Map font',
+    libraries: 'Open-source libraries',
+    licensedUnder: 'License: {{license}}',
   },
   crashReport: {
     row: 'Email last crash report',

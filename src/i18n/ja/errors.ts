@@ -17,7 +17,8 @@ export const errors: Translation<typeof english> = {
     'ランドフォールドのバックアップではありません。拡張子が .landfold のファイルを選んでください。',
   damagedBackup:
     'バックアップが不完全か、破損しています。コピーし直すか、別のバックアップをお使いください。',
-  backupTooLarge: 'バックアップが大きすぎます。地図を1枚ずつバックアップして読み込んでください。',
+  backupTooLarge:
+    'バックアップが大きすぎます。1ファイルの上限は地図{{maxMapCount, number}}枚、{{maxGigabytes}} GBです。',
   notAnImage: '画像として読み込めないファイルです。写真かスクリーンショットを選んでください。',
   imageTooLarge: '画像が大きすぎます。縮小した画像かスクリーンショットを選んでください。',
   cameraUnavailable: 'カメラを使用できません。写真を選ぶか、手描きをお試しください。',

@@ -61,6 +61,8 @@ export const library: Translation<typeof english> = {
     importing: '読み込み中',
     keepOpen: '完了するまでアプリを開いたままにしてください。',
     imported_other: '{{count, number}}枚の地図を読み込みました',
+    incompleteTitle: '一部の地図は含まれていません',
+    incompleteMessage: '次の地図は破損しているため、バックアップできませんでした：{{names}}',
     importFailed: '読み込めませんでした',
     exportFailed: 'バックアップに失敗しました',
   },

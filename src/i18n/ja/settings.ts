@@ -22,8 +22,10 @@ export const settings: Translation<typeof english> = {
     version: 'バージョン {{version}}',
     privacy:
       'ランドフォールドはオフラインで動作します。アカウントは不要で、ご自身で共有しない限り何も送信しません。',
-    fonts: 'フォントのライセンス',
-    libraries: 'オープンソースライセンス',
+    licenses: 'ライセンス',
+    mapFont: '地図のフォント',
+    libraries: 'オープンソース',
+    licensedUnder: 'ライセンス：{{license}}',
   },
   crashReport: {
     row: 'クラッシュレポートを送信',

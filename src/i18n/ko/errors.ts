@@ -14,7 +14,8 @@ export const errors: Translation<typeof english> = {
   notABackup: '랜드폴드 백업 파일이 아니에요. 확장자가 .landfold인 파일을 선택해 주세요.',
   damagedBackup:
     '백업 파일이 불완전하거나 손상됐어요. 파일을 다시 복사하거나 다른 백업을 사용해 주세요.',
-  backupTooLarge: '백업이 너무 커요. 지도를 하나씩 백업해서 가져와 주세요.',
+  backupTooLarge:
+    '백업이 너무 커요. 파일 하나에 지도 {{maxMapCount, number}}개, {{maxGigabytes}}GB까지 담을 수 있어요.',
   notAnImage: '이미지로 읽을 수 없는 파일이에요. 사진이나 스크린샷을 선택해 주세요.',
   imageTooLarge: '이미지가 너무 커요. 크기를 줄인 사본이나 스크린샷을 선택해 주세요.',
   cameraUnavailable: '카메라를 사용할 수 없어요. 사진을 고르거나 직접 그려 보세요.',

@@ -61,6 +61,8 @@ export const library: Translation<typeof english> = {
     importing: '가져오는 중',
     keepOpen: '끝날 때까지 앱을 열어 두세요.',
     imported_other: '지도 {{count, number}}개를 가져왔어요',
+    incompleteTitle: '일부 지도가 빠졌어요',
+    incompleteMessage: '다음 지도는 손상되어 백업에 넣지 못했어요: {{names}}',
     importFailed: '백업을 가져오지 못했어요',
     exportFailed: '백업을 만들지 못했어요',
   },

@@ -22,8 +22,10 @@ export const settings: Translation<typeof english> = {
     version: '버전 {{version}}',
     privacy:
       '랜드폴드는 인터넷 없이 작동해요. 계정이 필요 없고, 직접 공유하지 않는 한 아무것도 전송하지 않아요.',
-    fonts: '글꼴 라이선스',
-    libraries: '오픈 소스 라이선스',
+    licenses: '라이선스',
+    mapFont: '지도 글꼴',
+    libraries: '오픈 소스 라이브러리',
+    licensedUnder: '라이선스: {{license}}',
   },
   crashReport: {
     row: '최근 오류 보고서 보내기',

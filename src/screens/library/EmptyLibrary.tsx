@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
 
 import { Button } from '@components/Button';
 import { EmptyState } from '@components/EmptyState';
@@ -10,7 +11,17 @@ export function EmptyLibrary(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <EmptyState icon="map" title={t('library.empty.title')} message={t('library.empty.message')}>
+    <EmptyState
+      illustration={
+        <Image
+          aria-hidden
+          source={require('../../../assets/images/emptyLibrary.png')}
+          style={styles.illustration}
+        />
+      }
+      title={t('library.empty.title')}
+      message={t('library.empty.message')}
+    >
       <Button
         icon="add"
         label={t('library.empty.create')}
@@ -25,3 +36,5 @@ export function EmptyLibrary(): ReactElement {
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ illustration: { width: 216, height: 153 } });

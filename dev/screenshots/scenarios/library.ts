@@ -1,0 +1,58 @@
+import type { Page } from '@playwright/test';
+
+import { createRandomMap } from '../../browser/createMap';
+import { importBackupFile, writeStoredFiles } from '../../browser/library';
+import type { Scenario } from '../scenario';
+
+async function chooseMapAction(page: Page, testId: string): Promise<void> {
+  await page.getByTestId('map-options').first().click();
+  await page.getByTestId(testId).click();
+}
+
+export const LIBRARY_SCENARIOS: Scenario[] = [
+  {
+    name: 'library-empty',
+    async run(page, capture) {
+      await page.getByTestId('import-backup').waitFor();
+      await capture('start');
+      await importBackupFile(page, Buffer.from('This text file is not a backup of any map.'));
+      await page.getByTestId('dialog-cancel').waitFor();
+      await capture('import-error');
+      await writeStoredFiles(page, { 'records/damaged.json': '{' });
+      await page.reload();
+      await page.getByTestId('map-card').click();
+      await capture('damaged-map');
+    },
+  },
+  {
+    name: 'library-maps',
+    async run(page, capture) {
+      for (const seed of [42, 7, 2027]) {
+        await createRandomMap(page, { seed });
+        await page.reload();
+      }
+      await page.getByTestId('map-card').first().waitFor();
+      await capture('grid');
+      await page.getByTestId('map-options').first().click();
+      await capture('actions');
+      await page.getByTestId('rename-map').click();
+      await capture('rename');
+      await page.getByTestId('save-map-name').click();
+      await chooseMapAction(page, 'delete-map');
+      await capture('delete');
+      await page.getByTestId('dialog-cancel').click();
+      await page.getByTestId('library-options').click();
+      await capture('options');
+      await page.getByTestId('back-up-library').click();
+      await capture('backup');
+      await page.getByTestId('sheet-close').click();
+      await chooseMapAction(page, 'duplicate-map');
+      await page.getByRole('status').waitFor();
+      await capture('duplicated');
+      await page.getByTestId('library-search').click();
+      await page.getByTestId('library-query').fill('Atlantis');
+      await page.getByRole('status').waitFor({ state: 'hidden' });
+      await capture('no-results');
+    },
+  },
+];

@@ -1,0 +1,28 @@
+import { causeRenderError } from '../../browser/library';
+import type { Scenario } from '../scenario';
+
+export const SETTINGS_SCENARIOS: Scenario[] = [
+  {
+    name: 'settings',
+    query: 'mail=noAccount',
+    async run(page, capture) {
+      await causeRenderError(page);
+      await page.getByTestId('restart-app').waitFor();
+      await capture('recovery');
+      await page.reload();
+      await page.getByTestId('tab-Settings').click();
+      await capture('top');
+      await page.getByTestId('about').scrollIntoViewIfNeeded();
+      await capture('bottom');
+      await page.getByTestId('crash-report').click();
+      await page.getByTestId('email-report').click();
+      await capture('crash-report');
+      await page.getByTestId('back').click();
+      await page.getByTestId('about').click();
+      await capture('about');
+      await page.getByTestId('library-licenses').click();
+      await page.getByTestId('library-license').first().click();
+      await capture('license');
+    },
+  },
+];

@@ -1,0 +1,31 @@
+import { blend, wcagContrast } from 'culori';
+
+import { DARK_THEME, getTint, LIGHT_THEME } from './tokens';
+
+const MIN_TEXT_CONTRAST = 4.5;
+const TONES = ['primary', 'success', 'warning', 'danger', 'violet', 'textMuted'];
+
+describe.each([
+  ['light', LIGHT_THEME.colors],
+  ['dark', DARK_THEME.colors],
+])('the %s theme', (_name, colors) => {
+  test.each(['background', 'surface', 'surfaceRaised'])('every tone is legible on %s', (ground) => {
+    const faintTones = TONES.filter(
+      (tone) => wcagContrast(colors[tone], colors[ground]) < MIN_TEXT_CONTRAST,
+    );
+    expect(faintTones).toEqual([]);
+  });
+
+  test.each(TONES)('a %s badge is legible on a card', (tone) => {
+    const ground = blend([colors.surface, getTint(colors[tone])]);
+    expect(wcagContrast(colors[tone], ground)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+
+  test.each([
+    ['onPrimary', 'primary'],
+    ['onPrimary', 'danger'],
+    ['textMuted', 'surfaceSunken'],
+  ])('%s is legible on %s', (text, ground) => {
+    expect(wcagContrast(colors[text], colors[ground])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  });
+});
