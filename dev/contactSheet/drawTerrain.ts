@@ -1,8 +1,13 @@
 import { clamp } from 'es-toolkit';
 import sharp from 'sharp';
 
-import { createOpaquePixels, writePixel } from '@generation/frames/colors';
-import { getElevationColor, getSeaColor, WATER_COLOR } from '@generation/frames/reliefFrame';
+import { packPixel } from '@generation/frames/colors';
+import {
+  getElevationColor,
+  getHillshade,
+  getSeaPixel,
+  WATER_COLOR,
+} from '@generation/frames/reliefFrame';
 import { ROCK_PROPERTIES } from '@generation/geology/rocks';
 import type { PhysicalWorld } from '@generation/types';
 import { getCellIndex, type Point } from '@model/geometry';
@@ -26,9 +31,7 @@ const BIOME_COLORS: Record<number, number> = {
   [BIOME.marsh]: 0x74a58e,
   [BIOME.saltFlat]: 0xf1ebdd,
 };
-/** The rise across a cell's diagonal neighbours that gives half of the strongest shade. */
-const HALF_SHADE_RISE_M = 450;
-const SHADE_STRENGTH = 0.7;
+
 /** Line width in cells for each root of a cubic metre per second, on a 1 km grid. */
 const RIVER_WIDTH_FACTOR = 0.14;
 
@@ -45,17 +48,15 @@ export function drawTerrain(
     elevation: (index: number) => getElevationColor(elevation[index]),
     rock: (index: number) => ROCK_PROPERTIES[rockType[index]].frameColor,
   }[colorLayer];
-  const pixels = createOpaquePixels(width * height);
-  elevation.forEach((cellElevation, index) => {
+  const pixels = Int32Array.from(elevation, (cellElevation, index) => {
+    if (cellElevation <= 0) return getSeaPixel(cellElevation);
+    if (biome[index] === BIOME.lake) return packPixel(WATER_COLOR);
     const getHeight = (offset: number): number =>
       Math.max(0, elevation[index + offset] ?? cellElevation);
-    const rise = getHeight(1) + getHeight(width) - getHeight(-1) - getHeight(-width);
-    const brightness = 1 + (SHADE_STRENGTH * rise) / (HALF_SHADE_RISE_M + Math.abs(rise));
-    if (cellElevation <= 0) writePixel(pixels, index, getSeaColor(cellElevation), 1);
-    else if (biome[index] === BIOME.lake) writePixel(pixels, index, WATER_COLOR, 1);
-    else writePixel(pixels, index, getLandColor(index), brightness);
+    const riseM = getHeight(1) + getHeight(width) - getHeight(-1) - getHeight(-width);
+    return packPixel(getLandColor(index), getHillshade(riseM));
   });
-  return sharp(pixels, { raw: { width, height, channels: 4 } })
+  return sharp(new Uint8Array(pixels.buffer), { raw: { width, height, channels: 4 } })
     .resize(width * zoom)
     .composite([{ input: Buffer.from(drawRiverSvg(world, zoom)) }])
     .png({ compressionLevel: 1 })

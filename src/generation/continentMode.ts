@@ -34,7 +34,7 @@ export function createContinentSetup({ width, height }: GridSize, params: GenPar
     (LATITUDE_EXAGGERATION * height * grid.kmPerCell) / KM_PER_DEGREE / landformScale;
   return {
     grid,
-    coarseGrid: scaleGrid(grid, Math.min(1 / 2, COARSE_GRID_WIDTH / width)),
+    coarseGrid: scaleGrid(grid, Math.min(1 / 4, COARSE_GRID_WIDTH / width)),
     landformScale,
     getClimateBand: (yShare) => ({
       latitudeDeg: centerLatitudeDeg + (0.5 - yShare) * latitudeSpanDeg,

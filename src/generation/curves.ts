@@ -1,7 +1,8 @@
-import type { GridSize, Point } from '@model/geometry';
+import { getCellIndex, type GridSize, type Point } from '@model/geometry';
 import { cos, sin } from '@model/portableMath';
 
 import type { Random } from './random';
+import type { ModeSetup } from './types';
 
 /** Share of its curvature that a curve keeps from one step to the next. */
 const CURVATURE_MEMORY = 0.8;
@@ -32,6 +33,12 @@ export function createRandomCurve(random: Random, options: CurveOptions): Point[
 
 export function getCellCenter({ width }: GridSize, cellIndex: number): Point {
   return [(cellIndex % width) + 0.5, Math.floor(cellIndex / width) + 0.5];
+}
+
+/** The cell of the coarse grid that holds a cell of the full grid. */
+export function getCoarseIndex({ grid, coarseGrid }: ModeSetup, cellIndex: number): number {
+  const [x, y] = scalePoint(getCellCenter(grid, cellIndex), coarseGrid.width / grid.width);
+  return getCellIndex(coarseGrid, x, y);
 }
 
 export function scalePoint(point: Point, factor: number): Point {

@@ -124,7 +124,7 @@ export interface Constraints {
 /** What a mode supplies to the stages that all modes share. */
 export interface ModeSetup {
   grid: MapGrid;
-  /** `grid` reduced by a power of two. The first four stages run on it. */
+  /** `grid` reduced by 4 or a higher power of two. The first four stages run on it. */
   coarseGrid: MapGrid;
   /** Multiplies the width of ranges, shelves and rain shadows. It is 1 on a medium map. */
   landformScale: number;

@@ -1,7 +1,8 @@
 import { resizeField, scaleGrid } from '@grid/resample';
+import { MIN_SEA_LEVEL } from '@model/limits';
 import { BIOME } from '@model/terrain';
 
-import type { Climate, ModeSetup, Surface } from '../types';
+import type { Climate, StageContext, Surface } from '../types';
 
 const LAPSE_RATE_C_PER_M = 0.0055;
 /** Cold ground above this elevation is alpine, not tundra. */
@@ -44,24 +45,30 @@ function getClimateBiome(temperatureC: number, rainMm: number, elevationM: numbe
 
 /** The `biome` layer. The shelf gets the biome that it would have as land. */
 export function classifyBiomes(
-  { grid, coarseGrid }: ModeSetup,
+  { grid, coarseGrid, throwIfCancelled }: StageContext,
   climate: Climate,
   surface: Surface,
 ): Uint8Array {
-  const { width } = grid;
+  const { width, height } = grid;
   const { elevation, rainfall } = surface;
-  const { order } = surface.drainage;
+
   const temperature = resizeField(coarseGrid, climate.temperature, scaleGrid(grid, 1 / 2));
   const biome = new Uint8Array(elevation.length).fill(BIOME.deepSea);
-  for (let position = order.length - 1; position >= 0; position--) {
-    const index = order[position];
-    const height = elevation[index];
-    const halfIndex = ((index / width) >> 1) * (width >> 1) + ((index % width) >> 1);
-    biome[index] = getClimateBiome(
-      temperature[halfIndex] - LAPSE_RATE_C_PER_M * height,
-      rainfall[index],
-      height,
-    );
+  for (let row = 0; row < height; row++) {
+    const rowStart = row * width;
+    const halfRowStart = (row >> 1) * (width >> 1);
+    for (let column = 0; column < width; column++) {
+      const elevationM = elevation[rowStart + column];
+      if (elevationM <= MIN_SEA_LEVEL) continue;
+      const temperatureC =
+        temperature[halfRowStart + (column >> 1)] - LAPSE_RATE_C_PER_M * elevationM;
+      biome[rowStart + column] = getClimateBiome(
+        temperatureC,
+        rainfall[rowStart + column],
+        elevationM,
+      );
+    }
+    throwIfCancelled();
   }
   for (const index of surface.alluviumCellIndices) {
     const isWaterlogged =

@@ -43,11 +43,7 @@ export function collidePlates(
   if (paintedMountains) addPaintedMountains(landforms, paintedMountains, massifFactor);
   context.reportProgress(1 / 2);
 
-  const surface = composeSurface(
-    context,
-    { ...landforms, random: createRandom(seed, 'surface') },
-    plateState.crust,
-  );
+  const surface = composeSurface(context, landforms.fields, plateState.crust);
   context.reportProgress(1, drawReliefFrame(coarseGrid, surface.elevation));
   const plateBoundaries = segments.map(({ kind, points }) => ({
     kind,

@@ -19,8 +19,8 @@ const LANDFORM_KINDS = [
 type LandformKind = (typeof LANDFORM_KINDS)[number];
 
 /** Bounds of the size of a volcanic island, its submarine slopes included. */
-const MIN_VOLCANO = { radiusKm: 26, heightM: 900 };
-const MAX_VOLCANO = { radiusKm: 58, heightM: 1900 };
+const MIN_VOLCANO = { radiusKm: 26, heightM: 1000 };
+const MAX_VOLCANO = { radiusKm: 62, heightM: 1600 };
 const VOLCANO_SCATTER_KM = 16;
 const VOLCANO_CHANCE = 0.8;
 

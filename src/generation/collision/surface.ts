@@ -1,91 +1,103 @@
 import { evaluateCurve, smoothStep, type Curve } from '../interpolation';
 import { createFractalNoise } from '../noise';
-import { TECTONIC_SETTING, type ModeSetup, type Tectonics } from '../types';
+import { createRandom } from '../random';
+import { TECTONIC_SETTING, type StageContext, type Tectonics } from '../types';
 import type { Landforms } from './landforms';
+import { classifySetting } from './setting';
 
 /** Isostasy: metres of elevation by buoyancy, from the abyss over slope and shelf to the interior. */
 const ELEVATION_BY_CRUST: Curve = [
   [-1, -4300],
   [-0.5, -3000],
-  [-0.24, -600],
-  [-0.14, -150],
+  [-0.26, -1300],
+  [-0.15, -170],
   [0, 0],
-  [0.08, 110],
-  [0.3, 220],
-  [1, 420],
+  [0.05, 150],
+  [0.3, 290],
+  [1, 440],
 ];
+/** Buoyancy at the foot of the continental slope, at the edge of the shelf, and behind the coast. */
+const ABYSS_CRUST = -0.45;
+const SHELF_EDGE_CRUST = -0.19;
+const INLAND_CRUST = 0.08;
 
+/** Local noise shapes bays and single summits; regional noise shapes uplands and cratons. */
+const LOCAL_NOISE = { wavelengthCells: 8, persistence: 0.66 };
+const REGIONAL_NOISE = { wavelengthCells: 16, persistence: 0.55 };
+const CRUST_DEVIATION = 0.045;
+/** Relative deviation of the height of every landform. */
+const HEIGHT_DEVIATION = 0.2;
+/** The root of a range of this height lifts even the deep sea floor above the surface. */
+const EMERGENT_RANGE_HEIGHT_M = 1300;
+
+/** Uplands grow to their full height between these values of the regional noise. */
+const UPLAND_START = 0.4;
+const UPLAND_END = 1.8;
+const UPLAND_HEIGHT_M = 220;
+/** A plateau's escarpment rises between these values of its field. */
+const ESCARPMENT_FOOT_M = 300;
+const ESCARPMENT_TOP_M = 400;
+const PLATEAU_HEIGHT_M = 1000;
+/** A rift of this depth has swallowed all hills and plateaus. */
+const RIFT_FLOOR_DEPTH_M = 600;
+const PLAIN_UPLIFT_M = 35;
+
+/** Combines the crust and the landforms into the surface that erosion starts from. */
 export function composeSurface(
-  { constrainCrust }: ModeSetup,
-  { grid, random, fields }: Landforms,
-  crust: Float32Array,
+  { coarseGrid, constrainCrust, request, throwIfCancelled }: StageContext,
+  fields: Landforms['fields'],
+  plateCrust: Float32Array,
 ): Omit<Tectonics, 'plateBoundaries'> {
-  const {
-    massif,
-    foldBelt,
-    arc,
-    volcano,
-    oldOrogen,
-    foothills,
-    plateau,
-    rift,
-    trench,
-    oceanRidge,
-  } = fields;
-  const cellCount = crust.length;
-  const localNoise = createFractalNoise(grid, random, { wavelengthCells: 8, persistence: 0.62 });
-  const regionalNoise = createFractalNoise(grid, random, { wavelengthCells: 32, persistence: 0.6 });
-  const elevation = new Float32Array(cellCount);
-  const uplift = new Float32Array(cellCount);
-  const setting = new Uint8Array(cellCount);
-  const thickened = crust.map((value, index) => {
-    const local = localNoise[index];
-    const root = smoothStep(
-      0,
-      1300,
-      Math.max(foldBelt[index] + massif[index], arc[index], volcano[index]) * (1 + 0.25 * local),
-    );
-    const bare = value + 0.045 * local;
-    return bare < 0.1 ? bare + (0.07 + 0.04 * local - bare) * root : bare;
+  const random = createRandom(request.params.seed, 'surface');
+  const localNoise = createFractalNoise(coarseGrid, random, LOCAL_NOISE);
+  throwIfCancelled();
+  const regionalNoise = createFractalNoise(coarseGrid, random, REGIONAL_NOISE);
+  throwIfCancelled();
+  const rangeHeights = combineRanges(fields, localNoise);
+  const crust = plateCrust.map((buoyancy, index) => {
+    const rootShare =
+      buoyancy < INLAND_CRUST ? smoothStep(0, EMERGENT_RANGE_HEIGHT_M, rangeHeights[index]) : 0;
+    return buoyancy + rootShare * (INLAND_CRUST - buoyancy) + CRUST_DEVIATION * localNoise[index];
   });
-  constrainCrust?.(grid, thickened);
-  for (let index = 0; index < cellCount; index++) {
-    const local = localNoise[index];
-    const regional = regionalNoise[index];
-    const young =
-      Math.max(foldBelt[index] + massif[index], arc[index], 0.5 * volcano[index]) *
-      (1 + 0.2 * local);
-    const hills =
-      Math.max(foothills[index], oldOrogen[index], 220 * smoothStep(0.4, 1.8, regional)) *
-      (1 + 0.25 * local);
-    const buoyancy = thickened[index];
-    const inland = smoothStep(0, 0.1, buoyancy);
-    const floor = 1 - 0.85 * smoothStep(100, 500, rift[index]);
-    const table = smoothStep(300, 420, plateau[index] * (1 + 0.2 * regional + 0.1 * local));
-    const deep = smoothStep(-0.2, -0.5, buoyancy);
-    elevation[index] =
-      evaluateCurve(ELEVATION_BY_CRUST, buoyancy) +
-      inland * (young + floor * (hills + 900 * table)) +
-      deep * (oceanRidge[index] - trench[index]) * (1 + 0.2 * local);
-    uplift[index] = 28 + young + floor * hills * (1 - 0.6 * table);
-    setting[index] =
-      buoyancy < -0.2
-        ? TECTONIC_SETTING.oceanFloor
-        : arc[index] + volcano[index] > 400
-          ? TECTONIC_SETTING.volcanicArc
-          : young > 1200
-            ? TECTONIC_SETTING.collisionZone
-            : young > 300
-              ? TECTONIC_SETTING.foldBelt
-              : rift[index] > 200
-                ? TECTONIC_SETTING.rift
-                : table > 0.5
-                  ? TECTONIC_SETTING.plateau
-                  : oldOrogen[index] > 200
-                    ? TECTONIC_SETTING.oldOrogen
-                    : regional > 0.4
-                      ? TECTONIC_SETTING.craton
-                      : TECTONIC_SETTING.platform;
-  }
+  constrainCrust?.(coarseGrid, crust);
+  throwIfCancelled();
+
+  const uplift = new Float32Array(crust.length).fill(PLAIN_UPLIFT_M);
+  const setting = new Uint8Array(crust.length).fill(TECTONIC_SETTING.oceanFloor);
+  const elevation = crust.map((buoyancy, index) => {
+    const baseM = evaluateCurve(ELEVATION_BY_CRUST, buoyancy);
+    const variation = 1 + HEIGHT_DEVIATION * localNoise[index];
+    if (buoyancy < SHELF_EDGE_CRUST) {
+      const seaFloorM = variation * (fields.oceanRidge[index] - fields.trench[index]);
+      return baseM + smoothStep(SHELF_EDGE_CRUST, ABYSS_CRUST, buoyancy) * seaFloorM;
+    }
+    const unriftedShare = smoothStep(RIFT_FLOOR_DEPTH_M, 0, fields.rift[index]);
+    const plateauShare = smoothStep(
+      ESCARPMENT_FOOT_M,
+      ESCARPMENT_TOP_M,
+      variation * fields.plateau[index],
+    );
+    const uplandM = UPLAND_HEIGHT_M * smoothStep(UPLAND_START, UPLAND_END, regionalNoise[index]);
+    const hillsM = variation * Math.max(fields.foothills[index], fields.oldOrogen[index], uplandM);
+    const reliefM = rangeHeights[index] + (unriftedShare * hillsM) / (1 + plateauShare);
+    uplift[index] += reliefM;
+    setting[index] = classifySetting(fields, index, rangeHeights[index], regionalNoise[index]);
+    return (
+      baseM +
+      smoothStep(0, INLAND_CRUST, buoyancy) *
+        (reliefM + unriftedShare * plateauShare * PLATEAU_HEIGHT_M)
+    );
+  });
   return { elevation, uplift, setting };
+}
+
+function combineRanges(
+  { massif, foldBelt, arc, volcano }: Landforms['fields'],
+  localNoise: Float32Array,
+): Float32Array {
+  return localNoise.map(
+    (noise, index) =>
+      Math.max(massif[index] + foldBelt[index], arc[index], volcano[index]) *
+      (1 + HEIGHT_DEVIATION * noise),
+  );
 }

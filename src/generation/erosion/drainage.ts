@@ -1,15 +1,16 @@
 import { createNeighborOffsets, NEIGHBOR_COUNT } from '@grid/neighbors';
 import { isWrapped, type MapGrid } from '@model/geometry';
-import { MIN_SEA_LEVEL } from '@model/limits';
 
 import { NOISE_TABLE_LENGTH } from '../noise';
+import { POLL_INTERVAL_MASK } from '../polling';
 import { NO_RECEIVER, type Drainage } from '../types';
 import type { Level } from './level';
 
 /** No terrain reaches this elevation. Bucket 0 lies here, and lower cells have higher buckets. */
-const CEILING_M = 10_000;
-/** A filled depression slopes by about this many buckets per cell, which sets the queue's order. */
-const FILL_STEP_BUCKETS = 4;
+const CEILING_M = 12_000;
+/** A filled cell lies between these numbers of buckets above the last, so that water wanders. */
+const MIN_FILL_BUCKETS = 0.3;
+const RANDOM_FILL_BUCKETS = 4;
 const END_OF_BUCKET = -1;
 
 const UNVISITED = 0;
@@ -29,7 +30,7 @@ interface Flood extends Drainage {
 }
 
 /**
- * Drains every cell above `MIN_SEA_LEVEL` to the deep sea, an enclosed sea, a fixed cell or the
+ * Drains every cell above `level.floorM` to the deep sea, an enclosed sea, a fixed cell or the
  * edge of the grid. Depressions in `level.elevation` are filled, as sediment would fill them.
  */
 export function routeDrainage(level: Level, throwIfCancelled: () => void): Drainage {
@@ -40,22 +41,17 @@ export function routeDrainage(level: Level, throwIfCancelled: () => void): Drain
     receivers: new Int32Array(elevation.length).fill(NO_RECEIVER),
     order: new Int32Array(elevation.length),
     orderLength: 0,
-    bucketHeads: new Int32Array(getBucket(level, MIN_SEA_LEVEL) + 1).fill(END_OF_BUCKET),
+    bucketHeads: new Int32Array(getBucket(level, level.floorM) + 1).fill(END_OF_BUCKET),
     nextInBucket: new Int32Array(elevation.length),
   };
-  const { shelfIndices, shelfEdgeIndices } = scanSea(
-    level.grid,
-    elevation,
-    flood.states,
-    throwIfCancelled,
-  );
+  const { shelfIndices, shelfEdgeIndices } = scanSea(level, flood.states, throwIfCancelled);
   level.fixedCellIndices.forEach((index) => addOutlet(flood, index, SINK));
   [...shelfEdgeIndices, ...getEdgeIndices(level.grid)].forEach((index) =>
     addOutlet(flood, index, QUEUED),
   );
 
   const shoreBucket = getBucket(level, 0);
-  drainBuckets(flood, getBucket(level, MIN_SEA_LEVEL), shoreBucket, throwIfCancelled);
+  drainBuckets(flood, getBucket(level, level.floorM), shoreBucket, throwIfCancelled);
   const enclosedIndices = shelfIndices
     .filter(
       (index) =>
@@ -95,8 +91,7 @@ function getEdgeIndices(grid: MapGrid): number[] {
 
 /** Marks the deep sea as drained, and lists the shelf and the cells that border the deep sea. */
 function scanSea(
-  { width, height }: MapGrid,
-  elevation: Float32Array,
+  { grid: { width, height }, elevation, floorM }: Level,
   states: Uint8Array,
   throwIfCancelled: () => void,
 ): { shelfIndices: number[]; shelfEdgeIndices: number[] } {
@@ -105,11 +100,11 @@ function scanSea(
   for (let row = 0; row < height; row++) {
     const rowEnd = (row + 1) * width;
     const northOffset = row > 0 ? -width : 0;
-    let westState = elevation[row * width] <= MIN_SEA_LEVEL ? DRAINED : UNVISITED;
+    let westState = elevation[row * width] <= floorM ? DRAINED : UNVISITED;
     for (let index = row * width; index < rowEnd; index++) {
       const cellElevation = elevation[index];
       let state = UNVISITED;
-      if (cellElevation <= MIN_SEA_LEVEL) state = states[index] = DRAINED;
+      if (cellElevation <= floorM) state = states[index] = DRAINED;
       else if (cellElevation <= 0) shelfIndices.push(index);
       if (state !== westState) shelfEdgeIndices.push(state === DRAINED ? index - 1 : index);
       if (state !== states[index + northOffset]) {
@@ -117,7 +112,7 @@ function scanSea(
       }
       westState = state;
     }
-    if (row % 256 === 0) throwIfCancelled();
+    throwIfCancelled();
   }
   return { shelfIndices, shelfEdgeIndices };
 }
@@ -155,7 +150,8 @@ function drainBuckets(
         } else if (state === UNVISITED) {
           if (elevation[neighbor] <= height) {
             const noise = noiseTable[neighbor % NOISE_TABLE_LENGTH];
-            const filled = height + (FILL_STEP_BUCKETS * noise * noise + 0.3) / bucketsPerM;
+            const filled =
+              height + (MIN_FILL_BUCKETS + RANDOM_FILL_BUCKETS * noise * noise) / bucketsPerM;
             elevation[neighbor] = height <= 0 && filled > 0 ? height : filled;
           }
           const neighborBucket = ((CEILING_M - elevation[neighbor]) * bucketsPerM) | 0;
@@ -167,7 +163,7 @@ function drainBuckets(
       if (states[index] !== SINK) receivers[index] = receiver;
       states[index] = DRAINED;
       order[orderLength++] = index;
-      if (orderLength % 65536 === 0) throwIfCancelled();
+      if ((orderLength & POLL_INTERVAL_MASK) === 0) throwIfCancelled();
     }
   }
   flood.orderLength = orderLength;

@@ -1,40 +1,47 @@
 import { drawReliefFrame } from '../frames/reliefFrame';
-import { ROCK_PROPERTIES } from '../geology/rocks';
 import { createRandom, type Random } from '../random';
 import type { CoarseWorld, StageContext, Surface } from '../types';
 import { findMouthIndices, removeIslets } from './coast';
 import { carveDistributaries, depositDeltas, getDeltaCellIndices, type Delta } from './deltas';
-import { accumulateDischarge } from './discharge';
-import { routeDrainage } from './drainage';
 import { drownValleys } from './inlets';
+import { runIteration } from './iteration';
 import { formLakes } from './lakes';
-import { createLevel, type Flow, type Level } from './level';
-import { applyRebound, getMeanHeights } from './rebound';
+import type { Level } from './level';
+import { cutMainValleys } from './mainValleys';
 import { refineLevel } from './refine';
-import { erodeLevel } from './streamPower';
 
-/** Iterations on the coarse grid that rebound follows. They decide where the main valleys run. */
-const REBOUND_ITERATION_COUNT = 4;
-/** The share of the stage's time that has passed after those iterations. */
-const REBOUND_PROGRESS = 0.15;
+/** Valleys drown on the level with this cell size, so that inlets are a few cells wide. */
+const INLET_CELL_SIZE = 4;
+/** Shares of the stage's time that have passed before and after the last doubling. */
+const HALF_GRID_PROGRESS = 0.35;
+const FULL_GRID_PROGRESS = 0.5;
 
 /** The Erosion stage: cuts valleys on the coarse grid, then doubles it up to the full grid. */
 export function erodeTerrain(context: StageContext, coarseWorld: CoarseWorld): Surface {
   const random = createRandom(context.request.params.seed, 'erosion');
   const { level, deltas, alluviumCellIndices } = erodeCoarseLevels(context, coarseWorld, random);
+  context.reportProgress(FULL_GRID_PROGRESS);
   const flow = runIteration(context, level);
+  const lakeBasins = formLakes(context, coarseWorld, level, flow, random);
   const distributaries = deltas.flatMap((delta) => carveDistributaries(level, flow, delta, random));
   return {
     elevation: level.elevation,
     rainfall: level.rainfall,
     discharge: flow.discharge,
     drainage: { receivers: flow.receivers, order: flow.order },
-    lakeBasins: formLakes(context, coarseWorld, level, flow, random),
-    distributaries,
+    lakeBasins,
+    // A later branch may have cut below an earlier one that it crosses.
+    distributaries: distributaries.filter((course) => isDescending(level.elevation, course)),
     alluviumCellIndices: alluviumCellIndices.concat(
       deltas.flatMap((delta) => getDeltaCellIndices(level, delta)),
     ),
   };
+}
+
+function isDescending(elevation: Float32Array, course: number[]): boolean {
+  return course
+    .slice(1)
+    .every((index, position) => elevation[index] <= elevation[course[position]]);
 }
 
 /** Returns the full grid, before its one iteration. */
@@ -45,52 +52,18 @@ function erodeCoarseLevels(
 ): { level: Level; deltas: Delta[]; alluviumCellIndices: number[] } {
   let level = cutMainValleys(context, coarseWorld, random);
   let flow = runIteration(context, level);
-  while (level.cellSize > 2) {
+  while (level.cellSize > INLET_CELL_SIZE) {
     level = refineLevel(context, level, flow, random).level;
+    runIteration(context, level);
     flow = runIteration(context, level);
-    if (level.cellSize > 2) flow = runIteration(context, level);
   }
-  const isCoastFree = !context.hasFixedCoast;
-  if (isCoastFree) drownValleys(level, findMouthIndices(level, flow), random);
+  if (!context.hasFixedCoast) drownValleys(level, findMouthIndices(level, flow), random);
+
+  level = refineLevel(context, level, flow, random).level;
   flow = runIteration(context, level);
-  const mouthIndices = isCoastFree ? findMouthIndices(level, flow) : [];
+  const mouthIndices = context.hasFixedCoast ? [] : findMouthIndices(level, flow);
   const deltas = depositDeltas(level, flow, mouthIndices);
   removeIslets(level, mouthIndices);
-  context.reportProgress(1 / 2, drawReliefFrame(level.grid, level.elevation));
+  context.reportProgress(HALF_GRID_PROGRESS, drawReliefFrame(level.grid, level.elevation));
   return { ...refineLevel(context, level, flow, random), deltas };
-}
-
-function cutMainValleys(
-  context: StageContext,
-  { tectonics, geology, climate }: CoarseWorld,
-  random: Random,
-): Level {
-  const grid = context.coarseGrid;
-  const elevation = tectonics.elevation.slice();
-  const steepness = tectonics.uplift.map(
-    (uplift, index) => uplift / ROCK_PROPERTIES[geology.rockType[index]].erodibility,
-  );
-  const level = createLevel(
-    context,
-    { grid, elevation, steepness, rainfall: climate.rainfall },
-    random,
-  );
-  const targetHeights = getMeanHeights(grid, elevation);
-  for (let iteration = 1; iteration <= REBOUND_ITERATION_COUNT; iteration++) {
-    runIteration(context, level);
-    applyRebound(grid, elevation, targetHeights);
-    context.reportProgress(
-      (REBOUND_PROGRESS * iteration) / REBOUND_ITERATION_COUNT,
-      drawReliefFrame(grid, elevation),
-    );
-  }
-  return level;
-}
-
-function runIteration({ constraints, throwIfCancelled }: StageContext, level: Level): Flow {
-  constraints?.constrainElevation(level.grid, level.elevation);
-  const drainage = routeDrainage(level, throwIfCancelled);
-  const flow = { ...drainage, discharge: accumulateDischarge(level, drainage, throwIfCancelled) };
-  erodeLevel(level, flow, throwIfCancelled);
-  return flow;
 }

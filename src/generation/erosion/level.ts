@@ -3,12 +3,16 @@ import { range } from 'es-toolkit';
 import { NEIGHBOR_COUNT, ORTHOGONAL_NEIGHBOR_COUNT } from '@grid/neighbors';
 import type { MapGrid } from '@model/geometry';
 
+import { MIN_SEA_LEVEL } from '@model/limits';
+
 import { createNoiseTable } from '../noise';
 import type { Random } from '../random';
 import type { Drainage, ModeSetup } from '../types';
 
 /** The lowest that erosion and deposition leave land. */
 export const MIN_LAND_ELEVATION_M = 0.5;
+/** By cell size, how far down the shelf a level needs its rivers. Coarser levels stop at the coast. */
+const SHELF_FLOORS_M: Partial<Record<number, number>> = { 1: MIN_SEA_LEVEL, 2: -120 };
 /** Resolution of the flood's queue on the full grid. */
 const BUCKETS_PER_M = 8;
 /** Unless the coast is fixed, an enclosed sea shallower than this silts up. */
@@ -16,7 +20,7 @@ const MIN_ENCLOSED_SEA_DEPTH_M = 70;
 /** A prime, so that the weights repeat along no grid axis. */
 const WEIGHT_SET_COUNT = 509;
 /** Relative jitter of slopes. Without it, valleys follow the eight grid directions. */
-const SLOPE_JITTER = 0.45;
+const SLOPE_JITTER = 0.3;
 
 export interface LevelFields {
   grid: MapGrid;
@@ -31,6 +35,8 @@ export interface Level extends LevelFields {
   /** Width of a cell, in cells of the full grid. */
   cellSize: number;
   fixedCellIndices: number[];
+  /** Water is routed over the cells above this elevation. */
+  floorM: number;
   minEnclosedSeaDepthM: number;
   bucketsPerM: number;
   noiseTable: Float32Array;
@@ -56,6 +62,7 @@ export function createLevel(
     ...fields,
     cellSize,
     fixedCellIndices: constraints?.getFixedCellIndices?.(fields.grid) ?? [],
+    floorM: SHELF_FLOORS_M[cellSize] ?? 0,
     minEnclosedSeaDepthM: hasFixedCoast ? 0 : MIN_ENCLOSED_SEA_DEPTH_M,
     bucketsPerM: BUCKETS_PER_M / cellSize,
     noiseTable: createNoiseTable(random),

@@ -1,37 +1,41 @@
 import { blurField } from '@grid/blur';
-import { doubleField, halveField, scaleGrid } from '@grid/resample';
+import { resizeField, scaleGrid } from '@grid/resample';
 import type { MapGrid } from '@model/geometry';
 
-/** The crust responds to the load within about twice this many cells of the halved grid. */
-const FLEXURE_RADIUS_CELLS = 1;
+/** The crust responds to the mean load on blocks this many cells wide, and on their neighbours. */
+const BLOCK_WIDTH_CELLS = 4;
 /** Added to both mean heights, so that their ratio is stable on low ground. */
 const RATIO_DAMPING_M = 30;
-
-/** The regional mean height of the land, on the halved grid. */
-export function getMeanHeights(grid: MapGrid, elevation: Float32Array): Float32Array {
-  const landHeights = halveField(
-    grid,
-    elevation.map((height) => (height > 0 ? height : 0)),
-  );
-  return blurField(scaleGrid(grid, 1 / 2), landHeights, FLEXURE_RADIUS_CELLS);
-}
+/** Rock spreads under its own weight above the first height, and never reaches the second. */
+const SPREADING_ELEVATION_M = 3500;
+const MAX_ELEVATION_M = 8000;
 
 /**
- * Isostatic rebound: scales the land back to `targetHeights` (from `getMeanHeights`), so that the
- * peaks rise as the valleys deepen, and erosion keeps the broad shape that tectonics gave.
+ * Isostatic rebound: scales the eroded land until its regional mean is that of `targetElevation`,
+ * so that erosion keeps the broad shape that tectonics gave.
  */
 export function applyRebound(
   grid: MapGrid,
   elevation: Float32Array,
-  targetHeights: Float32Array,
+  targetElevation: Float32Array,
 ): void {
-  const ratios = doubleField(
-    scaleGrid(grid, 1 / 2),
-    getMeanHeights(grid, elevation).map(
-      (height, index) => (targetHeights[index] + RATIO_DAMPING_M) / (height + RATIO_DAMPING_M),
-    ),
+  const blockGrid = scaleGrid(grid, 1 / BLOCK_WIDTH_CELLS);
+  const [meanHeights, targetHeights] = [elevation, targetElevation].map((field) => {
+    const landHeights = field.map((height) => (height > 0 ? height : 0));
+    return blurField(blockGrid, resizeField(grid, landHeights, blockGrid), 1);
+  });
+  const blockRatios = meanHeights.map(
+    (height, index) => (targetHeights[index] + RATIO_DAMPING_M) / (height + RATIO_DAMPING_M),
   );
-  for (let index = elevation.length - 1; index >= 0; index--) {
-    if (elevation[index] > 0) elevation[index] *= ratios[index];
-  }
+  resizeField(blockGrid, blockRatios, grid).forEach((ratio, index) => {
+    if (elevation[index] > 0) elevation[index] = limitHeight(elevation[index] * ratio);
+  });
+}
+
+function limitHeight(heightM: number): number {
+  const excessM = heightM - SPREADING_ELEVATION_M;
+  if (excessM <= 0) return heightM;
+  return (
+    SPREADING_ELEVATION_M + excessM / (1 + excessM / (MAX_ELEVATION_M - SPREADING_ELEVATION_M))
+  );
 }

@@ -9,7 +9,8 @@ import { depositFloodPlains, findReaches } from './floodPlains';
 import { createLevel, type Flow, type Level } from './level';
 
 /** Noise as a share of the local slope: it shifts contours sideways and leaves flats smooth. */
-const ROUGHNESS = 0.5;
+const ROUGHNESS = 0.18;
+const SHORE_ROUGHNESS = 0.55;
 
 /** Doubles the resolution. The last doubling also lays the flood plains of the large rivers. */
 export function refineLevel(
@@ -51,8 +52,9 @@ function addRoughness(
       const slopeX = (elevation[index + 1] - elevation[index - 1]) / 2;
       const slopeY = (elevation[index + width] - elevation[index - width]) / 2;
       const slope = Math.sqrt(slopeX * slopeX + slopeY * slopeY);
-      if (isShoreKept && elevation[index] < slope) continue;
-      const amplitude = ROUGHNESS * slope;
+      const isShore = elevation[index] < slope;
+      if (isShore && isShoreKept) continue;
+      const amplitude = (isShore ? SHORE_ROUGHNESS : ROUGHNESS) * slope;
       const top = 4 * row * width + 2 * column;
       const bottom = top + 2 * width;
       fineElevation[top] += amplitude * noiseTable[top % NOISE_TABLE_LENGTH];

@@ -3,25 +3,29 @@ import { NO_RECEIVER } from '../types';
 import { getTypicalDischarge, TYPICAL_RAIN_MM } from './discharge';
 import { MIN_LAND_ELEVATION_M, type Flow, type Level } from './level';
 
-/** Rise of a ridge cell of the full grid over its receiver, as a share of its steepness. */
-const RIDGE_RISE_SHARE = 0.2;
-/** Length of one iteration, relative to the time in which a ridge adjusts to its stream. */
-const TIME_STEP = 0.6;
+/** By cell size, the rise of a hillslope cell over its receiver, as a share of its steepness. */
+const HILLSLOPE_RISE_SHARES: Record<number, number> = { 1: 0.19, 2: 0.29, 4: 0.5, 8: 0.7 };
+/** A stream that drains this many cells has half the slope of a hillside. */
+const HALF_SLOPE_CELL_COUNT = 5;
+/** The rise per cell of the full grid that even the largest river needs to carry its sediment. */
+const MIN_RISE_M = 0.5;
 
 /**
- * One implicit step of the stream-power law. It moves the land toward the profile whose slope is
- * uplift divided by erodibility and the root of discharge, and large rivers get there fastest.
+ * One implicit step of a stream-power law. It moves the land toward the profile whose slope grows
+ * with steepness and falls with discharge, at a rate that grows with the root of discharge.
  * No cell ends below its receiver or crosses sea level.
  */
 export function erodeLevel(
   { grid, elevation, steepness, rainfall, cellSize }: Level,
   { receivers, order, discharge }: Flow,
+  timeStep: number,
   throwIfCancelled: () => void,
 ): void {
   const { width } = grid;
-  const straightRiseShare = RIDGE_RISE_SHARE * Math.sqrt(cellSize);
+  const straightRiseShare = HILLSLOPE_RISE_SHARES[cellSize];
   const diagonalRiseShare = straightRiseShare * Math.SQRT2;
   const dischargePerMm = getTypicalDischarge(grid, 1) / TYPICAL_RAIN_MM;
+  const minRise = MIN_RISE_M * cellSize;
   const orderLength = order.length;
   for (let position = 0; position < orderLength; position++) {
     if ((position & POLL_INTERVAL_MASK) === 0) throwIfCancelled();
@@ -34,9 +38,11 @@ export function erodeLevel(
     const receiverHeight = elevation[receiver];
     const baseLevel = receiverHeight > 0 ? receiverHeight : MIN_LAND_ELEVATION_M;
     // Discharge counts relative to the local rain, because bare, dry ground erodes more easily.
-    const power = Math.sqrt(1 + discharge[index] / (dischargePerMm * (rainfall[index] + 1)));
-    const steadyRise = (riseShare * steepness[index]) / power;
+    const basinCellCount = 1 + discharge[index] / (dischargePerMm * (rainfall[index] + 1));
+    const steadyRise =
+      minRise + (riseShare * steepness[index]) / (1 + basinCellCount / HALF_SLOPE_CELL_COUNT);
     const rise = height > baseLevel ? height - baseLevel : 0;
-    elevation[index] = baseLevel + steadyRise + (rise - steadyRise) / (1 + TIME_STEP * power);
+    elevation[index] =
+      baseLevel + steadyRise + (rise - steadyRise) / (1 + timeStep * Math.sqrt(basinCellCount));
   }
 }

@@ -1,13 +1,16 @@
 import { evaluateCurve } from '../interpolation';
 
-/** Frames hold colours as 0xRRGGBB numbers. */
-export type ColorStops = readonly (readonly [value: number, color: number])[];
+/** Colours are 0xRRGGBB numbers. The stops are in ascending order of value. */
+type ColorStops = readonly (readonly [value: number, color: number])[];
 
 const CHANNEL_SHIFTS = [16, 8, 0];
 const RAMP_LENGTH = 128;
 
-/** Returns a fast look-up of the colour that `stops`, in ascending order, give to a value. */
-export function createColorRamp(stops: ColorStops): (value: number) => number {
+/** Returns a fast look-up of the colour that `stops` give to a value, passed through `convertColor`. */
+export function createColorRamp(
+  stops: ColorStops,
+  convertColor = (color: number): number => color,
+): (value: number) => number {
   const minValue = stops[0][0];
   const step = (stops[stops.length - 1][0] - minValue) / (RAMP_LENGTH - 1);
   const colors = new Int32Array(RAMP_LENGTH);
@@ -17,25 +20,22 @@ export function createColorRamp(stops: ColorStops): (value: number) => number {
       colors[index] |= evaluateCurve(curve, minValue + index * step) << shift;
     }
   }
+  const results = colors.map((color) => convertColor(color));
   return (value) => {
     const index = ((value - minValue) / step) | 0;
-    return colors[index < 0 ? 0 : index < RAMP_LENGTH ? index : RAMP_LENGTH - 1];
+    return results[index < 0 ? 0 : index < RAMP_LENGTH ? index : RAMP_LENGTH - 1];
   };
 }
 
-/** Writes `color`, multiplied by `brightness`, and leaves the alpha channel as it is. */
-export function writePixel(
-  pixels: Uint8Array | Uint8ClampedArray,
-  pixelIndex: number,
-  color: number,
-  brightness: number,
-): void {
-  const offset = pixelIndex * 4;
-  pixels[offset] = (color >> 16) * brightness;
-  pixels[offset + 1] = ((color >> 8) & 0xff) * brightness;
-  pixels[offset + 2] = (color & 0xff) * brightness;
-}
-
-export function createOpaquePixels(pixelCount: number): Uint8ClampedArray {
-  return new Uint8ClampedArray(pixelCount * 4).fill(0xff);
+/**
+ * The little-endian word whose bytes are the opaque RGBA pixel of `color`. A `shade` of -1 turns
+ * it black, and one of 1 white.
+ */
+export function packPixel(color: number, shade = 0): number {
+  const gain = shade < 0 ? 1 + shade : 1 - shade;
+  const lift = shade < 0 ? 0 : 0xff * shade;
+  const red = (color >> 16) * gain + lift;
+  const green = ((color >> 8) & 0xff) * gain + lift;
+  const blue = (color & 0xff) * gain + lift;
+  return red | (green << 8) | (blue << 16) | (0xff << 24);
 }

@@ -2,37 +2,46 @@ import type { RgbaImage } from '@model/generationRequest';
 import type { GridSize } from '@model/geometry';
 
 import type { PlateState } from '../types';
-import { createColorRamp, createOpaquePixels, writePixel } from './colors';
+import { createColorRamp, packPixel } from './colors';
 
-const CONTINENT_COLORS = [0xc9b687, 0x9db884, 0xcfa582, 0xb7bf8a, 0x8fb59b, 0xd6c38f, 0xbba394];
-const OCEAN_COLORS = [0x2f6a9b, 0x2a6094, 0x31739e, 0x34659f, 0x2b6c92];
-const EDGE_BRIGHTNESS = 0.62;
-/** Change of brightness per unit of crust buoyancy. */
-const CRUST_CONTRAST = 0.3;
+const CONTINENT_COLORS = [0xd3bf8c, 0x9dbb82, 0xd6b08c, 0xbcc58a, 0x8fb99d, 0xe0cd96, 0xc2ad9c];
+const OCEAN_COLORS = [0x2a6093, 0x245486, 0x2c6a97, 0x2e5b96, 0x26638a, 0x215b8f, 0x306399];
+const COLOR_COUNT = CONTINENT_COLORS.length;
+const EDGE_SHADE = -0.4;
+/** Four groups of `COLOR_COUNT`: continent, ocean, and the edges of both. */
+const PLATE_PIXELS = [0, EDGE_SHADE].flatMap((shade) =>
+  [...CONTINENT_COLORS, ...OCEAN_COLORS].map((color) => packPixel(color, shade)),
+);
 
-const getOverlapColor = createColorRamp([
-  [0, 0xc99a62],
-  [0.7, 0xb4552f],
-  [1.5, 0xf3dcc0],
-]);
+const getOverlapPixel = createColorRamp(
+  [
+    [0, 0xcf9f66],
+    [0.9, 0xa8482b],
+    [1.8, 0xf3dcc0],
+  ],
+  packPixel,
+);
 
 /** Each plate in its own colour with a dark edge, and overlapping continents in red. */
 export function drawPlateFrame(
   { width, height }: GridSize,
   { plateId, crust, overlapCount }: Pick<PlateState, 'plateId' | 'crust' | 'overlapCount'>,
 ): RgbaImage {
-  const cellCount = width * height;
-  const pixels = createOpaquePixels(cellCount);
-  for (let index = 0; index < cellCount; index++) {
-    const id = plateId[index];
-    const buoyancy = crust[index];
-    const palette = buoyancy > 0 ? CONTINENT_COLORS : OCEAN_COLORS;
-    const color =
-      overlapCount[index] > 0 ? getOverlapColor(overlapCount[index]) : palette[id % palette.length];
-    const isEdge =
-      index > width &&
-      (id !== plateId[index - width] || (id !== plateId[index - 1] && index % width > 0));
-    writePixel(pixels, index, color, isEdge ? EDGE_BRIGHTNESS : 1 + CRUST_CONTRAST * buoyancy);
+  const pixels = new Int32Array(width * height);
+  for (let row = 0; row < height; row++) {
+    const rowEnd = (row + 1) * width;
+    const northOffset = row > 0 ? -width : 0;
+    let westId = plateId[row * width];
+    for (let index = row * width; index < rowEnd; index++) {
+      const id = plateId[index];
+      const group =
+        (crust[index] > 0 ? 0 : 1) + (id === westId && id === plateId[index + northOffset] ? 0 : 2);
+      pixels[index] =
+        overlapCount[index] > 0
+          ? getOverlapPixel(overlapCount[index])
+          : PLATE_PIXELS[group * COLOR_COUNT + (id % COLOR_COUNT)];
+      westId = id;
+    }
   }
   return { width, height, pixels: new Uint8Array(pixels.buffer) };
 }

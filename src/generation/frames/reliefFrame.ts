@@ -2,20 +2,24 @@ import type { RgbaImage } from '@model/generationRequest';
 import { getCellIndex, type GridSize, type Point } from '@model/geometry';
 import { BIOME, type TerrainLayers } from '@model/terrain';
 
-import { createColorRamp, createOpaquePixels, writePixel } from './colors';
+import { createColorRamp, packPixel } from './colors';
 
 const FRAME_WIDTH = 256;
 /** The rise between diagonal pixels that gives half of the strongest light or shadow. */
 const HALF_SHADE_RISE_M = 700;
-const SHADE_STRENGTH = 0.6;
+const MAX_LIGHT = 0.45;
+const MAX_SHADOW = 0.7;
 export const WATER_COLOR = 0x4f97cf;
 
-export const getSeaColor = createColorRamp([
-  [-6000, 0x10294d],
-  [-3000, 0x1b4573],
-  [-400, 0x2f6a9b],
-  [0, 0x5fa3c7],
-]);
+export const getSeaPixel = createColorRamp(
+  [
+    [-6000, 0x10294d],
+    [-3000, 0x1b4573],
+    [-400, 0x2f6a9b],
+    [0, 0x5fa3c7],
+  ],
+  packPixel,
+);
 
 export const getElevationColor = createColorRamp([
   [0, 0x7fae6e],
@@ -24,6 +28,13 @@ export const getElevationColor = createColorRamp([
   [2200, 0xad8f72],
   [3600, 0xf0ece6],
 ]);
+
+/** The shade of ground that rises by `riseM` away from the light in the north-west. */
+export function getHillshade(riseM: number): number {
+  return riseM > 0
+    ? (MAX_LIGHT * riseM) / (HALF_SHADE_RISE_M + riseM)
+    : (MAX_SHADOW * riseM) / (HALF_SHADE_RISE_M - riseM);
+}
 
 /** A hillshaded picture of `elevation`. `getLandColor` returns 0xRRGGBB for a cell of `grid`. */
 export function drawReliefFrame(
@@ -34,7 +45,7 @@ export function drawReliefFrame(
   const stride = Math.ceil(grid.width / FRAME_WIDTH);
   const width = Math.floor(grid.width / stride);
   const height = Math.floor(grid.height / stride);
-  const pixels = createOpaquePixels(width * height);
+  const pixels = new Int32Array(width * height);
   const northwestOffset = -stride * (grid.width + 1);
   for (let row = 0; row < height; row++) {
     const rowStart = row * stride * grid.width;
@@ -42,12 +53,11 @@ export function drawReliefFrame(
       const cellIndex = rowStart + column * stride;
       const cellElevation = elevation[cellIndex];
       if (cellElevation <= 0) {
-        writePixel(pixels, row * width + column, getSeaColor(cellElevation), 1);
+        pixels[row * width + column] = getSeaPixel(cellElevation);
         continue;
       }
       const rise = row && column ? cellElevation - elevation[cellIndex + northwestOffset] : 0;
-      const shade = rise / (HALF_SHADE_RISE_M + (rise < 0 ? -rise : rise));
-      writePixel(pixels, row * width + column, getLandColor(cellIndex), 1 + SHADE_STRENGTH * shade);
+      pixels[row * width + column] = packPixel(getLandColor(cellIndex), getHillshade(rise));
     }
   }
   return { width, height, pixels: new Uint8Array(pixels.buffer) };
@@ -74,6 +84,8 @@ export function drawFramePolyline(
   color: number,
 ): void {
   const scale = frame.width / grid.width;
+  const pixels = new Int32Array(frame.pixels.buffer);
+  const pixel = packPixel(color);
   points.forEach((point, index) => {
     const next = points[index + 1] ?? point;
     const deltaX = (next[0] - point[0]) * scale;
@@ -85,7 +97,7 @@ export function drawFramePolyline(
         point[0] * scale + share * deltaX,
         point[1] * scale + share * deltaY,
       );
-      writePixel(frame.pixels, pixelIndex, color, 1);
+      pixels[pixelIndex] = pixel;
     }
   });
 }

@@ -1,12 +1,12 @@
-import { getCellIndex } from '@model/geometry';
 import { getNextId } from '@model/ids';
 import { BIOME, ROCK_TYPE, type Deposit, type DepositKind } from '@model/terrain';
 import { isDryLand } from '@model/water';
 
-import { getCellCenter, scalePoint } from '../curves';
+import { getCellCenter, getCoarseIndex } from '../curves';
 import { getTypicalDischarge } from '../erosion/discharge';
+import { followReceivers } from '../erosion/downstream';
 import { createRandom } from '../random';
-import { NO_RECEIVER, TECTONIC_SETTING, type StageContext, type UnnamedTerrain } from '../types';
+import { TECTONIC_SETTING, type StageContext, type UnnamedTerrain } from '../types';
 
 type Layers = UnnamedTerrain['layers'];
 
@@ -62,10 +62,7 @@ export function placeDeposits(
     random.nextIndex(cellCount),
   )
     .filter(isMinable)
-    .map((index) => {
-      const [x, y] = scalePoint(getCellCenter(grid, index), coarseGrid.width / grid.width);
-      return { index, setting: setting[getCellIndex(coarseGrid, x, y)] };
-    });
+    .map((index) => ({ index, setting: setting[getCoarseIndex(context, index)] }));
 
   const deposits = [...(constraints?.deposits ?? [])];
   let nextId = getNextId(deposits);
@@ -80,6 +77,7 @@ export function placeDeposits(
     return !isCrowded;
   };
 
+  const placerDischarge = getTypicalDischarge(grid, PLACER_BASIN_CELL_COUNT);
   for (const { kind, share, isHost } of ORE_RULES) {
     let remainingCount = Math.ceil((share * prospects.length) / PROSPECTS_PER_DEPOSIT);
     for (const prospect of prospects) {
@@ -89,28 +87,12 @@ export function placeDeposits(
       if (!tryAddDeposit(kind, prospect.index, richness)) continue;
       remainingCount--;
       if (kind !== 'gold') continue;
-      const placerIndex = followStream(
-        receivers,
-        layers.flowAccum,
-        prospect.index,
-        getTypicalDischarge(grid, PLACER_BASIN_CELL_COUNT),
+      const placerIndex = followReceivers(receivers, prospect.index).find(
+        (index) => layers.flowAccum[index] >= placerDischarge,
       );
-      if (isMinable(placerIndex))
+      if (placerIndex !== undefined && isMinable(placerIndex))
         tryAddDeposit(kind, placerIndex, richness * PLACER_RICHNESS_SHARE);
     }
   }
   return deposits;
-}
-
-/** The first cell downstream of `start` with `minDischarge`, or the end of the stream. */
-function followStream(
-  receivers: Int32Array,
-  discharge: Float32Array,
-  start: number,
-  minDischarge: number,
-): number {
-  let index = start;
-  while (discharge[index] < minDischarge && receivers[index] !== NO_RECEIVER)
-    index = receivers[index];
-  return index;
 }

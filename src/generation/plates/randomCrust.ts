@@ -7,13 +7,15 @@ import type { Random } from '../random';
 import type { ModeSetup } from '../types';
 
 /** Bounds of the share of the grid that is continent before the drift. */
-const MIN_LAND_SHARE = 0.43;
-const MAX_LAND_SHARE = 0.48;
-const CRUST_NOISE = { wavelengthCells: 16, persistence: 0.52 };
+const MIN_LAND_SHARE = 0.38;
+const MAX_LAND_SHARE = 0.43;
+/** The broadest octave of the noise has this many lattice cells across the map. */
+const LATTICE_COLUMN_COUNT = 8;
+const CRUST_PERSISTENCE = 0.52;
 const CRUST_DEVIATION = 0.33;
 /** Warping draws the round forms of the noise out into peninsulas and gulfs. */
-const WARP_NOISE = { wavelengthCells: 16, persistence: 0.45 };
-const WARP_CELLS = 4;
+const WARP_PERSISTENCE = 0.45;
+const WARP_PER_WAVELENGTH = 0.25;
 /** Extra buoyancy at the centre of the map, which gathers the land there. */
 const CENTER_BUOYANCY = 1.15;
 /** Every this many cells contribute to the estimate of a quantile. */
@@ -23,15 +25,26 @@ const QUANTILE_STRIDE = 11;
 export function createRandomCrust({ coarseGrid }: ModeSetup, random: Random): Float32Array {
   const grid = scaleGrid(coarseGrid, 1 / 2);
   const { width, height } = grid;
-  const noise = createFractalNoise(grid, random, CRUST_NOISE);
-  const warpX = createFractalNoise(grid, random, WARP_NOISE);
-  const warpY = createFractalNoise(grid, random, WARP_NOISE);
+  const wavelengthCells = width / LATTICE_COLUMN_COUNT;
+  const warpCells = WARP_PER_WAVELENGTH * wavelengthCells;
+  const noise = createFractalNoise(grid, random, {
+    wavelengthCells,
+    persistence: CRUST_PERSISTENCE,
+  });
+  const warpX = createFractalNoise(grid, random, {
+    wavelengthCells,
+    persistence: WARP_PERSISTENCE,
+  });
+  const warpY = createFractalNoise(grid, random, {
+    wavelengthCells,
+    persistence: WARP_PERSISTENCE,
+  });
   const crust = noise.map((_, index) => {
     const x = index % width;
     const y = (index - x) / width;
     return (
       CRUST_DEVIATION *
-        sampleField(grid, noise, x + WARP_CELLS * warpX[index], y + WARP_CELLS * warpY[index]) +
+        sampleField(grid, noise, x + warpCells * warpX[index], y + warpCells * warpY[index]) +
       CENTER_BUOYANCY * getCentrality(x / width) * getCentrality(y / height)
     );
   });

@@ -23,6 +23,9 @@ import { traceRivers } from './traceRivers';
 
 /** A progress frame is too small to show more rivers than this. */
 const FRAME_RIVER_COUNT = 90;
+/** Shares of the stage's time that have passed once the layers and the rivers are ready. */
+const LAYER_PROGRESS = 0.7;
+const RIVER_PROGRESS = 0.9;
 
 /** The Rivers stage: traces rivers and lakes, and brings every layer to the full grid. */
 export function completeTerrain(
@@ -33,12 +36,13 @@ export function completeTerrain(
   const { grid } = context;
   const { plateState, tectonics } = coarseWorld;
   const layers = createLayers(context, coarseWorld, surface);
-  context.reportProgress(0.5);
+  const highestPeak = findHighestPeak(grid, surface.elevation);
+  context.reportProgress(LAYER_PROGRESS);
   const rivers = traceRivers(grid, surface);
   const frame = drawMapFrame(grid, layers);
   for (const river of rivers.slice(0, FRAME_RIVER_COUNT))
     drawFramePolyline(frame, grid, river.points, WATER_COLOR);
-  context.reportProgress(0.8, frame);
+  context.reportProgress(RIVER_PROGRESS, frame);
   const terrain = {
     layers,
     plates: plateState.plates,
@@ -47,7 +51,7 @@ export function completeTerrain(
     lakes: surface.lakeBasins.map((basin, id) => createLake(grid, basin, id)),
     features: findFeatures(context, surface.elevation),
     deposits: placeDeposits(context, layers, tectonics.setting, surface.drainage.receivers),
-    highestPeak: findHighestPeak(grid, surface),
+    highestPeak,
   };
   return { grid, terrain, drainage: surface.drainage };
 }
@@ -87,17 +91,11 @@ function createLake(grid: MapGrid, { cellIndices, hasOutlet }: LakeBasin, id: nu
   return { id, rings: traceRings(grid, cellIndices), areaKm2, hasOutlet };
 }
 
-function findHighestPeak(
-  grid: MapGrid,
-  { elevation, drainage: { order } }: Surface,
-): Terrain['highestPeak'] {
-  let peakIndex = 0;
-  let peakElevation = elevation[0];
-  for (let position = order.length - 1; position >= 0; position--) {
-    if (elevation[order[position]] <= peakElevation) continue;
-    peakIndex = order[position];
-    peakElevation = elevation[peakIndex];
+function findHighestPeak(grid: MapGrid, elevation: Float32Array): Terrain['highestPeak'] {
+  let peakElevation = -Infinity;
+  for (let index = elevation.length - 1; index >= 0; index--) {
+    if (elevation[index] > peakElevation) peakElevation = elevation[index];
   }
-  const [x, y] = getCellCenter(grid, peakIndex);
+  const [x, y] = getCellCenter(grid, elevation.indexOf(peakElevation));
   return { x, y, elevation: peakElevation };
 }
