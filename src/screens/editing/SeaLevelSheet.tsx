@@ -11,6 +11,7 @@ import { Sheet } from '@components/Sheet';
 import { SwitchRow } from '@components/SwitchRow';
 import { Text } from '@components/Text';
 import { getSeaLevelImpact } from '@editing/seaLevelImpact';
+import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import { useOpenMap } from '@store/mapStore';
 
 import { formatLevelChange } from './messages';
@@ -18,7 +19,6 @@ import { applySeaLevel, confirmSeaLevelChange } from './seaLevel/applySeaLevel';
 import { SeaLevelSlider } from './seaLevel/SeaLevelSlider';
 import { SeaLevelSummary } from './seaLevel/SeaLevelSummary';
 import { useSeaLevelProfile } from './seaLevel/useSeaLevelProfile';
-import { useExclusiveTask } from './useExclusiveTask';
 
 interface SeaLevelSheetProps {
   onClose: () => void;

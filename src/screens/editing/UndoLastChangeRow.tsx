@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Row } from '@components/Row';
 import { RowGroup } from '@components/RowGroup';
+import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import { useOpenMap } from '@store/mapStore';
 
 import { undoWithToast } from './changeToasts';
-import { useExclusiveTask } from './useExclusiveTask';
 
 /** Offers the open map's previous revision, while the project store holds one. */
 export function UndoLastChangeRow(): ReactElement | null {

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import { forecastRegeneration } from '@editing/regenerationForecast';
+import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import { hasDryLand } from '@model/adjacency';
 import type { VillageDensity } from '@model/politics';
 import { getServices } from '@services/registry';
@@ -9,7 +10,6 @@ import { showToast } from '@store/toastStore';
 
 import { showChangeToast } from './changeToasts';
 import { confirmRegeneration } from './confirmRegeneration';
-import { useExclusiveTask } from './useExclusiveTask';
 
 type TaskName = 'villages' | 'politics';
 

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, type IconName } from '@components/Icon';
-import { FLOATING_FONT_SCALE } from '@components/map/StatusCard';
-import { ScalePressable } from '@components/ScalePressable';
-import { Text } from '@components/Text';
+import type { IconName } from '@components/Icon';
+import { ToolPicker } from '@components/ToolPicker';
 import { REGION_TOOLS, type RegionTool } from '@editing/tools';
 import { createThemedStyles } from '@hooks/useTheme';
-import { getTint, RADIUS, SPACING } from '@theme/tokens';
+import { RADIUS, SPACING } from '@theme/tokens';
 
 const TOOL_ICONS: Record<RegionTool, IconName> = {
   select: 'hand-left-outline',
@@ -33,31 +31,21 @@ export function ToolPanel({ tool, onChange, children }: ToolPanelProps): ReactEl
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const options = REGION_TOOLS.map((value) => ({
+    value,
+    icon: TOOL_ICONS[value],
+    label: t(`editing.regions.tools.${value}`),
+  }));
   return (
     <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }]}>
-      <View
-        role="radiogroup"
-        aria-label={t('editing.regions.toolbar')}
-        style={[styles.group, styles.tools]}
-      >
-        {REGION_TOOLS.map((option) => {
-          const color = option === tool ? 'primary' : 'text';
-          return (
-            <ScalePressable
-              key={option}
-              testID={`regions-tool-${option}`}
-              role="radio"
-              aria-checked={option === tool}
-              onPress={() => onChange(option)}
-              style={[styles.tool, option === tool && styles.chosenTool]}
-            >
-              <Icon name={TOOL_ICONS[option]} size={22} color={color} />
-              <Text variant="micro" color={color} maxFontSizeMultiplier={FLOATING_FONT_SCALE}>
-                {t(`editing.regions.tools.${option}`)}
-              </Text>
-            </ScalePressable>
-          );
-        })}
+      <View style={styles.group}>
+        <ToolPicker
+          testID="regions-tool"
+          label={t('editing.regions.toolbar')}
+          options={options}
+          value={tool}
+          onChange={onChange}
+        />
       </View>
       <View style={styles.group}>{children}</View>
     </View>
@@ -80,14 +68,4 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     boxShadow: floatingShadow,
   },
   group: { flexGrow: 1, flexShrink: 1, flexBasis: GROUP_WIDTH },
-  tools: { flexDirection: 'row' },
-  tool: {
-    flex: 1,
-    minHeight: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-    borderRadius: RADIUS.tile,
-  },
-  chosenTool: { backgroundColor: getTint(colors.primary) },
 }));

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { EditHistory } from '@editing/history';
+import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import { getErrorMessage } from '@i18n/errorMessage';
 import { getServices } from '@services/registry';
 import { recordUnexpectedError } from '@store/crashReportStore';
@@ -19,7 +20,6 @@ import type { OpenMap } from '@store/mapStore';
 import { hideToast, showErrorToast, showToast } from '@store/toastStore';
 
 import { showChangeToast } from '../changeToasts';
-import { useExclusiveTask } from '../useExclusiveTask';
 
 interface EditSessionControls {
   /** Undefined while stored edits are restored. */

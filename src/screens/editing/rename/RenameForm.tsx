@@ -6,6 +6,7 @@ import { ButtonRow } from '@components/ButtonRow';
 import { Sheet } from '@components/Sheet';
 import { TextField } from '@components/TextField';
 import type { RenamePayload } from '@editing/rename';
+import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import { getEntityName, type NamedEntityKind } from '@model/entities';
 import { isPlanetId } from '@model/ids';
 import { normalizeName } from '@model/names';
@@ -14,7 +15,6 @@ import type { EntityRef, WorldMap } from '@model/worldMap';
 import { requestConfirmation } from '@store/dialogStore';
 import { useOpenMap } from '@store/mapStore';
 
-import { useExclusiveTask } from '../useExclusiveTask';
 import { CountryColorPicker } from './CountryColorPicker';
 import { NameSuggestions } from './NameSuggestions';
 import { useNameCheck } from './useNameCheck';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@components/Button';
 import { IconButton } from '@components/IconButton';
 import { SegmentedControl } from '@components/SegmentedControl';
-import { useExclusiveTask } from '@screens/editing/useExclusiveTask';
+import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import {
   getMapShapedCrop,
   getRotatedSize,
