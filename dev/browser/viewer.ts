@@ -4,13 +4,16 @@ import type { MapStyleName } from '@model/viewSettings';
 
 import type { ScreenPoint } from './gestures';
 
-/** Covers the opening of a sheet, the camera's move and the redraw that follows. */
-const CAMERA_SETTLE_MS = 1200;
+/** At 60 Hz, longer than a tap's delay, or a camera move and the redraw that follows it. */
+const SETTLE_FRAME_COUNT = 36;
 /** A sheet's handle lies above its dialog, in points. */
 const SHEET_HANDLE_HEIGHT = 20;
 
-export function waitForCamera(page: Page): Promise<void> {
-  return page.waitForTimeout(CAMERA_SETTLE_MS);
+/** Counts frames and not milliseconds, because drawing the map blocks the page on a slow machine. */
+export async function waitForCamera(page: Page): Promise<void> {
+  for (let frameIndex = 0; frameIndex < SETTLE_FRAME_COUNT; frameIndex++) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
 }
 
 export async function closeSheet(page: Page): Promise<void> {
@@ -24,18 +27,23 @@ export async function chooseStyle(page: Page, styleName: MapStyleName): Promise<
   await closeSheet(page);
 }
 
-/** Opens the card of the first settlement that matches `query`, and returns where the view puts it. */
-export async function goToSettlement(page: Page, query: string): Promise<ScreenPoint> {
-  await page.getByTestId('open-search').click();
-  await page.getByTestId('search-field').fill(query);
-  await page.getByTestId('settlement-row').filter({ hasText: query }).first().click();
+/** Where the view puts a place that was chosen from a list: midway between the header and its card. */
+export async function findSelection(page: Page): Promise<ScreenPoint> {
   await page.getByTestId('card-title').waitFor();
   await waitForCamera(page);
   const header = await page.getByTestId('status-card').boundingBox();
   const card = await page.getByRole('dialog').boundingBox();
-  if (!header || !card) throw new Error(`The card of "${query}" is not on screen`);
+  if (!header || !card) throw new Error('The status card or the card of the selection is hidden');
   return {
     x: header.x + header.width / 2,
     y: (header.y + header.height + card.y - SHEET_HANDLE_HEIGHT) / 2,
   };
+}
+
+/** Opens the card of the first settlement that matches `query`, and returns its position. */
+export async function goToSettlement(page: Page, query: string): Promise<ScreenPoint> {
+  await page.getByTestId('open-search').click();
+  await page.getByTestId('search-field').fill(query);
+  await page.getByTestId('settlement-row').filter({ hasText: query }).first().click();
+  return findSelection(page);
 }

@@ -7,6 +7,8 @@ export interface LayoutContext {
   /** Screen points per cell. */
   scale: number;
   zoomLevel: ZoomLevel;
+  /** Whether settlements and mountains are drawn as pictures, as in Sepia. */
+  isPictorial: boolean;
   measureText: MeasureText;
 }
 

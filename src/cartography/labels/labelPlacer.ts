@@ -57,8 +57,13 @@ export function createLabelPlacer(
         bounds: { minX: 0, minY: 0, maxX: map.grid.width, maxY: map.grid.height },
         reservedBoxes: reservedRects.map(convertRectToBox),
       };
-      const layOutArea = createPlacement(features, space, { scale, zoomLevel, measureText });
-      current = { features, key, layOutArea };
+      const context = {
+        scale,
+        zoomLevel,
+        measureText,
+        isPictorial: viewSettings.style === 'sepia',
+      };
+      current = { features, key, layOutArea: createPlacement(features, space, context) };
     }
     return current.layOutArea(convertRectToBox(getVisibleRect(viewport)));
   };

@@ -22,6 +22,10 @@ const SYMBOL_RADII = { capital: 6, city: 4.5, town: 3.4, village: 2.4, landmark:
 const POOREST_DEPOSIT_RADIUS = 4.5;
 const RICHEST_DEPOSIT_RADIUS = 8;
 const ZOOM_SYMBOL_FACTORS = { overview: 0.72, regional: 1, detail: 1.1, village: 1.3 };
+/** A drawing of a castle needs more room than a dot. */
+const PICTORIAL_SYMBOL_FACTOR = 1.55;
+/** At the far end of the regional level, towns would crowd the cities. In points per cell. */
+const MIN_TOWN_SCALE = 1.25;
 
 function createSymbol(
   map: WorldMap,
@@ -43,13 +47,6 @@ function createSymbol(
   };
 }
 
-/** The farthest level that shows the settlement. A village never appears before detail. */
-export function getSettlementMinZoom(settlement: Settlement, isCapital: boolean): ZoomLevel {
-  if (isCapital) return 'overview';
-  const isEarlyVillage = settlement.kind === 'village' && settlement.minZoom !== 'village';
-  return isEarlyVillage ? 'detail' : settlement.minZoom;
-}
-
 function createSettlementCandidates(
   map: WorldMap,
   settlement: Settlement,
@@ -60,12 +57,14 @@ function createSettlementCandidates(
   const { scale, zoomLevel } = context;
   const ref = { kind: 'settlement', id } as const;
   const labelClass = isCapital ? 'capital' : settlement.kind;
-  const radius = SYMBOL_RADII[labelClass] * ZOOM_SYMBOL_FACTORS[zoomLevel];
+  const styleFactor = context.isPictorial ? PICTORIAL_SYMBOL_FACTOR : 1;
+  const radius = SYMBOL_RADII[labelClass] * ZOOM_SYMBOL_FACTORS[zoomLevel] * styleFactor;
   const priority = getPriority(labelClass, settlement.population);
   // At the level that reveals it, a settlement shows only where its name fits too.
   // From the next level on, every label gives way to its symbol.
-  const isOptional =
-    !isCapital && zoomLevel !== 'village' && getSettlementMinZoom(settlement, false) === zoomLevel;
+  const isOptional = !isCapital && zoomLevel !== 'village' && settlement.minZoom === zoomLevel;
+  if (isOptional && settlement.kind === 'town' && scale < MIN_TOWN_SCALE) return [];
+
   const symbol = createSymbol(map, ref, labelClass, settlement, {
     radius,
     scale,
@@ -88,9 +87,7 @@ export function listSettlementFeatures(
   const capitalIds = new Set(countries.map((country) => country.capitalSettlementId));
   const shownLevels = ZOOM_LEVELS.filter((level) => isZoomAtLeast(zoomLevel, level));
   return settlements
-    .filter((settlement) =>
-      shownLevels.includes(getSettlementMinZoom(settlement, capitalIds.has(settlement.id))),
-    )
+    .filter((settlement) => shownLevels.includes(settlement.minZoom))
     .map((settlement) => ({
       extent: createBox(settlement.x, settlement.y, 0),
       createCandidates: (context) => {

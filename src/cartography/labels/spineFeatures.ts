@@ -34,6 +34,8 @@ const MAX_LENGTH_RATIO = 1.15;
 const POSITION_SHARES = [0.5, 0.38, 0.62];
 /** Distances from the spine that are tried, in ems. */
 const SIDE_OFFSETS = [0, -1.1, 1.1];
+/** Drawn mountains give way to a name, so a name on the spine would erase its own range. */
+const FOOTHILL_OFFSETS = [1.3, -2, 2.2];
 /** How far a name may extend beyond the box of its spine, in screen points. */
 const SPINE_MARGIN = 70;
 /** A sea whose spine is steeper than this, in radians, gets a level name if there is room. */
@@ -76,11 +78,12 @@ function listSettings(
 function fitAlongSpine(
   map: WorldMap,
   feature: NaturalFeature,
-  { scale, measureText }: LayoutContext,
+  { scale, measureText, isPictorial }: LayoutContext,
   isFree: IsFree,
 ): TextShape | undefined {
   const { minSize, maxSize } = SPINE_FONTS[feature.kind];
   const spine = measureLine(feature.spine);
+  const sideOffsets = isPictorial && feature.kind === 'range' ? FOOTHILL_OFFSETS : SIDE_OFFSETS;
   const isOnOwnSurface = ({ runs }: TextShape): boolean =>
     runs.every((run) => isFlooded(map, run) === (feature.kind === 'sea'));
 
@@ -89,7 +92,7 @@ function fitAlongSpine(
     for (const positionShare of POSITION_SHARES) {
       const settings = listSettings(feature, spine, { fontSize, positionShare }, measureText);
       for (const { lines, arc, tracking } of settings) {
-        for (const offset of SIDE_OFFSETS) {
+        for (const offset of sideOffsets) {
           const shape = setTextOnArc(lines, offsetArc(arc, offset * fontSize), fontSize, tracking);
           if (isOnOwnSurface(shape) && isFree(shape.boxes)) return shape;
         }

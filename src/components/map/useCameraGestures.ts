@@ -10,9 +10,6 @@ import { cancelAnimation, clamp, withDecay } from 'react-native-reanimated';
 import { getCenterRange } from './cameraMath';
 import type { Camera } from './useCamera';
 
-/** The share of its speed that a flung view keeps after each millisecond. */
-const DECELERATION = 0.997;
-
 /** Returns a worklet that moves the centre by a distance in content units, within its range. */
 function createCenterShifter(camera: Camera): (deltaX: number, deltaY: number) => void {
   const { centerX, centerY, unitsPerPoint, contentSize, viewSize } = camera;
@@ -34,11 +31,11 @@ function createPanGesture(camera: Camera, minPointers: number): PanGesture {
       // The decay ends at a fixed speed, so it runs in screen points and scales its steps.
       velocity: -velocity,
       velocityFactor: unitsPerPoint.get(),
-      deceleration: DECELERATION,
       clamp: getCenterRange(contentLength, viewLength, unitsPerPoint.get()),
     });
   };
   return Gesture.Pan()
+    .withTestId('camera-pan')
     .minPointers(minPointers)
     .averageTouches(true)
     .onBegin(() => {
@@ -58,15 +55,17 @@ function createPanGesture(camera: Camera, minPointers: number): PanGesture {
 function createPinchGesture(camera: Camera): PinchGesture {
   const { unitsPerPoint, viewSize, minScale, maxScale } = camera;
   const shiftCenter = createCenterShifter(camera);
-  return Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    const previous = unitsPerPoint.get();
-    const next = clamp(previous / scaleChange, 1 / maxScale, 1 / minScale);
-    unitsPerPoint.set(next);
-    shiftCenter(
-      (focalX - viewSize.width / 2) * (previous - next),
-      (focalY - viewSize.height / 2) * (previous - next),
-    );
-  });
+  return Gesture.Pinch()
+    .withTestId('camera-pinch')
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      const previous = unitsPerPoint.get();
+      const next = clamp(previous / scaleChange, 1 / maxScale, 1 / minScale);
+      unitsPerPoint.set(next);
+      shiftCenter(
+        (focalX - viewSize.width / 2) * (previous - next),
+        (focalY - viewSize.height / 2) * (previous - next),
+      );
+    });
 }
 
 /** Pan with inertia and pinch about the focal point, both on the UI thread. */

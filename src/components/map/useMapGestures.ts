@@ -80,6 +80,7 @@ export function useMapGestures(
     toContentPoint(camera.viewport.get(), x, y);
 
   const doubleTap = Gesture.Tap()
+    .withTestId('map-double-tap')
     .runOnJS(true)
     .enabled(isDoubleTapEnabled && !stroke)
     .numberOfTaps(2)
@@ -87,6 +88,7 @@ export function useMapGestures(
     .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
     .onStart((event) => zoomAboutPoint(camera, getPoint(event), ZOOM_STEP_FACTOR));
   const singleTap = Gesture.Tap()
+    .withTestId('map-tap')
     .runOnJS(true)
     .enabled(!stroke)
     .maxDistance(MAX_TAP_DISTANCE)

@@ -22,8 +22,8 @@ export interface TextPainter {
 /** From the centre line of a run down to its baseline, in ems. */
 const BASELINE_OFFSET = 0.3;
 /** The stroke that forms the halo is `HALO_BASE_WIDTH` points plus this share of the font size. */
-const HALO_WIDTH_SHARE = 0.09;
-const HALO_BASE_WIDTH = 1.3;
+const HALO_WIDTH_SHARE = 0.04;
+const HALO_BASE_WIDTH = 1.5;
 
 interface GlyphBatch {
   ids: number[];

@@ -1,0 +1,58 @@
+import { createRedrawScheduler, SETTLE_DELAY_MS } from './redrawScheduler';
+
+const MARGIN = 100;
+const viewport = { x: 0, y: 0, scale: 2, width: 400, height: 800 };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+/** A scheduler whose first frame was drawn a second ago. */
+function createIdleScheduler() {
+  const draw = jest.fn();
+  const scheduler = createRedrawScheduler(draw, MARGIN);
+  scheduler.redrawNow(viewport);
+  jest.advanceTimersByTime(1000);
+  draw.mockClear();
+  return { draw, ...scheduler };
+}
+
+test('a pan within the margin draws once, where the camera settles', () => {
+  const { draw, handleCameraMove } = createIdleScheduler();
+  [10, 20, 30].forEach((x) => handleCameraMove({ ...viewport, x }));
+  jest.advanceTimersByTime(SETTLE_DELAY_MS);
+  expect(draw.mock.calls).toEqual([[{ ...viewport, x: 30 }]]);
+});
+
+test.each([
+  ['a pan beyond the margin', { x: 60 }],
+  ['a large zoom in', { scale: 4 }],
+  ['a zoom out beyond the margin', { scale: 1 }],
+])('%s draws before the camera settles', (_description, change) => {
+  const { draw, handleCameraMove } = createIdleScheduler();
+  handleCameraMove({ ...viewport, ...change });
+  expect(draw).toHaveBeenCalledTimes(1);
+});
+
+test('a slow frame postpones the next one of the same gesture', () => {
+  const { draw, handleCameraMove } = createIdleScheduler();
+  draw.mockImplementation(() => jest.advanceTimersByTime(200));
+  handleCameraMove({ ...viewport, x: 60 });
+  jest.advanceTimersByTime(300);
+  handleCameraMove({ ...viewport, x: 200 });
+  expect(draw).toHaveBeenCalledTimes(1);
+});
+
+test('a camera that has not moved draws nothing', () => {
+  const { draw, handleCameraMove } = createIdleScheduler();
+  handleCameraMove({ ...viewport });
+  jest.runAllTimers();
+  expect(draw).not.toHaveBeenCalled();
+});
+
+test('nothing is drawn after cancel', () => {
+  const { draw, handleCameraMove, cancel } = createIdleScheduler();
+  handleCameraMove({ ...viewport, x: 10 });
+  cancel();
+  jest.runAllTimers();
+  expect(draw).not.toHaveBeenCalled();
+});
