@@ -24,7 +24,7 @@ import {
 import { drawBorderBands } from './layers/nations';
 import { drawPointSymbols } from './layers/pointSymbols';
 import { drawReliefSymbols } from './layers/reliefLayer';
-import { layOutMarginalia, type MarginaliaOptions } from './marginalia/marginalia';
+import { layOutMarginalia, type Marginalia, type MarginaliaOptions } from './marginalia/marginalia';
 import { drawNeatline, hasNeatline } from './neatline';
 import { type Painter, withPainter } from './painter';
 import type { Scene } from './scene';
@@ -52,6 +52,7 @@ const LINE_WEIGHT = { exponent: 0.24, min: 0.6, max: 1.8 };
 function createContext(painter: Painter, scene: Scene, options: DrawOptions): DrawContext {
   const { map, viewSettings, viewport, pixelRatio } = options;
   const { scale } = viewport;
+  const style = MAP_STYLES[viewSettings.style];
   const arcProjector = createArcProjector(map.topology, viewport);
   const [x, y] = projectPoint(viewport, 0, 0);
   return {
@@ -62,22 +63,28 @@ function createContext(painter: Painter, scene: Scene, options: DrawOptions): Dr
     viewport,
     pixelRatio,
     arcProjector,
-    style: MAP_STYLES[viewSettings.style],
+    style,
     lineWeight: clamp(scale ** LINE_WEIGHT.exponent, LINE_WEIGHT.min, LINE_WEIGHT.max),
     gridRect: { x, y, width: map.grid.width * scale, height: map.grid.height * scale },
-    lines: getMapLines(map, viewSettings.overlays, viewport, arcProjector),
+    lines: getMapLines(map, viewSettings.overlays, viewport, arcProjector, style.river.density),
   };
 }
 
-function drawGeography(context: DrawContext, options: DrawOptions, layout: LabelLayout): void {
-  const { painter, style, viewSettings, lines, lineWeight } = context;
+function drawSeaAndLand(context: DrawContext, options: DrawOptions, marginalia: Marginalia): void {
+  const { painter, style, lines, lineWeight } = context;
   const land = painter.createArea(lines.land);
   const coast = painter.createCurves(lines.coast);
-  drawSea(context, land, coast);
+  drawSea(context, land);
+  marginalia.drawUnderlays();
+  style.shoreStrokes.forEach((stroke) => painter.strokePath(coast, stroke, lineWeight));
   drawLand(context, land);
   if (!style.isHandDrawn) drawBorderBands(context);
-  drawInlandWater(context, land);
+  drawInlandWater(context, land, coast);
   if (!options.isCoastHidden) painter.strokePath(coast, style.coast, lineWeight);
+}
+
+function drawFeatures(context: DrawContext, options: DrawOptions, layout: LabelLayout): void {
+  const { style, viewSettings } = context;
   if (style.isHandDrawn) {
     drawReliefSymbols(context, layout);
     // The band is a wash over the ink, so it tints the symbols that it crosses.
@@ -101,7 +108,8 @@ function drawSheet(context: DrawContext, options: DrawOptions): LabelLayout {
   painter.isolateState(() => {
     const { width, height } = viewport;
     painter.canvas.clipRect({ x: 0, y: 0, width, height }, ClipOp.Intersect, false);
-    drawGeography(context, options, layout);
+    drawSeaAndLand(context, options, marginalia);
+    drawFeatures(context, options, layout);
     if (hasNeatline(map) && !style.isHandDrawn) drawNeatline(context);
     options.highlights?.forEach((highlight) => drawHighlight(context, highlight));
     marginalia.draw();

@@ -1,37 +1,19 @@
 import type { PathCommand } from '@shopify/react-native-skia';
 
+import { getControlPoint, getLength } from '@cartography/lines/curves';
 import type { Line, Ring } from '@cartography/lines/projection';
-import type { Point } from '@model/geometry';
 
 import { PathVerb } from './skiaApi';
 
 /** A shorter segment looks the same straight as curved, in screen points. */
 const MIN_CURVED_LENGTH = 4;
 
-function getLength(from: Point, to: Point): number {
-  return Math.hypot(to[0] - from[0], to[1] - from[1]);
-}
-
-/** The control point on the `next` side of `vertex`. The shorter segment limits its reach. */
-function getControlPoint(previous: Point | undefined, vertex: Point, next: Point): Point {
-  if (!previous) return vertex;
-  const lengthBefore = getLength(previous, vertex);
-  if (lengthBefore === 0) return vertex;
-  const lengthAfter = getLength(vertex, next);
-  const reach = Math.min(lengthAfter, 2 * lengthBefore) / 6;
-  const getCoordinate = (axis: 0 | 1): number =>
-    vertex[axis] +
-    reach *
-      ((vertex[axis] - previous[axis]) / lengthBefore + (next[axis] - vertex[axis]) / lengthAfter);
-  return [getCoordinate(0), getCoordinate(1)];
-}
-
 /** Appends a smooth curve through every vertex, so that lines which share a vertex still meet. */
 function appendCurve(commands: PathCommand[], line: Line, firstVerb: number): void {
   const lastIndex = line.length - 1;
   const isClosed = lastIndex > 2 && getLength(line[0], line[lastIndex]) === 0;
-  const getVertex = (index: number): Point | undefined =>
-    isClosed ? line[(index + lastIndex) % lastIndex] : line[index];
+  const leadIn = isClosed ? line[lastIndex - 1] : line.leadIn;
+  const leadOut = isClosed ? line[1] : line.leadOut;
   commands.push([firstVerb, line[0][0], line[0][1]]);
   for (let index = 1; index <= lastIndex; index++) {
     const from = line[index - 1];
@@ -40,8 +22,8 @@ function appendCurve(commands: PathCommand[], line: Line, firstVerb: number): vo
       commands.push([PathVerb.Line, to[0], to[1]]);
       continue;
     }
-    const first = getControlPoint(getVertex(index - 2), from, to);
-    const second = getControlPoint(getVertex(index + 1), to, from);
+    const first = getControlPoint(index > 1 ? line[index - 2] : leadIn, from, to);
+    const second = getControlPoint(index < lastIndex ? line[index + 1] : leadOut, to, from);
     commands.push([PathVerb.Cubic, first[0], first[1], second[0], second[1], to[0], to[1]]);
   }
 }

@@ -21,7 +21,7 @@ export function getSeaLevelPreviewUniforms(state: SeaLevelPreviewState): Uniform
     seaLevel: state.seaLevel,
     previewSeaLevel: state.previewSeaLevel,
     scale: state.scale,
-    floodedColor: [0.16, 0.39, 0.62, 0.74],
+    floodedColor: [0.15, 0.37, 0.6, 0.68],
     exposedColor: [0.84, 0.75, 0.51, 0.94],
     coastColor: [0.08, 0.2, 0.36, 1],
   };

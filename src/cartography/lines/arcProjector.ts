@@ -6,6 +6,7 @@ import type { Topology } from '@model/topology';
 import { doBoxesOverlap } from '../labels/boxes';
 import type { Box } from '../labels/types';
 import type { Viewport } from '../viewport';
+import { MIN_ROUGHENED_SCALE, roughenLine } from './curves';
 import { getCullBox, type Line, projectLine, projectPoint, type Ring } from './projection';
 
 /** Turns signed arcs into screen geometry. A fill and its outline get identical vertices. */
@@ -65,10 +66,14 @@ export function createArcProjector(topology: Topology, viewport: Viewport): ArcP
     return doBoxesOverlap(ringBox, cullBox);
   }
 
+  function getPoints(arcIndex: number): Point[] {
+    const points = getArcPoints(topology, arcIndex);
+    return viewport.scale < MIN_ROUGHENED_SCALE ? points : roughenLine(points);
+  }
+
   function projectArc(signedArc: number): Line {
     const arcIndex = getArcIndex(signedArc);
-    const line =
-      linesByArcIndex.get(arcIndex) ?? projectLine(viewport, getArcPoints(topology, arcIndex));
+    const line = linesByArcIndex.get(arcIndex) ?? projectLine(viewport, getPoints(arcIndex));
     linesByArcIndex.set(arcIndex, line);
     return signedArc < 0 ? line.slice().reverse() : line;
   }

@@ -29,6 +29,7 @@ export function getMapLines(
   overlays: ViewSettings['overlays'],
   viewport: Viewport,
   arcProjector: ArcProjector,
+  riverDensity?: number,
 ): MapLines {
   const { rings, coastArcs } = getLandOutline(topology);
   const getRoadLines = (rank: Road['rank']): Line[] =>
@@ -40,7 +41,9 @@ export function getMapLines(
     land: arcProjector.projectRings(rings),
     coast: arcProjector.projectArcs(coastArcs),
     lakeShores: projectVisibleLines(viewport, lakeRings),
-    rivers: overlays.rivers ? getRiverLines(terrain.rivers, grid.kmPerCell, viewport) : [],
+    rivers: overlays.rivers
+      ? getRiverLines(terrain.rivers, grid.kmPerCell, viewport, riverDensity)
+      : [],
     roads: { major: getRoadLines('major'), minor: getRoadLines('minor') },
   };
 }

@@ -5,8 +5,8 @@ import { convertRectToBox, doBoxesOverlap, getBoundingBox } from '../labels/boxe
 import type { Box } from '../labels/types';
 import { getVisibleRect, type Viewport } from '../viewport';
 
-/** A polyline in screen points. */
-export type Line = readonly Point[];
+/** A polyline in screen points. Part of a longer one can name its neighbours, to curve into them. */
+export type Line = readonly Point[] & { leadIn?: Point; leadOut?: Point };
 /** A closed outline made of lines that each start where the previous one ends. */
 export type Ring = readonly Line[];
 

@@ -1,8 +1,10 @@
+import { memoizeByIdentity } from '@model/memoize';
 import type { River } from '@model/terrain';
 
 import { doBoxesOverlap } from '../labels/boxes';
 import type { Viewport } from '../viewport';
-import { getMemoizedBox, getCullBox, type Line, projectLine } from './projection';
+import { MIN_ROUGHENED_SCALE, roughenSegment } from './curves';
+import { getMemoizedBox, getCullBox, type Line, projectLine, projectPoint } from './projection';
 
 /** The reaches of all rivers that have one width. */
 export interface RiverLines {
@@ -21,7 +23,25 @@ const WIDTH_RATIO = 1.16;
 const DISCHARGE_RATIO = 1.62;
 const WIDTH_CLASS_COUNT = 22;
 /** From its source, a river widens by at most this many classes per vertex. */
-const MAX_CLASSES_PER_VERTEX = 2;
+const MAX_CLASSES_PER_VERTEX = 3;
+
+const getRoughenedRiver = memoizeByIdentity((river: River): River => {
+  const segments = river.points.map((point, index) =>
+    index === 0 ? [point] : roughenSegment(river.points[index - 1], point),
+  );
+  // Discharge grows only at the original vertices, where tributaries join.
+  const pointDischarges = segments.flatMap((segment, index) =>
+    segment.map((_, step) => river.pointDischarges[step < segment.length - 1 ? index - 1 : index]),
+  );
+  return { ...river, points: segments.flat(), pointDischarges };
+});
+
+function projectReach(viewport: Viewport, points: Point[], first: number, last: number): Line {
+  const line = projectLine(viewport, points.slice(first, last + 1));
+  if (first > 0) line.leadIn = projectPoint(viewport, ...points[first - 1]);
+  if (last + 1 < points.length) line.leadOut = projectPoint(viewport, ...points[last + 1]);
+  return line;
+}
 
 /** Splits `river` where its width class changes, and adds each reach to its class. */
 function addReaches(
@@ -44,20 +64,21 @@ function addReaches(
     }
     if (classIndex === reachClassIndex && index < lastIndex) continue;
     if (reachClassIndex >= 0) {
-      const reach = points.slice(reachStart, index + 1);
-      widthClasses[reachClassIndex].lines.push(projectLine(viewport, reach));
+      widthClasses[reachClassIndex].lines.push(projectReach(viewport, points, reachStart, index));
     }
     reachStart = index;
   }
 }
 
-/** The rivers that show in `viewport`, thinnest first. Zooming in reveals smaller ones. */
+/** The rivers that show in `viewport`, thinnest first. Zoom and `density` reveal smaller ones. */
 export function getRiverLines(
   rivers: readonly River[],
   kmPerCell: number,
   viewport: Viewport,
+  density = 1,
 ): RiverLines[] {
-  const minDischarge = TYPICAL_RUNOFF * MIN_CATCHMENT_AREA * (kmPerCell / viewport.scale) ** 2;
+  const minCatchmentKm2 = (MIN_CATCHMENT_AREA / density) * (kmPerCell / viewport.scale) ** 2;
+  const minDischarge = TYPICAL_RUNOFF * minCatchmentKm2;
   const cullBox = getCullBox(viewport);
   const widthClasses = Array.from({ length: WIDTH_CLASS_COUNT }, (_, classIndex): RiverLines => ({
     width: MIN_WIDTH * WIDTH_RATIO ** classIndex,
@@ -66,6 +87,7 @@ export function getRiverLines(
   rivers
     .filter(({ pointDischarges }) => pointDischarges[pointDischarges.length - 1] >= minDischarge)
     .filter(({ points }) => doBoxesOverlap(getMemoizedBox(points), cullBox))
+    .map((river) => (viewport.scale < MIN_ROUGHENED_SCALE ? river : getRoughenedRiver(river)))
     .forEach((river) => addReaches(river, minDischarge, viewport, widthClasses));
   return widthClasses.filter(({ lines }) => lines.length > 0);
 }

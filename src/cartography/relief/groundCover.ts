@@ -36,12 +36,12 @@ function defineCover(
 }
 
 const COVERS_BY_BIOME: Record<number, Cover | undefined> = {
-  [BIOME.taiga]: defineCover(CONIFER, 0.47, 'conifer', 0.06),
-  [BIOME.temperateForest]: defineCover(BROADLEAF, 0.4, 'grass', 0.05),
-  [BIOME.temperateRainforest]: defineCover(CONIFER, 0.52, 'broadleaf', 0.06),
-  [BIOME.tropicalForest]: defineCover(['palmGrove', 'palm'], 0.5, 'palm', 0.06),
+  [BIOME.taiga]: defineCover(CONIFER, 0.55, 'conifer', 0.05),
+  [BIOME.temperateForest]: defineCover(BROADLEAF, 0.53, 'grass', 0.1),
+  [BIOME.temperateRainforest]: defineCover(CONIFER, 0.58, 'broadleaf', 0.06),
+  [BIOME.tropicalForest]: defineCover(['palmGrove', 'palm'], 0.58, 'palm', 0.06),
   [BIOME.savanna]: defineCover(['grass'], 0.3, 'broadleaf', 0.05),
-  [BIOME.grassland]: defineCover(BROADLEAF, 0.16, 'grass', 0.13),
+  [BIOME.grassland]: defineCover(BROADLEAF, 0.24, 'grass', 0.13),
   [BIOME.steppe]: defineCover(['grass'], 0.22, 'grass', 0.1),
   [BIOME.tundra]: defineCover(['grass'], 0.15, 'grass', 0.06),
   [BIOME.desert]: defineCover(['dune'], 0.38, 'dune', 0.07),
@@ -49,7 +49,7 @@ const COVERS_BY_BIOME: Record<number, Cover | undefined> = {
 };
 
 /** The distance between sites, in tree widths, and how far each strays, as a share of that. */
-const SITE_PITCH = { x: 2.15, y: 1.3 };
+const SITE_PITCH = { x: 1.9, y: 1.15 };
 const SITE_JITTER = 0.4;
 /** Sites this far outside the viewport, in tree widths, can still reach into it. */
 const SITE_MARGIN = 3;
@@ -78,13 +78,22 @@ function samplePatchNoise(seed: number, x: number, y: number): number {
   );
 }
 
-function chooseKinds(map: WorldMap, x: number, y: number, chance: number): CoverKind[] | undefined {
-  const { grid, terrain, seaLevel, seed } = map;
+function findCover({ grid, terrain, seaLevel }: WorldMap, x: number, y: number): Cover | undefined {
   if (x < 0 || y < 0 || x >= grid.width || y >= grid.height) return undefined;
   const cellIndex = (y | 0) * grid.width + (x | 0);
-  const cover = COVERS_BY_BIOME[terrain.layers.biome[cellIndex]];
-  if (!cover || terrain.layers.elevation[cellIndex] <= seaLevel) return undefined;
-  if (samplePatchNoise(seed, x, y) < cover.patchLevel) return cover.patchKinds;
+  if (terrain.layers.elevation[cellIndex] <= seaLevel) return undefined;
+  return COVERS_BY_BIOME[terrain.layers.biome[cellIndex]];
+}
+
+/** Whether the position lies in a wood, a marsh, a dune field or a meadow. */
+export function isInCoverPatch(map: WorldMap, x: number, y: number): boolean {
+  return samplePatchNoise(map.seed, x, y) < (findCover(map, x, y)?.patchLevel ?? 0);
+}
+
+function chooseKinds(map: WorldMap, x: number, y: number, chance: number): CoverKind[] | undefined {
+  const cover = findCover(map, x, y);
+  if (!cover) return undefined;
+  if (samplePatchNoise(map.seed, x, y) < cover.patchLevel) return cover.patchKinds;
   return chance < cover.scatterShare ? cover.scatterKinds : undefined;
 }
 

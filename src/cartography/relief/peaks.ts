@@ -23,12 +23,14 @@ const NOT_PLACED = MAX_ZOOM_STEP + 1;
 
 /** Each block of cells offers its highest cell as a summit. */
 const BLOCK_CELLS = 3;
-/** Local relief is measured against the cells this far away. */
-const RELIEF_RADIUS_CELLS = 4;
+/** A summit is measured against the ground this many cells away, as a ridge and as a range. */
+const RIDGE = { radius: 4, weight: 0.35 };
+const RANGE = { radius: 15, weight: 0.36 };
 const MIN_SUMMIT_ELEVATION = 120;
-const ELEVATION_WEIGHT = 0.12;
-export const MIN_HILL_PROMINENCE = 240;
-export const MIN_MOUNTAIN_PROMINENCE = 520;
+const MIN_RIDGE_HEIGHT = 110;
+const ELEVATION_WEIGHT = 0.1;
+const MIN_HILL_PROMINENCE = 260;
+export const MIN_MOUNTAIN_PROMINENCE = 680;
 /** The half axes of the ellipse that a symbol keeps free, as shares of the mountain width. */
 const CLEARANCE = { x: 0.5, y: 0.29 };
 
@@ -70,17 +72,22 @@ function measureRidgeHeight(elevation: Float32Array, axisSteps: number[], index:
 }
 
 function findSummits({ width, height }: GridSize, elevation: Float32Array): Summit[] {
-  const axisSteps = [1, width, width + 1, width - 1].map((step) => step * RELIEF_RADIUS_CELLS);
-  const margin = RELIEF_RADIUS_CELLS + 1;
+  const getAxisSteps = (radius: number): number[] =>
+    [1, width, width + 1, width - 1].map((step) => step * radius);
+  const [ridgeSteps, rangeSteps] = [getAxisSteps(RIDGE.radius), getAxisSteps(RANGE.radius)];
+  const margin = RANGE.radius + 1;
   const summits: Summit[] = [];
   for (let y = margin; y < height - margin; y += BLOCK_CELLS) {
     for (let x = margin; x < width - margin; x += BLOCK_CELLS) {
       if (elevation[y * width + x] < MIN_SUMMIT_ELEVATION) continue;
       const index = findHighestCell(elevation, width, y * width + x);
-      const ridgeHeight = measureRidgeHeight(elevation, axisSteps, index);
-      // Elevation at most triples the ridge height, so that a high plateau stays free of mountains.
+      const ridgeHeight = measureRidgeHeight(elevation, ridgeSteps, index);
+      if (ridgeHeight < MIN_RIDGE_HEIGHT) continue;
+      const rangeHeight = measureRidgeHeight(elevation, rangeSteps, index);
       const prominence =
-        ridgeHeight + Math.min(2 * ridgeHeight, ELEVATION_WEIGHT * elevation[index]);
+        RIDGE.weight * ridgeHeight +
+        RANGE.weight * rangeHeight +
+        ELEVATION_WEIGHT * elevation[index];
       if (prominence < MIN_HILL_PROMINENCE) continue;
       const column = index % width;
       summits.push({ x: column, y: (index - column) / width, prominence, minZoomStep: NOT_PLACED });

@@ -8,7 +8,7 @@ import type { MapLines } from '../lines/mapLines';
 import { projectPoint } from '../lines/projection';
 import { getVisibleRect, type Viewport } from '../viewport';
 import { createClearanceMask } from './clearanceMask';
-import { getCoverSites } from './groundCover';
+import { getCoverSites, isInCoverPatch } from './groundCover';
 import { getMountainWidth, getZoomStep, MIN_MOUNTAIN_PROMINENCE, type Peaks } from './peaks';
 import {
   getReliefSize,
@@ -37,17 +37,18 @@ interface ReliefRequest {
 
 /** Largest first. A peak that has no room for its own kind takes a smaller one. */
 const LANDFORMS: { kind: LandformKind; minProminence: number }[] = [
-  { kind: 'highPeak', minProminence: 2.3 * MIN_MOUNTAIN_PROMINENCE },
-  { kind: 'mountain', minProminence: 1.5 * MIN_MOUNTAIN_PROMINENCE },
+  { kind: 'highPeak', minProminence: 1.95 * MIN_MOUNTAIN_PROMINENCE },
+  { kind: 'mountain', minProminence: 1.35 * MIN_MOUNTAIN_PROMINENCE },
   { kind: 'lowMountain', minProminence: MIN_MOUNTAIN_PROMINENCE },
   { kind: 'hill', minProminence: 0 },
 ];
 
 /** How far a symbol's base lies below its site, as a share of its height. */
 const BASE_DROP = 0.35;
-/** The part of a symbol that must be free, as shares of its size: all of its bulk, or its core. */
-const BULK = { width: 0.72, top: 0.85, bottom: 0.05 };
-const CORE = { width: 0.3, top: 0.45, bottom: 0.2 };
+/** The parts of a symbol that may have to be free, as shares of its size. */
+const BULK = { width: 0.66, top: 0.8, bottom: 0.1 };
+const TRUNKS = { width: 0.55, top: 0.6, bottom: 0.15 };
+const CORE = { width: 0.24, top: 0.42, bottom: 0.24 };
 const BUCKETS_PER_TREE_WIDTH = 3;
 
 function getPeakSites({ map, peaks, viewport }: ReliefRequest): Site[] {
@@ -64,6 +65,9 @@ function getPeakSites({ map, peaks, viewport }: ReliefRequest): Site[] {
     const y = ((cellIndex / width) | 0) + 0.5;
     if (x < view.x || y < view.y || x > view.x + view.width || y > view.y + view.height) continue;
     if (map.terrain.layers.elevation[cellIndex] <= map.seaLevel) continue;
+    // Hills stand further apart than mountains, and give way to woods.
+    const isHill = prominences[index] < MIN_MOUNTAIN_PROMINENCE;
+    if (isHill && (minZoomSteps[index] === zoomStep || isInCoverPatch(map, x, y))) continue;
     const landforms = LANDFORMS.filter(({ minProminence }) => prominences[index] >= minProminence);
     const variant = Math.floor(hashCoordinates(map.seed, cellIndex, 0) * VARIANT_COUNT);
     sites.push({ x, y, variant, kinds: landforms.map(({ kind }) => kind) });
@@ -115,7 +119,7 @@ export function placeReliefSymbols(request: ReliefRequest): ReliefSymbol[] {
 
   const landforms = fitSymbols(getPeakSites(request), CORE);
   landforms.forEach((symbol) => solids.blockBox(getBox(symbol, BULK)));
-  return [...landforms, ...fitSymbols(getCoverSites(map, viewport), BULK)].sort(
+  return [...landforms, ...fitSymbols(getCoverSites(map, viewport), TRUNKS)].sort(
     (first, second) => first.y - second.y || first.x - second.x,
   );
 }

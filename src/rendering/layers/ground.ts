@@ -11,8 +11,8 @@ const ROCK_NAMES = (Object.keys(ROCK_TYPE) as RockName[]).sort(
   (first, second) => ROCK_TYPE[first] - ROCK_TYPE[second],
 );
 
-export function drawSea(context: DrawContext, land: SkPath, coast: SkPath): void {
-  const { painter, style, lineWeight } = context;
+export function drawSea(context: DrawContext, land: SkPath): void {
+  const { painter, style } = context;
   painter.canvas.drawPaint(painter.getFillPaint(style.backgroundColor));
   if (style.sea) {
     const shader = createShader(context, style.sea.shader, { palette: style.sea.depthColors });
@@ -21,7 +21,6 @@ export function drawSea(context: DrawContext, land: SkPath, coast: SkPath): void
       painter.canvas.drawPaint(painter.getFillPaint(shader));
     });
   }
-  style.shoreStrokes.forEach((stroke) => painter.strokePath(coast, stroke, lineWeight));
 }
 
 /** Fills the traced coast rather than the cells above sea level, so that the two never disagree. */

@@ -40,10 +40,11 @@ function isBorderLevelShown({ viewport }: DrawContext, level: BorderLevel): bool
 }
 
 /** The clip ends each river exactly at the current coast, and hides lakes that the sea covers. */
-export function drawInlandWater(context: DrawContext, land: SkPath): void {
+export function drawInlandWater(context: DrawContext, land: SkPath, coast: SkPath): void {
   const { painter, style, lines, lineWeight } = context;
   painter.isolateState(() => {
     painter.canvas.clipPath(land, ClipOp.Intersect, true);
+    style.inlandShoreStrokes?.forEach((stroke) => painter.strokePath(coast, stroke, lineWeight));
     for (const reaches of lines.rivers) {
       const stroke = { color: style.river.color, width: reaches.width };
       painter.strokePath(painter.createCurves(reaches.lines), stroke, style.river.weight);

@@ -14,6 +14,9 @@ const PAPER_SHARE = { base: 0.1, perDarkness: 0.75 };
 /** A warm grey, because a neutral one turns yellow to olive. */
 const SHADOW_COLOR = '#3f2f45';
 const SHADOW_SHARE = 0.42;
+/** Hand colouring has browned with age. */
+const WASH_COLOR = '#8a6238';
+const WASH_SHARE = 0.42;
 const BAND_LIGHTNESS_FACTOR = 0.86;
 const BAND_CHROMA_FACTOR = 1.45;
 
@@ -26,6 +29,7 @@ const getNationColors = memoize((countryColor: string) => {
     fill: formatHex(interpolate([countryColor, PAPER_COLOR])(paperShare)),
     shadow: formatHex(interpolate([formatHex(band), SHADOW_COLOR])(SHADOW_SHARE)),
     band: formatHex(band),
+    wash: formatHex(interpolate([formatHex(band), WASH_COLOR])(WASH_SHARE)),
   };
 });
 
@@ -54,7 +58,7 @@ export function drawBorderBands(context: DrawContext): void {
     if (borderLines.length === 0) continue;
     const border = painter.createCurves(borderLines);
     const area = painter.createArea(arcProjector.projectRings(rings));
-    const bandColor = withOpacity(getNationColors(color).band, borderBand.opacity);
+    const bandColor = withOpacity(getNationColors(color)[borderBand.tone], borderBand.opacity);
     painter.isolateState(() => {
       painter.canvas.clipPath(area, ClipOp.Intersect, true);
       for (const width of borderBand.widths) {

@@ -2,12 +2,14 @@ import { range } from 'es-toolkit';
 
 import { type Artwork, drawArtwork, getCirclePath } from '../artwork/artwork';
 import type { DrawContext } from '../drawContext';
+import { withOpacity } from '../painter';
 import type { Inset } from './types';
 
 const RADIUS = 46;
 const LETTER_SIZE = 17;
 const STROKE_WIDTH = 0.7;
 const TICK_COUNT = 64;
+const RHUMB_LINES = { count: 32, screenWidth: 0.45, opacity: 0.2 };
 
 /** SVG coordinates of the point `radius` from the centre, `turn` of a circle clockwise from north. */
 function formatPolar(radius: number, turn: number): string {
@@ -50,11 +52,26 @@ const COMPASS_ROSE: Artwork = [
   { path: getCirclePath(0.6), fill: 'paper', stroke: 'ink' },
 ];
 
-export function createCompassRose({ painter, scene, style }: DrawContext): Inset {
+function drawRhumbLines({ painter, map, style, viewport }: DrawContext, unitCells: number): void {
+  const length = Math.hypot(map.grid.width, map.grid.height) / unitCells;
+  const rays = range(RHUMB_LINES.count).map(
+    (index) => `M0 0L${formatPolar(length, index / RHUMB_LINES.count)}`,
+  );
+  painter.canvas.translate(RADIUS, LETTER_SIZE + RADIUS);
+  painter.strokePath(painter.getSvgPath(rays.join('')), {
+    color: withOpacity(style.symbols.ink, RHUMB_LINES.opacity),
+    width: RHUMB_LINES.screenWidth / (unitCells * viewport.scale),
+  });
+}
+
+/** `unitCells` is the size of a sheet unit. */
+export function createCompassRose(context: DrawContext, unitCells: number): Inset {
+  const { painter, scene, style } = context;
   return {
     width: 2 * RADIUS,
     height: 2 * RADIUS + LETTER_SIZE,
     preferredAnchor: [1, 1],
+    drawUnderlay: () => drawRhumbLines(context, unitCells),
     draw: () => {
       drawArtwork(painter, COMPASS_ROSE, style.symbols, {
         x: RADIUS,

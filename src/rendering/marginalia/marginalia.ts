@@ -19,9 +19,10 @@ export interface MarginaliaOptions {
   mapKey?: { distanceUnit: DistanceUnit; getLegendText: (key: LegendKey) => string };
 }
 
-interface Marginalia {
+export interface Marginalia {
   /** What labels must stay clear of, in cells. */
   reservedRects: Rect[];
+  drawUnderlays: () => void;
   draw: () => void;
 }
 
@@ -50,7 +51,7 @@ export function layOutMarginalia(
   const frameCells = style.isHandDrawn ? FRAME_WIDTH * unitCells : 0;
   const insets = compact([
     style.isHandDrawn && title && createCartouche(context, title),
-    style.isHandDrawn && createCompassRose(context),
+    style.isHandDrawn && createCompassRose(context, unitCells),
     mapKey && style.land.kind === 'rock' && createLegendPanel(context, mapKey.getLegendText),
     mapKey && createScaleBar(context, mapKey.distanceUnit, unitCells),
   ]);
@@ -71,6 +72,10 @@ export function layOutMarginalia(
 
   return {
     reservedRects: style.isHandDrawn ? [...rects, ...getEdgeRects(grid, frameCells)] : rects,
+    drawUnderlays: () =>
+      insets.forEach((inset, index) =>
+        drawInSheetUnits(rects[index], () => inset.drawUnderlay?.()),
+      ),
     draw: () => {
       insets.forEach((inset, index) => drawInSheetUnits(rects[index], inset.draw));
       if (!style.isHandDrawn) return;

@@ -4,13 +4,12 @@ import { getScaleBar } from '@cartography/scaleBar';
 import type { DistanceUnit } from '@model/viewSettings';
 
 import type { DrawContext } from '../drawContext';
-import { withOpacity } from '../painter';
 import type { Inset } from './types';
 
 const MAX_BAR_LENGTH = 190;
 const BAR = { y: 20, height: 4 };
 const SEGMENT_COUNT = 4;
-const PANEL = { height: 31, leftPadding: 11, rightPadding: 28, opacity: 0.72 };
+const PANEL = { height: 31, leftPadding: 6, rightPadding: 28 };
 const FONT_SIZE = 10.5;
 const NUMBER_Y = 11;
 const UNIT_GAP = 5;
@@ -29,13 +28,14 @@ export function createScaleBar(context: DrawContext, unit: DistanceUnit, unitCel
   );
   const bar = { ...BAR, x: PANEL.leftPadding, width: lengthCells / unitCells };
   const size = { width: bar.x + bar.width + PANEL.rightPadding, height: PANEL.height };
-  const font = { face: 'regular', fontSize: FONT_SIZE, color: ink } as const;
+  const font = {
+    face: 'regular',
+    fontSize: FONT_SIZE,
+    color: ink,
+    haloColor: style.labels.seaHalo,
+  } as const;
 
   function draw(): void {
-    canvas.drawRect(
-      { x: 0, y: 0, ...size },
-      painter.getFillPaint(withOpacity(paper, PANEL.opacity)),
-    );
     const width = bar.width / SEGMENT_COUNT;
     for (const index of range(SEGMENT_COUNT)) {
       const paint = painter.getFillPaint(index % 2 ? paper : ink);

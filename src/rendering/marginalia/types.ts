@@ -6,4 +6,6 @@ export interface Inset extends GridSize {
   preferredAnchor: Point;
   /** Draws it with its top left corner at the origin. */
   draw: () => void;
+  /** Draws, from the same origin, what lies on the sea and under the land. */
+  drawUnderlay?: () => void;
 }

@@ -9,10 +9,10 @@ uniform shader slope;
 uniform float reliefStrength;
 
 const float TAU = 6.2831853;
-const float WIDEST_GULLY_CELLS = 1.5;
+const float WIDEST_GULLY_CELLS = 2.2;
 const int GULLY_OCTAVE_COUNT = 3;
-// An octave of gullies fades in between these widths, in pixels.
-const float2 GULLY_FADE_PIXELS = float2(6.0, 11.0);
+// An octave of gullies fades in between these widths, in screen points.
+const float2 GULLY_FADE_WIDTHS = float2(4.4, 7.0);
 // Lights in the north-west, the west and the north, as directions in which lit ground rises.
 const float3 LIGHTS_X = float3(0.707, 0.98, -0.1);
 const float3 LIGHTS_Y = float3(0.707, -0.2, 0.995);
@@ -30,16 +30,16 @@ float getGullySide(float2 position, float2 across) {
 
 // Cuts V-shaped gullies down the slope. Each octave runs down the sides of the one before.
 float2 addGullies(float2 position, float2 tilt) {
-  float depth = 0.45 * length(tilt) + 0.008;
+  float depth = 0.4 * length(tilt) + 0.008;
   float width = WIDEST_GULLY_CELLS;
   for (int octave = 0; octave < GULLY_OCTAVE_COUNT; octave++) {
-    float widthPixels = width * pixelsPerCell;
-    if (widthPixels <= GULLY_FADE_PIXELS.x) break;
+    float screenWidth = width * scale;
+    if (screenWidth <= GULLY_FADE_WIDTHS.x) break;
     float2 lattice = position / width;
     float2 across = float2(-tilt.y, tilt.x) / (length(tilt) + 0.2 * depth);
-    float side = getGullySide(lattice + 1.6 * readNoise(lattice * 5.0).xy, across);
-    float crease = side / (abs(side) + 0.1 + 2.5 / widthPixels);
-    tilt += across * (crease * depth * smoothstep(GULLY_FADE_PIXELS.x, GULLY_FADE_PIXELS.y, widthPixels));
+    float side = getGullySide(lattice + 1.3 * readNoise(lattice * 4.0).xy, across);
+    float crease = side / (abs(side) + 0.1 + 2.5 / (width * pixelsPerCell));
+    tilt += across * (crease * depth * smoothstep(GULLY_FADE_WIDTHS.x, GULLY_FADE_WIDTHS.y, screenWidth));
     depth *= 0.7;
     width *= 0.46;
   }
@@ -63,7 +63,8 @@ float getRelief(float2 position) {
   float3 lights = tilt.x * LIGHTS_X + tilt.y * LIGHTS_Y;
   // Each light saturates by itself, so the others still model a face that one lights squarely.
   float light = dot(lights / (abs(lights) * 0.7 + 0.36), LIGHT_WEIGHTS);
-  return reliefStrength * (light - 0.16 * dot(tilt, tilt));
+  // A close view is lit more gently, because one shadow can fill it.
+  return reliefStrength * (0.7 + 1.2 / (4.0 + scale)) * (light - 0.16 * dot(tilt, tilt));
 }
 
 half4 applyRelief(float3 color, float3 shadowColor, float3 lightColor, float relief) {

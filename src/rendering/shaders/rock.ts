@@ -22,21 +22,24 @@ half4 main(float2 screenPoint) {
     terrain.eval(corner).b, terrain.eval(corner + float2(1.0, 0.0)).b,
     terrain.eval(corner + float2(0.0, 1.0)).b, terrain.eval(corner + 1.0).b));
   float4 rocks = floor(bytes / ${ROCK_STRIDE}.0);
-  float4 majorities = bytes - rocks * ${ROCK_STRIDE}.0 + 0.01;
+  float4 majorities = max(bytes - rocks * ${ROCK_STRIDE}.0, 0.8);
 
   // The four cells vote, by nearness and by how firmly each lies in its unit.
   float4 shares = float4(1.0 - warped + corner, warped - corner);
-  float4 weights = shares.xzxz * shares.yyww * majorities;
+  float4 nearness = shares.xzxz * shares.yyww;
+  float4 weights = nearness * majorities;
   float4 votes = weights + float4(equal(rocks, rocks.yzwx)) * weights.yzwx
     + float4(equal(rocks, rocks.zwxy)) * weights.zwxy + float4(equal(rocks, rocks.wxyz)) * weights.wxyz;
   float4 finalists = mix(float4(votes.xy, rocks.xy), float4(votes.zw, rocks.zw), step(votes.xy, votes.zw).xyxy);
   float2 winner = finalists.x > finalists.y ? finalists.xz : finalists.yw;
-  float4 otherVotes = votes * float4(notEqual(rocks, winner.yyyy));
-  float lead = winner.x - max(max(otherVotes.x, otherVotes.y), max(otherVotes.z, otherVotes.w));
+  float4 isRival = float4(notEqual(rocks, winner.yyyy));
+  float rivalVotes = dot(weights, isRival);
+  float rivalNearness = dot(nearness, isRival);
 
-  // Away from a contact the lead grows by about 6 per cell.
-  float halfWidthPixels = CONTACT_HALF_WIDTH * pixelsPerCell / scale;
-  float ink = saturate(halfWidthPixels + 0.5 - lead * max(pixelsPerCell, 1.0) / 6.0) * saturate(3.0 * (winner.x - lead));
+  // The winner's lead, over the rate at which it changes, is the distance to the contact.
+  float leadPerCell = winner.x / (1.001 - rivalNearness) + rivalVotes / (0.001 + rivalNearness);
+  float contactPixels = abs(winner.x - rivalVotes) / leadPerCell * max(pixelsPerCell, 1.5);
+  float ink = saturate(CONTACT_HALF_WIDTH * pixelsPerCell / scale + 0.5 - contactPixels);
   float3 color = mix(readPalette(winner.y), CONTACT_COLOR, ink * min(0.2 + 0.12 * scale, 0.6));
   return applyRelief(color, color * SHADOW_TINT, float3(1.0), getRelief(position));
 }`;

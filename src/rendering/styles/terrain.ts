@@ -1,7 +1,7 @@
 import { OPEN_SEA_COLOR_INDEX } from '../shaders/sea';
 import type { MapStyle } from './types';
 
-const DEPTH_COLORS = ['#c9e9e8', '#a6d5e2', '#86bdd9', '#68a3cb', '#4475ab'];
+const DEPTH_COLORS = ['#d2eeea', '#b0dce5', '#93c7de', '#7ab2d4', '#4a80b4'];
 
 export const TERRAIN_STYLE: MapStyle = {
   backgroundColor: DEPTH_COLORS[OPEN_SEA_COLOR_INDEX],
@@ -18,15 +18,18 @@ export const TERRAIN_STYLE: MapStyle = {
       { color: '#8e3a6b38', width: 2.8 },
       { color: '#6b2850d9', width: 0.7, dash: [4, 2, 0.1, 2] },
     ],
-    province: [{ color: '#6b285080', width: 0.5, dash: [2.6, 1.9] }],
-    commandery: [{ color: '#6b285066', width: 0.55, dash: [0.1, 1.9] }],
+    province: [{ color: '#6b28509e', width: 0.5, dash: [2.6, 1.9] }],
+    commandery: [{ color: '#6b28508c', width: 0.55, dash: [0.1, 1.9] }],
   },
   roads: {
     major: [
       { color: '#fff6dc8c', width: 1.6 },
       { color: '#a3452b', width: 0.7 },
     ],
-    minor: [{ color: '#7a4a2cbf', width: 0.5 }],
+    minor: [
+      { color: '#fff6dc59', width: 1.2 },
+      { color: '#7a4a2cd9', width: 0.45 },
+    ],
   },
   settlementArtwork: 'geometric',
   symbols: {

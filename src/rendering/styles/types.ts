@@ -37,14 +37,17 @@ export interface MapStyle {
   land: LandStyle;
   /** Drawn in order along the coast and under the land, so only their seaward half shows. */
   shoreStrokes: Stroke[];
+  /** Drawn along the coast and clipped to the land. */
+  inlandShoreStrokes?: Stroke[];
   coast: Stroke;
   lakeColor: string;
   lakeShore: Stroke;
-  river: { color: string; weight: number };
+  /** `weight` scales the widths of rivers, and `density` the smallest catchment's reciprocal. */
+  river: { color: string; weight: number; density?: number };
   /** Each border is its strokes drawn in order. */
   borders: Record<UnitLevel, Stroke[]>;
   /** Strokes of a deeper shade of each nation's colour, inside its border. */
-  borderBand?: { widths: number[]; opacity: number };
+  borderBand?: { widths: number[]; opacity: number; tone: 'band' | 'wash' };
   roads: Record<Road['rank'], Stroke[]>;
   plateBoundaries?: Record<PlateBoundary['kind'], Stroke>;
   mineLine?: Stroke;
