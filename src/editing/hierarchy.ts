@@ -28,8 +28,12 @@ function repairUnits<Level extends UnitLevel>(
   level: Level,
 ): UnitByLevel[Level][] {
   const ownerIds = getCountyOwnerIds(politics, level);
-  return getUnits(politics, level).flatMap((unit) => {
-    if (ownerIds[unit.seatCountyId] === unit.id) return [unit];
+  const units = getUnits(politics, level);
+  const hasSeat = (unit: UnitByLevel[Level]): boolean => ownerIds[unit.seatCountyId] === unit.id;
+  // The same list keeps its memoized queries.
+  if (units.every(hasSeat)) return units;
+  return units.flatMap((unit) => {
+    if (hasSeat(unit)) return [unit];
     const countyIds = getUnitCountyIds(politics, level, unit.id);
     const seatCountyId = maxBy(countyIds, (countyId) => topology.countyAreasKm2[countyId]);
     return seatCountyId === undefined ? [] : [{ ...unit, seatCountyId }];

@@ -1,5 +1,3 @@
-import { groupBy } from 'es-toolkit';
-
 import { getById, memoizeByIdentity } from './memoize';
 import type { Commandery, Country, County, Politics, Province, UnitLevel } from './politics';
 
@@ -33,14 +31,18 @@ const getCommanderyIds = memoizeByIdentity(
   (counties: County[]): Int32Array => new Int32Array(counties.map((county) => county.commanderyId)),
 );
 
+/** Only a map that breaks the invariants has such an owner. */
+const UNRESOLVED_ID = -1;
+
 /** Makes a memoized step up the chain, from each county's unit to the parent of that unit. */
 function createParentLookup<Unit extends { id: number }>(
   getParentId: (unit: Unit) => number,
 ): (unitIds: Int32Array) => (units: Unit[]) => Int32Array {
   return memoizeByIdentity((unitIds) =>
     memoizeByIdentity((units) => {
-      const parentIds = Object.fromEntries(units.map((unit) => [unit.id, getParentId(unit)]));
-      return unitIds.map((unitId) => parentIds[unitId]);
+      const parentIds = new Map<number, number>();
+      units.forEach((unit) => parentIds.set(unit.id, getParentId(unit)));
+      return unitIds.map((unitId) => parentIds.get(unitId) ?? UNRESOLVED_ID);
     }),
   );
 }
@@ -67,11 +69,18 @@ export function getUnitCountry(politics: Politics, level: UnitLevel, unitId: num
   return getCountyOwners(politics, getUnit(politics, level, unitId).seatCountyId).country;
 }
 
-const groupCountyIds = memoizeByIdentity((ownerIds: Int32Array) =>
-  groupBy(Array.from(ownerIds.keys()), (countyId) => ownerIds[countyId]),
-);
+/** Fills a Map and not the object of `groupBy`, whose numeric keys are slow on Hermes. */
+const groupCountyIds = memoizeByIdentity((ownerIds: Int32Array) => {
+  const groups = new Map<number, number[]>();
+  ownerIds.forEach((ownerId, countyId) => {
+    const group = groups.get(ownerId);
+    if (group) group.push(countyId);
+    else groups.set(ownerId, [countyId]);
+  });
+  return groups;
+});
 
 /** In ascending order, counties under water included. */
 export function getUnitCountyIds(politics: Politics, level: UnitLevel, unitId: number): number[] {
-  return groupCountyIds(getCountyOwnerIds(politics, level))[unitId] ?? [];
+  return groupCountyIds(getCountyOwnerIds(politics, level)).get(unitId) ?? [];
 }

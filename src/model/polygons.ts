@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { getSignedArea, isInsideRing } from '@grid/polyline';
 
 import type { PoliticalMap } from './adjacency';
@@ -20,13 +22,15 @@ export function getArcPoints({ coordinates, arcOffsets }: Topology, signedArc: n
   return signedArc < 0 ? points.reverse() : points;
 }
 
-/** Above any grid width, so that x and y of a junction do not overlap in its key. */
-const JUNCTION_KEY_STRIDE = 0x1000000;
+/** Index in `coordinates` of the x of the junction at which `signedArc` starts. */
+function getStartOffset({ arcOffsets }: Topology, signedArc: number): number {
+  return 2 * (signedArc < 0 ? arcOffsets[~signedArc + 1] - 1 : arcOffsets[signedArc]);
+}
 
-/** Identifies the junction at which `signedArc` starts. Arcs that meet share it bit for bit. */
-function getStartKey({ coordinates, arcOffsets }: Topology, signedArc: number): number {
-  const index = signedArc < 0 ? arcOffsets[~signedArc + 1] - 1 : arcOffsets[signedArc];
-  return coordinates[2 * index + 1] * JUNCTION_KEY_STRIDE + coordinates[2 * index];
+function getRightSide(topology: Topology, signedArc: number): number {
+  return signedArc < 0
+    ? topology.arcLeftCountyIds[~signedArc]
+    : topology.arcRightCountyIds[signedArc];
 }
 
 /** By county id, the signed arcs that have the county on their left. */
@@ -39,36 +43,61 @@ const getCountyArcs = memoizeByIdentity((topology: Topology): number[][] => {
   return countyArcs;
 });
 
-function getBoundaryArcs(topology: Topology, countyIds: readonly number[]): number[] {
-  const { arcLeftCountyIds, arcRightCountyIds } = topology;
+/** Gives the arc that follows a signed arc around the county on its left. */
+const getNextArcLookup = memoizeByIdentity((topology: Topology) => {
+  const { coordinates } = topology;
   const countyArcs = getCountyArcs(topology);
-  const memberIds = new Set(countyIds);
-  return countyIds.flatMap((countyId) =>
-    countyArcs[countyId].filter(
-      (arc) => !memberIds.has(arc < 0 ? arcLeftCountyIds[~arc] : arcRightCountyIds[arc]),
-    ),
-  );
-}
+  return memoize((signedArc: number): number | undefined => {
+    const end = getStartOffset(topology, ~signedArc);
+    return countyArcs[getRightSide(topology, ~signedArc)].find((candidate) => {
+      const start = getStartOffset(topology, candidate);
+      return (
+        coordinates[start] === coordinates[end] && coordinates[start + 1] === coordinates[end + 1]
+      );
+    });
+  });
+});
+
+/** At most four counties meet at a junction, so an outline passes at most two inner borders there. */
+const MAX_INNER_BORDER_COUNT = 2;
 
 /** The outline of the land of distinct `countyIds`, as rings of signed arcs with it on their left. */
 export function getBoundaryRings(topology: Topology, countyIds: readonly number[]): number[][] {
-  const arcsByStartKey = new Map<number, number[]>();
-  getBoundaryArcs(topology, countyIds).forEach((arc) => {
-    const key = getStartKey(topology, arc);
-    arcsByStartKey.set(key, (arcsByStartKey.get(key) ?? []).concat(arc));
+  const countyArcs = getCountyArcs(topology);
+  const getNextArc = getNextArcLookup(topology);
+  const isMember = new Uint8Array(countyArcs.length);
+  countyIds.forEach((countyId) => {
+    isMember[countyId] = 1;
   });
-  const rings: number[][] = [];
-  arcsByStartKey.forEach((unusedArcs, firstKey) => {
-    while (unusedArcs.length > 0) {
-      const ring: number[] = [];
-      for (let arc = unusedArcs.pop(); arc !== undefined;) {
-        ring.push(arc);
-        const endKey = getStartKey(topology, ~arc);
-        arc = endKey === firstKey ? undefined : arcsByStartKey.get(endKey)?.pop();
-      }
-      rings.push(ring);
+  const isInnerBorder = (arc: number): boolean => {
+    const rightSide = getRightSide(topology, arc);
+    return rightSide >= 0 && isMember[rightSide] === 1;
+  };
+  const getNextOutlineArc = (arc: number): number | undefined => {
+    let nextArc = getNextArc(arc);
+    for (let count = 0; count < MAX_INNER_BORDER_COUNT; count++) {
+      if (nextArc === undefined || !isInnerBorder(nextArc)) break;
+      nextArc = getNextArc(~nextArc);
     }
-  });
+    return nextArc;
+  };
+
+  const usedArcs = new Set<number>();
+  const rings: number[][] = [];
+  const traceRingFrom = (firstArc: number): void => {
+    if (isInnerBorder(firstArc) || usedArcs.has(firstArc)) return;
+    const ring: number[] = [];
+    for (
+      let arc: number | undefined = firstArc;
+      arc !== undefined && !usedArcs.has(arc);
+      arc = getNextOutlineArc(arc)
+    ) {
+      usedArcs.add(arc);
+      ring.push(arc);
+    }
+    rings.push(ring);
+  };
+  countyIds.forEach((countyId) => countyArcs[countyId].forEach(traceRingFrom));
   return rings;
 }
 

@@ -2,6 +2,7 @@ import type { Scenario } from '../scenario';
 import { CREATE_SCENARIOS } from './create';
 import { EDITING_SCENARIOS } from './editing';
 import { LIBRARY_SCENARIOS } from './library';
+import { PLANET_SCENARIOS } from './planet';
 import { SETTINGS_SCENARIOS } from './settings';
 import { INPUT_SCENARIOS } from './input';
 import { VIEWER_SCENARIOS } from './viewer';
@@ -13,4 +14,5 @@ export const SCENARIOS: Scenario[] = [
   ...INPUT_SCENARIOS,
   ...VIEWER_SCENARIOS,
   ...EDITING_SCENARIOS,
+  ...PLANET_SCENARIOS,
 ];

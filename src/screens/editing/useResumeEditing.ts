@@ -2,7 +2,6 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { getServices } from '@services/registry';
-import { showErrorToast } from '@store/toastStore';
 
 /**
  * Opens Edit Regions whenever the map has stored edits, as it does after the app was killed.
@@ -14,9 +13,11 @@ export function useResumeEditing(projectId: string): void {
     useCallback(() => {
       getServices()
         .projectStore.getEditSession(projectId)
-        .then((session) => {
-          if (session && navigation.isFocused()) navigation.navigate('EditRegions', {});
-        }, showErrorToast);
+        // Edit Regions also explains a session that cannot be read.
+        .then(Boolean, () => true)
+        .then((hasSession) => {
+          if (hasSession && navigation.isFocused()) navigation.navigate('EditRegions', {});
+        });
     }, [navigation, projectId]),
   );
 }
