@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@hooks/useTheme';
@@ -48,7 +48,9 @@ export function Screen({
         ) : (
           <View style={[columnStyle, styles.fill]}>{children}</View>
         )}
-        {footer ? <View style={[columnStyle, styles.bar]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[columnStyle, styles.bar, isScrollable && styles.divider]}>{footer}</View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -64,5 +66,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.gutter,
   },
   bar: { gap: SPACING.md, paddingVertical: SPACING.md },
+  divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.outline },
   scrollContent: { flexGrow: 1, paddingTop: SPACING.xs, paddingBottom: SPACING.xxl },
 }));

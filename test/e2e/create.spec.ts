@@ -61,6 +61,6 @@ test('a generation that a restart interrupted can be retried from the Library', 
   await page.getByRole('button', { name: 'Interrupted' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Retry' }).click();
   await waitForViewer(page);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByTestId('map-card')).toContainText('Random · Today');
 });

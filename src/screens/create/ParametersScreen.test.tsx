@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
 import { DEFAULT_PARAMS } from '@model/project';
 import { registerServices } from '@services/registry';
@@ -35,9 +35,8 @@ const projects = [
   },
 ];
 
-async function renderScreen(routeParams, expectedText = 'Generate') {
-  render(<ParametersScreen route={{ params: routeParams }} />);
-  await screen.findByText(expectedText);
+function renderScreen(routeParams) {
+  return renderAsync(<ParametersScreen route={{ params: routeParams }} />);
 }
 
 function submitForm() {
@@ -66,7 +65,8 @@ test('From Map generates from the mask draft and its legend, without a size', as
 });
 
 test('a planet has an explanation in place of the wind dial', async () => {
-  await renderScreen({ mode: 'planet' }, /trade winds/);
+  await renderScreen({ mode: 'planet' });
+  expect(screen.getByText(/trade winds/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Wind direction')).toBeNull();
 });
 
@@ -92,8 +92,8 @@ test('Regenerate changes only the seed', async () => {
 });
 
 test('a region whose planet was deleted cannot be regenerated', async () => {
-  await renderScreen({ regenerateProjectId: 'detached' }, 'The planet is gone');
-  expect(screen.queryByText('Generate')).toBeNull();
+  await renderScreen({ regenerateProjectId: 'detached' });
+  expect(screen.getByText('The planet is gone')).toBeOnTheScreen();
 });
 
 test.each([

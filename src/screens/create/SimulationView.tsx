@@ -1,28 +1,29 @@
-import {
-  AlphaType,
-  Canvas,
-  ColorType,
-  Image,
-  MitchellCubicSampling,
-  Skia,
-  type SkImage,
-} from '@shopify/react-native-skia';
+import { Canvas, Image, MitchellCubicSampling } from '@shopify/react-native-skia';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@components/Icon';
+import { useRasterImage } from '@hooks/useRasterImage';
 import { createThemedStyles } from '@hooks/useTheme';
 import type { RgbaImage } from '@model/generationRequest';
+import type { GridSize } from '@model/geometry';
 import { RADIUS } from '@theme/tokens';
 
 /** Frames arrive in bursts. Each stays this long, so that the plates are seen to move. */
 const FRAME_DURATION_MS = 90;
-const BYTES_PER_PIXEL = 4;
 
-function createFrameImage({ width, height, pixels }: RgbaImage): SkImage | null {
-  const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
-  return Skia.Image.MakeImage(info, Skia.Data.fromBytes(pixels), width * BYTES_PER_PIXEL);
+function FrameImage({ frame, size }: { frame: RgbaImage; size: GridSize }): ReactElement {
+  const image = useRasterImage(frame, frame.pixels);
+  return (
+    <Image
+      image={image}
+      width={size.width}
+      height={size.height}
+      fit="cover"
+      sampling={MitchellCubicSampling}
+    />
+  );
 }
 
 function useCurrentFrame(frames: RgbaImage[]): RgbaImage | undefined {
@@ -45,13 +46,11 @@ interface SimulationViewProps {
 export function SimulationView({ frames, aspectRatio }: SimulationViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [size, setSize] = useState({ width: 0, height: 0 });
   const frame = useCurrentFrame(frames);
-  // Left to the garbage collector: the UI thread may still be drawing the previous image.
-  const image = useMemo(() => (frame ? createFrameImage(frame) : null), [frame]);
   return (
     <View
-      testID={image ? 'simulation-frame' : undefined}
+      testID={frame ? 'simulation-frame' : undefined}
       accessible
       role="img"
       aria-label={t('create.progress.preview')}
@@ -60,13 +59,7 @@ export function SimulationView({ frames, aspectRatio }: SimulationViewProps): Re
     >
       <Icon name="earth" size={56} color="outline" />
       <Canvas style={StyleSheet.absoluteFill}>
-        <Image
-          image={image}
-          width={width}
-          height={height}
-          fit="cover"
-          sampling={MitchellCubicSampling}
-        />
+        {frame && <FrameImage frame={frame} size={size} />}
       </Canvas>
     </View>
   );

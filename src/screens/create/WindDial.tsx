@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type Insets, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { getAdjustableProps } from '@components/adjustableProps';
@@ -9,6 +9,7 @@ import { Icon } from '@components/Icon';
 import { Text } from '@components/Text';
 import { createThemedStyles } from '@hooks/useTheme';
 import { MAX_WIND_DIRECTION_DEG } from '@model/limits';
+import { RADIANS_PER_DEGREE } from '@model/portableMath';
 import { playHaptic } from '@store/haptics';
 import { RADIUS } from '@theme/tokens';
 import { getBearing, normalizeBearing } from '@utils/compass';
@@ -17,6 +18,7 @@ import { getBearing, normalizeBearing } from '@utils/compass';
 const DIAL_SIZE = 132;
 const THUMB_SIZE = 26;
 const RING_WIDTH = 6;
+const THUMB_TOUCH_RADIUS = 30;
 const COMPASS_STEP_DEG = 45;
 /** A finger cannot hit one degree, so the dial snaps to a compass point within this angle. */
 const SNAP_ANGLE_DEG = 4;
@@ -37,6 +39,20 @@ function getRotationStyle(angleDeg: number): ViewStyle {
   return { transform: [{ rotate: `${angleDeg}deg` }] };
 }
 
+/** Shrinks the draggable area to the thumb, so that a drag elsewhere on the dial scrolls the form. */
+function getThumbHitSlop(directionDeg: number): Required<Insets> {
+  const ringRadius = (DIAL_SIZE - THUMB_SIZE) / 2;
+  const offsetX = ringRadius * Math.sin(directionDeg * RADIANS_PER_DEGREE);
+  const offsetY = -ringRadius * Math.cos(directionDeg * RADIANS_PER_DEGREE);
+  const inset = THUMB_TOUCH_RADIUS - DIAL_SIZE / 2;
+  return {
+    left: inset - offsetX,
+    right: inset + offsetX,
+    top: inset - offsetY,
+    bottom: inset + offsetY,
+  };
+}
+
 /** The thumb sits where the wind comes from, and the arrow shows where it blows. */
 export function WindDial({ directionDeg, valueText, onChange }: WindDialProps): ReactElement {
   const { t } = useTranslation();
@@ -52,7 +68,11 @@ export function WindDial({ directionDeg, valueText, onChange }: WindDialProps): 
   }
 
   const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).minDistance(1).onUpdate(turnToTouch),
+    Gesture.Pan()
+      .runOnJS(true)
+      .hitSlop(getThumbHitSlop(directionDeg))
+      .minDistance(1)
+      .onUpdate(turnToTouch),
     Gesture.Tap().runOnJS(true).onEnd(turnToTouch),
   );
   const adjustableProps = getAdjustableProps({

@@ -21,7 +21,6 @@ interface FailedMapSheetProps {
 export function FailedMapSheet({ project, onClose }: FailedMapSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isPlanetMissing = project.mode === 'planetRegion' && !project.parentPlanetId;
 
   function handleRetry(size?: MapSize): void {
     onClose();
@@ -42,7 +41,7 @@ export function FailedMapSheet({ project, onClose }: FailedMapSheetProps): React
       onClose={onClose}
       footer={
         <>
-          {!isPlanetMissing && <RetryButtons project={project} onRetry={handleRetry} />}
+          <RetryButtons project={project} onRetry={handleRetry} />
           <Button
             variant="secondary"
             icon="trash-outline"
@@ -52,13 +51,7 @@ export function FailedMapSheet({ project, onClose }: FailedMapSheetProps): React
         </>
       }
     >
-      <Notice
-        icon="alert-circle"
-        tone="warning"
-        message={
-          isPlanetMissing ? t('create.planetMissing.message') : getFailureMessage(t, project)
-        }
-      />
+      <Notice icon="alert-circle" tone="warning" message={getFailureMessage(t, project)} />
     </Sheet>
   );
 }

@@ -24,7 +24,8 @@ function requestDeleteOptions(
 ): Promise<{ keepRegions: boolean } | undefined> {
   const { t } = i18n;
   const title = name ? t('library.delete.title', { name }) : t('library.delete.unnamedTitle');
-  const regionCount = countRegions(useLibraryStore.getState().projects, id);
+  // The regions of a damaged planet are always kept.
+  const regionCount = name ? countRegions(useLibraryStore.getState().projects, id) : 0;
   if (regionCount === 0) {
     return requestChoice({
       title,

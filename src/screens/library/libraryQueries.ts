@@ -49,7 +49,9 @@ export function sortProjects(
 }
 
 export function countRegions(projects: MapProject[], planetId: string): number {
-  return projects.filter(({ parentPlanetId }) => parentPlanetId === planetId).length;
+  return projects.filter(
+    ({ parentPlanetId, status }) => parentPlanetId === planetId && status === 'ready',
+  ).length;
 }
 
 /** The first unused one of "Name copy", "Name copy 2"…, shortened to the name length limit. */
