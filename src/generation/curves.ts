@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { getCellIndex, type GridSize, type Point } from '@model/geometry';
 import { cos, sin } from '@model/portableMath';
 
@@ -57,8 +59,43 @@ export function getLeftNormal(points: readonly Point[], index: number): Point {
 
 /** Moves a polyline to its left, or to its right when `offsetCells` is negative. */
 export function offsetCurve(points: readonly Point[], offsetCells: number): Point[] {
-  return points.map(([x, y], index) => {
-    const [normalX, normalY] = getLeftNormal(points, index);
+  // Normals of the relaxed curve keep the offset curve from looping at tight bends.
+  const relaxed = relaxCurve(relaxCurve(points));
+  return relaxed.map(([x, y], index) => {
+    const [normalX, normalY] = getLeftNormal(relaxed, index);
     return [x + normalX * offsetCells, y + normalY * offsetCells];
   });
+}
+
+/** Evenly spaced points, about `spacingCells` apart, from the first of `points` to the last. */
+export function resampleCurve(points: readonly Point[], spacingCells: number): Point[] {
+  const distances = [0];
+  points.slice(1).forEach(([x, y], index) => {
+    const deltaX = x - points[index][0];
+    const deltaY = y - points[index][1];
+    distances.push(distances[index] + Math.sqrt(deltaX * deltaX + deltaY * deltaY));
+  });
+  const length = distances[distances.length - 1];
+  const stepCount = Math.max(1, Math.round(length / spacingCells));
+  let end = 1;
+  return range(stepCount + 1).map((step) => {
+    const distance = length * (step / stepCount);
+    while (distances[end] < distance) end++;
+    const share = (distance - distances[end - 1]) / (distances[end] - distances[end - 1] || 1);
+    return mixPoints(points[end - 1], points[end], share);
+  });
+}
+
+/** Moves each inner point to the mean of itself and its neighbours. */
+export function relaxCurve(points: readonly Point[]): Point[] {
+  return points.map((point, index) => {
+    const isEnd = index === 0 || index === points.length - 1;
+    return isEnd
+      ? point
+      : mixPoints(mixPoints(points[index - 1], points[index + 1], 1 / 2), point, 1 / 3);
+  });
+}
+
+function mixPoints(from: Point, to: Point, share: number): Point {
+  return [from[0] + share * (to[0] - from[0]), from[1] + share * (to[1] - from[1])];
 }

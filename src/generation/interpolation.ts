@@ -24,3 +24,9 @@ export function smoothStep(start: number, end: number, input: number): number {
   if (share <= 0) return 0;
   return share >= 1 ? 1 : share * share * (3 - 2 * share);
 }
+
+/** Leaves `value` as it is up to `knee`, and compresses the excess so that it stays below `limit`. */
+export function limitSoftly(value: number, knee: number, limit: number): number {
+  const excess = value - knee;
+  return excess > 0 ? knee + excess / (1 + excess / (limit - knee)) : value;
+}

@@ -25,6 +25,9 @@ export interface PlateState {
   getVelocity: (plateId: number, point: Point) => Plate['velocity'];
 }
 
+/** Crust above this buoyancy, which includes the shelves, belongs to a continent. */
+export const CONTINENTAL_CRUST = -0.2;
+
 /** Values of `Tectonics.setting`: the last event that shaped the crust. */
 export const TECTONIC_SETTING = {
   oceanFloor: 0,

@@ -1,18 +1,14 @@
 import { meanBy, range } from 'es-toolkit';
 
 import { sampleField } from '@grid/resample';
-import { createLabelGrid, getPaddedIndex } from '@grid/topology/labelGrid';
-import { traceBoundaries, type Boundary } from '@grid/topology/traceBoundaries';
+import { traceArcs, type LabelArc } from '@grid/topology/traceArcs';
 import type { MapGrid, Point } from '@model/geometry';
 import type { PlateBoundary } from '@model/terrain';
 
-import { getLeftNormal, scalePoint } from '../curves';
-import { CONTINENTAL_CRUST } from '../plates/layout';
-import type { ModeSetup, PlateState } from '../types';
+import { getLeftNormal, relaxCurve, resampleCurve, scalePoint } from '../curves';
+import { CONTINENTAL_CRUST, type ModeSetup, type PlateState } from '../types';
 
-const OUTSIDE_GRID = -1;
-/** Cell edges between the nodes of a boundary; each node averages twice as many. */
-const NODE_SPACING = 4;
+const NODE_SPACING_CELLS = 3.5;
 /** A boundary is classified in pieces of about this many nodes. */
 const PIECE_NODE_COUNT = 5;
 /** Plates that close or part more slowly than this slide past each other. */
@@ -29,63 +25,28 @@ export interface BoundarySegment extends PlateBoundary {
 
 /** Traces the edges between plates and classifies them by relative motion and crust. */
 export function findBoundarySegments(setup: ModeSetup, plateState: PlateState): BoundarySegment[] {
-  return tracePlateEdges(setup.coarseGrid, plateState.plateId)
-    .filter((edge) => edge.midpoints.length > NODE_SPACING)
-    .flatMap((edge) => {
-      const nodes = smoothEdge(edge);
-      const pieceCount = Math.ceil((nodes.length - 1) / PIECE_NODE_COUNT);
-      const getPieceStart = (piece: number): number =>
-        Math.round((piece * (nodes.length - 1)) / pieceCount);
-      const classifyPieces = (first: number, end: number): BoundarySegment =>
-        classifySegment(
-          setup,
-          plateState,
-          edge,
-          nodes.slice(getPieceStart(first), getPieceStart(end) + 1),
-        );
-      const kinds = range(pieceCount).map((piece) => classifyPieces(piece, piece + 1).kind);
-      const runStarts = range(pieceCount).filter((piece) => kinds[piece] !== kinds[piece - 1]);
-      return runStarts.map((first, run) => classifyPieces(first, runStarts[run + 1] ?? pieceCount));
-    });
-}
-
-function tracePlateEdges(grid: MapGrid, plateId: Uint16Array): Boundary[] {
-  const { width, height } = grid;
-  const labelGrid = createLabelGrid(grid, OUTSIDE_GRID);
-  const { labels } = labelGrid;
-  const changeIndices: number[] = [];
-  for (let row = 0; row < height; row++) {
-    const start = getPaddedIndex(labelGrid, 0, row);
-    labels.set(plateId.subarray(row * width, (row + 1) * width), start);
-    for (let index = start; index <= start + width; index++) {
-      if (labels[index] !== labels[index - 1]) changeIndices.push(index);
-    }
-  }
-  const edges: Boundary[] = [];
-  traceBoundaries(
-    labelGrid,
-    changeIndices,
-    () => true,
-    (edge) => edges.push(edge),
-  );
-  return edges.filter((edge) => edge.rightLabel !== OUTSIDE_GRID);
-}
-
-function smoothEdge({ midpoints }: Boundary): Point[] {
-  const lastIndex = midpoints.length - 1;
-  const stepCount = Math.round(lastIndex / NODE_SPACING);
-  return range(stepCount + 1).map((step) => {
-    const index = Math.round((step * lastIndex) / stepCount);
-    const radius = Math.min(NODE_SPACING, index, lastIndex - index);
-    const window = midpoints.slice(index - radius, index + radius + 1);
-    return [meanBy(window, ({ x }) => x), meanBy(window, ({ y }) => y)];
+  return traceArcs(setup.coarseGrid, plateState.plateId).flatMap((edge) => {
+    const nodes = relaxCurve(resampleCurve(edge.points, NODE_SPACING_CELLS));
+    const pieceCount = Math.ceil((nodes.length - 1) / PIECE_NODE_COUNT);
+    const getPieceStart = (piece: number): number =>
+      Math.round((piece * (nodes.length - 1)) / pieceCount);
+    const classifyPieces = (first: number, end: number): BoundarySegment =>
+      classifySegment(
+        setup,
+        plateState,
+        edge,
+        nodes.slice(getPieceStart(first), getPieceStart(end) + 1),
+      );
+    const kinds = range(pieceCount).map((piece) => classifyPieces(piece, piece + 1).kind);
+    const runStarts = range(pieceCount).filter((piece) => kinds[piece] !== kinds[piece - 1]);
+    return runStarts.map((first, run) => classifyPieces(first, runStarts[run + 1] ?? pieceCount));
   });
 }
 
 function classifySegment(
   { grid, coarseGrid }: ModeSetup,
   { crust, getVelocity }: PlateState,
-  { leftLabel, rightLabel }: Boundary,
+  { leftLabel, rightLabel }: LabelArc,
   points: Point[],
 ): BoundarySegment {
   const probes = points.map((point, index) => {

@@ -8,6 +8,7 @@ import type { BoundarySegment } from './boundaries';
 import { addLandform, addVolcanoes, type Landforms } from './landforms';
 
 const FOLD_BELT = { radiusKm: 62, heightM: 2000 };
+const FRONT_RANGE = { radiusKm: 40, heightM: 1100 };
 const FOOTHILLS = { radiusKm: 120, heightM: 380 };
 const CORDILLERA = { radiusKm: 58, heightM: 2000 };
 
@@ -16,6 +17,8 @@ const RIFT_VALLEY = { radiusKm: 45, heightM: 1000 };
 const RIFT_SHOULDER = { radiusKm: 60, heightM: 450 };
 const OCEAN_RIDGE = { radiusKm: 120, heightM: 1300 };
 const PLATEAU = { radiusKm: 210, heightM: 1000 };
+/** Offsets from the boundary, positive toward the overriding plate. */
+const FRONT_RANGE_OFFSET_KM = -85;
 const ARC_OFFSET_KM = 45;
 const TRENCH_OFFSET_KM = -45;
 const RIFT_SHOULDER_OFFSET_KM = 75;
@@ -27,6 +30,7 @@ const EXTENSION_TURN_RAD = 0.13;
 /** Bounds of the factor by which the closing speed scales a range. */
 const MIN_INTENSITY = 0.3;
 const MAX_INTENSITY = 1.2;
+const MIN_FRONT_RANGE_INTENSITY = 0.8;
 
 /** Adds what a plate boundary builds. `massifFactor` scales the ranges of a collision. */
 export function addBoundaryLandforms(
@@ -43,19 +47,23 @@ export function addBoundaryLandforms(
 function addFoldBelt(landforms: Landforms, { points }: BoundarySegment, intensity: number): void {
   const { random, cellsPerKm } = landforms;
   const spine = extendCurve(landforms, extendCurve(landforms, points).reverse());
-  addLandform(landforms, 'foldBelt', spine, {
-    ...FOLD_BELT,
-    heightM: FOLD_BELT.heightM * intensity,
-  });
-  addLandform(landforms, 'foothills', spine, {
-    ...FOOTHILLS,
-    heightM: FOOTHILLS.heightM * intensity,
-  });
+  addLandform(landforms, 'foldBelt', spine, FOLD_BELT, intensity);
+  addLandform(landforms, 'foothills', spine, FOOTHILLS, intensity);
+  if (intensity > MIN_FRONT_RANGE_INTENSITY) {
+    const frontSpine = extendCurve(
+      landforms,
+      offsetCurve(points, FRONT_RANGE_OFFSET_KM * cellsPerKm),
+    );
+    addLandform(landforms, 'foldBelt', frontSpine, FRONT_RANGE, intensity);
+  }
   if (random.nextFloat() < PLATEAU_CHANCE) {
-    addLandform(landforms, 'plateau', offsetCurve(points, PLATEAU_OFFSET_KM * cellsPerKm), {
-      ...PLATEAU,
-      heightM: PLATEAU.heightM * intensity,
-    });
+    addLandform(
+      landforms,
+      'plateau',
+      offsetCurve(points, PLATEAU_OFFSET_KM * cellsPerKm),
+      PLATEAU,
+      intensity,
+    );
   }
 }
 
@@ -80,10 +88,7 @@ function addSubductionZone(
   const { cellsPerKm } = landforms;
   const spine = offsetCurve(segment.points, ARC_OFFSET_KM * cellsPerKm);
   if (segment.isContinental) {
-    addLandform(landforms, 'arc', spine, {
-      ...CORDILLERA,
-      heightM: CORDILLERA.heightM * intensity,
-    });
+    addLandform(landforms, 'arc', spine, CORDILLERA, intensity);
   } else {
     addVolcanoes(landforms, spine);
   }

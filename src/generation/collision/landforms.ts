@@ -34,7 +34,7 @@ export interface Landforms {
   fields: Record<LandformKind, Float32Array>;
 }
 
-export interface LandformSize {
+interface LandformSize {
   radiusKm: number;
   heightM: number;
 }
@@ -58,8 +58,13 @@ export function addLandform(
   kind: LandformKind,
   points: Point[],
   { radiusKm, heightM }: LandformSize,
+  heightFactor = 1,
 ): void {
-  stampStroke(grid, fields[kind], createTaperedStroke(points, radiusKm * cellsPerKm, heightM));
+  stampStroke(
+    grid,
+    fields[kind],
+    createTaperedStroke(points, radiusKm * cellsPerKm, heightM * heightFactor),
+  );
 }
 
 /** Scatters volcanoes along `points`. The large ones reach the surface as a chain of islands. */

@@ -5,16 +5,16 @@ import type { Landforms } from './landforms';
 const MIN_LANDFORM_M = 320;
 const MIN_OLD_OROGEN_M = 150;
 /** Beneath a range of this height the rock has been metamorphosed. */
-const MIN_COLLISION_HEIGHT_M = 1150;
-/** Where the regional noise exceeds this, ancient basement lies bare of sediment. */
-const MIN_CRATON_NOISE = 0.3;
+const MIN_COLLISION_HEIGHT_M = 1300;
+/** On older crust than this, the basement lies bare of sediment. */
+const MIN_CRATON_AGE = 0.4;
 
-/** The youngest event that marked a cell of continental crust. */
+/** The youngest event that marked a cell of continental crust. `crustAge` is a standard score. */
 export function classifySetting(
   fields: Landforms['fields'],
   index: number,
   rangeHeightM: number,
-  regionalNoise: number,
+  crustAge: number,
 ): number {
   const volcanicHeightM = fields.arc[index] + fields.volcano[index];
   if (rangeHeightM > MIN_LANDFORM_M) {
@@ -27,5 +27,5 @@ export function classifySetting(
   if (fields.rift[index] > MIN_LANDFORM_M) return TECTONIC_SETTING.rift;
   if (fields.plateau[index] > MIN_LANDFORM_M) return TECTONIC_SETTING.plateau;
   if (fields.oldOrogen[index] > MIN_OLD_OROGEN_M) return TECTONIC_SETTING.oldOrogen;
-  return regionalNoise > MIN_CRATON_NOISE ? TECTONIC_SETTING.craton : TECTONIC_SETTING.platform;
+  return crustAge > MIN_CRATON_AGE ? TECTONIC_SETTING.craton : TECTONIC_SETTING.platform;
 }

@@ -1,7 +1,8 @@
-import { evaluateCurve, smoothStep, type Curve } from '../interpolation';
+import { evaluateCurve, limitSoftly, smoothStep, type Curve } from '../interpolation';
 import { createFractalNoise } from '../noise';
 import { createRandom } from '../random';
 import { TECTONIC_SETTING, type StageContext, type Tectonics } from '../types';
+import { INLAND_CRUST, shapeCrust } from './crust';
 import type { Landforms } from './landforms';
 import { classifySetting } from './setting';
 
@@ -16,19 +17,20 @@ const ELEVATION_BY_CRUST: Curve = [
   [0.3, 290],
   [1, 440],
 ];
-/** Buoyancy at the foot of the continental slope, at the edge of the shelf, and behind the coast. */
+/** Buoyancy at the foot of the continental slope, and at the edge of the shelf. */
 const ABYSS_CRUST = -0.45;
 const SHELF_EDGE_CRUST = -0.19;
-const INLAND_CRUST = 0.08;
 
 /** Local noise shapes bays and single summits; regional noise shapes uplands and cratons. */
 const LOCAL_NOISE = { wavelengthCells: 8, persistence: 0.66 };
-const REGIONAL_NOISE = { wavelengthCells: 16, persistence: 0.55 };
-const CRUST_DEVIATION = 0.045;
+const REGIONAL_NOISE = { wavelengthCells: 32, persistence: 0.55 };
+
 /** Relative deviation of the height of every landform. */
 const HEIGHT_DEVIATION = 0.2;
-/** The root of a range of this height lifts even the deep sea floor above the surface. */
-const EMERGENT_RANGE_HEIGHT_M = 1300;
+
+/** A range spreads under its own weight above the first height, and never reaches the second. */
+const SPREADING_RANGE_HEIGHT_M = 2200;
+const MAX_RANGE_HEIGHT_M = 5600;
 
 /** Uplands grow to their full height between these values of the regional noise. */
 const UPLAND_START = 0.4;
@@ -54,11 +56,7 @@ export function composeSurface(
   const regionalNoise = createFractalNoise(coarseGrid, random, REGIONAL_NOISE);
   throwIfCancelled();
   const rangeHeights = combineRanges(fields, localNoise);
-  const crust = plateCrust.map((buoyancy, index) => {
-    const rootShare =
-      buoyancy < INLAND_CRUST ? smoothStep(0, EMERGENT_RANGE_HEIGHT_M, rangeHeights[index]) : 0;
-    return buoyancy + rootShare * (INLAND_CRUST - buoyancy) + CRUST_DEVIATION * localNoise[index];
-  });
+  const crust = shapeCrust(coarseGrid, plateCrust, rangeHeights, localNoise);
   constrainCrust?.(coarseGrid, crust);
   throwIfCancelled();
 
@@ -81,7 +79,12 @@ export function composeSurface(
     const hillsM = variation * Math.max(fields.foothills[index], fields.oldOrogen[index], uplandM);
     const reliefM = rangeHeights[index] + (unriftedShare * hillsM) / (1 + plateauShare);
     uplift[index] += reliefM;
-    setting[index] = classifySetting(fields, index, rangeHeights[index], regionalNoise[index]);
+    setting[index] = classifySetting(
+      fields,
+      index,
+      rangeHeights[index],
+      regionalNoise[index] + buoyancy,
+    );
     return (
       baseM +
       smoothStep(0, INLAND_CRUST, buoyancy) *
@@ -95,9 +98,12 @@ function combineRanges(
   { massif, foldBelt, arc, volcano }: Landforms['fields'],
   localNoise: Float32Array,
 ): Float32Array {
-  return localNoise.map(
-    (noise, index) =>
+  return localNoise.map((noise, index) =>
+    limitSoftly(
       Math.max(massif[index] + foldBelt[index], arc[index], volcano[index]) *
-      (1 + HEIGHT_DEVIATION * noise),
+        (1 + HEIGHT_DEVIATION * noise),
+      SPREADING_RANGE_HEIGHT_M,
+      MAX_RANGE_HEIGHT_M,
+    ),
   );
 }

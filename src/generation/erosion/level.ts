@@ -11,6 +11,8 @@ import type { Drainage, ModeSetup } from '../types';
 
 /** The lowest that erosion and deposition leave land. */
 export const MIN_LAND_ELEVATION_M = 0.5;
+/** The height that rock can carry. Slopes flatten as they approach it. */
+export const MAX_ELEVATION_M = 9000;
 /** By cell size, how far down the shelf a level needs its rivers. Coarser levels stop at the coast. */
 const SHELF_FLOORS_M: Partial<Record<number, number>> = { 1: MIN_SEA_LEVEL, 2: -120 };
 /** Resolution of the flood's queue on the full grid. */

@@ -2,13 +2,15 @@ import { blurField } from '@grid/blur';
 import { resizeField, scaleGrid } from '@grid/resample';
 import type { MapGrid } from '@model/geometry';
 
+import { limitSoftly } from '../interpolation';
+import { MAX_ELEVATION_M } from './level';
+
 /** The crust responds to the mean load on blocks this many cells wide, and on their neighbours. */
 const BLOCK_WIDTH_CELLS = 4;
 /** Added to both mean heights, so that their ratio is stable on low ground. */
 const RATIO_DAMPING_M = 30;
-/** Rock spreads under its own weight above the first height, and never reaches the second. */
-const SPREADING_ELEVATION_M = 3500;
-const MAX_ELEVATION_M = 8000;
+/** Above this height, rock begins to spread under its own weight. */
+const SPREADING_ELEVATION_M = 3000;
 
 /**
  * Isostatic rebound: scales the eroded land until its regional mean is that of `targetElevation`,
@@ -28,14 +30,11 @@ export function applyRebound(
     (height, index) => (targetHeights[index] + RATIO_DAMPING_M) / (height + RATIO_DAMPING_M),
   );
   resizeField(blockGrid, blockRatios, grid).forEach((ratio, index) => {
-    if (elevation[index] > 0) elevation[index] = limitHeight(elevation[index] * ratio);
+    if (elevation[index] > 0)
+      elevation[index] = limitSoftly(
+        elevation[index] * ratio,
+        SPREADING_ELEVATION_M,
+        MAX_ELEVATION_M,
+      );
   });
-}
-
-function limitHeight(heightM: number): number {
-  const excessM = heightM - SPREADING_ELEVATION_M;
-  if (excessM <= 0) return heightM;
-  return (
-    SPREADING_ELEVATION_M + excessM / (1 + excessM / (MAX_ELEVATION_M - SPREADING_ELEVATION_M))
-  );
 }

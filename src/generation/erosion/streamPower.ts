@@ -1,10 +1,10 @@
 import { POLL_INTERVAL_MASK } from '../polling';
 import { NO_RECEIVER } from '../types';
 import { getTypicalDischarge, TYPICAL_RAIN_MM } from './discharge';
-import { MIN_LAND_ELEVATION_M, type Flow, type Level } from './level';
+import { MAX_ELEVATION_M, MIN_LAND_ELEVATION_M, type Flow, type Level } from './level';
 
 /** By cell size, the rise of a hillslope cell over its receiver, as a share of its steepness. */
-const HILLSLOPE_RISE_SHARES: Record<number, number> = { 1: 0.19, 2: 0.29, 4: 0.5, 8: 0.7 };
+const HILLSLOPE_RISE_SHARES: Record<number, number> = { 1: 0.23, 2: 0.36, 4: 0.6, 8: 0.8 };
 /** A stream that drains this many cells has half the slope of a hillside. */
 const HALF_SLOPE_CELL_COUNT = 5;
 /** The rise per cell of the full grid that even the largest river needs to carry its sediment. */
@@ -39,8 +39,8 @@ export function erodeLevel(
     const baseLevel = receiverHeight > 0 ? receiverHeight : MIN_LAND_ELEVATION_M;
     // Discharge counts relative to the local rain, because bare, dry ground erodes more easily.
     const basinCellCount = 1 + discharge[index] / (dischargePerMm * (rainfall[index] + 1));
-    const steadyRise =
-      minRise + (riseShare * steepness[index]) / (1 + basinCellCount / HALF_SLOPE_CELL_COUNT);
+    const hillslopeRise = riseShare * steepness[index] * (1 - baseLevel / MAX_ELEVATION_M);
+    const steadyRise = minRise + hillslopeRise / (1 + basinCellCount / HALF_SLOPE_CELL_COUNT);
     const rise = height > baseLevel ? height - baseLevel : 0;
     elevation[index] =
       baseLevel + steadyRise + (rise - steadyRise) / (1 + timeStep * Math.sqrt(basinCellCount));

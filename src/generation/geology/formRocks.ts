@@ -12,9 +12,9 @@ const PLUTON_FACIES = 0.8;
 const GREENSTONE_FACIES = -0.8;
 const MARINE_FACIES = 0.45;
 /** Uplift above which erosion has exposed the deeper rock of a belt. */
-const YOUNG_CORE_UPLIFT_M = 2900;
-const OLD_CORE_UPLIFT_M = 480;
-const INNER_FOLD_UPLIFT_M = 1100;
+const YOUNG_CORE_UPLIFT_M = 2350;
+const OLD_CORE_UPLIFT_M = 380;
+const INNER_FOLD_UPLIFT_M = 700;
 
 /** The Geology stage: gives each cell the rock that its tectonic setting forms. */
 export function formRocks(

@@ -2,15 +2,15 @@ import { blurField } from '@grid/blur';
 import type { MapGrid } from '@model/geometry';
 
 import { drawPlateFrame } from '../frames/plateFrame';
-import type { ModeSetup, PlateState, StageContext } from '../types';
-import { CONTINENTAL_CRUST, type PlateLayout } from './layout';
+import { CONTINENTAL_CRUST, type ModeSetup, type PlateState, type StageContext } from '../types';
+import type { PlateLayout } from './layout';
 
 const DRIFT_STEP_COUNT = 8;
 /** How far a plate of speed 1 travels, at `landformScale` 1. */
 const DRIFT_KM = 115;
 /** Buoyancy that a cell loses in each step that no footprint covers it. */
-const STRETCH_PER_STEP = 0.11;
-const YOUNG_OCEAN_CRUST = -0.5;
+const STRETCH_PER_STEP = 0.088;
+const YOUNG_OCEAN_CRUST = -0.25;
 
 /** By plate id, a displacement in whole cells of the coarse grid. */
 export interface PlateShifts {

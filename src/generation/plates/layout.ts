@@ -2,29 +2,26 @@ import { maxBy, range } from 'es-toolkit';
 
 import { halveField, scaleGrid } from '@grid/resample';
 import { getCellIndex, getDistanceKm, type MapGrid, type Point } from '@model/geometry';
-import { cos, sin } from '@model/portableMath';
+
 import type { Plate } from '@model/terrain';
 
 import { createFractalNoise } from '../noise';
 import type { Random } from '../random';
 import { refineLabels } from '../refineLabels';
-import type { ModeSetup } from '../types';
+import { CONTINENTAL_CRUST, type ModeSetup } from '../types';
+import { chooseVelocities } from './velocities';
 
 /** Mean area of a plate at `landformScale` 1. */
-const PLATE_AREA_KM2 = 240_000;
+const PLATE_AREA_KM2 = 280_000;
 /** More candidates space the plate centres more evenly. */
 const CENTER_CANDIDATE_COUNT = 5;
 /** Plate centres stay this share of the grid away from its edges. */
 const CENTER_MARGIN_SHARE = 0.06;
 /** How far noise bends the plate edges, at `landformScale` 1. */
-const EDGE_WARP_KM = 70;
-const EDGE_WARP_NOISE = { wavelengthCells: 16, persistence: 0.38 };
+const EDGE_WARP_KM = 80;
+const EDGE_WARP_NOISE = { wavelengthCells: 16, persistence: 0.47 };
 /** Multiplies the squared distance to crust of the other kind, so that edges follow margins. */
 const FOREIGN_CRUST_PENALTY = 2.2;
-/** Crust above this buoyancy, which includes the shelves, belongs to a continent. */
-export const CONTINENTAL_CRUST = -0.2;
-/** The share of a plate's velocity that points to the centre of the map. */
-const CONVERGENCE_SHARE = 0.36;
 
 export interface PlateLayout {
   plates: Plate[];
@@ -39,16 +36,16 @@ export function layOutPlates(setup: ModeSetup, crust: Float32Array, random: Rand
   const layoutGrid = scaleGrid(coarseGrid, 1 / 2);
   const layoutCrust = halveField(coarseGrid, crust);
   const centers = scatterCenters(layoutGrid, plateCount, random);
-  const plates = centers.map((center, id): Plate => ({
-    id,
-    velocity: chooseVelocity(layoutGrid, center, random),
-    kind:
-      layoutCrust[getCellIndex(layoutGrid, ...center)] > CONTINENTAL_CRUST
-        ? 'continental'
-        : 'oceanic',
-  }));
+  const kinds = centers.map((center): Plate['kind'] =>
+    layoutCrust[getCellIndex(layoutGrid, ...center)] > CONTINENTAL_CRUST
+      ? 'continental'
+      : 'oceanic',
+  );
   const warpCells = (EDGE_WARP_KM * landformScale) / layoutGrid.kmPerCell;
-  const plateId = assignCells(layoutGrid, layoutCrust, { plates, centers, warpCells }, random);
+  const plateId = assignCells(layoutGrid, layoutCrust, { kinds, centers, warpCells }, random);
+  const plates = chooseVelocities(layoutGrid, centers, { plateId, crust: layoutCrust }, random).map(
+    (velocity, id) => ({ id, velocity, kind: kinds[id] }),
+  );
   return { plates, plateId: refineLabels(layoutGrid, plateId, coarseGrid, random) };
 }
 
@@ -68,22 +65,11 @@ function scatterCenters(grid: MapGrid, count: number, random: Random): Point[] {
   return centers;
 }
 
-function chooseVelocity(grid: MapGrid, [x, y]: Point, random: Random): Plate['velocity'] {
-  const headingRad = random.nextInRange(0, 2 * Math.PI);
-  const inwardX = grid.width / 2 - x;
-  const inwardY = grid.height / 2 - y;
-  const inwardScale = CONVERGENCE_SHARE / (Math.sqrt(inwardX * inwardX + inwardY * inwardY) || 1);
-  return {
-    x: inwardX * inwardScale + (1 - CONVERGENCE_SHARE) * cos(headingRad),
-    y: inwardY * inwardScale + (1 - CONVERGENCE_SHARE) * sin(headingRad),
-  };
-}
-
 /** A Voronoi diagram in space that is warped by noise. */
 function assignCells(
   grid: MapGrid,
   crust: Float32Array,
-  { plates, centers, warpCells }: { plates: Plate[]; centers: Point[]; warpCells: number },
+  { kinds, centers, warpCells }: { kinds: Plate['kind'][]; centers: Point[]; warpCells: number },
   random: Random,
 ): Uint16Array {
   const { width } = grid;
@@ -96,7 +82,7 @@ function assignCells(
   const cellCount = crust.length;
   const plateId = new Uint16Array(cellCount);
   const lowestCosts = new Float32Array(cellCount).fill(Infinity);
-  for (const { id, kind } of plates) {
+  for (const [id, kind] of kinds.entries()) {
     const [centerX, centerY] = centers[id];
     const continentPenalty = kind === 'continental' ? 1 : FOREIGN_CRUST_PENALTY;
     const oceanPenalty = kind === 'oceanic' ? 1 : FOREIGN_CRUST_PENALTY;

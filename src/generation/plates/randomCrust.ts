@@ -2,13 +2,18 @@ import { range } from 'es-toolkit';
 
 import { doubleField, sampleField, scaleGrid } from '@grid/resample';
 
+import type { MapGrid } from '@model/geometry';
+import { cos, sin } from '@model/portableMath';
+
+import { createRandomCurve } from '../curves';
 import { createFractalNoise } from '../noise';
 import type { Random } from '../random';
+import { createTaperedStroke, stampStroke } from '../strokes';
 import type { ModeSetup } from '../types';
 
 /** Bounds of the share of the grid that is continent before the drift. */
-const MIN_LAND_SHARE = 0.38;
-const MAX_LAND_SHARE = 0.43;
+const MIN_LAND_SHARE = 0.37;
+const MAX_LAND_SHARE = 0.42;
 /** The broadest octave of the noise has this many lattice cells across the map. */
 const LATTICE_COLUMN_COUNT = 8;
 const CRUST_PERSISTENCE = 0.52;
@@ -18,6 +23,14 @@ const WARP_PERSISTENCE = 0.45;
 const WARP_PER_WAVELENGTH = 0.25;
 /** Extra buoyancy at the centre of the map, which gathers the land there. */
 const CENTER_BUOYANCY = 1.15;
+const BASIN_COUNTS = [2, 3];
+const BASIN_BUOYANCY_LOSS = 0.8;
+/** The size of an ocean basin, in shares of the grid's height. */
+const BASIN_RADIUS_SHARE = 0.17;
+const MIN_BASIN_LENGTH_SHARE = 0.28;
+const MAX_BASIN_LENGTH_SHARE = 0.62;
+const BASIN_STEP_COUNT = 5;
+const BASIN_TURN_RAD = 0.35;
 /** Every this many cells contribute to the estimate of a quantile. */
 const QUANTILE_STRIDE = 11;
 
@@ -27,10 +40,11 @@ export function createRandomCrust({ coarseGrid }: ModeSetup, random: Random): Fl
   const { width, height } = grid;
   const wavelengthCells = width / LATTICE_COLUMN_COUNT;
   const warpCells = WARP_PER_WAVELENGTH * wavelengthCells;
-  const noise = createFractalNoise(grid, random, {
+  const basins = stampOceanBasins(grid, random);
+  const relief = createFractalNoise(grid, random, {
     wavelengthCells,
     persistence: CRUST_PERSISTENCE,
-  });
+  }).map((noise, index) => CRUST_DEVIATION * noise - basins[index]);
   const warpX = createFractalNoise(grid, random, {
     wavelengthCells,
     persistence: WARP_PERSISTENCE,
@@ -39,12 +53,11 @@ export function createRandomCrust({ coarseGrid }: ModeSetup, random: Random): Fl
     wavelengthCells,
     persistence: WARP_PERSISTENCE,
   });
-  const crust = noise.map((_, index) => {
-    const x = index % width;
-    const y = (index - x) / width;
+  const crust = relief.map((_, index) => {
+    const x = (index % width) + warpCells * warpX[index];
+    const y = index / width + warpCells * warpY[index];
     return (
-      CRUST_DEVIATION *
-        sampleField(grid, noise, x + warpCells * warpX[index], y + warpCells * warpY[index]) +
+      sampleField(grid, relief, x, y) +
       CENTER_BUOYANCY * getCentrality(x / width) * getCentrality(y / height)
     );
   });
@@ -55,10 +68,36 @@ export function createRandomCrust({ coarseGrid }: ModeSetup, random: Random): Fl
   );
 }
 
+/** Arms of an older ocean that reach from the rim toward the centre, as gulfs and inland seas. */
+function stampOceanBasins(grid: MapGrid, random: Random): Float32Array {
+  const { width, height } = grid;
+  const basins = new Float32Array(width * height);
+  const basinCount = random.pickItem(BASIN_COUNTS);
+  const firstBearingRad = random.nextInRange(0, 2 * Math.PI);
+  for (let basin = 0; basin < basinCount; basin++) {
+    const bearingRad = firstBearingRad + (2 * Math.PI * basin) / basinCount;
+    const points = createRandomCurve(random, {
+      start: [(width * (1 - cos(bearingRad))) / 2, (height * (1 - sin(bearingRad))) / 2],
+      headingRad: bearingRad,
+      stepCount: BASIN_STEP_COUNT,
+      stepCells:
+        (height * random.nextInRange(MIN_BASIN_LENGTH_SHARE, MAX_BASIN_LENGTH_SHARE)) /
+        BASIN_STEP_COUNT,
+      turnRad: BASIN_TURN_RAD,
+    });
+    stampStroke(
+      grid,
+      basins,
+      createTaperedStroke(points, BASIN_RADIUS_SHARE * height, BASIN_BUOYANCY_LOSS),
+    );
+  }
+  return basins;
+}
+
 /** 0 where `share` is 0 or 1, and close to 1 over the whole middle, which leaves room for seas. */
 function getCentrality(share: number): number {
   const squaredOffset = (2 * share - 1) * (2 * share - 1);
-  return 1 - squaredOffset * squaredOffset;
+  return squaredOffset < 1 ? 1 - squaredOffset * Math.sqrt(squaredOffset) : 0;
 }
 
 function findQuantile(field: Float32Array, share: number): number {
