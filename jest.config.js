@@ -9,16 +9,18 @@ const moduleNameMapper = Object.fromEntries(
 
 /** Packages that ship only ES modules, which Jest has to transform. */
 const ES_MODULE_PACKAGES =
-  'flatqueue|flatbush|rbush|quickselect|kdbush|polylabel|tinyqueue|d3-|internmap|delaunator|robust-predicates|fast-png|iobuffer|@exodus|es-hangul';
+  'flatqueue|flatbush|rbush|quickselect|kdbush|polylabel|tinyqueue|d3-|internmap|delaunator|robust-predicates|fast-png|iobuffer|@exodus|es-hangul|culori';
 const NATIVE_PACKAGES =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|react-error-boundary';
+
+const ESBUILD_TRANSFORMER = '<rootDir>/test/setup/esbuildTransformer.js';
 
 /** `*.test.ts`: plain logic, run in Node. */
 const logicProject = {
   displayName: 'logic',
   testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
   moduleNameMapper,
-  transform: { '\\.m?[jt]sx?$': '<rootDir>/test/setup/esbuildTransformer.js' },
+  transform: { '\\.m?[jt]sx?$': ESBUILD_TRANSFORMER },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES})`],
   // Global lookups are slow inside Jest's sandbox, and the grid kernels make millions of them.
   sandboxInjectedGlobals: ['Math'],
@@ -38,6 +40,7 @@ function createAppProject(platform, testMatch) {
     ],
     setupFilesAfterEnv: ['<rootDir>/test/setup/nativeMocks.js'],
     moduleNameMapper,
+    transform: { '\\.mjs$': ESBUILD_TRANSFORMER },
     transformIgnorePatterns: [`/node_modules/(?!${NATIVE_PACKAGES}|${ES_MODULE_PACKAGES})`],
     sandboxInjectedGlobals: ['Math'],
   };

@@ -1,3 +1,5 @@
+// Installs the loader of lazy bundles, which import() and the job worker need.
+import 'expo';
 import '@expo/metro-runtime';
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';

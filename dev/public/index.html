@@ -35,5 +35,5 @@
       src="/dev/preview/index.bundle?platform=web&dev=true&hot=false&lazy=true"
       defer
     ></script>
-  </body>
+  <!-- The body has no end tag, because Expo would insert the phone entry before it. -->
 </html>

@@ -6,7 +6,7 @@ import type { Topology } from '@model/topology';
 import type { WorldMap } from '@model/worldMap';
 
 import type { FileSystem } from './fileSystem';
-import { getPartDirectory } from './records';
+import { getPartDirectory, readTextWithRetry } from './records';
 import type { MapPart, ProjectRecord } from './schemas/recordSchema';
 import { terrainSchema } from './schemas/terrainSchema';
 import { worldSchema } from './schemas/worldSchema';
@@ -84,9 +84,15 @@ export async function readMapDocuments(
   source: FileSource,
   record: ProjectRecord,
 ): Promise<MapDocuments> {
-  const terrainText = await source.readText(`${getPartDirectory(record, 'terrain')}/terrain.json`);
+  const terrainText = await readTextWithRetry(
+    source,
+    `${getPartDirectory(record, 'terrain')}/terrain.json`,
+  );
   const terrain = terrainSchema.parse(JSON.parse(terrainText));
-  const worldText = await source.readText(`${getPartDirectory(record, 'world')}/world.json`);
+  const worldText = await readTextWithRetry(
+    source,
+    `${getPartDirectory(record, 'world')}/world.json`,
+  );
   return { ...worldSchema.parse(JSON.parse(worldText)), terrain };
 }
 

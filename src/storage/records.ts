@@ -70,8 +70,16 @@ function parseRecord(text: string): ProjectRecord {
   return recordSchema.parse(json);
 }
 
+/** Writes pass over damaged maps, so one failed read must not make a sound map count as damaged. */
+export function readTextWithRetry(
+  source: Pick<FileSystem, 'readText'>,
+  path: string,
+): Promise<string> {
+  return source.readText(path).catch(() => source.readText(path));
+}
+
 export function readRecord(fileSystem: FileSystem, id: string): Promise<ProjectRecord> {
-  return fileSystem.readText(getRecordPath(id)).then(parseRecord).catch(throwDamagedMap);
+  return readTextWithRetry(fileSystem, getRecordPath(id)).then(parseRecord).catch(throwDamagedMap);
 }
 
 /** Includes a map that has lost its record, so that it is reported as damaged. */

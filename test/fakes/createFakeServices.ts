@@ -1,3 +1,5 @@
+import './jobGlobals';
+
 import { randomUUID } from 'node:crypto';
 
 import { jobHost } from '@jobs/index';

@@ -26,7 +26,7 @@ export const BACKUP_PARTS = [...MAP_PARTS, 'mask', 'thumbnail'] as const;
 const entrySchema = z.object({
   part: z.enum(BACKUP_PARTS),
   // A plain file name, so that no entry can be written outside its map's directory.
-  name: z.string().regex(/^[a-z]{1,40}\.(bin|json|png)$/i),
+  name: z.string().regex(/^\w{1,40}\.(bin|json|png)$/),
   size: z.int().nonnegative(),
   md5: z.string(),
 });

@@ -1,0 +1,52 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+
+import { createTinyMap } from '../../test/fakes/tinyMap';
+import { exportTestMap } from '../../test/fixtures/exportTestMap';
+import { JSON_SECTIONS } from './formats';
+
+function readExport(map, sections = JSON_SECTIONS) {
+  return JSON.parse(exportTestMap(map, { format: 'json', sections }).content);
+}
+
+test('the header describes the map', () => {
+  expect(readExport(createTinyMap(), [])).toEqual({
+    formatVersion: 1,
+    map: {
+      name: 'Tiny Isle',
+      mode: 'random',
+      seed: 1,
+      gridWidth: 32,
+      gridHeight: 24,
+      seaLevel: 0,
+      kmPerCell: 2,
+    },
+  });
+});
+
+test('only the checked sections are written', () => {
+  expect(Object.keys(readExport(createTinyMap(), ['roads', 'cities']))).toEqual([
+    'formatVersion',
+    'map',
+    'cities',
+    'roads',
+  ]);
+});
+
+test('a nation lists its hierarchy down to the counties', () => {
+  expect(readExport(createTinyMap()).nations[1]).toMatchObject({
+    name: 'Eastmark',
+    population: 3000,
+    provinces: [{ name: 'Eastvale', commanderies: [{ name: 'Eastfold', countyIds: [1] }] }],
+  });
+});
+
+test("a nation's polygons contain its own cities only", () => {
+  const { nations, cities } = readExport(createTinyMap());
+  const territory = { type: 'MultiPolygon', coordinates: nations[0].polygons };
+  expect(cities.map(({ x, y }) => booleanPointInPolygon([x, y], territory))).toEqual([true, false]);
+});
+
+test('a city under the current sea level is flagged', () => {
+  const { cities } = readExport({ ...createTinyMap(), seaLevel: 500 });
+  expect(cities.map(({ isFlooded }) => isFlooded)).toEqual([false, true]);
+});

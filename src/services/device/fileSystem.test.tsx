@@ -1,0 +1,40 @@
+import { Directory, Paths } from 'expo-file-system';
+
+import { createTinyMap } from '../../../test/fakes/tinyMap';
+import { createTestProject } from '../../../test/fixtures/generateTestMap';
+import {
+  getFirstCountryName,
+  openStore,
+  renameFirstCountry,
+} from '../../../test/fixtures/testLibrary';
+import { createDeviceFileSystem } from './fileSystem';
+
+// These tests run on the in-memory native module that expo-file-system ships for Jest.
+const fileSystem = createDeviceFileSystem('library');
+
+afterEach(() => fileSystem.delete(''));
+
+test('a missing directory has no entries', async () => {
+  expect(await fileSystem.list('records')).toEqual([]);
+});
+
+test('content of several chunks is written whole', async () => {
+  const bytes = new Uint8Array(9_000_000).fill(1, 5_000_000);
+  await fileSystem.write('maps/large.bin', bytes);
+  expect(Buffer.compare(await fileSystem.read('maps/large.bin'), bytes)).toBe(0);
+});
+
+test('a map that is saved, edited and duplicated reads back', async () => {
+  const store = openStore(fileSystem);
+  await store.save(createTestProject({ id: 'island' }), { map: createTinyMap() });
+  await renameFirstCountry(store, 'island', '아르덴');
+  const copy = await store.duplicate('island', 'Copy');
+  expect(await getFirstCountryName(store, copy.id)).toBe('아르덴');
+});
+
+test('deleting the only map frees all space', async () => {
+  const store = openStore(fileSystem);
+  await store.save(createTestProject({ id: 'island' }), { map: createTinyMap() });
+  await store.delete('island');
+  expect(new Directory(Paths.document).size).toBe(0);
+});

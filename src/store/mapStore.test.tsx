@@ -1,0 +1,54 @@
+import { applyNames } from '@model/inheritedNames';
+import { registerServices } from '@services/registry';
+
+import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { createTestLibrary } from '../../test/fixtures/testLibrary';
+import { addOpenMap, commitChange, loadMap, updateViewSettings, useMapStore } from './mapStore';
+
+let fileSystem, store;
+
+beforeEach(async () => {
+  // Keeps the delayed thumbnail from being drawn.
+  jest.useFakeTimers();
+  ({ fileSystem, store } = await createTestLibrary());
+  registerServices({ ...createFakeServices(), projectStore: store });
+  useMapStore.setState({ openMaps: [] });
+});
+
+async function openAndRenameCountry(projectId) {
+  const openMap = await loadMap(projectId);
+  addOpenMap(openMap);
+  return applyNames(openMap.map, [
+    { kind: 'country', id: openMap.map.politics.countries[0].id, name: 'Arden' },
+  ]);
+}
+
+function listShownCountryNames() {
+  return useMapStore.getState().openMaps.map(({ map }) => map.politics.countries[0].name);
+}
+
+test('opening a map rebuilds and stores missing render data', async () => {
+  const { renderData } = await loadMap('island');
+  expect((await store.get('island')).renderData).toEqual(renderData);
+});
+
+test('a change that cannot be saved is not shown', async () => {
+  const renamedMap = await openAndRenameCountry('island');
+  fileSystem.getAvailableBytes = async () => 0;
+  await expect(commitChange('island', renamedMap, 'rename')).rejects.toMatchObject({
+    code: 'storageFull',
+  });
+  expect(listShownCountryNames()).toEqual(['Westmark']);
+});
+
+test('a rename in a region shows on the planet that is open under it', async () => {
+  addOpenMap(await loadMap('planet'));
+  await commitChange('north', await openAndRenameCountry('north'), 'rename');
+  expect(listShownCountryNames()).toEqual(['Arden', 'Arden']);
+});
+
+test('a map remembers its style', async () => {
+  addOpenMap(await loadMap('island'));
+  await updateViewSettings('island', { style: 'sepia' });
+  expect((await store.get('island')).project.viewSettings.style).toBe('sepia');
+});

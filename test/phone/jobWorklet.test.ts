@@ -1,0 +1,60 @@
+import { transformSync } from '@babel/core';
+
+import { jobHost } from '@jobs/index';
+import { packValue } from '@jobs/packedValue';
+import { DEFAULT_PARAMS } from '@model/project';
+
+import { runHermes } from '../../dev/hermes/runHermes';
+import { createWorkletModule } from '../../scripts/bundleJobs';
+
+/** Source text, so that both engines run the same lines. It hashes every array of the stored map. */
+const GENERATE_SOURCE = `(function (host, inputJson) {
+  var result = host.runJob('generateMap', inputJson, { onProgress: function () {}, isCancelled: function () { return false; } });
+  if (result.failure) throw new Error(result.failure.stack);
+  var output = JSON.parse(result.json);
+  var hashes = {};
+  output.arrayPaths.forEach(function (path, arrayIndex) {
+    var bytes = new Uint8Array(host.takeArray(arrayIndex).slice().buffer);
+    var hash = 0;
+    for (var index = 0; index < bytes.length; index++) hash = (Math.imul(hash, 16777619) ^ bytes[index]) >>> 0;
+    if (path[1] === 'map') hashes[path.join('.')] = hash;
+  });
+  return JSON.stringify({ name: output.value.name, map: output.value.map, hashes: hashes });
+})`;
+
+/** Compiles the generated module as Metro does, and returns its worklet. */
+function compileWorklet() {
+  const { code } = transformSync(createWorkletModule(), {
+    filename: __filename,
+    configFile: false,
+    presets: ['babel-preset-expo'],
+    caller: { name: 'metro', platform: 'ios' },
+    compact: true,
+  });
+  const moduleExports = {};
+  new Function('exports', 'global', code)(moduleExports, globalThis);
+  return moduleExports.loadJobHost;
+}
+
+let worklet;
+
+beforeAll(() => {
+  worklet = compileWorklet();
+});
+
+test('the worklet captures nothing', () => {
+  expect(worklet.__closure).toEqual({});
+});
+
+test.each(['en', 'ko'])(
+  'the worklet generates the same %s map on Hermes as the source does on Node',
+  (nameLanguage) => {
+    const params = { ...DEFAULT_PARAMS, seed: 42, size: 'small', windDirDeg: 203 };
+    const { json } = packValue({ mode: 'random', params, nameLanguage });
+    const { stdout } = runHermes(
+      `print(${GENERATE_SOURCE}((${worklet.__initData.code})(), ${JSON.stringify(json)}));`,
+    );
+    const nodeOutput = new Function(`return ${GENERATE_SOURCE}`)()(jobHost, json);
+    expect(JSON.parse(stdout)).toEqual(JSON.parse(nodeOutput));
+  },
+);
