@@ -1,4 +1,4 @@
-import type { BrowserContextOptions, LaunchOptions } from '@playwright/test';
+import type { BrowserContextOptions, LaunchOptions, Page } from '@playwright/test';
 import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -24,3 +24,8 @@ export const PHONE_CONTEXT = {
   hasTouch: true,
   locale: 'en-US',
 } satisfies BrowserContextOptions;
+
+/** Keeps a source file that is saved during an automated run from reloading the app. */
+export async function disableHotReload(page: Page): Promise<void> {
+  await page.routeWebSocket(/\/(hot|message)\b/, () => undefined);
+}

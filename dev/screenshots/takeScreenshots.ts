@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { chromium, type Browser, type Page } from '@playwright/test';
 import { Option, program } from 'commander';
 
-import { getLaunchOptions, PHONE_CONTEXT } from '../browser/chromium';
+import { disableHotReload, getLaunchOptions, PHONE_CONTEXT } from '../browser/chromium';
 import { PREVIEW_URL } from '../browser/previewAddress';
 import { ensurePreviewServer } from '../browser/previewServer';
 import type { Scenario } from './scenario';
@@ -42,6 +42,7 @@ async function openPage(browser: Browser, options: Options): Promise<Page> {
   page.on('console', (message) => {
     if (message.type() === 'error') console.error(message.text());
   });
+  await disableHotReload(page);
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   return page;

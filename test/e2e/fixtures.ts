@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { test as baseTest, expect, type Locator } from '@playwright/test';
 
+import { disableHotReload } from '../../dev/browser/chromium';
+
 export { expect };
 
 /** Fails any test during which the app throws an uncaught error. */
@@ -9,6 +11,7 @@ export const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+    await disableHotReload(page);
     await runTest(page);
     expect(pageErrors).toEqual([]);
   },
