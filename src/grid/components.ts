@@ -1,6 +1,4 @@
-import type { GridSize } from '@model/geometry';
-
-import { createNeighborOffsets } from './neighbors';
+import { isWrapped, type GridSize, type MapGrid } from '@model/geometry';
 
 export interface Component {
   /** The class that all cells of the component share. */
@@ -9,44 +7,94 @@ export interface Component {
   touchesEdge: boolean;
 }
 
-const UNLABELED = -1;
+/** First cell of each horizontal run of one class, followed by the cell count. */
+function findRunStarts({ width, height }: GridSize, classes: Uint8Array): number[] {
+  const runStarts: number[] = [];
+  for (let row = 0; row < height; row++) {
+    const rowEnd = (row + 1) * width;
+    let runValue = -1;
+    for (let index = row * width; index < rowEnd; index++) {
+      if (classes[index] === runValue) continue;
+      runValue = classes[index];
+      runStarts.push(index);
+    }
+  }
+  runStarts.push(width * height);
+  return runStarts;
+}
 
-/** Finds the connected groups of cells of equal class. `labels` holds indices into `components`. */
+/** Union-find over the runs. Returns, for each run, the first run of its component. */
+function joinRuns(
+  size: GridSize | MapGrid,
+  classes: Uint8Array,
+  runStarts: number[],
+  connectivity: 4 | 8,
+): number[] {
+  const { width } = size;
+  const wrapsAround = 'bounds' in size && isWrapped(size);
+  const parents = runStarts.slice(1).map((_, run) => run);
+  function findRoot(run: number): number {
+    let root = run;
+    while (parents[root] !== root) {
+      parents[root] = parents[parents[root]];
+      root = parents[root];
+    }
+    return root;
+  }
+
+  function joinEqualRuns(run: number, otherRun: number): void {
+    if (classes[runStarts[run]] !== classes[runStarts[otherRun]]) return;
+    const root = findRoot(run);
+    const otherRoot = findRoot(otherRun);
+    parents[Math.max(root, otherRoot)] = Math.min(root, otherRoot);
+  }
+
+  const diagonalReach = connectivity === 8 ? 1 : 0;
+  let firstRunAbove = 0;
+  let firstRunOfRow = 0;
+  parents.forEach((_, run) => {
+    const start = runStarts[run];
+    if (start % width === 0) firstRunOfRow = run;
+    if (wrapsAround && runStarts[run + 1] % width === 0) joinEqualRuns(run, firstRunOfRow);
+    if (start < width) return;
+    const rowStart = start - (start % width);
+    const startAbove = Math.max(rowStart, start - diagonalReach) - width;
+    const endAbove = Math.min(rowStart + width, runStarts[run + 1] + diagonalReach) - width;
+    while (runStarts[firstRunAbove + 1] <= startAbove) firstRunAbove++;
+    for (let runAbove = firstRunAbove; runStarts[runAbove] < endAbove; runAbove++) {
+      if (classes[runStarts[runAbove]] !== classes[start]) continue;
+      const root = findRoot(run);
+      const rootAbove = findRoot(runAbove);
+      parents[Math.max(root, rootAbove)] = Math.min(root, rootAbove);
+    }
+  });
+  return parents.map((_, run) => findRoot(run));
+}
+
+/**
+ * Finds the connected groups of cells of equal class. `labels` holds indices into `components`,
+ * which are in the order of their first cells. On a grid that wraps, the ends of a row are joined.
+ */
 export function labelComponents(
-  size: GridSize,
+  size: GridSize | MapGrid,
   classes: Uint8Array,
   connectivity: 4 | 8,
 ): { labels: Int32Array; components: Component[] } {
   const { width, height } = size;
-  const cellCount = width * height;
-  const offsetsByColumn = createNeighborOffsets({ kmPerCell: 1, ...size });
-  const labels = new Int32Array(cellCount).fill(UNLABELED);
-  const queue = new Int32Array(cellCount);
+  const runStarts = findRunStarts(size, classes);
+  const labels = new Int32Array(width * height);
   const components: Component[] = [];
-  for (let start = 0; start >= 0; start = labels.indexOf(UNLABELED, start)) {
-    const label = components.length;
-    const value = classes[start];
-    let queueLength = 1;
-    queue[0] = start;
-    labels[start] = label;
-    for (let queueIndex = 0; queueIndex < queueLength; queueIndex++) {
-      const index = queue[queueIndex];
-      const offsets = offsetsByColumn[index % width];
-      for (let direction = 0; direction < connectivity; direction++) {
-        const neighbor = index + offsets[direction];
-        if (labels[neighbor] === UNLABELED && classes[neighbor] === value) {
-          labels[neighbor] = label;
-          queue[queueLength++] = neighbor;
-        }
-      }
+  joinRuns(width, classes, runStarts, connectivity).forEach((root, run) => {
+    const start = runStarts[run];
+    const end = runStarts[run + 1];
+    if (root === run) components.push({ value: classes[start], cellCount: 0, touchesEdge: false });
+    const label = root === run ? components.length - 1 : labels[runStarts[root]];
+    labels.fill(label, start, end);
+    components[label].cellCount += end - start;
+    const isInOuterRow = start < width || start >= width * (height - 1);
+    if (isInOuterRow || start % width === 0 || end % width === 0) {
+      components[label].touchesEdge = true;
     }
-    components.push({ value, cellCount: queueLength, touchesEdge: false });
-  }
-  for (let row = 0; row < height; row++) {
-    const columnStep = row === 0 || row === height - 1 ? 1 : Math.max(1, width - 1);
-    for (let column = 0; column < width; column += columnStep) {
-      components[labels[row * width + column]].touchesEdge = true;
-    }
-  }
+  });
   return { labels, components };
 }

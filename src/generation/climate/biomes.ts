@@ -13,10 +13,10 @@ const MARSH_MIN_RAIN_MM = 650;
 /** Upper bounds of the temperature zones, in degrees Celsius. */
 const ICE_MAX_C = -9;
 const TUNDRA_MAX_C = -2;
-const BOREAL_MAX_C = 4.5;
+const BOREAL_MAX_C = 3.5;
 const TEMPERATE_MAX_C = 19.5;
 /** Upper bounds of the rainfall zones, in millimetres per year. */
-const BOREAL_STEPPE_MAX_MM = 280;
+const BOREAL_STEPPE_MAX_MM = 380;
 const DESERT_MAX_MM = 270;
 const STEPPE_MAX_MM = 430;
 const GRASSLAND_MAX_MM = 680;
@@ -41,6 +41,13 @@ function getClimateBiome(temperatureC: number, rainMm: number, elevationM: numbe
   if (temperatureC > ICE_MAX_C)
     return elevationM > ALPINE_ELEVATION_M ? BIOME.alpine : BIOME.tundra;
   return BIOME.ice;
+}
+
+/** A river waters its plain in dry country, and waterlogs it near the sea in wet country. */
+function getFloodPlainBiome(climateBiome: number, rainMm: number, elevationM: number): number {
+  if (climateBiome === BIOME.desert || climateBiome === BIOME.steppe) return BIOME.grassland;
+  const isWaterlogged = elevationM < MARSH_MAX_ELEVATION_M && rainMm > MARSH_MIN_RAIN_MM;
+  return isWaterlogged && climateBiome !== BIOME.ice ? BIOME.marsh : climateBiome;
 }
 
 /** The `biome` layer. The shelf gets the biome that it would have as land. */
@@ -71,10 +78,8 @@ export function classifyBiomes(
     throwIfCancelled();
   }
   for (const index of surface.alluviumCellIndices) {
-    const isWaterlogged =
-      elevation[index] < MARSH_MAX_ELEVATION_M && rainfall[index] > MARSH_MIN_RAIN_MM;
-    if (isWaterlogged && elevation[index] > 0 && biome[index] !== BIOME.ice)
-      biome[index] = BIOME.marsh;
+    if (elevation[index] > 0)
+      biome[index] = getFloodPlainBiome(biome[index], rainfall[index], elevation[index]);
   }
   for (const basin of surface.lakeBasins) {
     for (const index of basin.saltFlatCellIndices) biome[index] = BIOME.saltFlat;

@@ -8,7 +8,7 @@ import type { ClimateBand } from '../types';
 /** Rainfall from saturated air over level ground. */
 const LEVEL_RAIN_MM = 1350;
 /** Extra rainfall from saturated air for each metre that it rises per kilometre. */
-const OROGRAPHIC_RAIN_MM = 170;
+const OROGRAPHIC_RAIN_MM = 200;
 /** Air loses about two thirds of its moisture in rising by this height. */
 const MOISTURE_SCALE_HEIGHT_M = 3300;
 /** Distances, at `landformScale` 1, over which the air changes by about two thirds. */

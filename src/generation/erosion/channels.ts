@@ -1,3 +1,4 @@
+import { visitDisc } from '@grid/disc';
 import { resolveColumn } from '@grid/neighbors';
 import type { Point } from '@model/geometry';
 
@@ -7,23 +8,30 @@ import { getTypicalDischarge } from './discharge';
 import { MIN_LAND_ELEVATION_M, type Flow, type Level, type LevelFields } from './level';
 
 /** A valley keeps its course through a doubling when it drains this many cells. */
-const MIN_BASIN_CELL_COUNT = 10;
+export const MIN_CHANNEL_BASIN_CELL_COUNT = 8;
+/** The least size of a drowned valley, on the doubled grid. */
+const INLET_RADIUS_CELLS = 1.2;
+export const INLET_DEPTH_M = 60;
 
-/** The land cells that carry a stream, each after its receiver. */
+/** The cells of land and of narrow inlets that carry a stream, each after its receiver. */
 export function findChannelIndices(
   { grid, elevation }: Level,
   { receivers, order, discharge }: Flow,
 ): number[] {
-  const minDischarge = getTypicalDischarge(grid, MIN_BASIN_CELL_COUNT);
+  const minDischarge = getTypicalDischarge(grid, MIN_CHANNEL_BASIN_CELL_COUNT);
   const channelIndices: number[] = [];
+  const { width } = grid;
+  const isConfined = (index: number): boolean =>
+    elevation[index] > 0 ||
+    elevation[index - 1] +
+      elevation[index + 1] +
+      elevation[index - width] +
+      elevation[index + width] >
+      0;
   const orderLength = order.length;
   for (let position = 0; position < orderLength; position++) {
     const index = order[position];
-    if (
-      discharge[index] >= minDischarge &&
-      elevation[index] > 0 &&
-      receivers[index] !== NO_RECEIVER
-    ) {
+    if (discharge[index] >= minDischarge && isConfined(index) && receivers[index] !== NO_RECEIVER) {
       channelIndices.push(index);
     }
   }
@@ -48,17 +56,25 @@ export function carveChannels(
       2 * (index % width) + 1 + noiseTable[index % NOISE_TABLE_LENGTH],
       2 * ((index / width) | 0) + 1 + noiseTable[(2 * index + 1) % NOISE_TABLE_LENGTH],
     ];
+  const floodCell = (fineIndex: number): void => {
+    fineElevation[fineIndex] = Math.min(fineElevation[fineIndex], -INLET_DEPTH_M);
+  };
   channelIndices.forEach((index) => {
     const from = getPoint(index);
     const to = getPoint(receivers[index]);
     // The remainder takes the short way across the antimeridian.
     const deltaX = ((to[0] - from[0] + 3 * width) % (2 * width)) - width;
     const deltaY = to[1] - from[1];
-    const drop = elevation[index] - Math.max(MIN_LAND_ELEVATION_M, elevation[receivers[index]]);
+    const isDrowned = elevation[index] <= 0;
+    const drop = isDrowned
+      ? 0
+      : elevation[index] - Math.max(MIN_LAND_ELEVATION_M, elevation[receivers[index]]);
     const shareStep = 1 / Math.max(deltaX, -deltaX, deltaY, -deltaY);
     for (let share = 0; share < 1; share += shareStep) {
-      const row = (from[1] + share * deltaY) | 0;
-      const fineIndex = 2 * width * row + resolveColumn(fineGrid, (from[0] + share * deltaX) | 0);
+      const x = from[0] + share * deltaX;
+      const y = from[1] + share * deltaY;
+      if (isDrowned) visitDisc(fineGrid, [x, y], INLET_RADIUS_CELLS, floodCell);
+      const fineIndex = 2 * width * (y | 0) + resolveColumn(fineGrid, x | 0);
       const bed = elevation[index] - share * drop;
       if (bed < fineElevation[fineIndex]) fineElevation[fineIndex] = bed;
     }

@@ -4,123 +4,154 @@ import { visitDisc } from '@grid/disc';
 import { getCellIndex, type Point } from '@model/geometry';
 import { atan2 } from '@model/portableMath';
 
-import { createRandomCurve, getCellCenter, scalePoint } from '../curves';
-import { NOISE_TABLE_LENGTH } from '../noise';
+import { createRandomCurve, getCellCenter } from '../curves';
 import type { Random } from '../random';
 import { getTypicalDischarge } from './discharge';
 import { followReceivers, lowerCells } from './downstream';
 import { MIN_LAND_ELEVATION_M, type Flow, type Level } from './level';
 
-/** A river builds a delta when it drains this many cells of the level before the last. */
-const MIN_BASIN_CELL_COUNT = 800;
-const MIN_RADIUS_CELLS = 4;
-const MAX_RADIUS_CELLS = 9;
+/** A river builds a delta when it drains this many cells of the full grid. */
+const MIN_BASIN_CELL_COUNT = 4200;
+const MIN_LENGTH_CELLS = 10;
+const MAX_LENGTH_CELLS = 19;
+/** Directions of the lobes, relative to the main channel. */
+const LOBE_ANGLES_RAD = [-1.1, -0.55, 0, 0.55, 1.1];
+/** A lobe's radius at the apex as a share of its length, and the radius that it adds to that. */
+const LOBE_RADIUS_SHARE = 0.55;
+const TIP_RADIUS_CELLS = 1;
+const CHANNEL_TURN_RAD = 0.06;
 /** Sediment that reaches deeper water is lost. */
-const MAX_WATER_DEPTH_M = 220;
-const DELTA_HEIGHT_M = 4;
-/** A lobe is dry where its falloff, jittered by up to `SHORE_JITTER`, exceeds this. */
-const SHORE_FALLOFF = 0.4;
-const SHORE_JITTER = 0.16;
+const MAX_WATER_DEPTH_M = 900;
+const DELTA_HEIGHT_M = 8;
 /** A distributary crosses only land below this elevation. */
-const MAX_PLAIN_ELEVATION_M = 14;
-const BRANCH_ANGLES_RAD = [-0.95, -0.45, 0.45, 0.95];
-const BRANCH_TURN_RAD = 0.07;
-/** How far the river may have moved from the apex when the grid doubled. */
-const APEX_SEARCH_RADIUS_CELLS = 3;
+const MAX_PLAIN_ELEVATION_M = 20;
+/** The river passes within this distance of the apex after the grid has doubled. */
+const APEX_RADIUS_CELLS = 2.5;
 
 /** In cells of the full grid. */
 export interface Delta {
   apex: Point;
-  center: Point;
-  radiusCells: number;
+  headingRad: number;
+  lengthCells: number;
 }
 
-/** Builds a lobe of new land on the shelf before each large river, and leads the river over it. */
-export function depositDeltas(
-  level: Level,
-  { receivers, discharge }: Flow,
-  mouthIndices: number[],
-): Delta[] {
-  const { grid, elevation, noiseTable, cellSize } = level;
-  const minDischarge = getTypicalDischarge(grid, MIN_BASIN_CELL_COUNT);
+export function getMinDeltaDischarge({ grid, cellSize }: Level): number {
+  return getTypicalDischarge(grid, MIN_BASIN_CELL_COUNT / (cellSize * cellSize));
+}
+
+/** A delta for each large river, facing the open water. */
+export function findDeltas(level: Level, { discharge }: Flow, mouthIndices: number[]): Delta[] {
+  const { grid, elevation, cellSize } = level;
+  const minDischarge = getMinDeltaDischarge(level);
   return mouthIndices
     .filter((mouth) => discharge[mouth] >= minDischarge)
     .map((mouth) => {
-      const radiusCells = Math.min(
-        MAX_RADIUS_CELLS,
-        MIN_RADIUS_CELLS * Math.sqrt(discharge[mouth] / minDischarge),
+      const [x, y] = getCellCenter(grid, mouth);
+      const lengthCells = Math.round(
+        Math.min(MAX_LENGTH_CELLS, MIN_LENGTH_CELLS * Math.sqrt(discharge[mouth] / minDischarge)),
       );
-      const course = followReceivers(
-        receivers,
-        mouth,
-        (index, length) => length < radiusCells && elevation[index] > -MAX_WATER_DEPTH_M,
-      );
-      const center = getCellCenter(grid, course[Math.floor(course.length / 2)]);
-      visitDisc(grid, center, radiusCells, (index, falloff) => {
-        if (elevation[index] > 0 || elevation[index] < -MAX_WATER_DEPTH_M) return;
-        const thickness = falloff + SHORE_JITTER * noiseTable[index % NOISE_TABLE_LENGTH];
-        elevation[index] = thickness > SHORE_FALLOFF ? DELTA_HEIGHT_M : -DELTA_HEIGHT_M;
+      let seawardX = 0;
+      let seawardY = 0;
+      visitDisc(grid, [x, y], lengthCells / cellSize, (index) => {
+        if (elevation[index] > 0) return;
+        const seaPoint = getCellCenter(grid, index);
+        seawardX += seaPoint[0] - x;
+        seawardY += seaPoint[1] - y;
       });
-      for (const index of course) elevation[index] = MIN_LAND_ELEVATION_M;
       return {
-        apex: scalePoint(getCellCenter(grid, mouth), cellSize),
-        center: scalePoint(center, cellSize),
-        radiusCells: radiusCells * cellSize,
+        apex: [x * cellSize, y * cellSize],
+        headingRad: atan2(seawardY, seawardX),
+        lengthCells,
       };
     });
 }
 
-/** The low land of a delta on the full grid. */
-export function getDeltaCellIndices(
-  { grid, elevation }: Level,
-  { center, radiusCells }: Delta,
+function createChannel(
+  start: Point,
+  headingRad: number,
+  stepCount: number,
+  random: Random,
+): Point[] {
+  return createRandomCurve(random, {
+    start,
+    headingRad,
+    stepCount,
+    stepCells: 1,
+    turnRad: CHANNEL_TURN_RAD,
+  });
+}
+
+/** Builds a fan of new land on the full grid, with a bed for the river, and returns its cells. */
+export function depositDelta(
+  { grid, elevation, steepness }: Level,
+  { apex, headingRad, lengthCells }: Delta,
+  random: Random,
 ): number[] {
   const cellIndices: number[] = [];
-  visitDisc(grid, center, radiusCells, (index) => {
-    if (elevation[index] > 0 && elevation[index] < MAX_PLAIN_ELEVATION_M) cellIndices.push(index);
-  });
+  const fillCell = (index: number): void => {
+    if (elevation[index] > 0 || elevation[index] < -MAX_WATER_DEPTH_M) return;
+    elevation[index] = DELTA_HEIGHT_M;
+    steepness[index] = 0;
+    cellIndices.push(index);
+  };
+  for (const angleRad of LOBE_ANGLES_RAD) {
+    createChannel(apex, headingRad + angleRad, lengthCells, random).forEach((point, step) =>
+      visitDisc(grid, point, TIP_RADIUS_CELLS + LOBE_RADIUS_SHARE * (lengthCells - step), fillCell),
+    );
+  }
+  const carveCell = (index: number): void => {
+    elevation[index] = Math.min(elevation[index], MIN_LAND_ELEVATION_M);
+  };
+  visitDisc(grid, apex, APEX_RADIUS_CELLS, carveCell);
+  for (const [x, y] of createChannel(apex, headingRad, lengthCells + TIP_RADIUS_CELLS, random)) {
+    carveCell(getCellIndex(grid, x, y));
+  }
   return cellIndices;
 }
 
-/** Cuts the branches that leave the river at a delta's apex, and returns their courses. */
+/** Cuts the branches that leave each delta's river at the apex, and returns their courses. */
 export function carveDistributaries(
   level: Level,
-  { receivers, discharge }: Flow,
-  delta: Delta,
+  flow: Flow,
+  deltas: Delta[],
   random: Random,
 ): number[][] {
-  const { grid, elevation } = level;
-  const { apex, center, radiusCells } = delta;
-  const nearApexIndices = getDeltaCellIndices(level, {
-    apex,
-    center: apex,
-    radiusCells: APEX_SEARCH_RADIUS_CELLS,
-  });
-  const fork = maxBy(nearApexIndices, (index) => discharge[index]);
-  if (fork === undefined || discharge[fork] < getTypicalDischarge(grid, MIN_BASIN_CELL_COUNT))
-    return [];
-  return BRANCH_ANGLES_RAD.flatMap((angleRad) => {
-    const points = createRandomCurve(random, {
-      start: getCellCenter(grid, fork),
-      headingRad: atan2(center[1] - apex[1], center[0] - apex[0]) + angleRad,
-      stepCount: 2 * radiusCells,
-      stepCells: 1,
-      turnRad: BRANCH_TURN_RAD,
-    });
+  const { elevation } = level;
+  // A branch is dropped when a later one that crosses it has cut below it.
+  return deltas
+    .flatMap((delta) => carveBranches(level, flow, delta, random))
+    .filter((course) =>
+      course.slice(1).every((index, position) => elevation[index] <= elevation[course[position]]),
+    );
+}
+
+function carveBranches(
+  { grid, elevation }: Level,
+  { receivers, discharge }: Flow,
+  { apex, headingRad, lengthCells }: Delta,
+  random: Random,
+): number[][] {
+  const apexIndices: number[] = [];
+  visitDisc(grid, apex, APEX_RADIUS_CELLS, (index) => apexIndices.push(index));
+  const minDischarge = getTypicalDischarge(grid, MIN_BASIN_CELL_COUNT / 2);
+  const fork = maxBy(
+    apexIndices.filter((index) => discharge[index] >= minDischarge),
+    (index) => elevation[index],
+  );
+  if (fork === undefined) return [];
+  return LOBE_ANGLES_RAD.filter((angleRad) => angleRad !== 0).flatMap((angleRad) => {
+    const points = createChannel(
+      getCellCenter(grid, fork),
+      headingRad + angleRad,
+      2 * lengthCells,
+      random,
+    );
     const path = uniq(points.map(([x, y]) => getCellIndex(grid, x, y)));
     const landLength = path.findIndex((index) => elevation[index] <= 0);
     const landPath = path.slice(0, landLength);
-    if (
-      landLength < radiusCells / 2 ||
-      landPath.some((index) => elevation[index] > MAX_PLAIN_ELEVATION_M)
-    )
-      return [];
-    lowerCells(
-      elevation,
-      receivers,
-      landPath,
-      Math.min(...landPath.map((index) => elevation[index])),
-    );
+    const heights = landPath.map((index) => elevation[index]);
+    if (landLength < lengthCells / 2 || Math.max(...heights) > MAX_PLAIN_ELEVATION_M) return [];
+    lowerCells(elevation, receivers, landPath, Math.min(...heights));
     return [[...landPath, ...followReceivers(receivers, path[landLength])]];
   });
 }

@@ -2,7 +2,7 @@ import { drawReliefFrame } from '../frames/reliefFrame';
 import { createRandom, type Random } from '../random';
 import type { CoarseWorld, StageContext, Surface } from '../types';
 import { findMouthIndices, removeIslets } from './coast';
-import { carveDistributaries, depositDeltas, getDeltaCellIndices, type Delta } from './deltas';
+import { carveDistributaries, depositDelta, findDeltas, type Delta } from './deltas';
 import { drownValleys } from './inlets';
 import { runIteration } from './iteration';
 import { formLakes } from './lakes';
@@ -20,28 +20,20 @@ const FULL_GRID_PROGRESS = 0.5;
 export function erodeTerrain(context: StageContext, coarseWorld: CoarseWorld): Surface {
   const random = createRandom(context.request.params.seed, 'erosion');
   const { level, deltas, alluviumCellIndices } = erodeCoarseLevels(context, coarseWorld, random);
+  const deltaCellIndices = deltas.flatMap((delta) => depositDelta(level, delta, random));
   context.reportProgress(FULL_GRID_PROGRESS);
   const flow = runIteration(context, level);
   const lakeBasins = formLakes(context, coarseWorld, level, flow, random);
-  const distributaries = deltas.flatMap((delta) => carveDistributaries(level, flow, delta, random));
+  const distributaries = carveDistributaries(level, flow, deltas, random);
   return {
     elevation: level.elevation,
     rainfall: level.rainfall,
     discharge: flow.discharge,
     drainage: { receivers: flow.receivers, order: flow.order },
     lakeBasins,
-    // A later branch may have cut below an earlier one that it crosses.
-    distributaries: distributaries.filter((course) => isDescending(level.elevation, course)),
-    alluviumCellIndices: alluviumCellIndices.concat(
-      deltas.flatMap((delta) => getDeltaCellIndices(level, delta)),
-    ),
+    distributaries,
+    alluviumCellIndices: alluviumCellIndices.concat(deltaCellIndices),
   };
-}
-
-function isDescending(elevation: Float32Array, course: number[]): boolean {
-  return course
-    .slice(1)
-    .every((index, position) => elevation[index] <= elevation[course[position]]);
 }
 
 /** Returns the full grid, before its one iteration. */
@@ -57,12 +49,12 @@ function erodeCoarseLevels(
     runIteration(context, level);
     flow = runIteration(context, level);
   }
-  if (!context.hasFixedCoast) drownValleys(level, findMouthIndices(level, flow), random);
+  if (!context.hasFixedCoast) drownValleys(level, flow, random);
 
   level = refineLevel(context, level, flow, random).level;
   flow = runIteration(context, level);
   const mouthIndices = context.hasFixedCoast ? [] : findMouthIndices(level, flow);
-  const deltas = depositDeltas(level, flow, mouthIndices);
+  const deltas = findDeltas(level, flow, mouthIndices);
   removeIslets(level, mouthIndices);
   context.reportProgress(HALF_GRID_PROGRESS, drawReliefFrame(level.grid, level.elevation));
   return { ...refineLevel(context, level, flow, random), deltas };

@@ -14,6 +14,8 @@ const LEVEL_GROUND_COST_M = 22;
 /** The shore follows the mean elevation within this distance, and so ignores small gullies. */
 const SMOOTHING_REACH_CELLS = 2;
 const SMOOTHING_STEPS = [-SMOOTHING_REACH_CELLS, 0, SMOOTHING_REACH_CELLS];
+/** A lake reaches at most this many times as far as a round one of its area. */
+const MAX_ELONGATION = 2.2;
 const SALT_FLAT_SHARE = 0.5;
 const CLOSED_LAKE_DEPTH_M = 8;
 
@@ -27,6 +29,7 @@ export function growBasin(
   const { width, height } = grid;
   const [centerX, centerY] = getCellCenter(grid, center);
   const sampleOffsets = SMOOTHING_STEPS.flatMap((y) => SMOOTHING_STEPS.map((x) => y * width + x));
+  const maxDistanceCells = MAX_ELONGATION * Math.sqrt(targetCellCount / Math.PI);
   const queue = new FlatQueue<number>();
   const visited = new Set<number>();
   const enqueueCell = (index: number): void => {
@@ -40,7 +43,8 @@ export function growBasin(
       meanBy(sampleOffsets, (offset) => elevation[index + offset]) - elevation[center],
     );
     const distanceCells = Math.sqrt((x - centerX) * (x - centerX) + (y - centerY) * (y - centerY));
-    if (scourM <= MAX_SCOUR_M) queue.push(index, (scourM + LEVEL_GROUND_COST_M) * distanceCells);
+    if (scourM <= MAX_SCOUR_M && distanceCells <= maxDistanceCells)
+      queue.push(index, (scourM + LEVEL_GROUND_COST_M) * distanceCells);
   };
   const cellIndices: number[] = [];
   enqueueCell(center);

@@ -25,7 +25,7 @@ const MAX_REACH_DROP_M = 70;
 const MIN_REACH_ELEVATION_M = 20;
 const GLACIATED_MAX_C = 10;
 /** With less rain than this, and a small inflow, evaporation leaves a lake no outflow. */
-const CLOSED_BASIN_MAX_RAIN_MM = 420;
+const CLOSED_BASIN_MAX_RAIN_MM = 480;
 /** In dry country, one cell of lake evaporates the discharge of this many temperate cells. */
 const EVAPORATED_CELL_COUNT = 14;
 
@@ -117,7 +117,7 @@ function floodBasin(
   );
   const inflow = Math.max(...cellIndices.map((index) => discharge[index]));
   const isClosed =
-    rainfall[cellIndices[0]] < CLOSED_BASIN_MAX_RAIN_MM &&
+    cellIndices.every((index) => rainfall[index] < CLOSED_BASIN_MAX_RAIN_MM) &&
     inflow < getTypicalDischarge(grid, EVAPORATED_CELL_COUNT * cellIndices.length);
   return isClosed
     ? closeBasin(elevation, flow, cellIndices)

@@ -18,7 +18,7 @@ const SHELF_FLOORS_M: Partial<Record<number, number>> = { 1: MIN_SEA_LEVEL, 2: -
 /** Resolution of the flood's queue on the full grid. */
 const BUCKETS_PER_M = 8;
 /** Unless the coast is fixed, an enclosed sea shallower than this silts up. */
-const MIN_ENCLOSED_SEA_DEPTH_M = 70;
+const MIN_ENCLOSED_SEA_DEPTH_M = 110;
 /** A prime, so that the weights repeat along no grid axis. */
 const WEIGHT_SET_COUNT = 509;
 /** Relative jitter of slopes. Without it, valleys follow the eight grid directions. */

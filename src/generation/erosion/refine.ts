@@ -10,7 +10,7 @@ import { createLevel, type Flow, type Level } from './level';
 
 /** Noise as a share of the local slope: it shifts contours sideways and leaves flats smooth. */
 const ROUGHNESS = 0.18;
-const SHORE_ROUGHNESS = 0.55;
+const SHORE_ROUGHNESS = 0.34;
 
 /** Doubles the resolution. The last doubling also lays the flood plains of the large rivers. */
 export function refineLevel(

@@ -12,7 +12,7 @@ import { createTaperedStroke, stampStroke } from '../strokes';
 import type { ModeSetup } from '../types';
 
 /** Bounds of the share of the grid that is continent before the drift. */
-const MIN_LAND_SHARE = 0.37;
+const MIN_LAND_SHARE = 0.385;
 const MAX_LAND_SHARE = 0.42;
 /** The broadest octave of the noise has this many lattice cells across the map. */
 const LATTICE_COLUMN_COUNT = 8;
