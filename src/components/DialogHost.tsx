@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { createThemedStyles } from '@hooks/useTheme';
 import { answerDialog, useDialogStore } from '@store/dialogStore';
@@ -24,6 +24,7 @@ export function DialogHost(): ReactElement | null {
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
+      onShow={() => Keyboard.dismiss()}
       onRequestClose={cancelDialog}
     >
       <View style={styles.backdrop}>

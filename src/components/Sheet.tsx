@@ -1,6 +1,6 @@
 import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -13,10 +13,12 @@ export function Sheet({
   ...panelProps
 }: SheetPanelProps & { isOpen: boolean }): ReactElement | null {
   const isScreenFocused = useIsFocused();
+  // The portal host lists its children without keys, and would reuse one sheet's state for the next.
+  const key = useId();
   if (!isOpen || !isScreenFocused) return null;
   return (
     <Portal>
-      <SheetPanel {...panelProps} />
+      <SheetPanel key={key} {...panelProps} />
     </Portal>
   );
 }

@@ -70,7 +70,8 @@ export function SheetPanel({
     insets.right,
   );
   const paddingBottom = insets.bottom + SPACING.lg;
-  useHeightReport(Math.min(contentHeight + HANDLE_HEIGHT, maxHeight), onHeightChange);
+  const height = Math.min(contentHeight + HANDLE_HEIGHT, maxHeight);
+  useHeightReport(height, onHeightChange);
 
   function requestClose(): void {
     if (isDismissible) onClose();
@@ -99,7 +100,8 @@ export function SheetPanel({
         exiting={SlideOutDown}
         accessibilityViewIsModal={hasBackdrop}
         onAccessibilityEscape={requestClose}
-        style={styles.overlay}
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
       >
         <BottomSheet
           ref={sheetRef}
@@ -107,7 +109,8 @@ export function SheetPanel({
           accessibilityRole={null}
           accessibilityLabel={null}
           topInset={insets.top}
-          maxDynamicContentSize={maxHeight}
+          snapPoints={[height]}
+          enableDynamicSizing={false}
           enablePanDownToClose={isDismissible}
           activeOffsetY={DRAG_ACTIVATION_RANGE}
           keyboardBlurBehavior="restore"
@@ -120,7 +123,9 @@ export function SheetPanel({
             <BottomSheetScrollView
               keyboardShouldPersistTaps="handled"
               stickyHeaderIndices={title ? [0] : undefined}
-              onContentSizeChange={(_width: number, height: number) => setContentHeight(height)}
+              onContentSizeChange={(_width: number, nextHeight: number) =>
+                setContentHeight(nextHeight)
+              }
             >
               {title ? (
                 <SheetHeader
@@ -176,7 +181,6 @@ function SheetHandle(): ReactElement {
 const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   fill: { flex: 1 },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,

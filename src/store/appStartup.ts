@@ -11,12 +11,17 @@ import {
 } from './crashReportStore';
 import { useGenerationStore } from './generationStore';
 import { useHintStore } from './hintStore';
+import { useLibraryStore } from './libraryStore';
 import { useMapStore } from './mapStore';
 import { useSettingsStore } from './settingsStore';
 
 function getCrashContext(): CrashContext {
   const openMap = last(useMapStore.getState().openMaps);
-  return openMap ?? { project: useGenerationStore.getState().generation?.project };
+  return {
+    project: openMap?.project ?? useGenerationStore.getState().generation?.project,
+    map: openMap?.map,
+    libraryProjects: useLibraryStore.getState().projects,
+  };
 }
 
 /** Connects the stores to `services` and loads what the first screen needs. Never rejects. */

@@ -19,10 +19,11 @@ export type CrashReport = z.infer<typeof crashReportSchema>;
 
 type CrashSource = 'render' | 'uncaughtError' | 'unhandledRejection' | 'generator' | 'action';
 
-/** The map that the user was working on. */
+/** The map that the user was working on, and the others whose names a report must leave out. */
 export interface CrashContext {
   project?: MapProject;
   map?: WorldMap;
+  libraryProjects?: MapProject[];
 }
 
 /** Holds the latest report. It leaves the device only through the user's own mail action. */
@@ -35,8 +36,11 @@ export function registerCrashContext(getContext: () => CrashContext): void {
   getDefaultContext = getContext;
 }
 
-function listPrivateTexts({ project, map }: CrashContext): string[] {
-  const entityLists: { name?: string; note?: string }[][] = [project ? [project] : []];
+function listPrivateTexts({ project, map, libraryProjects = [] }: CrashContext): string[] {
+  const entityLists: { name?: string; note?: string }[][] = [
+    libraryProjects,
+    project ? [project] : [],
+  ];
   if (map) {
     const { countries, provinces, commanderies, settlements } = map.politics;
     const { rivers, lakes, features } = map.terrain;

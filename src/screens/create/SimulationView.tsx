@@ -1,17 +1,19 @@
 import { Canvas, Image, MitchellCubicSampling } from '@shopify/react-native-skia';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@components/Icon';
 import { useRasterImage } from '@hooks/useRasterImage';
 import { createThemedStyles } from '@hooks/useTheme';
 import type { RgbaImage } from '@model/generationRequest';
 import type { GridSize } from '@model/geometry';
-import { RADIUS } from '@theme/tokens';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@theme/tokens';
 
 /** Frames arrive in bursts. Each stays this long, so that the plates are seen to move. */
 const FRAME_DURATION_MS = 90;
+/** Of the window's longer side. On a short phone the picture is cropped to leave the stages in view. */
+const MAX_HEIGHT_SHARE = 0.31;
 
 function FrameImage({ frame, size }: { frame: RgbaImage; size: GridSize }): ReactElement {
   const image = useRasterImage(frame, frame.pixels);
@@ -46,7 +48,10 @@ interface SimulationViewProps {
 export function SimulationView({ frames, aspectRatio }: SimulationViewProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const windowSize = useWindowDimensions();
+  const maxHeight = Math.max(windowSize.width, windowSize.height) * MAX_HEIGHT_SHARE;
+  const width = Math.min(windowSize.width, MAX_CONTENT_WIDTH) - 2 * SPACING.gutter;
+  const size = { width, height: Math.min(width / aspectRatio, maxHeight) };
   const frame = useCurrentFrame(frames);
   return (
     <View
@@ -54,8 +59,7 @@ export function SimulationView({ frames, aspectRatio }: SimulationViewProps): Re
       accessible
       role="img"
       aria-label={t('create.progress.preview')}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
-      style={[styles.view, { aspectRatio }]}
+      style={[styles.view, size]}
     >
       <Icon name="earth" size={56} color="outline" />
       <Canvas style={StyleSheet.absoluteFill}>

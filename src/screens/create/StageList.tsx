@@ -64,7 +64,7 @@ export function StageList({ doneCount }: { doneCount: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: SPACING.sm },
+  card: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: SPACING.md },
   column: { flex: 1, gap: SPACING.md },
   stage: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flex: 1 },

@@ -1,10 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { Row } from '@components/Row';
 import { RowGroup } from '@components/RowGroup';
 import { Sheet } from '@components/Sheet';
+import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import { useTheme } from '@hooks/useTheme';
 import type { BackupSelection } from '@store/backupStore';
 import { useLibraryStore } from '@store/libraryStore';
@@ -28,15 +29,14 @@ export function MapActionsSheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { project, kindLabel } = entry;
-  const [isDuplicating, setIsDuplicating] = useState(false);
+  const { runningTask, runTask } = useExclusiveTask<'duplicate'>();
+  const isDuplicating = runningTask === 'duplicate';
   const regionCount = useLibraryStore((state) => countRegions(state.projects, project.id));
   const regionNote =
     regionCount > 0 ? t('library.actions.withRegions', { count: regionCount }) : undefined;
 
   async function handleDuplicate(): Promise<void> {
-    setIsDuplicating(true);
-    await duplicateMap(project);
-    onClose();
+    await runTask('duplicate', () => duplicateMap(project).then(onClose));
   }
 
   function handleDelete(): void {

@@ -5,11 +5,11 @@ import { Button } from '@components/Button';
 import { ButtonRow } from '@components/ButtonRow';
 import { Sheet } from '@components/Sheet';
 import { TextField } from '@components/TextField';
+import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import { findNameProblem, normalizeName } from '@model/names';
 import type { MapProject } from '@model/project';
 import { confirmDiscard } from '@store/dialogStore';
 import { renameProject, useLibraryStore } from '@store/libraryStore';
-import { showErrorToast } from '@store/toastStore';
 
 interface RenameMapSheetProps {
   project: MapProject;
@@ -20,22 +20,18 @@ export function RenameMapSheet({ project, onClose }: RenameMapSheetProps): React
   const { t } = useTranslation();
   const projects = useLibraryStore((state) => state.projects);
   const [text, setText] = useState(project.name);
-  const [isSaving, setIsSaving] = useState(false);
+  const { runningTask, runTask } = useExclusiveTask<'save'>();
   const name = normalizeName(text);
   const isChanged = name !== project.name;
   const otherNames = projects.filter(({ id }) => id !== project.id).map((other) => other.name);
   const problem = isChanged ? findNameProblem(name, otherNames) : undefined;
 
   async function saveName(): Promise<void> {
-    if (problem || isSaving) return;
-    setIsSaving(true);
-    try {
+    if (problem) return;
+    await runTask('save', async () => {
       if (isChanged) await renameProject(project.id, name);
       onClose();
-    } catch (error) {
-      showErrorToast(error);
-      setIsSaving(false);
-    }
+    });
   }
 
   async function handleDismiss(): Promise<void> {
@@ -63,7 +59,7 @@ export function RenameMapSheet({ project, onClose }: RenameMapSheetProps): React
           testID="save-map-name"
           label={t('common.save')}
           isDisabled={problem !== undefined}
-          isBusy={isSaving}
+          isBusy={runningTask === 'save'}
           onPress={saveName}
         />
       </ButtonRow>

@@ -6,16 +6,12 @@ import { showErrorToast, showToast } from '@store/toastStore';
 
 import { countRegions, getCopyName } from './libraryQueries';
 
-/** Duplicates the map under an unused name and tells the user the outcome. */
+/** Duplicates the map under an unused name. */
 export async function duplicateMap(project: MapProject): Promise<void> {
   const usedNames = useLibraryStore.getState().projects.map(({ name }) => name);
   const name = getCopyName(project.name, i18n.t('library.actions.copySuffix'), usedNames);
-  try {
-    await duplicateProject(project.id, name);
-    showToast({ message: i18n.t('library.actions.duplicated', { name }), tone: 'success' });
-  } catch (error) {
-    showErrorToast(error);
-  }
+  await duplicateProject(project.id, name);
+  showToast({ message: i18n.t('library.actions.duplicated', { name }), tone: 'success' });
 }
 
 function requestDeleteOptions(
