@@ -1,7 +1,7 @@
 import { Option, program } from 'commander';
 import { median, range } from 'es-toolkit';
 
-import { generatePhysicalWorld } from '@generation/pipeline';
+import { generatePhysicalWorld, generateWorld } from '@generation/pipeline';
 import type { GenerationRequest } from '@model/generationRequest';
 import { SILENT_CONTEXT, type JobContext } from '@model/jobContext';
 import { MAX_SEED } from '@model/limits';
@@ -10,6 +10,7 @@ import { DEFAULT_PARAMS, MAP_SIZES, type MapSize } from '@model/project';
 import { createIntegerParser } from '../optionParsers';
 import { LAND_MEASURES } from './landMeasures';
 import type { Measure } from './measure';
+import { PEOPLE_MEASURES } from './peopleMeasures';
 
 const DEFAULT_SEED_COUNT = 20;
 const SIGNIFICANT_DIGIT_COUNT = 3;
@@ -45,6 +46,7 @@ function printTable(options: Options): void {
   console.log('| Measure | Target | Least | Median | Greatest | Seeds in range |');
   console.log('| --- | --- | --- | --- | --- | --- |');
   printRows(options, generatePhysicalWorld, LAND_MEASURES);
+  printRows(options, generateWorld, PEOPLE_MEASURES);
 }
 
 program

@@ -1,5 +1,6 @@
 import { createRandom, type Random } from '@generation/random';
-import { getEntities, NAMED_ENTITY_KINDS } from '@model/entities';
+import { getEntities, NAMED_ENTITY_KINDS, type NamedEntityKind } from '@model/entities';
+import { memoizeByIdentity } from '@model/memoize';
 import { getNameKey } from '@model/names';
 import type { NameLanguage } from '@model/project';
 import type { WorldMap } from '@model/worldMap';
@@ -55,16 +56,16 @@ function createDealer(random: Random): (list: WordList) => string {
 export function createNameGenerator(
   nameLanguage: NameLanguage,
   random: Random,
-  reservedNames: readonly string[],
+  reservedKeySets: ReadonlySet<string>[],
 ): NameGenerator {
   const { applyPattern, isAcceptable, features, grandNounTopic } = LANGUAGES[nameLanguage];
   const drawEntry = createDealer(random);
-  const usedKeys = new Set(reservedNames.map(getNameKey));
+  const usedKeys = new Set<string>();
   const origins = new Map<string | undefined, { lexicon: Lexicon; stem: string }>();
 
   const claimName = (name: string, lexicon: Lexicon, stem: string): boolean => {
     const key = getNameKey(name);
-    if (usedKeys.has(key)) return false;
+    if (usedKeys.has(key) || reservedKeySets.some((keys) => keys.has(key))) return false;
     usedKeys.add(key);
     origins.set(name, { lexicon, stem });
     return isAcceptable(name);
@@ -107,17 +108,29 @@ export function createNameGenerator(
   return { createPlaceName, createFeatureName, random };
 }
 
-/** A generator that avoids every name on `map`. Regions of one planet get different streams. */
+const collectNameKeys = memoizeByIdentity(
+  (entities: readonly { name?: string }[]) =>
+    new Set(entities.map(({ name }) => getNameKey(name ?? ''))),
+);
+
+interface Reservations {
+  /** The entities whose names are avoided. By default, all. */
+  kinds?: readonly NamedEntityKind[];
+  otherNames?: readonly string[];
+}
+
+/** A generator that avoids the names on `map`. Regions of one planet get different streams. */
 export function createMapNameGenerator(
   map: WorldMap,
   streamName: string,
-  reservedNames: readonly string[] = [],
+  { kinds = NAMED_ENTITY_KINDS, otherNames = [] }: Reservations = {},
 ): NameGenerator {
-  const usedNames = NAMED_ENTITY_KINDS.flatMap((kind) =>
-    getEntities(map, kind).map(({ name }) => name ?? ''),
-  );
   const { bounds } = map.grid;
   const location = bounds ? [bounds.lon0, bounds.lat0, bounds.lon1].join() : '';
   const random = createRandom(map.seed, `names for ${streamName} ${location}`);
-  return createNameGenerator(map.nameLanguage, random, usedNames.concat(reservedNames));
+  const keySets = kinds.map((kind) => collectNameKeys(getEntities(map, kind)));
+  return createNameGenerator(map.nameLanguage, random, [
+    ...keySets,
+    new Set(otherNames.map(getNameKey)),
+  ]);
 }

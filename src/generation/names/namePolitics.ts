@@ -1,4 +1,5 @@
 import { rankByScore } from '@generation/ranking';
+import { getCellKey } from '@generation/settlement/positions';
 import { UNNAMED } from '@generation/settlement/draftSettlement';
 import {
   createSiteSurveyor,
@@ -34,8 +35,6 @@ const CITY_SITE_NAME_CHANCES = {
   oasis: 0,
 };
 const RIVER_REACH_CELLS = 2;
-/** Exceeds the width of any grid, so that a column and a row make one key. */
-const KEY_ROW_LENGTH = 4096;
 
 /** By county id, the culture of its country. */
 export const getCountyCultureIds = memoizeByIdentity((politics: Politics): Int32Array => {
@@ -50,9 +49,7 @@ const indexNamedRivers = memoizeByIdentity((rivers: River[]): Map<number, River>
     rivers.filter((river) => river.name),
     (river) => -river.discharge,
   ).forEach((river) =>
-    river.points.forEach((point) =>
-      riversByKey.set(Math.floor(point[1]) * KEY_ROW_LENGTH + Math.floor(point[0]), river),
-    ),
+    river.points.forEach((point) => riversByKey.set(getCellKey(point[0], point[1]), river)),
   );
   return riversByKey;
 });
@@ -60,11 +57,11 @@ const indexNamedRivers = memoizeByIdentity((rivers: River[]): Map<number, River>
 function findNamedRiver(rivers: River[], site: Site): River | undefined {
   if (!site.hasRiver) return undefined;
   const riversByKey = indexNamedRivers(rivers);
-  const siteKey = Math.floor(site.y) * KEY_ROW_LENGTH + Math.floor(site.x);
+
   let largest: River | undefined;
   for (let deltaY = -RIVER_REACH_CELLS; deltaY <= RIVER_REACH_CELLS; deltaY++) {
     for (let deltaX = -RIVER_REACH_CELLS; deltaX <= RIVER_REACH_CELLS; deltaX++) {
-      const river = riversByKey.get(siteKey + deltaY * KEY_ROW_LENGTH + deltaX);
+      const river = riversByKey.get(getCellKey(site.x + deltaX, site.y + deltaY));
       if (river && (!largest || river.discharge > largest.discharge)) largest = river;
     }
   }

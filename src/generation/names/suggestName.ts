@@ -4,7 +4,7 @@ import { draftSettlement } from '@generation/settlement/draftSettlement';
 import { createDistanceMetric } from '@generation/settlement/positions';
 import { createSiteSurveyor } from '@generation/settlement/sites/surveySite';
 import type { Position } from '@generation/settlement/types';
-import { getEntities } from '@model/entities';
+import { getEntities, NAMED_ENTITY_KINDS } from '@model/entities';
 import type { LandmarkKind } from '@model/landmarks';
 import type { EntityKind, WorldMap } from '@model/worldMap';
 
@@ -35,10 +35,13 @@ function findFeatureTopic(map: WorldMap, kind: 'range' | 'sea', position: Positi
   return kind === 'range' ? 'mountains' : 'sea';
 }
 
-/** A name in the local culture that nothing on the map has. Each `attemptIndex` gives another. */
+/** A name in the local culture that is unique in its level. Each `attemptIndex` gives another. */
 export function suggestName(map: WorldMap, subject: NameSubject, attemptIndex: number): string {
   const { kind, x, y } = subject;
-  const names = createMapNameGenerator(map, `suggestion ${attemptIndex} for ${kind} at ${x}, ${y}`);
+  // Settlements can number 20,000, so their names are read only to name another settlement.
+  const kinds = NAMED_ENTITY_KINDS.filter((other) => other !== 'settlement' || other === kind);
+  const streamName = `suggestion ${attemptIndex} for ${kind} at ${x}, ${y}`;
+  const names = createMapNameGenerator(map, streamName, { kinds });
   const cultureId = findCultureId(map, [x, y]);
   switch (kind) {
     case 'map':

@@ -20,10 +20,9 @@ export type RouteFinder = (from: Point, to: Point, maxDetour: number) => Point[]
 
 /** An existing road costs this share of a new one, so routes gather into trunks. */
 const ROAD_COST_SHARE = 0.5;
-/** About the cost per cell of easy land. It exceeds that of a road, which keeps the search narrow. */
-const ESTIMATED_COST_PER_CELL = 1.15;
 /** Straightening a bend may raise its cost by this factor at most. */
 const MAX_STRAIGHTENING_COST = 1.25;
+const STRAIGHTENING_SHARE = 0.5;
 const POSITION_STEPS_PER_CELL = 4;
 
 /** Moves an unpinned node toward the line between its neighbours, which hides the lattice. */
@@ -43,8 +42,16 @@ function straightenNode(lattice: RoadLattice, before: Point, node: number, after
   const getBendCost = (bendX: number, bendY: number): number =>
     lattice.getSegmentCost(before[0], before[1], bendX, bendY) +
     lattice.getSegmentCost(bendX, bendY, after[0], after[1]);
-  const movedX = snapInside((before[0] + x + after[0]) / 3, square.x, square.width);
-  const movedY = snapInside((before[1] + y + after[1]) / 3, square.y, square.height);
+  const movedX = snapInside(
+    x + STRAIGHTENING_SHARE * ((before[0] + after[0]) / 2 - x),
+    square.x,
+    square.width,
+  );
+  const movedY = snapInside(
+    y + STRAIGHTENING_SHARE * ((before[1] + after[1]) / 2 - y),
+    square.y,
+    square.height,
+  );
   return getBendCost(movedX, movedY) < MAX_STRAIGHTENING_COST * getBendCost(x, y)
     ? [movedX, movedY]
     : [x, y];
@@ -77,8 +84,8 @@ function shapeRoute(
   return endCost < Infinity && points.length > 1 ? points : undefined;
 }
 
-/** Makes an A* search on `lattice`. */
-export function createRouteFinder(lattice: RoadLattice): RouteFinder {
+/** Makes an A* search on `lattice`. A higher `estimatedCostPerCell` makes it narrower and greedier. */
+export function createRouteFinder(lattice: RoadLattice, estimatedCostPerCell: number): RouteFinder {
   const { xs, ys, offsets, edgeCosts, roadMasks } = lattice;
   const cellAspects = getCellAspects(lattice.geography.grid);
   const costs = new Float64Array(xs.length);
@@ -116,7 +123,7 @@ export function createRouteFinder(lattice: RoadLattice): RouteFinder {
         marks[neighbor] = openMark;
         costs[neighbor] = cost;
         parents[neighbor] = node;
-        queue.push(neighbor, cost + ESTIMATED_COST_PER_CELL * getDistance(neighbor, goal));
+        queue.push(neighbor, cost + estimatedCostPerCell * getDistance(neighbor, goal));
       }
     }
     return false;

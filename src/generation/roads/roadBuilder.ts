@@ -1,6 +1,6 @@
 import { createDistanceMetric } from '@generation/settlement/positions';
 import type { Geography } from '@generation/settlement/types';
-import { simplifyPolyline } from '@grid/polyline';
+
 import type { GridSize, Point, Rect } from '@model/geometry';
 import { getNextId } from '@model/ids';
 import type { Road, Settlement } from '@model/politics';
@@ -19,7 +19,11 @@ export interface RoadBuilder {
   joinNearest: (from: Settlement, targets: Settlement[]) => boolean;
 }
 
-const LATTICE_STRIDE_CELLS = 6;
+const LATTICE_STRIDE_CELLS = 7;
+/** Tried in turn on land that is too narrow for the main lattice. */
+const FINE_STRIDES_CELLS = [3, 1];
+/** About the cost of rolling land. The fine lattices have many more nodes, so they search greedily. */
+const ESTIMATED_COST_PER_CELL = { main: 1.5, fine: 5 };
 const MAX_DETOUR = 1.5;
 
 /** Holds every path of `stepCount` steps between the two points. */
@@ -29,6 +33,39 @@ function getPathExtent(grid: GridSize, from: Point, to: Point, stepCount: number
   const right = Math.min(grid.width, Math.ceil((from[0] + to[0] + stepCount) / 2) + 1);
   const bottom = Math.min(grid.height, Math.ceil((from[1] + to[1] + stepCount) / 2) + 1);
   return { x, y, width: right - x, height: bottom - y };
+}
+
+function findFineRoute(
+  geography: Geography,
+  from: Point,
+  to: Point,
+  stepCount: number,
+): Point[] | undefined {
+  const extent = getPathExtent(geography.grid, from, to, stepCount);
+  for (const strideCells of FINE_STRIDES_CELLS) {
+    const lattice = createRoadLattice(geography, extent, strideCells);
+    const points = createRouteFinder(lattice, ESTIMATED_COST_PER_CELL.fine)(from, to, Infinity);
+    if (points) return points;
+  }
+  return undefined;
+}
+
+function createDisjointSets(): {
+  findRootId: (id: number) => number;
+  joinIds: (firstId: number, secondId: number) => void;
+} {
+  const parentIds = new Map<number, number>();
+  const findRootId = (memberId: number): number => {
+    let rootId = memberId;
+    for (let id = parentIds.get(rootId); id !== undefined; id = parentIds.get(id)) rootId = id;
+    if (rootId !== memberId) parentIds.set(memberId, rootId);
+    return rootId;
+  };
+  const joinIds = (firstId: number, secondId: number): void => {
+    const rootIds = [findRootId(firstId), findRootId(secondId)];
+    if (rootIds[0] !== rootIds[1]) parentIds.set(Math.max(...rootIds), Math.min(...rootIds));
+  };
+  return { findRootId, joinIds };
 }
 
 function getPoint({ x, y }: Settlement): Point {
@@ -44,22 +81,13 @@ export function createRoadBuilder(
   const { grid } = geography;
   const wholeGrid = { x: 0, y: 0, width: grid.width, height: grid.height };
   const lattice = createRoadLattice(geography, wholeGrid, LATTICE_STRIDE_CELLS);
-  const findRoute = createRouteFinder(lattice);
+  const findRoute = createRouteFinder(lattice, ESTIMATED_COST_PER_CELL.main);
   const roads: Road[] = [];
   let nextId = getNextId(existingRoads);
 
-  const parentIds = new Map<number, number>();
-  const findRootId = (settlementId: number): number => {
-    let rootId = settlementId;
-    for (let id = parentIds.get(rootId); id !== undefined; id = parentIds.get(id)) rootId = id;
-    if (rootId !== settlementId) parentIds.set(settlementId, rootId);
-    return rootId;
-  };
+  const { findRootId, joinIds } = createDisjointSets();
   const appendRoad = (road: Road): void => {
-    const fromRootId = findRootId(road.fromId);
-    const toRootId = findRootId(road.toId);
-    if (fromRootId !== toRootId)
-      parentIds.set(Math.max(fromRootId, toRootId), Math.min(fromRootId, toRootId));
+    joinIds(road.fromId, road.toId);
     roads.push(road);
   };
   stops.forEach((stop) => pinNode(lattice, getPoint(stop)));
@@ -75,13 +103,6 @@ export function createRoadBuilder(
     }
   };
 
-  /** For land that is too narrow for the coarse lattice. */
-  const findCellRoute = (from: Point, to: Point, stepCount: number): Point[] | undefined => {
-    const cellLattice = createRoadLattice(geography, getPathExtent(grid, from, to, stepCount), 1);
-    const points = createRouteFinder(cellLattice)(from, to, Infinity);
-    return points && simplifyPolyline(points, 0);
-  };
-
   const joinNearest: RoadBuilder['joinNearest'] = (from, targets) => {
     const nearest = searchByLand(geography, [from], targets);
     if (!nearest) return false;
@@ -89,7 +110,7 @@ export function createRoadBuilder(
     const pathDetour = nearest.stepCount / createDistanceMetric(grid)(from, nearest.target);
     const points =
       findRoute(start, end, MAX_DETOUR * pathDetour) ??
-      findCellRoute(start, end, nearest.stepCount);
+      findFineRoute(geography, start, end, nearest.stepCount);
     if (!points) return false;
     recordRoad(lattice, points);
     appendRoad({ id: nextId++, fromId: from.id, toId: nearest.target.id, points, rank: 'minor' });

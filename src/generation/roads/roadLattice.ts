@@ -11,8 +11,7 @@ const LAST_DIRECTION = DIRECTION_COUNT - 1;
 /** Values of `RoadLattice.xs` that are not positions. */
 const UNLOCATED = 0;
 const NO_LAND = -1;
-/** A square of 6 by 6 cells gets five scattered samples at this interval. */
-const NODE_SAMPLE_INTERVAL = 8;
+
 /** Puts a node on the bank of a river, unless that is this much higher than the channel. */
 const CHANNEL_PENALTY_METERS = 150;
 
@@ -97,9 +96,11 @@ function locateNode(lattice: RoadLattice, node: number): void {
   const { elevation, biome, flowAccum } = terrain.layers;
   const { x, y, width, height } = getSquare(lattice, node);
   const cellCount = width > 0 && height > 0 ? width * height : 0;
+  // One and a half rows apart, so that the samples scatter over the square.
+  const sampleInterval = width + ((width + 1) >> 1);
   let lowestHeight = Infinity;
   lattice.xs[node] = NO_LAND;
-  for (let index = 0; index < cellCount; index += NODE_SAMPLE_INTERVAL) {
+  for (let index = node % width; index < cellCount; index += sampleInterval) {
     const column = x + (index % width);
     const row = y + ((index / width) | 0);
     const cell = row * grid.width + column;

@@ -2,11 +2,12 @@ import { minBy, partition } from 'es-toolkit';
 
 import { createDistanceMetric } from '@generation/settlement/positions';
 import type { Position } from '@generation/settlement/types';
+import { getById } from '@model/memoize';
 import type { Road, Settlement } from '@model/politics';
 import { isFlooded } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
-import { createRoadBuilder } from './roadBuilder';
+import { createRoadBuilder, type RoadBuilder } from './roadBuilder';
 
 const MAX_ROAD_COUNTS = { city: 4, town: 3, village: 1 };
 /** A moved settlement keeps a road whose straight distance grows by at most this factor. */
@@ -38,34 +39,47 @@ function chooseNeighbors(
   return neighbors;
 }
 
+/** The settlements that a new road may lead to. */
+function listStops(map: WorldMap, excludedIds: number[]): Settlement[] {
+  return map.politics.settlements.filter(
+    (other) =>
+      (other.kind !== 'village' || other.isUserEdited) &&
+      !excludedIds.includes(other.id) &&
+      !isFlooded(map, other),
+  );
+}
+
 function connectSettlement(
   map: WorldMap,
+  builder: RoadBuilder,
   settlement: Settlement,
-  links: FormerLink[],
   stops: Settlement[],
-  roads: Road[],
-): Road[] {
+  links: FormerLink[],
+): void {
   const getDistance = createDistanceMetric(map.grid);
-  const builder = createRoadBuilder(map, [settlement], roads);
+  const roadCount = builder.roads.length;
   links.forEach(({ neighbor, rank, formerPosition }) => {
-    const isNear =
-      getDistance(neighbor, settlement) <= MAX_STRETCH * getDistance(neighbor, formerPosition);
-    if (isNear) builder.addRoad(settlement, neighbor, rank);
+    const maxDistance = MAX_STRETCH * getDistance(neighbor, formerPosition);
+    if (getDistance(neighbor, settlement) <= maxDistance)
+      builder.addRoad(settlement, neighbor, rank);
   });
-  const linkedIds = builder.roads.slice(roads.length).map((road) => road.toId);
+  const linkedIds = builder.roads.slice(roadCount).map((road) => road.toId);
   chooseNeighbors(map, settlement, stops).forEach((neighbor) => {
-    const rank = settlement.kind === 'city' && neighbor.kind !== 'village' ? 'major' : 'minor';
+    const rank = settlement.kind === 'city' && neighbor.kind === 'city' ? 'major' : 'minor';
     if (!linkedIds.includes(neighbor.id)) builder.addRoad(settlement, neighbor, rank);
   });
-  if (builder.roads.length === roads.length) builder.joinNearest(settlement, stops);
-  return builder.roads;
+  if (builder.roads.length === roadCount) builder.joinNearest(settlement, stops);
+}
+
+/** A road between generated settlements must also be dry at the level that they were placed for. */
+function raiseToPlacementLevel(map: WorldMap): WorldMap {
+  return { ...map, seaLevel: Math.max(map.seaLevel, map.politics.placementSeaLevel) };
 }
 
 /** Joins the former neighbours that only the removed roads connected. */
 function reconnectNeighbors(map: WorldMap, links: FormerLink[], roads: Road[]): Road[] {
   if (links.length < 2) return roads;
-  // A road between generated settlements must also be dry at the level that they were placed for.
-  const geography = { ...map, seaLevel: Math.max(map.seaLevel, map.politics.placementSeaLevel) };
+  const geography = raiseToPlacementLevel(map);
   const builder = createRoadBuilder(geography, [], roads);
   const neighbors = links
     .map((link) => link.neighbor)
@@ -83,12 +97,7 @@ function reconnectNeighbors(map: WorldMap, links: FormerLink[], roads: Road[]): 
 export function updateRoads(map: WorldMap, settlementId: number): Road[] {
   const { settlements, roads } = map.politics;
   const settlement = settlements.find(({ id }) => id === settlementId);
-  const stops = settlements.filter(
-    (other) =>
-      (other.kind !== 'village' || other.isUserEdited) &&
-      other !== settlement &&
-      !isFlooded(map, other),
-  );
+  const stops = listStops(map, [settlementId]);
   const [ownRoads, otherRoads] = partition(
     roads,
     ({ fromId, toId }) => fromId === settlementId || toId === settlementId,
@@ -104,10 +113,24 @@ export function updateRoads(map: WorldMap, settlementId: number): Road[] {
     const neighbor = stops.find(({ id }) => id === road.fromId || id === road.toId);
     return neighbor ? [{ neighbor, rank: road.rank, formerPosition: getOwnEnd(road) }] : [];
   });
-  const isReachable = settlement !== undefined && !isFlooded(map, settlement);
-  return reconnectNeighbors(
-    map,
-    links,
-    isReachable ? connectSettlement(map, settlement, links, stops, otherRoads) : otherRoads,
-  );
+  if (!settlement || isFlooded(map, settlement)) return reconnectNeighbors(map, links, otherRoads);
+  const builder = createRoadBuilder(map, [settlement], otherRoads);
+  connectSettlement(map, builder, settlement, stops, links);
+  const networkIds = new Set(links.map((link) => builder.getNetworkId(link.neighbor)));
+  return networkIds.size > 1 ? reconnectNeighbors(map, links, builder.roads) : builder.roads;
+}
+
+/** The roads of `map`, with new ones to the settlements with `settlementIds`, which have none. */
+export function connectNewSettlements(map: WorldMap, settlementIds: number[]): Road[] {
+  const safeMap = raiseToPlacementLevel(map);
+  const added = settlementIds
+    .map((id) => getById(map.politics.settlements, id))
+    .filter((settlement) => !isFlooded(safeMap, settlement));
+  const stops = listStops(safeMap, settlementIds);
+  const builder = createRoadBuilder(safeMap, added, map.politics.roads);
+  added.forEach((settlement) => {
+    connectSettlement(safeMap, builder, settlement, stops, []);
+    stops.push(settlement);
+  });
+  return builder.roads;
 }

@@ -52,12 +52,17 @@ const CONFUSABLE_PENALTY = 100;
 const SAME_COLOR_PENALTY = 10_000;
 const MAX_COLORING_ATTEMPTS = 20;
 
-function getClashPenalty(color: string, neighborColors: readonly string[]): number {
-  return sumBy(neighborColors, (other) => {
+function getPenalty(
+  color: string,
+  neighborColors: readonly string[],
+  usedColors: readonly string[],
+): number {
+  const clashPenalty = sumBy(neighborColors, (other) => {
     if (other === color) return SAME_COLOR_PENALTY;
     const isConfusable = CONFUSABLE_KEYS.has(color + other) || CONFUSABLE_KEYS.has(other + color);
     return isConfusable ? CONFUSABLE_PENALTY : 0;
   });
+  return clashPenalty + usedColors.filter((used) => used === color).length;
 }
 
 /** The least used of the colours that every reader can tell from `neighborColors`. */
@@ -65,14 +70,15 @@ export function chooseCountryColor(
   neighborColors: readonly string[],
   usedColors: readonly string[],
 ): string {
-  const getPenalty = (color: string): number =>
-    getClashPenalty(color, neighborColors) + usedColors.filter((used) => used === color).length;
-  return minBy(COUNTRY_COLORS, getPenalty) ?? COUNTRY_COLORS[0];
+  return (
+    minBy(COUNTRY_COLORS, (color) => getPenalty(color, neighborColors, usedColors)) ??
+    COUNTRY_COLORS[0]
+  );
 }
 
 /**
- * Colours countries one by one, those with many neighbours first, and tries another order if two
- * neighbours clash. Arrays are by country index; `keptColors` is undefined for a new country.
+ * Colours countries one by one, those with many neighbours first, and tries another order if
+ * colours clash or repeat. Arrays are by country index; `keptColors` is undefined for a new country.
  */
 export function colorCountries(
   neighborIndices: number[][],
@@ -87,8 +93,10 @@ export function colorCountries(
       neighborIndices[index].length * (1 + random.nextFloat());
     const penalty = sumBy(rankByScore(newIndices, getPriority), (index) => {
       const neighborColors = neighborIndices[index].map((neighborIndex) => colors[neighborIndex]);
-      colors[index] = chooseCountryColor(neighborColors, colors);
-      return getClashPenalty(colors[index], neighborColors);
+      const color = chooseCountryColor(neighborColors, colors);
+      const colorPenalty = getPenalty(color, neighborColors, colors);
+      colors[index] = color;
+      return colorPenalty;
     });
     if (penalty < best.penalty) best = { colors, penalty };
   }

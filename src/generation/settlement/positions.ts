@@ -3,6 +3,14 @@ import { memoizeByIdentity } from '@model/memoize';
 
 import type { Position } from './types';
 
+/** Exceeds the width of any grid. */
+const KEY_ROW_LENGTH = 4096;
+
+/** A number for the cell that holds a position. Unlike an index, it needs no grid. */
+export function getCellKey(x: number, y: number): number {
+  return Math.floor(y) * KEY_ROW_LENGTH + Math.floor(x);
+}
+
 export function getCellCenter({ width }: GridSize, cellIndex: number): Position {
   return { x: (cellIndex % width) + 0.5, y: Math.floor(cellIndex / width) + 0.5 };
 }

@@ -11,6 +11,7 @@ import { createCountyLayer } from './counties/createCountyLayer';
 import { draftPolitics } from './draftPolitics';
 import { UNNAMED } from './draftSettlement';
 import { keepInheritedPolitics, NO_KEPT_POLITICS } from './keptPolitics';
+import { drawGrowthFrames } from './politicalFrames';
 import type { InheritedPolitics } from './types';
 
 /** The share of the stage that is complete after each step. */
@@ -46,15 +47,17 @@ export function settleWorld(
   context.reportProgress(PROGRESS.topology);
 
   const kept = inherited ? keepInheritedPolitics(geography, inherited) : NO_KEPT_POLITICS;
-  const { politics } = draftPolitics(geography, kept, random, context);
+  const { politics, grownCountries } = draftPolitics(geography, kept, random, context);
   const draftMap = { ...geography, seed: params.seed, nameLanguage, politics, landmarks: [] };
   context.reportProgress(PROGRESS.units);
 
-  const names = createMapNameGenerator(draftMap, 'generation', inherited?.reservedNames);
+  const names = createMapNameGenerator(draftMap, 'generation', {
+    otherNames: inherited?.reservedNames,
+  });
   const name = nameMap(draftMap, names);
   const namedTerrain = nameTerrain(draftMap, names);
   context.reportProgress(PROGRESS.terrainNames);
   const map = completePolitics({ ...draftMap, terrain: namedTerrain }, names, random);
-  context.reportProgress(1);
+  drawGrowthFrames(map, grownCountries).forEach((frame) => context.reportProgress(1, frame));
   return { name, map };
 }

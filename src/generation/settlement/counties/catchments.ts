@@ -8,6 +8,7 @@ import type { Position } from '../types';
 
 /** Most outlets along a shore drain fewer cells than this. They join the nearest county later. */
 const MIN_CATCHMENT_AREA = 10;
+const CATCHMENTS_PER_POLL = 256;
 
 /** The position is that of the outlet. */
 export interface Catchment extends Position {
@@ -38,8 +39,8 @@ function createCellAreas(grid: MapGrid): Float32Array {
  */
 export function cutCatchments(
   { grid, terrain, drainage: { receivers, order } }: PhysicalWorld,
-  targetArea: number,
-  provinceIds?: Int32Array,
+  { targetArea, provinceIds }: { targetArea: number; provinceIds?: Int32Array },
+  throwIfCancelled: () => void,
 ): CatchmentMap {
   const { elevation, biome, flowAccum } = terrain.layers;
   const greatDischarge = getRiverDischarges(grid).great;
@@ -68,6 +69,7 @@ export function cutCatchments(
       areas[receiver] += area;
       innerCells[innerCellCount++] = cell;
     } else if (area >= MIN_CATCHMENT_AREA) {
+      if (catchments.length % CATCHMENTS_PER_POLL === 0) throwIfCancelled();
       labels[cell] = catchments.length;
       const { x, y } = getCellCenter(grid, cell);
       catchments.push({ x, y, area, provinceId: provinceIds?.[cell] });

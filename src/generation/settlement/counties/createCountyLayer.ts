@@ -8,7 +8,7 @@ import { NO_COUNTY } from '@model/terrain';
 import { getCellCenter } from '../positions';
 import { cutCatchments, type Catchment } from './catchments';
 import { createNearestFinder, mergeSlivers } from './mergeSlivers';
-import { findFrontier, spreadCounties, UNCLAIMED, type CountyLayer } from './spreadCounties';
+import { spreadCounties, UNCLAIMED, type CountyLayer } from './spreadCounties';
 
 /** The area in cells at which a catchment is cut, on a map that is all land. */
 const FULL_LAND_TARGET_AREA = 390;
@@ -32,15 +32,40 @@ function chooseTargetArea({ grid, terrain }: PhysicalWorld): number {
   return clamp(targetArea, MIN_TARGET_AREA, FULL_LAND_TARGET_AREA);
 }
 
+/** Turns catchment `labels` into county ids or `UNCLAIMED`. Returns the cells beside the latter. */
+function relabelCells(
+  { grid: { width }, drainage: { order } }: PhysicalWorld,
+  labels: Int32Array,
+  idsByLabel: number[],
+): number[] {
+  const unclaimed = UNCLAIMED;
+  const frontier: number[] = [];
+  for (let orderIndex = order.length - 1; orderIndex >= 0; orderIndex--) {
+    const cell = order[orderIndex];
+    if (labels[cell] >= 0) {
+      labels[cell] = idsByLabel[labels[cell]];
+      continue;
+    }
+    labels[cell] = unclaimed;
+    if (labels[cell - 1] >= 0) frontier.push(cell - 1);
+    if (labels[cell + 1] >= 0) frontier.push(cell + 1);
+    if (labels[cell - width] >= 0) frontier.push(cell - width);
+    if (labels[cell + width] >= 0) frontier.push(cell + width);
+  }
+  return frontier;
+}
+
 /** Gives each bank or islet that deep water cuts off to the nearest county of its province. */
-function claimDetachedCells(layer: CountyLayer, cells: number[], counties: Catchment[]): void {
+function claimDetachedCells(layer: CountyLayer, counties: Catchment[]): void {
   const { grid, countyIds, provinceIds } = layer;
   const findNearest = createNearestFinder(counties);
   // A province that has no catchment in this map gets one county of its own.
   const extraCountyIds = new Map<number | undefined, number>();
-  for (let index = cells.length - 1; index >= 0; index--) {
-    const cell = cells[index];
-    if (countyIds[cell] !== UNCLAIMED) continue;
+  for (
+    let cell = countyIds.indexOf(UNCLAIMED);
+    cell >= 0;
+    cell = countyIds.indexOf(UNCLAIMED, cell)
+  ) {
     const provinceId = provinceIds?.[cell];
     const nearest = findNearest(
       getCellCenter(grid, cell),
@@ -66,7 +91,7 @@ export function createCountyLayer(
   provinceIds?: Int32Array,
 ): Int32Array {
   const targetArea = chooseTargetArea(world);
-  const catchmentMap = cutCatchments(world, targetArea, provinceIds);
+  const catchmentMap = cutCatchments(world, { targetArea, provinceIds }, throwIfCancelled);
   throwIfCancelled();
   const mergedCatchments = mergeSlivers(world.grid, catchmentMap, targetArea * SLIVER_AREA_SHARE);
   const counties = uniq(mergedCatchments);
@@ -74,20 +99,11 @@ export function createCountyLayer(
   const idsByLabel = mergedCatchments.map((county) => idsByCounty.get(county) ?? NO_COUNTY);
   throwIfCancelled();
 
-  const { order } = world.drainage;
-  const countyIds = catchmentMap.labels;
-  const unclaimedCells: number[] = [];
-  for (let orderIndex = order.length - 1; orderIndex >= 0; orderIndex--) {
-    const cell = order[orderIndex];
-    const label = countyIds[cell];
-    if (label < 0) unclaimedCells.push(cell);
-    countyIds[cell] = label < 0 ? UNCLAIMED : idsByLabel[label];
-  }
+  const layer = { grid: world.grid, countyIds: catchmentMap.labels, provinceIds };
+  const frontier = relabelCells(world, layer.countyIds, idsByLabel);
   throwIfCancelled();
-
-  const layer = { grid: world.grid, countyIds, provinceIds };
-  spreadCounties(layer, findFrontier(layer, unclaimedCells));
+  spreadCounties(layer, frontier);
   throwIfCancelled();
-  claimDetachedCells(layer, unclaimedCells, counties);
-  return countyIds;
+  claimDetachedCells(layer, counties);
+  return layer.countyIds;
 }

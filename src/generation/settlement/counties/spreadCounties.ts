@@ -14,8 +14,9 @@ export interface CountyLayer {
 }
 
 /**
- * Grows counties from the cells of `frontier`, which it overwrites, over the adjoining `UNCLAIMED`
- * cells of the same province. The order is scattered, because a queue leaves ruler-straight borders.
+ * Grows counties from the cells of `frontier`, which it uses as its queue, over the adjoining
+ * `UNCLAIMED` cells of the same province. It takes cells from anywhere in the older half of the
+ * queue, because a strict order leaves ruler-straight borders.
  */
 export function spreadCounties(
   { grid, countyIds, provinceIds }: CountyLayer,
@@ -31,10 +32,10 @@ export function spreadCounties(
     frontier[cellCount++] = cell;
   };
   let cell = 0;
-  while (cellCount > 0) {
-    const frontierIndex = (cell * SCATTER_FACTOR) % cellCount;
-    cell = frontier[frontierIndex];
-    frontier[frontierIndex] = frontier[--cellCount];
+  for (let head = 0; head < cellCount; head++) {
+    const index = head + ((cell * SCATTER_FACTOR) % (((cellCount - head) >> 1) + 1));
+    cell = frontier[index];
+    frontier[index] = frontier[head];
     const x = cell % width;
     const west = x > 0 ? cell - 1 : cell + seamOffset;
     const east = x < width - 1 ? cell + 1 : cell - seamOffset;
@@ -43,18 +44,4 @@ export function spreadCounties(
     if (countyIds[cell - width] === unclaimed) claimCell(cell, cell - width);
     if (countyIds[cell + width] === unclaimed) claimCell(cell, cell + width);
   }
-}
-
-/** The cells that have a county and adjoin one of `unclaimedCells`. */
-export function findFrontier({ grid, countyIds }: CountyLayer, unclaimedCells: number[]): number[] {
-  const { width } = grid;
-  const frontier: number[] = [];
-  for (let index = unclaimedCells.length - 1; index >= 0; index--) {
-    const cell = unclaimedCells[index];
-    if (countyIds[cell - 1] >= 0) frontier.push(cell - 1);
-    if (countyIds[cell + 1] >= 0) frontier.push(cell + 1);
-    if (countyIds[cell - width] >= 0) frontier.push(cell - width);
-    if (countyIds[cell + width] >= 0) frontier.push(cell + width);
-  }
-  return frontier;
 }

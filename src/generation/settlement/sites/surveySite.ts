@@ -1,8 +1,7 @@
-import KDBush from 'kdbush';
-
 import { memoizeByIdentity } from '@model/memoize';
 import { BIOME, type Deposit } from '@model/terrain';
 
+import { getCellKey } from '../positions';
 import { getRiverDischarges } from '../riverSizes';
 import type { Geography, Position } from '../types';
 import { createLandGauge } from './fertility';
@@ -35,6 +34,7 @@ export type SiteSurveyor = (position: Position) => Site;
 
 /** A city or town works the deposits within this distance. */
 const MINING_REACH_CELLS = 12;
+const DEPOSIT_BUCKET_CELLS = 2 * MINING_REACH_CELLS;
 /** A settlement this near a deposit exists because of it. */
 const MINE_SITE_REACH_CELLS = 4.5;
 const HILL_RELIEF_METERS = 110;
@@ -45,16 +45,31 @@ const FOREST_BIOMES: number[] = [
   BIOME.tropicalForest,
 ];
 
-const indexDeposits = memoizeByIdentity((deposits: Deposit[]): KDBush => {
-  const spatialIndex = new KDBush(deposits.length, 4);
-  deposits.forEach(({ x, y }) => spatialIndex.add(x, y));
-  return spatialIndex.finish();
+function getBucketKey(x: number, y: number): number {
+  return getCellKey(x / DEPOSIT_BUCKET_CELLS, y / DEPOSIT_BUCKET_CELLS);
+}
+
+/** By bucket key, the deposits in reach of it. On Hermes, a kdbush query took half of each survey. */
+const indexDeposits = memoizeByIdentity((deposits: Deposit[]): Map<number, Deposit[]> => {
+  const buckets = new Map<number, Deposit[]>();
+  const reaches = [-MINING_REACH_CELLS, MINING_REACH_CELLS];
+  deposits.forEach((deposit) => {
+    const keys = reaches.flatMap((x) =>
+      reaches.map((y) => getBucketKey(deposit.x + x, deposit.y + y)),
+    );
+    keys.forEach((key) => buckets.set(key, [...(buckets.get(key) ?? []), deposit]));
+  });
+  return buckets;
 });
 
-export function isAtMine(position: Position, deposit: Deposit): boolean {
+function isInReach(position: Position, deposit: Deposit, reachCells: number): boolean {
   const deltaX = deposit.x - position.x;
   const deltaY = deposit.y - position.y;
-  return Math.sqrt(deltaX * deltaX + deltaY * deltaY) <= MINE_SITE_REACH_CELLS;
+  return deltaX * deltaX + deltaY * deltaY <= reachCells * reachCells;
+}
+
+export function isAtMine(position: Position, deposit: Deposit): boolean {
+  return isInReach(position, deposit, MINE_SITE_REACH_CELLS);
 }
 
 function findWater({ grid, seaLevel, terrain }: Geography, cellIndex: number): WaterAccess {
@@ -97,9 +112,9 @@ export function createSiteSurveyor(geography: Geography): SiteSurveyor {
     const { x, y } = position;
     const cellIndex = Math.floor(y) * grid.width + Math.floor(x);
     const water = findWater(geography, cellIndex);
-    const deposits = depositIndex
-      .within(x, y, MINING_REACH_CELLS)
-      .map((index) => terrain.deposits[index]);
+    const deposits = (depositIndex.get(getBucketKey(x, y)) ?? []).filter((deposit) =>
+      isInReach(position, deposit, MINING_REACH_CELLS),
+    );
     const isMine = deposits.some((deposit) => isAtMine(position, deposit));
     return {
       x,

@@ -1,5 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
+import { SEA_SIDE } from '@model/topology';
+
 import { createDistanceMetric, getCellCenter, type DistanceMetric } from '../positions';
 import { getRiverDischarges } from '../riverSizes';
 import { findNeighborPairs } from '../triangulate';
@@ -142,10 +144,17 @@ export function buildCountyGraph(geography: Geography): CountyGraph {
   const graph = { nodes, getDistance: createDistanceMetric(grid) };
   linkByLand(geography, graph);
   const landmassIds = measureLandmasses(nodes);
-  findNeighborPairs(nodes).forEach(({ from, to }) => {
-    if (landmassIds[from.id] === landmassIds[to.id]) return;
-    const cost = WATER_COST_PER_CELL * graph.getDistance(from, to);
-    addLink(from, to, { cost, altitude: 0, isOverWater: true });
-  });
+  const coastalIds = new Set(
+    topology.arcLeftCountyIds.filter(
+      (_, arcIndex) => topology.arcRightCountyIds[arcIndex] === SEA_SIDE,
+    ),
+  );
+  findNeighborPairs(nodes.filter(({ id, area }) => area === 0 || coastalIds.has(id))).forEach(
+    ({ from, to }) => {
+      if (landmassIds[from.id] === landmassIds[to.id]) return;
+      const cost = WATER_COST_PER_CELL * graph.getDistance(from, to);
+      addLink(from, to, { cost, altitude: 0, isOverWater: true });
+    },
+  );
   return graph;
 }
