@@ -34,11 +34,8 @@ export function createMaskMode(
   const { grid, coarseGrid } = setup;
   const getShares = createShareLevels(grid, mask);
   const { land, mountain } = getShares(coarseGrid.width);
-  const maskCrust = createMaskCrust(
-    setup,
-    land.map((share) => share - MIN_LAND_SHARE),
-    params.seed,
-  );
+  const isLand = new Uint8Array(land.map((share) => (share >= MIN_LAND_SHARE ? 1 : 0)));
+  const maskCrust = createMaskCrust(setup, isLand, mountain, params.seed);
   return {
     ...setup,
     hasFixedCoast: true,

@@ -43,15 +43,23 @@ export function doubleLabels(
     const southStart = row < height - 1 ? rowStart + width : rowStart;
     let west = labels[rowStart + resolveColumn(grid, -1)];
     let own = labels[rowStart];
+    const topStart = 4 * rowStart;
+    const bottomStart = topStart + 2 * width;
+    // Runs of cells that lie on no border are filled at once, when the run ends.
+    let runStart = 0;
+    const fillRun = (label: number, runEnd: number): void => {
+      doubled.fill(label, topStart + 2 * runStart, topStart + 2 * runEnd);
+      doubled.fill(label, bottomStart + 2 * runStart, bottomStart + 2 * runEnd);
+    };
     for (let column = 0; column < width; column++) {
       const east = labels[rowStart + (column + 1 < width ? column + 1 : columnAfterLast)];
       const north = labels[northStart + column];
       const south = labels[southStart + column];
-      const top = 4 * rowStart + 2 * column;
-      const bottom = top + 2 * width;
-      if (own === west && own === east && own === north && own === south) {
-        doubled[top] = doubled[top + 1] = doubled[bottom] = doubled[bottom + 1] = own;
-      } else {
+      if (own !== west || own !== east || own !== north || own !== south) {
+        if (column > runStart) fillRun(west, column);
+        runStart = column + 1;
+        const top = topStart + 2 * column;
+        const bottom = bottomStart + 2 * column;
         doubled[top] = chooseLabel(own, west, north, top);
         doubled[top + 1] = chooseLabel(own, east, north, top + 1);
         doubled[bottom] = chooseLabel(own, west, south, bottom);
@@ -60,6 +68,7 @@ export function doubleLabels(
       west = own;
       own = east;
     }
+    fillRun(west, width);
   }
   return doubled;
 }

@@ -62,10 +62,7 @@ function joinRuns(
     const endAbove = Math.min(rowStart + width, runStarts[run + 1] + diagonalReach) - width;
     while (runStarts[firstRunAbove + 1] <= startAbove) firstRunAbove++;
     for (let runAbove = firstRunAbove; runStarts[runAbove] < endAbove; runAbove++) {
-      if (classes[runStarts[runAbove]] !== classes[start]) continue;
-      const root = findRoot(run);
-      const rootAbove = findRoot(runAbove);
-      parents[Math.max(root, rootAbove)] = Math.min(root, rootAbove);
+      joinEqualRuns(run, runAbove);
     }
   });
   return parents.map((_, run) => findRoot(run));
@@ -84,7 +81,7 @@ export function labelComponents(
   const runStarts = findRunStarts(size, classes);
   const labels = new Int32Array(width * height);
   const components: Component[] = [];
-  joinRuns(width, classes, runStarts, connectivity).forEach((root, run) => {
+  joinRuns(size, classes, runStarts, connectivity).forEach((root, run) => {
     const start = runStarts[run];
     const end = runStarts[run + 1];
     if (root === run) components.push({ value: classes[start], cellCount: 0, touchesEdge: false });

@@ -1,4 +1,4 @@
-import { meanBy, range } from 'es-toolkit';
+import { isEqual, meanBy, range } from 'es-toolkit';
 
 import { sampleField } from '@grid/resample';
 import { traceArcs, type LabelArc } from '@grid/topology/traceArcs';
@@ -23,24 +23,26 @@ export interface BoundarySegment extends PlateBoundary {
   isContinental: boolean;
 }
 
-/** Traces the edges between plates and classifies them by relative motion and crust. */
+/** Classifies the edges between plates by relative motion and crust. Enclosed slivers have none. */
 export function findBoundarySegments(setup: ModeSetup, plateState: PlateState): BoundarySegment[] {
-  return traceArcs(setup.coarseGrid, plateState.plateId).flatMap((edge) => {
-    const nodes = relaxCurve(resampleCurve(edge.points, NODE_SPACING_CELLS));
-    const pieceCount = Math.ceil((nodes.length - 1) / PIECE_NODE_COUNT);
-    const getPieceStart = (piece: number): number =>
-      Math.round((piece * (nodes.length - 1)) / pieceCount);
-    const classifyPieces = (first: number, end: number): BoundarySegment =>
-      classifySegment(
-        setup,
-        plateState,
-        edge,
-        nodes.slice(getPieceStart(first), getPieceStart(end) + 1),
-      );
-    const kinds = range(pieceCount).map((piece) => classifyPieces(piece, piece + 1).kind);
-    const runStarts = range(pieceCount).filter((piece) => kinds[piece] !== kinds[piece - 1]);
-    return runStarts.map((first, run) => classifyPieces(first, runStarts[run + 1] ?? pieceCount));
-  });
+  return traceArcs(setup.coarseGrid, plateState.plateId)
+    .filter((edge) => !isEqual(edge.points[0], edge.points[edge.points.length - 1]))
+    .flatMap((edge) => {
+      const nodes = relaxCurve(resampleCurve(edge.points, NODE_SPACING_CELLS));
+      const pieceCount = Math.ceil((nodes.length - 1) / PIECE_NODE_COUNT);
+      const getPieceStart = (piece: number): number =>
+        Math.round((piece * (nodes.length - 1)) / pieceCount);
+      const classifyPieces = (first: number, end: number): BoundarySegment =>
+        classifySegment(
+          setup,
+          plateState,
+          edge,
+          nodes.slice(getPieceStart(first), getPieceStart(end) + 1),
+        );
+      const kinds = range(pieceCount).map((piece) => classifyPieces(piece, piece + 1).kind);
+      const runStarts = range(pieceCount).filter((piece) => kinds[piece] !== kinds[piece - 1]);
+      return runStarts.map((first, run) => classifyPieces(first, runStarts[run + 1] ?? pieceCount));
+    });
 }
 
 function classifySegment(

@@ -7,9 +7,11 @@ import { addLandform, type Landforms } from './landforms';
 
 const INLAND_RANGE = { radiusKm: 52, heightM: 1500 };
 const INLAND_FOOTHILLS = { radiusKm: 100, heightM: 300 };
-const OLD_OROGEN = { radiusKm: 110, heightM: 420 };
+const OLD_OROGEN = { radiusKm: 90, heightM: 420 };
+/** A sedimentary basin has no relief of its own: it keeps ranges and uplands off a wide plain. */
+const BASIN = { radiusKm: 300, heightM: 900 };
 const OLD_OROGEN_COUNT = 2;
-const CANDIDATE_COUNT = 14;
+const CANDIDATE_COUNT = 20;
 const STEP_KM = 45;
 const MIN_STEP_COUNT = 8;
 const MAX_STEP_COUNT = 16;
@@ -21,7 +23,7 @@ const CROWDING_HEIGHT_M = 500;
 /** Every this many cells are considered as the start of a range. */
 const START_STRIDE = 7;
 
-/** Adds `rangeCount` young ranges, and a few worn ones, where the land is still flat. */
+/** Adds a plain, a few worn ranges and `rangeCount` young ones, where the land is still flat. */
 export function addInlandRanges(
   landforms: Landforms,
   crust: Float32Array,
@@ -29,6 +31,7 @@ export function addInlandRanges(
 ): void {
   const startIndices = range(0, crust.length, START_STRIDE).filter((index) => crust[index] > 0);
   if (startIndices.length === 0) return;
+  addLandform(landforms, 'basin', chooseSpine(landforms, crust, startIndices), BASIN);
   for (let count = 0; count < OLD_OROGEN_COUNT; count++) {
     addLandform(landforms, 'oldOrogen', chooseSpine(landforms, crust, startIndices), OLD_OROGEN);
   }
@@ -52,7 +55,12 @@ function chooseSpine(landforms: Landforms, crust: Float32Array, startIndices: nu
   );
   const scorePoint = (point: Point): number => {
     const index = getCellIndex(grid, point[0], point[1]);
-    const reliefM = fields.foothills[index] + fields.arc[index] + fields.oldOrogen[index];
+    const reliefM =
+      fields.foothills[index] +
+      fields.arc[index] +
+      fields.oldOrogen[index] +
+      fields.foldBelt[index] +
+      fields.basin[index];
     return Math.min(1, crust[index] / INLAND_CRUST) - reliefM / CROWDING_HEIGHT_M;
   };
   return maxBy(candidates, (spine) => meanBy(spine, scorePoint)) ?? candidates[0];

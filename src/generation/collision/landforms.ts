@@ -1,5 +1,6 @@
 import type { MapGrid, Point } from '@model/geometry';
 
+import { resampleCurve } from '../curves';
 import type { Random } from '../random';
 import { createTaperedStroke, stampStroke } from '../strokes';
 import type { ModeSetup } from '../types';
@@ -12,6 +13,7 @@ const LANDFORM_KINDS = [
   'oldOrogen',
   'foothills',
   'plateau',
+  'basin',
   'rift',
   'trench',
   'oceanRidge',
@@ -23,6 +25,8 @@ const MIN_VOLCANO = { radiusKm: 26, heightM: 1000 };
 const MAX_VOLCANO = { radiusKm: 62, heightM: 1600 };
 const VOLCANO_SCATTER_KM = 16;
 const VOLCANO_CHANCE = 0.8;
+/** A wide landform looks the same with few nodes, and costs far less. */
+const NODE_SPACING_PER_RADIUS = 0.6;
 
 /** Accumulates the landforms of the Collision stage on the coarse grid. */
 export interface Landforms {
@@ -60,11 +64,9 @@ export function addLandform(
   { radiusKm, heightM }: LandformSize,
   heightFactor = 1,
 ): void {
-  stampStroke(
-    grid,
-    fields[kind],
-    createTaperedStroke(points, radiusKm * cellsPerKm, heightM * heightFactor),
-  );
+  const radiusCells = radiusKm * cellsPerKm;
+  const spine = resampleCurve(points, NODE_SPACING_PER_RADIUS * radiusCells);
+  stampStroke(grid, fields[kind], createTaperedStroke(spine, radiusCells, heightM * heightFactor));
 }
 
 /** Scatters volcanoes along `points`. The large ones reach the surface as a chain of islands. */

@@ -3,8 +3,8 @@ import { blurField } from '@grid/blur';
 import type { Landforms } from './landforms';
 
 /** Heights that a narrow stroke reaches, that a wide area adds, and of the hills around both. */
-const RIDGE_HEIGHT_M = 1700;
-const CORE_HEIGHT_M = 1500;
+const RIDGE_HEIGHT_M = 2700;
+const CORE_HEIGHT_M = 1100;
 const FOOTHILL_HEIGHT_M = 500;
 const CORE_RADIUS_CELLS = 4;
 /** The share of a painted mountain's height that does not depend on the massif strength. */

@@ -14,8 +14,8 @@ const ELEVATION_BY_CRUST: Curve = [
   [-0.15, -170],
   [0, 0],
   [0.045, 160],
-  [0.3, 290],
-  [1, 440],
+  [0.3, 260],
+  [1, 380],
 ];
 /** Buoyancy at the foot of the continental slope, and at the edge of the shelf. */
 const ABYSS_CRUST = -0.45;
@@ -42,7 +42,7 @@ const ESCARPMENT_TOP_M = 400;
 const PLATEAU_HEIGHT_M = 1000;
 /** A rift of this depth has swallowed all hills and plateaus. */
 const RIFT_FLOOR_DEPTH_M = 600;
-const PLAIN_UPLIFT_M = 35;
+const PLAIN_UPLIFT_M = 22;
 
 /** Combines the crust and the landforms into the surface that erosion starts from. */
 export function composeSurface(
@@ -75,7 +75,9 @@ export function composeSurface(
       ESCARPMENT_TOP_M,
       variation * fields.plateau[index],
     );
-    const uplandM = UPLAND_HEIGHT_M * smoothStep(UPLAND_START, UPLAND_END, regionalNoise[index]);
+    const uplandM =
+      UPLAND_HEIGHT_M * smoothStep(UPLAND_START, UPLAND_END, regionalNoise[index]) -
+      fields.basin[index];
     const hillsM = variation * Math.max(fields.foothills[index], fields.oldOrogen[index], uplandM);
     const reliefM = rangeHeights[index] + (unriftedShare * hillsM) / (1 + plateauShare);
     uplift[index] += reliefM;

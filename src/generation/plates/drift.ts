@@ -5,11 +5,14 @@ import { drawPlateFrame } from '../frames/plateFrame';
 import { CONTINENTAL_CRUST, type ModeSetup, type PlateState, type StageContext } from '../types';
 import type { PlateLayout } from './layout';
 
-const DRIFT_STEP_COUNT = 8;
+/** Times at which the plates still approach the places where they first touch, at time 0. */
+const APPROACH_TIMES = [-2, -1.5, -1.05, -0.65, -0.3];
+const DRIFT_STEP_COUNT = 6;
+const FRAME_COUNT = APPROACH_TIMES.length + DRIFT_STEP_COUNT;
 /** How far a plate of speed 1 travels, at `landformScale` 1. */
 const DRIFT_KM = 115;
 /** Buoyancy that a cell loses in each step that no footprint covers it. */
-const STRETCH_PER_STEP = 0.088;
+const STRETCH_PER_STEP = 0.117;
 const YOUNG_OCEAN_CRUST = -0.25;
 
 /** By plate id, a displacement in whole cells of the coarse grid. */
@@ -20,7 +23,7 @@ export interface PlateShifts {
 
 type DriftFields = Pick<PlateState, 'plateId' | 'crust' | 'overlapCount'>;
 
-/** `timeShare` is 0 before the drift and 1 after it. */
+/** `timeShare` is 0 when the footprints first touch and 1 at the end of the drift. */
 export function getPlateShifts(
   { coarseGrid, landformScale }: ModeSetup,
   { plates }: PlateLayout,
@@ -47,7 +50,7 @@ export function driftPlates(
     crust: initialCrust.slice(),
     overlapCount: new Float32Array(initialCrust.length),
   };
-  context.reportProgress(0, drawPlateFrame(coarseGrid, fields));
+  reportApproach(context, layout, initialCrust);
   for (let step = 1; step <= DRIFT_STEP_COUNT; step++) {
     const timeShare = step / DRIFT_STEP_COUNT;
     const isCovered = placeFootprints(
@@ -57,11 +60,34 @@ export function driftPlates(
       fields,
     );
     stretchUncoveredCrust(fields.crust, isCovered);
-    context.reportProgress(timeShare, drawPlateFrame(coarseGrid, fields));
+    context.reportProgress(
+      (APPROACH_TIMES.length + step) / FRAME_COUNT,
+      drawPlateFrame(coarseGrid, fields),
+    );
   }
   // The blur softens the steps in the crust at the edges of footprints.
   const crust = blurField(coarseGrid, fields.crust, 1);
   return { ...fields, crust, plates, getVelocity: (plateId) => plates[plateId].velocity };
+}
+
+/** Shows the oceans between the footprints closing. No crust changes before they touch. */
+function reportApproach(context: StageContext, layout: PlateLayout, crust: Float32Array): void {
+  const { coarseGrid } = context;
+  APPROACH_TIMES.forEach((timeShare, step) => {
+    const fields = {
+      plateId: layout.plateId.slice(),
+      crust: new Float32Array(crust.length).fill(YOUNG_OCEAN_CRUST),
+      overlapCount: new Float32Array(crust.length),
+    };
+    placeFootprints(
+      coarseGrid,
+      { plateId: layout.plateId, crust },
+      getPlateShifts(context, layout, timeShare),
+      fields,
+    );
+    fields.overlapCount.fill(0);
+    context.reportProgress(step / FRAME_COUNT, drawPlateFrame(coarseGrid, fields));
+  });
 }
 
 /** Where footprints overlap, the more buoyant one stays on top. Returns the covered cells. */

@@ -1,5 +1,6 @@
 import { maxBy, range } from 'es-toolkit';
 
+import { blurField } from '@grid/blur';
 import { halveField, scaleGrid } from '@grid/resample';
 import { getCellIndex, getDistanceKm, type MapGrid, type Point } from '@model/geometry';
 
@@ -22,6 +23,8 @@ const EDGE_WARP_KM = 80;
 const EDGE_WARP_NOISE = { wavelengthCells: 16, persistence: 0.47 };
 /** Multiplies the squared distance to crust of the other kind, so that edges follow margins. */
 const FOREIGN_CRUST_PENALTY = 2.2;
+/** Keeps small banks and bays from becoming detached pieces of plates. */
+const MARGIN_BLUR_RADIUS_CELLS = 2;
 
 export interface PlateLayout {
   plates: Plate[];
@@ -34,7 +37,11 @@ export function layOutPlates(setup: ModeSetup, crust: Float32Array, random: Rand
   const kmPerCell = coarseGrid.kmPerCell / landformScale;
   const plateCount = Math.round((crust.length * kmPerCell * kmPerCell) / PLATE_AREA_KM2);
   const layoutGrid = scaleGrid(coarseGrid, 1 / 2);
-  const layoutCrust = halveField(coarseGrid, crust);
+  const layoutCrust = blurField(
+    layoutGrid,
+    halveField(coarseGrid, crust),
+    MARGIN_BLUR_RADIUS_CELLS,
+  );
   const centers = scatterCenters(layoutGrid, plateCount, random);
   const kinds = centers.map((center): Plate['kind'] =>
     layoutCrust[getCellIndex(layoutGrid, ...center)] > CONTINENTAL_CRUST

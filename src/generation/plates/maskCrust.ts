@@ -6,21 +6,23 @@ import { createRandom } from '../random';
 import type { ModeSetup } from '../types';
 
 /** At this distance from the coast, crust has half of its greatest buoyancy or density. */
-const HALF_CRUST_DISTANCE_KM = 240;
+const HALF_CRUST_DISTANCE_KM = 170;
 const MARGIN_NOISE = { wavelengthCells: 32, persistence: 0.55 };
 /** Relative deviation of the width of shelves and coastal plains. */
 const MARGIN_DEVIATION = 0.4;
 const MIN_MARGIN_FACTOR = 0.3;
 /** The share of the mask's crust that rifts and ranges leave in place. */
-const KEPT_CRUST_SHARE = 0.35;
+const KEPT_CRUST_SHARE = 0.55;
+/** The root that lets a painted mountain rise straight from the coast. */
+const MOUNTAIN_CRUST = 0.3;
 
-/** Crust on the coarse grid that is continent exactly where `landSign` is positive. */
+/** Crust on the coarse grid that is continent exactly where `isLand` is set. */
 export function createMaskCrust(
   { coarseGrid, landformScale }: ModeSetup,
-  landSign: Float32Array,
+  isLand: Uint8Array,
+  mountainShares: Float32Array,
   seed: number,
 ): Float32Array {
-  const isLand = new Uint8Array(landSign.map((sign) => (sign > 0 ? 1 : 0)));
   const offshoreKm = computeDistanceKm(coarseGrid, isLand);
   const inlandKm = computeDistanceKm(
     coarseGrid,
@@ -32,7 +34,8 @@ export function createMaskCrust(
     const distanceKm =
       (offshoreKm[index] + inlandKm[index] - coarseGrid.kmPerCell / 2) *
       Math.max(MIN_MARGIN_FACTOR, 1 + MARGIN_DEVIATION * deviation);
-    return (isLand[index] ? 1 : -1) / (1 + halfDistanceKm / distanceKm);
+    const magnitude = 1 / (1 + halfDistanceKm / distanceKm);
+    return isLand[index] ? Math.max(magnitude, MOUNTAIN_CRUST * mountainShares[index]) : -magnitude;
   });
   // The blur removes the creases of the distance field.
   const smoothCrust = blurField(coarseGrid, crust, 2);

@@ -10,6 +10,7 @@ import { createFractalNoise } from '../noise';
 import type { Random } from '../random';
 import { createTaperedStroke, stampStroke } from '../strokes';
 import type { ModeSetup } from '../types';
+import { sinkOceanMargin } from './oceanMargin';
 
 /** Bounds of the share of the grid that is continent before the drift. */
 const MIN_LAND_SHARE = 0.385;
@@ -61,6 +62,7 @@ export function createRandomCrust({ coarseGrid }: ModeSetup, random: Random): Fl
       CENTER_BUOYANCY * getCentrality(x / width) * getCentrality(y / height)
     );
   });
+  sinkOceanMargin(grid, crust, random.nextSeed());
   const shoreline = findQuantile(crust, 1 - random.nextInRange(MIN_LAND_SHARE, MAX_LAND_SHARE));
   return doubleField(
     grid,
