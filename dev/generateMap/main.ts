@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { applyOperation, type EditOperation } from '@editing/operations';
+import { applyOperations, type EditOperation } from '@editing/operations';
 import { changeSeaLevel } from '@editing/seaLevel';
 import { setVillageDensity } from '@editing/settlements';
 import { JSON_SECTIONS } from '@export/formats';
@@ -48,16 +48,7 @@ function applyEdits(
   if (seaLevel !== 0 || shouldRegeneratePolitics)
     map = changeSeaLevel(map, { seaLevel, shouldRegeneratePolitics }, SILENT_CONTEXT);
   if (villageDensity) map = setVillageDensity(map, villageDensity, SILENT_CONTEXT);
-  for (const [index, operation] of operations.entries()) {
-    try {
-      map = applyOperation(map, operation);
-    } catch (error) {
-      throw new Error(
-        `the ${operation.type} operation at index ${index} failed: ${(error as Error).message}`,
-      );
-    }
-  }
-  return map;
+  return applyOperations(map, operations);
 }
 
 async function generateMapFiles(options: Options): Promise<void> {

@@ -44,6 +44,10 @@ export function isWrapped(grid: MapGrid): boolean {
   return grid.bounds !== undefined && grid.bounds.lon1 - grid.bounds.lon0 === 360;
 }
 
+export function isInsideGrid({ width, height }: GridSize, [x, y]: Point): boolean {
+  return x >= 0 && y >= 0 && x < width && y < height;
+}
+
 /** Layer index of the cell that contains the position. Positions outside the grid are clamped. */
 export function getCellIndex(grid: GridSize, x: number, y: number): number {
   const column = clamp(Math.floor(x), 0, grid.width - 1);

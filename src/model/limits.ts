@@ -16,6 +16,7 @@ export const MAX_SEA_LEVEL_STEP = 200;
 export const MIN_SEA_LEVEL = -400;
 export const MAX_SEA_LEVEL = 400;
 
+export const MAX_SETTLEMENT_POPULATION = 100_000_000;
 export const MIN_CITY_POPULATION = 1000;
 export const MIN_VILLAGE_POPULATION = 100;
 export const MAX_VILLAGE_POPULATION = 900;

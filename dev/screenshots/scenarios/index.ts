@@ -1,4 +1,5 @@
 import type { Scenario } from '../scenario';
+import { CAMPAIGN_SCENARIOS } from './campaign';
 import { CREATE_SCENARIOS } from './create';
 import { EDITING_SCENARIOS } from './editing';
 import { LIBRARY_SCENARIOS } from './library';
@@ -14,5 +15,6 @@ export const SCENARIOS: Scenario[] = [
   ...INPUT_SCENARIOS,
   ...VIEWER_SCENARIOS,
   ...EDITING_SCENARIOS,
+  ...CAMPAIGN_SCENARIOS,
   ...PLANET_SCENARIOS,
 ];

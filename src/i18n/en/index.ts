@@ -1,3 +1,4 @@
+import { campaign } from './campaign';
 import { common } from './common';
 import { create } from './create';
 import { editing } from './editing';
@@ -13,6 +14,7 @@ import { viewer } from './viewer';
 import { exporting } from './exporting';
 
 export const en = {
+  campaign,
   common,
   create,
   editing,

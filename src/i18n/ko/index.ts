@@ -1,3 +1,4 @@
+import { campaign } from './campaign';
 import type { en } from '../en';
 import type { Translation } from '../translation';
 import { common } from './common';
@@ -15,6 +16,7 @@ import { viewer } from './viewer';
 import { exporting } from './exporting';
 
 export const ko: Translation<typeof en> = {
+  campaign,
   common,
   create,
   editing,

@@ -1,0 +1,60 @@
+import {
+  chooseJourneyEnd,
+  goToFirstCapital,
+  startAddingPlace,
+  writeNote,
+} from '../../browser/campaign';
+import { createRandomMap } from '../../browser/createMap';
+import { closeSheet, waitForCamera } from '../../browser/viewer';
+import type { Scenario } from '../scenario';
+
+const placesScenario: Scenario = {
+  name: 'places',
+  async run(page, capture) {
+    await createRandomMap(page);
+    await startAddingPlace(page, 'lair');
+    await page.getByTestId('place-secret').click();
+    await capture('add');
+    await page.getByTestId('form-submit').click();
+    await writeNote(page, 'The wyrm sleeps until the first frost.');
+    await waitForCamera(page);
+    await capture('landmark');
+    await page.getByTestId('action-note').click();
+    await capture('note');
+    await page.getByTestId('form-cancel').click();
+
+    const { x, y } = await goToFirstCapital(page);
+    await capture('settlement');
+    await page.getByTestId('action-resize').click();
+    await page.getByTestId('settlement-population').fill('12');
+    await capture('resize-error');
+    await page.getByTestId('form-cancel').click();
+    await page.getByTestId('action-move').click();
+    await page.touchscreen.tap(x - 40, y + 40);
+    await waitForCamera(page);
+    await capture('move');
+    await page.getByTestId('form-cancel').click();
+    await page.getByTestId('action-delete').click();
+    await capture('delete');
+  },
+};
+
+const travelScenario: Scenario = {
+  name: 'travel',
+  async run(page, capture) {
+    await createRandomMap(page);
+    await page.getByTestId('open-travel').click();
+    await capture('empty');
+    await chooseJourneyEnd(page, 'from', 0);
+    await chooseJourneyEnd(page, 'to', 1);
+    await waitForCamera(page);
+    await capture('road');
+    await page.getByTestId('travel-to').click();
+    await page.getByTestId('search-field').fill('Sea');
+    await page.getByTestId('sea-row').first().click();
+    await waitForCamera(page);
+    await capture('no-road');
+  },
+};
+
+export const CAMPAIGN_SCENARIOS: Scenario[] = [placesScenario, travelScenario];

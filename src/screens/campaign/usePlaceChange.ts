@@ -1,0 +1,27 @@
+import { useExclusiveTask } from '@hooks/useExclusiveTask';
+import type { WorldMap } from '@model/worldMap';
+import { showChangeToast } from '@screens/editing/changeToasts';
+import { commitChange, useOpenMap } from '@store/mapStore';
+
+interface PlaceChange {
+  /** With its secrets and notes, whichever view is shown. */
+  map: WorldMap;
+  isSaving: boolean;
+  /** Saves what `edit` returns as an undoable change. `onSaved` runs only if that succeeds. */
+  saveChange: (edit: () => WorldMap, message: string, onSaved?: () => void) => Promise<void>;
+}
+
+export function usePlaceChange(): PlaceChange {
+  const { project, map } = useOpenMap();
+  const { runningTask, runTask } = useExclusiveTask<'save'>();
+  return {
+    map,
+    isSaving: runningTask === 'save',
+    saveChange: (edit, message, onSaved) =>
+      runTask('save', async () => {
+        await commitChange(project.id, edit(), 'place');
+        showChangeToast(project.id, message);
+        onSaved?.();
+      }),
+  };
+}

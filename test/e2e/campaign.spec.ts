@@ -1,0 +1,42 @@
+import { chooseJourneyEnd, startAddingPlace, writeNote } from '../../dev/browser/campaign';
+import { createRandomMap } from '../../dev/browser/createMap';
+import { closeSheet } from '../../dev/browser/viewer';
+import { downloadExport, expect, test } from './fixtures';
+
+async function exportGazetteer(page) {
+  await page.getByTestId('toolbar-export').click();
+  await page.getByTestId('export-format-gazetteer').click();
+  const { bytes } = await downloadExport(page.getByTestId('export-share'));
+  await closeSheet(page);
+  return bytes.toString();
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+  await createRandomMap(page);
+});
+
+test("a secret landmark and its note reach the game master's export only", async ({ page }) => {
+  await startAddingPlace(page, 'lair');
+  await page.getByTestId('place-name').fill('Wyrm Hole');
+  await page.getByTestId('place-secret').click();
+  await page.getByTestId('form-submit').click();
+  await writeNote(page, 'It sleeps until winter');
+  await closeSheet(page);
+  expect(await exportGazetteer(page)).toMatch(/Wyrm Hole.*\n.*It sleeps until winter/);
+
+  await page.getByTestId('open-style').click();
+  await page.getByTestId('player-view').click();
+  await closeSheet(page);
+  expect(await exportGazetteer(page)).not.toMatch(/Wyrm Hole|It sleeps/);
+});
+
+test('a journey between two capitals states its road distance and days', async ({ page }) => {
+  await page.getByTestId('open-travel').click();
+  await chooseJourneyEnd(page, 'from', 0);
+  await chooseJourneyEnd(page, 'to', 1);
+  await expect(page.getByTestId('journey-facts')).toContainText(
+    /km by road.*km in a straight line/,
+  );
+  await expect(page.getByLabel(/On horseback, [\d.]+ day/)).toBeVisible();
+});
