@@ -1,4 +1,5 @@
 import { getHexGrid } from './hexGrid';
+import { getLength } from './lines/curves';
 
 const grid = { width: 200, height: 150, kmPerCell: 2 };
 const viewport = { x: 0, y: 0, scale: 2, width: 400, height: 300 };
@@ -11,14 +12,20 @@ function findCenter(hexGrid, text) {
 describe.each(['pointy', 'flat'])('%s hexes', (orientation) => {
   const hexGrid = getHexGrid(grid, { ...settings, orientation }, viewport);
 
-  test.each(['0201', '0102'])('hex %s is sizeKm from the hex at the origin', (text) => {
-    const distanceCells = Math.hypot(...findCenter(hexGrid, text)) / viewport.scale;
+  test.each(['0201', '0102'])('hex %s is sizeKm from the first hex', (text) => {
+    const distanceCells =
+      getLength(findCenter(hexGrid, '0101'), findCenter(hexGrid, text)) / viewport.scale;
     expect(distanceCells * grid.kmPerCell).toBeCloseTo(settings.sizeKm);
   });
 
   test('a hex is enclosed by six edges, each drawn once', () => {
     const [x, y] = findCenter(hexGrid, '0303');
-    const edgeDistances = hexGrid.lines.flatMap((line) =>
+    const lines = hexGrid.stripOffsets.flatMap((offset) =>
+      hexGrid.stripLines.map((line) =>
+        line.map((point) => [point[0] + offset[0], point[1] + offset[1]]),
+      ),
+    );
+    const edgeDistances = lines.flatMap((line) =>
       line
         .slice(1)
         .map((to, index) =>
@@ -36,5 +43,5 @@ test('a hex keeps its number when the view pans', () => {
 });
 
 test('hexes too small to see are left out', () => {
-  expect(getHexGrid(grid, { ...settings, sizeKm: 2 }, viewport).lines).toEqual([]);
+  expect(getHexGrid(grid, { ...settings, sizeKm: 2 }, viewport)).toBeUndefined();
 });

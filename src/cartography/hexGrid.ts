@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import type { MapGrid, Point } from '@model/geometry';
 import type { HexGridSettings } from '@model/viewSettings';
 
@@ -7,14 +9,15 @@ import { getVisibleRect, type Viewport } from './viewport';
 interface HexGrid {
   /** Distance between the centres of neighbouring hexes, in screen points. */
   spacing: number;
-  /** Every visible edge once. */
-  lines: Line[];
+  /** The edges of one strip. Drawn at each of `stripOffsets`, they give every visible edge once. */
+  stripLines: Line[];
+  stripOffsets: Point[];
   /** Column then row, counted from 1 at the top left, with the hex's centre in screen points. */
   numbers: { text: string; center: Point }[];
 }
 
 /** Below these spacings, in screen points, hexes and their numbers are too small to read. */
-const MIN_HEX_SPACING = 7;
+const MIN_HEX_SPACING = 4;
 const MIN_NUMBERED_SPACING = 24;
 const MIN_DIGIT_COUNT = 2;
 
@@ -30,53 +33,64 @@ const HALF_OUTLINE: Point[] = [
 ];
 
 /** The indices of the hexes, `pitch` cells apart, that reach into both the view and the grid. */
-function getIndexRange(start: number, length: number, gridLength: number, pitch: number): Point {
-  return [
+function getIndices(start: number, length: number, gridLength: number, pitch: number): number[] {
+  return range(
     Math.floor(Math.max(0, start) / pitch) - 1,
     Math.ceil(Math.min(gridLength, start + length) / pitch) + 1,
-  ];
+  );
 }
 
-/** The hexes in `viewport`. The first is centred on the top left corner of the map. */
-export function getHexGrid(grid: MapGrid, settings: HexGridSettings, viewport: Viewport): HexGrid {
+/** Along and across the strips, in spacings. The first hex touches the top and left of the map. */
+function getCenter(hexIndex: number, stripIndex: number): Point {
+  return [hexIndex + (1 + (stripIndex & 1)) / 2, CORNER_RADIUS + stripIndex * STRIP_PITCH];
+}
+
+/** The hexes in `viewport`, or undefined if they are too small to see. */
+export function getHexGrid(
+  grid: MapGrid,
+  settings: HexGridSettings,
+  viewport: Viewport,
+): HexGrid | undefined {
   const sizeCells = settings.sizeKm / grid.kmPerCell;
-  const hexGrid: HexGrid = { spacing: sizeCells * viewport.scale, lines: [], numbers: [] };
-  if (hexGrid.spacing < MIN_HEX_SPACING) return hexGrid;
+  const spacing = sizeCells * viewport.scale;
+  if (spacing < MIN_HEX_SPACING) return undefined;
 
-  const hasNumbers = settings.hasNumbers && hexGrid.spacing >= MIN_NUMBERED_SPACING;
-  /** Converts between (along, across) and (x, y), in either direction. */
-  const orient = (first: number, second: number): Point =>
-    settings.orientation === 'pointy' ? [first, second] : [second, first];
-  const project = (along: number, across: number): Point => {
-    const position = orient(along * sizeCells, across * sizeCells);
-    return projectPoint(viewport, position[0], position[1]);
-  };
+  /** Converts between (along, across) and (x, y), in either direction, and scales the result. */
+  const orient = ([first, second]: Point, factor = 1): Point =>
+    settings.orientation === 'pointy'
+      ? [first * factor, second * factor]
+      : [second * factor, first * factor];
   const view = getVisibleRect(viewport);
-  const [viewStart, viewSize] = [orient(view.x, view.y), orient(view.width, view.height)];
-  const gridSize = orient(grid.width, grid.height);
-  const stripCells = sizeCells * STRIP_PITCH;
-  const [firstHex, lastHex] = getIndexRange(viewStart[0], viewSize[0], gridSize[0], sizeCells);
-  const [firstStrip, lastStrip] = getIndexRange(viewStart[1], viewSize[1], gridSize[1], stripCells);
-  const maxNumber = Math.ceil(Math.max(...gridSize) / stripCells) + 1;
-  const digitCount = Math.max(MIN_DIGIT_COUNT, String(maxNumber).length);
-  const formatIndex = (index: number): string => String(index + 1).padStart(digitCount, '0');
+  const [viewStart, viewSize] = [orient([view.x, view.y]), orient([view.width, view.height])];
+  const gridSize = orient([grid.width, grid.height]);
+  const [hexIndices, stripIndices] = [sizeCells, sizeCells * STRIP_PITCH].map((pitch, axis) =>
+    getIndices(viewStart[axis], viewSize[axis], gridSize[axis], pitch),
+  );
 
-  for (let strip = firstStrip; strip <= lastStrip; strip++) {
-    for (let hex = firstHex; hex <= lastHex; hex++) {
-      const along = hex + (strip & 1) / 2;
-      const across = strip * STRIP_PITCH;
-      hexGrid.lines.push(
-        HALF_OUTLINE.map((corner) => project(along + corner[0], across + corner[1])),
+  const maxNumber = Math.ceil(Math.max(...gridSize) / (sizeCells * STRIP_PITCH));
+  const digitCount = Math.max(MIN_DIGIT_COUNT, String(maxNumber).length);
+  function getNumbers(stripIndex: number): HexGrid['numbers'] {
+    return hexIndices.flatMap((hexIndex) => {
+      const [x, y] = orient(getCenter(hexIndex, stripIndex), sizeCells);
+      if (hexIndex < 0 || stripIndex < 0 || x > grid.width || y > grid.height) return [];
+      const parts = orient([hexIndex + 1, stripIndex + 1]).map((part) =>
+        String(part).padStart(digitCount, '0'),
       );
-      const isOnMap =
-        hex >= 0 &&
-        strip >= 0 &&
-        along * sizeCells <= gridSize[0] &&
-        across * sizeCells <= gridSize[1];
-      if (!hasNumbers || !isOnMap) continue;
-      const text = orient(hex, strip).map(formatIndex).join('');
-      hexGrid.numbers.push({ text, center: project(along, across) });
-    }
+      return { text: parts.join(''), center: projectPoint(viewport, x, y) };
+    });
   }
-  return hexGrid;
+
+  return {
+    spacing,
+    stripLines: hexIndices.map((hexIndex) =>
+      HALF_OUTLINE.map(([along, across]) => orient([hexIndex + along, across], spacing)),
+    ),
+    stripOffsets: stripIndices.map((stripIndex) =>
+      projectPoint(viewport, ...orient(getCenter(0, stripIndex), sizeCells)),
+    ),
+    numbers:
+      settings.hasNumbers && spacing >= MIN_NUMBERED_SPACING
+        ? stripIndices.flatMap(getNumbers)
+        : [],
+  };
 }

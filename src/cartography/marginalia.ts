@@ -4,8 +4,10 @@ import type { GridSize, Point, Rect } from '@model/geometry';
 import { isFlooded } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
+import { convertRectToBox, doBoxesOverlap } from './labels/boxes';
+
 /** A title, compass rose, legend or scale bar. Its size is in cells. */
-export interface MarginItem extends GridSize {
+interface MarginItem extends GridSize {
   /** Where it goes if all corners are equally open: 0 is left or top, 1 is right or bottom. */
   preferredAnchor: Point;
 }
@@ -32,12 +34,7 @@ function countLandProbes(map: WorldMap, { x, y, width, height }: Rect): number {
 }
 
 function doRectsOverlap(first: Rect, second: Rect): boolean {
-  return (
-    first.x < second.x + second.width &&
-    second.x < first.x + first.width &&
-    first.y < second.y + second.height &&
-    second.y < first.y + first.height
-  );
+  return doBoxesOverlap(convertRectToBox(first), convertRectToBox(second));
 }
 
 /** Gives each item, in order, the free position `inset` cells from the edge that hides least land. */

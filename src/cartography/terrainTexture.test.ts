@@ -9,7 +9,7 @@ import {
 function roundTripElevation(elevation) {
   const layers = { elevation: Float32Array.of(elevation), rockType: Uint8Array.of(0) };
   const [red, green] = packTerrainTexture({ width: 1, height: 1 }, layers, SILENT_CONTEXT).pixels;
-  return (red * 256 + green) / ELEVATION_STEPS_PER_METRE + MIN_PACKED_ELEVATION;
+  return (green * 256 + red) / ELEVATION_STEPS_PER_METRE + MIN_PACKED_ELEVATION;
 }
 
 test.each([-400, 0, 137])('packing keeps cells on their side of sea level %i', (seaLevel) => {

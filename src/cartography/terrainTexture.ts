@@ -30,14 +30,14 @@ function measureRockMajority(rockType: Uint8Array, index: number, width: number)
 function packRow(layers: TerrainLayers, row: number, width: number, texels: Int32Array): void {
   const { elevation, rockType } = layers;
   const zeroValue = -MIN_PACKED_ELEVATION * ELEVATION_STEPS_PER_METRE;
+  const topSteps = MAX_PACKED_VALUE - zeroValue;
   const lowestLandValue = zeroValue + MIN_SEA_LEVEL * ELEVATION_STEPS_PER_METRE;
   const end = (row + 1) * width;
   for (let index = row * width; index < end; index++) {
-    const steps = elevation[index] * ELEVATION_STEPS_PER_METRE;
-    const truncated = steps | 0;
-    let value = zeroValue + (truncated < steps ? truncated + 1 : truncated);
-    if (value < 0) value = 0;
-    else if (value > MAX_PACKED_VALUE) value = MAX_PACKED_VALUE;
+    // Truncating the distance from the top rounds up, without a call to Math.ceil.
+    const stepsBelowTop = (topSteps - elevation[index] * ELEVATION_STEPS_PER_METRE) | 0;
+    if (stepsBelowTop > MAX_PACKED_VALUE) continue;
+    const value = stepsBelowTop > 0 ? MAX_PACKED_VALUE - stepsBelowTop : MAX_PACKED_VALUE;
     let blue = 0;
     if (value > lowestLandValue) {
       const rock = rockType[index];
@@ -51,12 +51,12 @@ function packRow(layers: TerrainLayers, row: number, width: number, texels: Int3
         : measureRockMajority(rockType, index, width);
       blue = rock * ROCK_STRIDE + majority;
     }
-    texels[index] = (value >> 8) | ((value & 0xff) << 8) | (blue << 16) | OPAQUE_ALPHA;
+    texels[index] = value | (blue << 16) | OPAQUE_ALPHA;
   }
 }
 
 /**
- * One texel per cell: elevation in red (high byte) and green, rock type in blue. Elevation is
+ * One texel per cell: elevation in red (low byte) and green, rock type in blue. Elevation is
  * rounded up, so that a whole-metre sea level classifies every cell as the model does. The rock's
  * majority lets a shader draw a smooth contact from four texels.
  */
@@ -65,7 +65,7 @@ export function packTerrainTexture(
   layers: TerrainLayers,
   context: JobContext,
 ): RgbaImage {
-  const texels = new Int32Array(width * height);
+  const texels = new Int32Array(width * height).fill(OPAQUE_ALPHA);
   for (let row = 0; row < height; row++) {
     if (row % ROWS_PER_CANCEL_CHECK === 0) context.throwIfCancelled();
     packRow(layers, row, width, texels);

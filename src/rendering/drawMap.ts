@@ -1,8 +1,10 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { clamp } from 'es-toolkit';
 
-import type { LabelLayout } from '@cartography/labels/types';
+import { convertRectToBox } from '@cartography/labels/boxes';
+import type { Box, LabelLayout } from '@cartography/labels/types';
 import { createArcProjector } from '@cartography/lines/arcProjector';
+import { generalizeLines } from '@cartography/lines/curves';
 import { getMapLines } from '@cartography/lines/mapLines';
 import { projectPoint } from '@cartography/lines/projection';
 import type { Viewport } from '@cartography/viewport';
@@ -48,6 +50,8 @@ export interface DrawOptions extends MarginaliaOptions {
 
 /** Lines have their style's width at one point per cell, and grow by this power of the scale. */
 const LINE_WEIGHT = { exponent: 0.24, min: 0.6, max: 1.8 };
+/** The many wide strokes along the coast follow a simpler line than its ink, in screen points. */
+const SHORE_VERTEX_SPACING = 2.6;
 
 function createContext(painter: Painter, scene: Scene, options: DrawOptions): DrawContext {
   const { map, viewSettings, viewport, pixelRatio } = options;
@@ -73,20 +77,22 @@ function createContext(painter: Painter, scene: Scene, options: DrawOptions): Dr
 function drawSeaAndLand(context: DrawContext, options: DrawOptions, marginalia: Marginalia): void {
   const { painter, style, lines, lineWeight } = context;
   const land = painter.createArea(lines.land);
-  const coast = painter.createCurves(lines.coast);
+  const shore = painter.createCurves(generalizeLines(lines.coast, SHORE_VERTEX_SPACING));
   drawSea(context, land);
   marginalia.drawUnderlays();
-  style.shoreStrokes.forEach((stroke) => painter.strokePath(coast, stroke, lineWeight));
+  style.shoreStrokes.forEach((stroke) => painter.strokePath(shore, stroke, lineWeight));
   drawLand(context, land);
   if (!style.isHandDrawn) drawBorderBands(context);
-  drawInlandWater(context, land, coast);
-  if (!options.isCoastHidden) painter.strokePath(coast, style.coast, lineWeight);
+  drawInlandWater(context, land, shore);
+  if (!options.isCoastHidden)
+    painter.strokePath(painter.createCurves(lines.coast), style.coast, lineWeight);
 }
 
-function drawFeatures(context: DrawContext, options: DrawOptions, layout: LabelLayout): void {
+/** `obstacles` are the boxes, in cells, that drawn relief leaves clear. */
+function drawFeatures(context: DrawContext, options: DrawOptions, obstacles: Box[]): void {
   const { style, viewSettings } = context;
   if (style.isHandDrawn) {
-    drawReliefSymbols(context, layout);
+    drawReliefSymbols(context, obstacles);
     // The band is a wash over the ink, so it tints the symbols that it crosses.
     drawBorderBands(context);
   }
@@ -105,11 +111,14 @@ function drawSheet(context: DrawContext, options: DrawOptions): LabelLayout {
   const layout = options.isUnannotated
     ? { labels: [], symbols: [] }
     : scene.labelLayer.getLayout({ map, viewSettings, viewport, reservedRects });
+  const obstacles = [...layout.labels, ...layout.symbols]
+    .flatMap(({ boxes }) => boxes)
+    .concat(reservedRects.map(convertRectToBox));
   painter.isolateState(() => {
     const { width, height } = viewport;
     painter.canvas.clipRect({ x: 0, y: 0, width, height }, ClipOp.Intersect, false);
     drawSeaAndLand(context, options, marginalia);
-    drawFeatures(context, options, layout);
+    drawFeatures(context, options, obstacles);
     if (hasNeatline(map) && !style.isHandDrawn) drawNeatline(context);
     options.highlights?.forEach((highlight) => drawHighlight(context, highlight));
     marginalia.draw();

@@ -102,7 +102,7 @@ export function getThematicLegend(style: MapStyle): LegendEntry[] {
     ...createEntries(land.kind === 'landCover' ? BIOME_COLORS : undefined, createFill),
     ...createEntries(land.kind === 'rock' ? land.rockColors : undefined, createFill),
     ...createSymbolEntries(mineLine ? DEPOSIT_KINDS : []),
-    ...createEntries(mineLine && { mineLine }, (stroke) => ({ kind: 'line', strokes: [stroke] })),
+    ...createEntries(mineLine && { mineLine }, (strokes) => ({ kind: 'line', strokes })),
     ...createEntries(plateBoundaries, (stroke, boundaryKind) => ({
       kind: 'boundary',
       boundaryKind,

@@ -13,12 +13,12 @@ const mainland = getLandOutline(topology).rings.toSorted(
   (first, second) => second.length - first.length,
 )[0];
 const [coastX, coastY] = getArcPoints(topology, mainland[0])[0];
-const viewport = { x: coastX - 10, y: coastY - 10, scale: 20, width: 400, height: 400 };
+const viewport = { x: coastX - 10, y: coastY - 10, scale: 4, width: 80, height: 80 };
 const wholeRing = getRingPoints(topology, mainland).map(([x, y]) => projectPoint(viewport, x, y));
 const culledPoints = createArcProjector(topology, viewport).projectRings([mainland])[0].flat();
 
 test('a culled ring encloses the same part of the viewport as the whole ring', () => {
-  const probes = range(5, 400, 30).flatMap((x) => range(5, 400, 30).map((y) => [x, y]));
+  const probes = range(1, 80, 6).flatMap((x) => range(1, 80, 6).map((y) => [x, y]));
   const culledRing = [...culledPoints, culledPoints[0]];
   expect(probes.map((probe) => isInsideRing(probe, culledRing))).toEqual(
     probes.map((probe) => isInsideRing(probe, wholeRing)),

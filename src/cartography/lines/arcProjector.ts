@@ -16,11 +16,6 @@ export interface ArcProjector {
   projectRings: (rings: readonly (readonly number[])[]) => Ring[];
 }
 
-/** By arc index. Filled on demand, so that no frame measures the arcs that it does not draw. */
-const getArcBoxCache = memoizeByIdentity(
-  (topology: Topology) => new Array<Box | undefined>(topology.arcLengthsKm.length),
-);
-
 function createEmptyBox(): Box {
   return { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
 }
@@ -44,27 +39,30 @@ export function getArcIndex(signedArc: number): number {
   return signedArc < 0 ? ~signedArc : signedArc;
 }
 
-export function createArcProjector(topology: Topology, viewport: Viewport): ArcProjector {
-  const { coordinates, arcOffsets } = topology;
-  const arcBoxes = getArcBoxCache(topology);
-  const cullBox = getCullBox(viewport);
-  const linesByArcIndex = new Map<number, Line>();
-
-  function getBox(signedArc: number): Box {
+/** Measures on demand, and each arc and ring only once. */
+const getBoxLookups = memoizeByIdentity((topology: Topology) => {
+  const arcBoxes = new Array<Box | undefined>(topology.arcLengthsKm.length);
+  const getArcBox = (signedArc: number): Box => {
     const arcIndex = getArcIndex(signedArc);
     return (arcBoxes[arcIndex] ??= measureArc(topology, arcIndex));
-  }
-
-  const isVisible = (signedArc: number): boolean => doBoxesOverlap(getBox(signedArc), cullBox);
-
-  function isRingVisible(ring: readonly number[]): boolean {
+  };
+  const getRingBox = memoizeByIdentity((ring: readonly number[]) => {
     const ringBox = createEmptyBox();
-    ring.map(getBox).forEach((box) => {
+    ring.map(getArcBox).forEach((box) => {
       extendBox(ringBox, box.minX, box.minY);
       extendBox(ringBox, box.maxX, box.maxY);
     });
-    return doBoxesOverlap(ringBox, cullBox);
-  }
+    return ringBox;
+  });
+  return { getArcBox, getRingBox };
+});
+
+export function createArcProjector(topology: Topology, viewport: Viewport): ArcProjector {
+  const { coordinates, arcOffsets } = topology;
+  const { getArcBox, getRingBox } = getBoxLookups(topology);
+  const cullBox = getCullBox(viewport);
+  const linesByArcIndex = new Map<number, Line>();
+  const isVisible = (signedArc: number): boolean => doBoxesOverlap(getArcBox(signedArc), cullBox);
 
   function getPoints(arcIndex: number): Point[] {
     const points = getArcPoints(topology, arcIndex);
@@ -89,6 +87,7 @@ export function createArcProjector(topology: Topology, viewport: Viewport): ArcP
 
   return {
     projectArcs: (signedArcs) => signedArcs.filter(isVisible).map(projectArc),
-    projectRings: (rings) => rings.filter(isRingVisible).map(projectRing),
+    projectRings: (rings) =>
+      rings.filter((ring) => doBoxesOverlap(getRingBox(ring), cullBox)).map(projectRing),
   };
 }

@@ -10,7 +10,9 @@ const DISPLACEMENT = { share: 0.17, maxCells: 0.3 };
 const HASH_STEPS_PER_CELL = 16;
 
 export function getLength(from: Point, to: Point): number {
-  return Math.hypot(to[0] - from[0], to[1] - from[1]);
+  const deltaX = to[0] - from[0];
+  const deltaY = to[1] - from[1];
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 /** The Bézier control point on the `next` side of `vertex`. The shorter segment limits its reach. */
@@ -45,4 +47,21 @@ export function roughenLine(points: readonly Point[]): Point[] {
   return points.flatMap((point, index) =>
     index === 0 ? [point] : roughenSegment(points[index - 1], point),
   );
+}
+
+/** Joins each line that starts where the previous one ends, and keeps vertices `spacing` apart. */
+export function generalizeLines(lines: readonly (readonly Point[])[], spacing: number): Point[][] {
+  const chains: Point[][] = [];
+  let chain: Point[] = [];
+  lines.forEach((line, lineIndex) => {
+    if (chain.length === 0) chain.push(line[0]);
+    for (let index = 1; index < line.length; index++) {
+      if (getLength(chain[chain.length - 1], line[index]) >= spacing) chain.push(line[index]);
+    }
+    const end = line[line.length - 1];
+    if (lineIndex + 1 < lines.length && getLength(end, lines[lineIndex + 1][0]) === 0) return;
+    chains.push(chain[chain.length - 1] === end ? chain : [...chain, end]);
+    chain = [];
+  });
+  return chains;
 }

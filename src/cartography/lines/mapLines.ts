@@ -1,10 +1,10 @@
 import { memoizeByIdentity } from '@model/memoize';
 import type { Road } from '@model/politics';
-import type { ViewSettings, ZoomLevel } from '@model/viewSettings';
+import type { ViewSettings } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 
 import type { Viewport } from '../viewport';
-import { getZoomLevel, isZoomAtLeast } from '../zoomLevels';
+import { ZOOM_LEVEL_MIN_SCALES } from '../zoomLevels';
 import type { ArcProjector } from './arcProjector';
 import { getLandOutline } from './outlines';
 import { type Line, projectVisibleLines, type Ring } from './projection';
@@ -20,7 +20,11 @@ export interface MapLines {
   roads: Record<Road['rank'], Line[]>;
 }
 
-const ROAD_MIN_ZOOM: Record<Road['rank'], ZoomLevel> = { major: 'regional', minor: 'detail' };
+/** In screen points per cell. Minor roads begin at the scale of the largest export. */
+const ROAD_MIN_SCALES: Record<Road['rank'], number> = {
+  major: ZOOM_LEVEL_MIN_SCALES.regional,
+  minor: 2,
+};
 
 const getMemoizedRoadStretches = memoizeByIdentity(getRoadStretches);
 
@@ -33,7 +37,7 @@ export function getMapLines(
 ): MapLines {
   const { rings, coastArcs } = getLandOutline(topology);
   const getRoadLines = (rank: Road['rank']): Line[] =>
-    overlays.roads && isZoomAtLeast(getZoomLevel(viewport.scale), ROAD_MIN_ZOOM[rank])
+    overlays.roads && viewport.scale >= ROAD_MIN_SCALES[rank]
       ? projectVisibleLines(viewport, getMemoizedRoadStretches(politics.roads)[rank])
       : [];
   const lakeRings = terrain.lakes.flatMap((lake) => lake.rings);

@@ -13,7 +13,7 @@ export type Ring = readonly Line[];
 /** Lines this near the viewport still reach into it by a waterline or a symbol, in points. */
 const CULL_MARGIN = 48;
 /** Consecutive vertices of a projected line are at least this far apart, in points. */
-const MIN_VERTEX_SPACING = 1.1;
+const MIN_VERTEX_SPACING = 1.25;
 
 export function getCullBox(viewport: Viewport): Box {
   return convertRectToBox(getVisibleRect(viewport, CULL_MARGIN));

@@ -1,3 +1,4 @@
+import type { Point } from '@model/geometry';
 import { memoizeByIdentity } from '@model/memoize';
 import type { River } from '@model/terrain';
 
@@ -18,8 +19,8 @@ const TYPICAL_RUNOFF = 0.012;
 /** A river shows from where its catchment would cover this much of the screen, in square points. */
 const MIN_CATCHMENT_AREA = 190;
 /** The thinnest reach, in points. Each class is wider by a step too small to see. */
-const MIN_WIDTH = 0.3;
-const WIDTH_RATIO = 1.16;
+const MIN_WIDTH = 0.34;
+const WIDTH_RATIO = 1.155;
 const DISCHARGE_RATIO = 1.62;
 const WIDTH_CLASS_COUNT = 22;
 /** From its source, a river widens by at most this many classes per vertex. */

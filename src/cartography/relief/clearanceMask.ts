@@ -51,10 +51,10 @@ export function createClearanceMask(viewport: Viewport, bucketSize: number): Cle
       const from = line[index - 1];
       const deltaX = line[index][0] - from[0];
       const deltaY = line[index][1] - from[1];
-      const stepCount = Math.ceil(Math.hypot(deltaX, deltaY) / bucketSize);
-      for (let step = 0; step < stepCount; step++) {
-        const column = getColumn(from[0] + (deltaX * step) / stepCount);
-        const row = getRow(from[1] + (deltaY * step) / stepCount);
+      const stepShare = bucketSize / Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+      for (let share = 0; share < 1; share += stepShare) {
+        const column = ((from[0] + deltaX * share + shiftX) / bucketSize) | 0;
+        const row = ((from[1] + deltaY * share + shiftY) / bucketSize) | 0;
         const isInside = column >= 0 && column < columnCount && row >= 0 && row < rowCount;
         if (isInside) isBlocked[row * columnCount + column] = 1;
       }

@@ -1,7 +1,8 @@
+import { rankByScore } from '@generation/ranking';
 import type { GridSize } from '@model/geometry';
 import type { JobContext } from '@model/jobContext';
 
-/** The summits on which Sepia draws mountains and hills, by peak index, most prominent first. */
+/** The summits on which Sepia draws mountains and hills, by peak index, from north to south. */
 export interface Peaks {
   cellIndices: Int32Array;
   /** A blend of local relief and elevation, in metres. It selects the symbol. */
@@ -21,8 +22,8 @@ const MIN_ZOOM_STEP = -5;
 const MAX_ZOOM_STEP = 8;
 const NOT_PLACED = MAX_ZOOM_STEP + 1;
 
-/** Each block of cells offers its highest cell as a summit. */
-const BLOCK_CELLS = 3;
+/** Each block of cells offers its highest cell as a summit. Peaks are in the order of their blocks. */
+export const PEAK_BLOCK_CELLS = 3;
 /** A summit is measured against the ground this many cells away, as a ridge and as a range. */
 const RIDGE = { radius: 4, weight: 0.35 };
 const RANGE = { radius: 15, weight: 0.36 };
@@ -71,14 +72,19 @@ function measureRidgeHeight(elevation: Float32Array, axisSteps: number[], index:
   return elevation[index] - lowestFlank;
 }
 
-function findSummits({ width, height }: GridSize, elevation: Float32Array): Summit[] {
+function findSummits(
+  { width, height }: GridSize,
+  elevation: Float32Array,
+  context: JobContext,
+): Summit[] {
   const getAxisSteps = (radius: number): number[] =>
     [1, width, width + 1, width - 1].map((step) => step * radius);
   const [ridgeSteps, rangeSteps] = [getAxisSteps(RIDGE.radius), getAxisSteps(RANGE.radius)];
   const margin = RANGE.radius + 1;
   const summits: Summit[] = [];
-  for (let y = margin; y < height - margin; y += BLOCK_CELLS) {
-    for (let x = margin; x < width - margin; x += BLOCK_CELLS) {
+  for (let y = margin; y < height - margin; y += PEAK_BLOCK_CELLS) {
+    context.throwIfCancelled();
+    for (let x = margin; x < width - margin; x += PEAK_BLOCK_CELLS) {
       if (elevation[y * width + x] < MIN_SUMMIT_ELEVATION) continue;
       const index = findHighestCell(elevation, width, y * width + x);
       const ridgeHeight = measureRidgeHeight(elevation, ridgeSteps, index);
@@ -93,43 +99,41 @@ function findSummits({ width, height }: GridSize, elevation: Float32Array): Summ
       summits.push({ x: column, y: (index - column) / width, prominence, minZoomStep: NOT_PLACED });
     }
   }
-  return summits.sort(
-    (first, second) =>
-      second.prominence - first.prominence || first.y - second.y || first.x - second.x,
-  );
+  return summits;
 }
 
-/** Places at `zoomStep` each summit that the symbols of the more prominent ones leave free. */
-function placeSummits(grid: GridSize, summits: Summit[], zoomStep: number): void {
+/** Adds to `placed` each of `summits`, in order, whose symbol has room at `zoomStep`. */
+function placeSummits(grid: GridSize, summits: Summit[], placed: Summit[], zoomStep: number): void {
   const widthCells = getMountainWidth(zoomStep) / getZoomStepScale(zoomStep);
   // With buckets of half the clearance, a symbol blocks the 3 by 3 buckets round it.
   const bucketWidth = (widthCells * CLEARANCE.x) / 1.5;
   const bucketHeight = (widthCells * CLEARANCE.y) / 1.5;
   const columnCount = Math.ceil(grid.width / bucketWidth) + 2;
   const isBlocked = new Uint8Array(columnCount * (Math.ceil(grid.height / bucketHeight) + 2));
-  const getBucket = ({ x, y }: Summit): number =>
-    ((y / bucketHeight + 1) | 0) * columnCount + ((x / bucketWidth + 1) | 0);
-  const blockAround = (bucket: number): void => {
+  const placedCount = placed.length;
+  const candidates = placed.concat(summits);
+  for (let index = 0, count = candidates.length; index < count; index++) {
+    const summit = candidates[index];
+    const bucket =
+      ((summit.y / bucketHeight + 1) | 0) * columnCount + ((summit.x / bucketWidth + 1) | 0);
+    if (index >= placedCount) {
+      if (isBlocked[bucket]) continue;
+      summit.minZoomStep = zoomStep;
+      placed.push(summit);
+    }
     for (let center = bucket - columnCount; center <= bucket + columnCount; center += columnCount) {
       isBlocked[center - 1] = isBlocked[center] = isBlocked[center + 1] = 1;
     }
-  };
-  summits.forEach((summit) => {
-    if (summit.minZoomStep < zoomStep) blockAround(getBucket(summit));
-  });
-  summits.forEach((summit) => {
-    const bucket = getBucket(summit);
-    if (isBlocked[bucket]) return;
-    summit.minZoomStep = zoomStep;
-    blockAround(bucket);
-  });
+  }
 }
 
 export function findPeaks(grid: GridSize, elevation: Float32Array, context: JobContext): Peaks {
-  const summits = findSummits(grid, elevation);
+  const summits = findSummits(grid, elevation, context);
+  const rankedSummits = rankByScore(summits, ({ prominence }) => prominence);
+  const placedSoFar: Summit[] = [];
   for (let zoomStep = MIN_ZOOM_STEP; zoomStep <= MAX_ZOOM_STEP; zoomStep++) {
     context.throwIfCancelled();
-    placeSummits(grid, summits, zoomStep);
+    placeSummits(grid, rankedSummits, placedSoFar, zoomStep);
   }
   const placed = summits.filter(({ minZoomStep }) => minZoomStep !== NOT_PLACED);
   return {

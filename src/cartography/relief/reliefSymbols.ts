@@ -9,7 +9,13 @@ import { projectPoint } from '../lines/projection';
 import { getVisibleRect, type Viewport } from '../viewport';
 import { createClearanceMask } from './clearanceMask';
 import { getCoverSites, isInCoverPatch } from './groundCover';
-import { getMountainWidth, getZoomStep, MIN_MOUNTAIN_PROMINENCE, type Peaks } from './peaks';
+import {
+  getMountainWidth,
+  getZoomStep,
+  MIN_MOUNTAIN_PROMINENCE,
+  PEAK_BLOCK_CELLS,
+  type Peaks,
+} from './peaks';
 import {
   getReliefSize,
   getTreeWidth,
@@ -51,14 +57,26 @@ const TRUNKS = { width: 0.55, top: 0.6, bottom: 0.15 };
 const CORE = { width: 0.24, top: 0.42, bottom: 0.24 };
 const BUCKETS_PER_TREE_WIDTH = 3;
 
+/** A binary search, exact to within a row of blocks. */
+function findFirstPeakBelow(cellIndices: Int32Array, cellIndex: number): number {
+  let [low, high] = [0, cellIndices.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (cellIndices[middle] < cellIndex) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 function getPeakSites({ map, peaks, viewport }: ReliefRequest): Site[] {
   const zoomStep = getZoomStep(viewport.scale);
   const view = getVisibleRect(viewport, getMountainWidth(zoomStep));
   const { cellIndices, prominences, minZoomSteps } = peaks;
   const { width } = map.grid;
-  const peakCount = cellIndices.length;
+  const start = findFirstPeakBelow(cellIndices, (view.y - PEAK_BLOCK_CELLS) * width);
+  const end = findFirstPeakBelow(cellIndices, (view.y + view.height + PEAK_BLOCK_CELLS) * width);
   const sites: Site[] = [];
-  for (let index = 0; index < peakCount; index++) {
+  for (let index = start; index < end; index++) {
     if (minZoomSteps[index] > zoomStep) continue;
     const cellIndex = cellIndices[index];
     const x = (cellIndex % width) + 0.5;

@@ -30,6 +30,7 @@ const BOUNDARY_MARKS: Partial<Record<PlateBoundary['kind'], Line>> = {
   ],
 };
 const MARK_SPACING = 13;
+const MINE_DOT_SIZE = 1.8;
 
 export function drawBoundaryLines(
   painter: Painter,
@@ -90,5 +91,11 @@ export function drawMineLines(context: DrawContext): void {
     viewport,
     links.map(({ points }) => points),
   );
-  painter.strokePath(painter.createPolylines(lines), style.mineLine, lineWeight);
+  const path = painter.createPolylines(lines);
+  // A dot ends each line, because the label layout may have had no room for the town's symbol.
+  const ends = painter.createPolylines(lines.map((line) => [line[1], line[1]]));
+  for (const stroke of style.mineLine) {
+    painter.strokePath(path, stroke, lineWeight);
+    painter.strokePath(ends, { ...stroke, width: stroke.width + MINE_DOT_SIZE }, lineWeight);
+  }
 }

@@ -17,6 +17,9 @@ const BORDER_MIN_ZOOM: Record<BorderLevel, ZoomLevel> = {
   county: 'regional',
 };
 
+/** A narrower river is one solid line, in screen points. */
+const RIVER_BANKS_WIDTH = 1.7;
+
 const EMPHASIZED_BORDER_WIDTHS: Record<UnitLevel, number> = {
   country: 1.5,
   province: 0.95,
@@ -40,18 +43,26 @@ function isBorderLevelShown({ viewport }: DrawContext, level: BorderLevel): bool
 }
 
 /** The clip ends each river exactly at the current coast, and hides lakes that the sea covers. */
-export function drawInlandWater(context: DrawContext, land: SkPath, coast: SkPath): void {
+export function drawInlandWater(context: DrawContext, land: SkPath, shore: SkPath): void {
   const { painter, style, lines, lineWeight } = context;
+  const rivers = lines.rivers.map((reaches) => ({
+    path: painter.createCurves(reaches.lines),
+    width: reaches.width * style.river.weight,
+  }));
   painter.isolateState(() => {
     painter.canvas.clipPath(land, ClipOp.Intersect, true);
-    style.inlandShoreStrokes?.forEach((stroke) => painter.strokePath(coast, stroke, lineWeight));
-    for (const reaches of lines.rivers) {
-      const stroke = { color: style.river.color, width: reaches.width };
-      painter.strokePath(painter.createCurves(reaches.lines), stroke, style.river.weight);
-    }
+    style.inlandShoreStrokes?.forEach((stroke) => painter.strokePath(shore, stroke, lineWeight));
+    rivers.forEach(({ path, width }) =>
+      painter.strokePath(path, { color: style.river.color, width }),
+    );
     const lakes = painter.createCurves(lines.lakeShores);
     painter.fillPath(lakes, style.lakeColor);
     painter.strokePath(lakes, style.lakeShore, lineWeight);
+    // A wide river shows open water between its banks, which also opens it into a lake.
+    for (const { path, width } of rivers.filter((river) => river.width > RIVER_BANKS_WIDTH)) {
+      const waterWidth = width - RIVER_BANKS_WIDTH * Math.cbrt(RIVER_BANKS_WIDTH / width);
+      painter.strokePath(path, { color: style.lakeColor, width: waterWidth });
+    }
   });
 }
 

@@ -10,10 +10,10 @@ import { ClipOp } from '../skiaApi';
 
 const PAPER_COLOR = '#fffaf0';
 /** The share of paper in a fill: a little for a light colour, and more the darker the colour is. */
-const PAPER_SHARE = { base: 0.1, perDarkness: 0.75 };
+const PAPER_SHARE = { base: 0.08, perDarkness: 1.05 };
 /** A warm grey, because a neutral one turns yellow to olive. */
 const SHADOW_COLOR = '#3f2f45';
-const SHADOW_SHARE = 0.42;
+const SHADOW_SHARE = 0.56;
 /** Hand colouring has browned with age. */
 const WASH_COLOR = '#8a6238';
 const WASH_SHARE = 0.42;

@@ -1,12 +1,11 @@
-import type { LabelLayout } from '@cartography/labels/types';
+import type { Box } from '@cartography/labels/types';
 import { getZoomStep } from '@cartography/relief/peaks';
 import { placeReliefSymbols } from '@cartography/relief/reliefSymbols';
 
 import type { DrawContext } from '../drawContext';
 
-export function drawReliefSymbols(context: DrawContext, layout: LabelLayout): void {
+export function drawReliefSymbols(context: DrawContext, obstacles: Box[]): void {
   const { painter, scene, map, style, viewport, pixelRatio, lines } = context;
-  const obstacles = [...layout.labels, ...layout.symbols].flatMap(({ boxes }) => boxes);
   const symbols = placeReliefSymbols({ map, peaks: scene.peaks, viewport, lines, obstacles });
   if (symbols.length === 0) return;
 

@@ -21,8 +21,8 @@ uniform shader terrain;
 float3 readElevation(float2 position) {
   float2 corner = floor(position - 0.5) + 0.5;
   float2 share = position - corner;
-  float4 north = float4(terrain.eval(corner).rg, terrain.eval(corner + float2(1.0, 0.0)).rg);
-  float4 south = float4(terrain.eval(corner + float2(0.0, 1.0)).rg, terrain.eval(corner + 1.0).rg);
+  float4 north = float4(terrain.eval(corner).gr, terrain.eval(corner + float2(1.0, 0.0)).gr);
+  float4 south = float4(terrain.eval(corner + float2(0.0, 1.0)).gr, terrain.eval(corner + 1.0).gr);
   // The high bytes are rounded, because a GPU may return them in half precision.
   float4 steps = floor(float4(north.xz, south.xz) * 255.0 + 0.5) * 256.0 + float4(north.yw, south.yw) * 255.0;
   float4 heights = steps / ${ELEVATION_STEPS_PER_METRE}.0 + ${MIN_PACKED_ELEVATION}.0;

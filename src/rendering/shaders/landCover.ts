@@ -39,9 +39,9 @@ half4 main(float2 screenPoint) {
   if (pixelsPerCell > 6.0) {
     // Tree crowns, which gather into woods.
     float closeness = smoothstep(6.0, 18.0, pixelsPerCell);
-    grain = readNoise(position * 5.5).z * closeness;
-    float woods = smoothstep(0.46, 0.54, shares.g + 0.9 * mottle.x + 0.3 * grain);
-    color *= 1.0 - CANOPY_ABSORPTION * (closeness * (woods * (0.9 + grain) - 0.6 * shares.g) + 0.2 * grain);
+    grain = readNoise(position * 7.0).z * closeness;
+    float woods = smoothstep(0.48, 0.52, shares.g + 1.1 * mottle.x + 0.22 * grain);
+    color *= 1.0 - CANOPY_ABSORPTION * (closeness * (woods * (0.85 + 1.2 * grain) - 0.6 * shares.g) + 0.2 * grain);
   }
   // Snow reaches further down the shaded gullies.
   float2 crusts = shares.rb * (1.0 + (1.0 - shares.rb) * (0.5 * grain - 0.7 * relief));

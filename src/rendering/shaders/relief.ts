@@ -53,16 +53,16 @@ float getRelief(float2 position) {
   float3 texel = slope.eval(warped - 0.5).rgb;
   float2 tilt = decodeTilt(texel.rg);
   // Filtering shortens the tilt across a crest or valley floor. Restoring it keeps them sharp.
-  float rounding = 0.004 + texel.b / pixelsPerCell;
+  float rounding = 0.01 + texel.b / pixelsPerCell;
   tilt *= (texel.b + rounding) / (length(tilt) + rounding);
   if (pixelsPerCell > 4.0) tilt = addGullies(position, tilt);
 
   // A distant view shows ranges as masses, and a close one their spurs.
-  float massShare = 0.7 / (1.0 + 0.22 * pixelsPerCell) - 0.22;
+  float massShare = 0.72 / (1.0 + 0.17 * pixelsPerCell) - 0.22;
   tilt = mix(tilt, readLandformTilt(position), massShare);
   float3 lights = tilt.x * LIGHTS_X + tilt.y * LIGHTS_Y;
   // Each light saturates by itself, so the others still model a face that one lights squarely.
-  float light = dot(lights / (abs(lights) * 0.7 + 0.36), LIGHT_WEIGHTS);
+  float light = dot(lights / (abs(lights) * 0.62 + 0.3), LIGHT_WEIGHTS);
   // A close view is lit more gently, because one shadow can fill it.
   return reliefStrength * (0.7 + 1.2 / (4.0 + scale)) * (light - 0.16 * dot(tilt, tilt));
 }

@@ -1,8 +1,5 @@
 import { LANDFORM_SKSL, PALETTE_SKSL, TERRAIN_SKSL, VIEW_SKSL } from './common';
 
-/** A style's sea colours are for shoals, shelf, slope, open sea and trenches, in that order. */
-export const OPEN_SEA_COLOR_INDEX = 3;
-
 const SEA_SKSL = `
 ${VIEW_SKSL}
 ${TERRAIN_SKSL}
@@ -28,12 +25,12 @@ float2 mirrorIntoGrid(float2 position) {
   return gridSize - abs(gridSize - abs(position));
 }`;
 
-/** Flat depth bands. */
+/** Five flat depth bands, of which the last is the open sea. */
 export const DEPTH_BANDS_SHADER = `
 ${SEA_SKSL}
 
 // The depths at which each colour gives way to the next, in metres.
-const float4 BAND_LIMITS = float4(70.0, 300.0, 2300.0, 4800.0);
+const float4 BAND_LIMITS = float4(50.0, 170.0, 800.0, 2200.0);
 
 half4 main(float2 screenPoint) {
   float2 position = origin + screenPoint / scale;
@@ -44,7 +41,7 @@ half4 main(float2 screenPoint) {
   return half4(readPalette(dot(saturate(0.5 + (depth - BAND_LIMITS) / metresPerPixel), float4(1.0))), 1.0);
 }`;
 
-/** Continuous depth tints over a shaded floor, and sea ice. */
+/** A blend of five tints, for shoals, shelf, slope, open sea and trenches, over a shaded floor. */
 export const SEA_FLOOR_SHADER = `
 ${SEA_SKSL}
 ${LANDFORM_SKSL}
@@ -53,7 +50,7 @@ uniform shader coverShare;
 // The depths over which each colour blends into the next, in metres.
 const float4 BLEND_STARTS = float4(0.0, 130.0, 1200.0, OPEN_SEA_DEPTH);
 const float4 BLEND_ENDS = float4(BLEND_STARTS.yzw, 7000.0);
-const float FLOOR_RELIEF = 0.13;
+const float FLOOR_RELIEF = 0.3;
 // Faint steps in the tint trace the floor's contours, which a smooth blend would only blur.
 const float STEPS_PER_COLOR = 3.0;
 const float STEP_STRENGTH = 0.6;

@@ -1,10 +1,10 @@
-import { OPEN_SEA_COLOR_INDEX } from '../shaders/sea';
 import type { MapStyle } from './types';
 
-const DEPTH_COLORS = ['#eff5f6', '#e6f0f3', '#dce9ee', '#d3e2ea', '#c7d9e3'];
+const OPEN_SEA_COLOR = '#d3e2ea';
+const DEPTH_COLORS = ['#eff5f6', '#e8f1f3', '#e1ecf0', '#dae7ed', OPEN_SEA_COLOR];
 
 export const GEOLOGY_STYLE: MapStyle = {
-  backgroundColor: DEPTH_COLORS[OPEN_SEA_COLOR_INDEX],
+  backgroundColor: OPEN_SEA_COLOR,
   marginColor: '#f7f4ec',
   sea: { depthColors: DEPTH_COLORS, shader: 'depthBands' },
   land: {
@@ -49,7 +49,10 @@ export const GEOLOGY_STYLE: MapStyle = {
     rift: { color: '#c2574c', width: 0.9 },
     transform: { color: '#231a1c99', width: 0.8, dash: [5, 3] },
   },
-  mineLine: { color: '#5a1712', width: 0.9, dash: [0.1, 1.8] },
+  mineLine: [
+    { color: '#fffdf7b3', width: 2.2 },
+    { color: '#8c1d13', width: 0.95 },
+  ],
   settlementArtwork: 'geometric',
   symbols: {
     ink: '#231a1c',

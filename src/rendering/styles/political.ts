@@ -1,15 +1,15 @@
-import { OPEN_SEA_COLOR_INDEX } from '../shaders/sea';
 import type { MapStyle } from './types';
 
-const DEPTH_COLORS = ['#dfeff4', '#cfe5ef', '#bcd9e9', '#aacce2', '#9cc0db'];
+const OPEN_SEA_COLOR = '#b1d2e4';
+const DEPTH_COLORS = ['#e2f1f4', '#d6eaf0', '#c9e2ec', '#bddae8', OPEN_SEA_COLOR];
 
 export const POLITICAL_STYLE: MapStyle = {
-  backgroundColor: DEPTH_COLORS[OPEN_SEA_COLOR_INDEX],
+  backgroundColor: OPEN_SEA_COLOR,
   marginColor: '#f3efe6',
   sea: { depthColors: DEPTH_COLORS, shader: 'depthBands' },
   land: { kind: 'nations', reliefStrength: 0.8 },
   shoreStrokes: [{ color: '#5b93b826', width: 3.4 }],
-  coast: { color: '#3d6a8a', width: 0.7 },
+  coast: { color: '#35607f', width: 0.75 },
   lakeColor: '#cfe5ee',
   lakeShore: { color: '#4a84ad', width: 0.55 },
   river: { color: '#4a8bbb', weight: 1 },
@@ -19,8 +19,8 @@ export const POLITICAL_STYLE: MapStyle = {
       { color: '#43323f', width: 0.85, dash: [4, 2, 0.1, 2] },
     ],
     province: [
-      { color: '#ffffff59', width: 1.9 },
-      { color: '#54434fb3', width: 0.55, dash: [2.6, 1.7] },
+      { color: '#ffffff73', width: 1.9 },
+      { color: '#4a3a45cc', width: 0.6, dash: [2.6, 1.7] },
     ],
     commandery: [{ color: '#54434f8c', width: 0.6, dash: [0.1, 1.7] }],
   },

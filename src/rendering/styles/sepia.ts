@@ -36,7 +36,7 @@ export const SEPIA_STYLE: MapStyle = {
     { color: '#b98a451f', width: 6 },
   ],
   coast: { color: SEPIA_COLORS.ink, width: 1.1 },
-  lakeColor: '#d0c5a4',
+  lakeColor: '#d3cdb0',
   lakeShore: { color: SEPIA_COLORS.ink, width: 0.75 },
   river: { color: '#4f5148', weight: 1.3, density: 0.4 },
   borders: {

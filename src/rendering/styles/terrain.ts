@@ -1,16 +1,16 @@
-import { OPEN_SEA_COLOR_INDEX } from '../shaders/sea';
 import type { MapStyle } from './types';
 
-const DEPTH_COLORS = ['#d2eeea', '#b0dce5', '#93c7de', '#7ab2d4', '#4a80b4'];
+const OPEN_SEA_COLOR = '#7ab2d4';
+const DEPTH_COLORS = ['#d2eeea', '#b0dce5', '#93c7de', OPEN_SEA_COLOR, '#4a80b4'];
 
 export const TERRAIN_STYLE: MapStyle = {
-  backgroundColor: DEPTH_COLORS[OPEN_SEA_COLOR_INDEX],
+  backgroundColor: OPEN_SEA_COLOR,
   marginColor: '#f3efe6',
   sea: { depthColors: DEPTH_COLORS, shader: 'seaFloor' },
   land: { kind: 'landCover', reliefStrength: 1 },
   shoreStrokes: [{ color: '#f0fbf859', width: 3 }],
   coast: { color: '#35657f', width: 0.55 },
-  lakeColor: '#9fd0e2',
+  lakeColor: '#a6d6e6',
   lakeShore: { color: '#3a7aa6', width: 0.5 },
   river: { color: '#3d83b8', weight: 1.1 },
   borders: {

@@ -5,7 +5,7 @@ import type { LabelPalette } from '../labels/labelLayer';
 import type { Stroke } from '../painter';
 
 interface SeaStyle {
-  /** Shoals, shelf, slope, open sea and trenches. */
+  /** The five colours of `shader`, shallowest first. */
   depthColors: string[];
   shader: 'depthBands' | 'seaFloor';
 }
@@ -50,7 +50,7 @@ export interface MapStyle {
   borderBand?: { widths: number[]; opacity: number; tone: 'band' | 'wash' };
   roads: Record<Road['rank'], Stroke[]>;
   plateBoundaries?: Record<PlateBoundary['kind'], Stroke>;
-  mineLine?: Stroke;
+  mineLine?: Stroke[];
   settlementArtwork: 'geometric' | 'pictorial';
   symbols: SymbolPalette;
   labels: LabelPalette;

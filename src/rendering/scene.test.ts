@@ -1,0 +1,70 @@
+import { range } from 'es-toolkit';
+
+import { DEFAULT_VIEW_SETTINGS, MAP_STYLE_NAMES } from '@model/viewSettings';
+
+import { loadNodeFonts, loadNodeSkia } from '../../dev/nodeSkia';
+import { generateTestMap } from '../../test/fixtures/generateTestMap';
+import { createViewportAt, getTestRenderData } from '../../test/fixtures/renderTestMap';
+import { renderImage } from './renderImage';
+import { createScene } from './scene';
+
+/** A surface owns its canvas, and the others are plain numbers. */
+const UNOWNED_TYPES = ['Canvas', 'RSXform', 'Rect'];
+
+/** Wraps a Skia API so that `liveObjects` holds what it has made and nobody has disposed. */
+function trackAllocations(target, liveObjects) {
+  return new Proxy(target, {
+    get(_target, name) {
+      const member = target[name];
+      if (typeof member !== 'function') {
+        const isFactory = !target.__typename__ && typeof member === 'object';
+        return isFactory ? trackAllocations(member, liveObjects) : member;
+      }
+      return (...parameters) => {
+        if (name === 'dispose') liveObjects.delete(target);
+        const result = member.apply(target, parameters);
+        if (!result?.__typename__ || UNOWNED_TYPES.includes(result.__typename__)) return result;
+        liveObjects.add(result);
+        return trackAllocations(result, liveObjects);
+      };
+    },
+  });
+}
+
+function drawScene(scene, style, scale) {
+  const map = generateTestMap();
+  const hexGrid = { ...DEFAULT_VIEW_SETTINGS.hexGrid, isVisible: true, hasNumbers: true };
+  renderImage(scene, {
+    map,
+    viewSettings: { ...DEFAULT_VIEW_SETTINGS, style, hexGrid },
+    viewport: createViewportAt(map.politics.settlements[0], scale, 32),
+    pixelRatio: 1,
+    title: 'Test',
+    mapKey: { distanceUnit: 'km', getLegendText: (key) => key },
+    highlights: [{ kind: 'counties', countyIds: [0], role: 'selected' }],
+  }).dispose();
+}
+
+test('opening and closing 20 maps leaves only the shared tile surface alive', async () => {
+  const liveObjects = new Set();
+  const skia = trackAllocations(await loadNodeSkia(), liveObjects);
+  for (const style of MAP_STYLE_NAMES) {
+    for (const scale of [0.5, 1.5, 4, 12]) {
+      const scene = createScene(skia, await loadNodeFonts(), getTestRenderData());
+      drawScene(scene, style, scale);
+      scene.dispose();
+    }
+  }
+  expect(Array.from(liveObjects, (object) => object.__typename__)).toEqual(['Surface']);
+});
+
+test('zooming through Sepia does not accumulate Skia objects', async () => {
+  const liveObjects = new Set();
+  const skia = trackAllocations(await loadNodeSkia(), liveObjects);
+  const scene = createScene(skia, await loadNodeFonts(), getTestRenderData());
+  const liveCounts = range(1, 4).map((scale) => {
+    drawScene(scene, 'sepia', scale);
+    return liveObjects.size;
+  });
+  expect(new Set(liveCounts).size).toBe(1);
+});
