@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { range } from 'es-toolkit';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 
 import type { RgbaImage } from '@model/generationRequest';
 
@@ -8,7 +8,7 @@ import { dragFinger, type ScreenPoint } from './gestures';
 
 const DETECTION_TIMEOUT_MS = 60_000;
 
-export function convertToSharp({ width, height, pixels }: RgbaImage): sharp.Sharp {
+export function convertToSharp({ width, height, pixels }: RgbaImage): Sharp {
   return sharp(pixels, { raw: { width, height, channels: 4 } });
 }
 

@@ -104,6 +104,11 @@ export function resumeDraft(mode: InputMode): void {
   else updateDraft(mode, { step: draft.framed ? 'detection' : 'crop' });
 }
 
+/** Keeps the mask for the next visit, and frees the memory of all but one undo step. */
+export function suspendDraft(mode: InputMode): void {
+  updateDraft(mode, { step: 'source', revisions: getDraft(mode).revisions.slice(0, 2) });
+}
+
 export function returnToPreviousStep(mode: InputMode): void {
   const { step, source } = getDraft(mode);
   const previousSteps: Record<InputStep, InputStep> = {

@@ -21,7 +21,7 @@ export function readColorAt(image: RgbaImage, [x, y]: Point): string {
   );
   const readChannel = (channel: number): number =>
     median(pixelIndices.map((index) => image.pixels[index * 4 + channel])) / 255;
-  return serializeHex({ r: readChannel(0), g: readChannel(1), b: readChannel(2) });
+  return serializeHex({ mode: 'rgb', r: readChannel(0), g: readChannel(1), b: readChannel(2) });
 }
 
 export function removeSample(legend: ColorLegend, color: string): ColorLegend {

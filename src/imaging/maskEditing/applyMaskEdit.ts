@@ -6,6 +6,7 @@ import { getCellIndex, type Point } from '@model/geometry';
 import { MASK_CLASS } from '@model/project';
 
 import { type EditableMask, MARGIN_AREA_ID, measureLandShare } from '../maskGrid';
+import { mapLabels } from '../morphology';
 import { closeLoop, rasterizeStroke, smoothStroke } from './stroke';
 
 const { sea: SEA, land: LAND, mountain: MOUNTAIN } = MASK_CLASS;
@@ -25,67 +26,52 @@ export interface StrokeEdit {
 export type MaskEdit =
   StrokeEdit | { type: 'fill'; point: Point } | { type: 'invert' } | { type: 'clear' };
 
-/** Sets the cells of the area around `startIndex` whose indices `isInside` accepts. */
-function floodFill(
-  mask: EditableMask,
-  cells: Uint8Array,
-  startIndex: number,
-  value: number,
-  isInside: (index: number) => boolean,
-): void {
-  const { width, height } = mask;
-  const offsetsByColumn = createNeighborOffsets({ width, height, kmPerCell: 1 });
-  const queue = [startIndex];
-  cells[startIndex] = value;
-  for (let head = 0; head < queue.length; head++) {
-    const offsets = offsetsByColumn[queue[head] % width];
-    for (let direction = 0; direction < ORTHOGONAL_NEIGHBOR_COUNT; direction++) {
-      const neighbor = queue[head] + offsets[direction];
-      if (cells[neighbor] === value || !isInside(neighbor)) continue;
-      cells[neighbor] = value;
-      queue.push(neighbor);
-    }
-  }
-}
-
 /** Switches the area at the point between land and sea, up to the coast and the photo's lines. */
-function switchArea(mask: EditableMask, point: Point): Uint8Array {
+function switchArea(mask: EditableMask, [x, y]: Point): Uint8Array {
   const { areaIds } = mask;
   const cells = mask.cells.slice();
-  const startIndex = getCellIndex(mask, point[0], point[1]);
+  const cellCount = cells.length;
+  const startIndex = getCellIndex(mask, x, y);
   const isSea = cells[startIndex] === SEA;
-  const isInside = (index: number): boolean =>
-    areaIds[index] === areaIds[startIndex] && (cells[index] === SEA) === isSea;
-  floodFill(mask, cells, startIndex, isSea ? LAND : SEA, isInside);
+  const isCandidate = new Uint8Array(cellCount);
+  for (let index = 0; index < cellCount; index++) {
+    if (areaIds[index] === areaIds[startIndex] && (cells[index] === SEA) === isSea)
+      isCandidate[index] = 1;
+  }
+  const { labels } = labelComponents(mask, isCandidate, 4);
+  for (let index = 0; index < cellCount; index++) {
+    if (labels[index] === labels[startIndex]) cells[index] = isSea ? LAND : SEA;
+  }
   return cells;
 }
 
 /**
- * Turns the water that a stroke has cut off into land, in place. Of each body of water in `mask`,
- * the parts that reach the edge remain; of a lake, the largest part remains.
+ * Turns the water that a stroke has cut off into land. Of each body of water in `former`, the parts
+ * that reach the edge remain; of a lake, the largest part remains.
  */
-function fillEnclosedWater(mask: EditableMask, cells: Uint8Array): void {
-  const { labels, components } = labelComponents(mask, cells, 4);
+function fillEnclosedWater(former: EditableMask, cells: Uint8Array): Uint8Array {
+  const { labels, components } = labelComponents(former, cells, 4);
   const enclosedLabels = range(components.length).filter(
     (label) => components[label].value === SEA && !components[label].touchesEdge,
   );
-  if (enclosedLabels.length === 0) return;
+  if (enclosedLabels.length === 0) return cells;
 
-  const former = labelComponents(mask, mask.cells, 4);
-  let startIndex = 0;
+  const bodies = labelComponents(former, former.cells, 4);
+  let firstIndex = 0;
   const parts = enclosedLabels.map((label) => {
     // Labels are numbered in scan order.
-    startIndex = labels.indexOf(label, startIndex);
-    return { startIndex, body: former.labels[startIndex], area: components[label].cellCount };
+    firstIndex = labels.indexOf(label, firstIndex);
+    return { label, body: bodies.labels[firstIndex], area: components[label].cellCount };
   });
+  const valueByLabel = components.map(({ value }) => value);
   for (const bodyParts of Object.values(groupBy(parts, ({ body }) => body))) {
-    const isLake = !former.components[bodyParts[0].body].touchesEdge;
+    const isLake = !bodies.components[bodyParts[0].body].touchesEdge;
     const remainingPart = isLake ? maxBy(bodyParts, ({ area }) => area) : undefined;
     for (const part of bodyParts) {
-      if (part === remainingPart) continue;
-      floodFill(mask, cells, part.startIndex, LAND, (index) => cells[index] === SEA);
+      if (part !== remainingPart) valueByLabel[part.label] = LAND;
     }
   }
+  return mapLabels(labels, valueByLabel);
 }
 
 function applyStroke(mask: EditableMask, stroke: StrokeEdit): Uint8Array {
@@ -97,8 +83,7 @@ function applyStroke(mask: EditableMask, stroke: StrokeEdit): Uint8Array {
     // Mountains stay on the land, so that painting along a coast does not move it.
     if (brush !== 'mountain' || cells[index] !== SEA) cells[index] = value;
   });
-  if (brush === 'pen') fillEnclosedWater(mask, cells);
-  return cells;
+  return brush === 'pen' ? fillEnclosedWater(mask, cells) : cells;
 }
 
 function invertCells({ cells, areaIds }: EditableMask): Uint8Array {

@@ -1,6 +1,6 @@
-import { inRange, range } from 'es-toolkit';
+import { inRange, medianBy, range } from 'es-toolkit';
 
-import { countLevels, findQuantile, type GreyImage } from './greyImage';
+import type { GreyImage } from './greyImage';
 import {
   type Axis,
   getAxes,
@@ -20,9 +20,8 @@ const MIN_LINE_COVERAGE = 0.6;
 const MIN_LINE_PROMINENCE = 0.25;
 /** Fewer parallel lines than this belong to the drawing. */
 const MIN_LINE_COUNT = 3;
-const LINE_STRENGTH_QUANTILE = 0.75;
-/** Ink this many times stronger than a printed line is the user's and stays. */
-const DRAWN_INK_RATIO = 1.3;
+/** A cross-section of a line with this many times its median ink also holds a drawn stroke. */
+const DRAWN_INK_RATIO = 1.5;
 
 function findRuledLines({ levels }: GreyImage, axis: Axis): StraightLine[] {
   const { acrossStride } = axis;
@@ -59,20 +58,14 @@ function eraseLine({ levels }: GreyImage, axis: Axis, line: StraightLine): void 
     const position = getLinePosition(axis, line, along);
     const first = along * alongStride + Math.max(0, position - LINE_RADIUS) * acrossStride;
     const last = along * alongStride + Math.min(breadth - 1, position + LINE_RADIUS) * acrossStride;
-    let peak = 0;
-    for (let index = first; index <= last; index += acrossStride) {
-      if (levels[index] > peak) peak = levels[index];
-    }
-    return { first, last, peak };
+    let inkSum = 0;
+    for (let index = first; index <= last; index += acrossStride) inkSum += levels[index];
+    return { first, last, inkSum };
   });
-  const peakHistogram = countLevels(crossSections.map(({ peak }) => peak));
-  const maxStrength = findQuantile(peakHistogram, LINE_STRENGTH_QUANTILE) * DRAWN_INK_RATIO;
-  for (const { first, last } of crossSections) {
-    // A stroke that crosses the line is present on both sides, and is carried over it.
-    const crossingStrength = Math.min(levels[first], levels[last]);
-    for (let index = first; index <= last; index += acrossStride) {
-      if (levels[index] <= maxStrength) levels[index] = Math.min(levels[index], crossingStrength);
-    }
+  const maxInkSum = medianBy(crossSections, ({ inkSum }) => inkSum) * DRAWN_INK_RATIO;
+  for (const { first, last, inkSum } of crossSections) {
+    if (inkSum > maxInkSum) continue;
+    for (let index = first; index <= last; index += acrossStride) levels[index] = 0;
   }
 }
 

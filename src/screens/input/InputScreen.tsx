@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { useBackHandler } from '@hooks/useBackHandler';
 import type { RootScreenProps } from '@navigation/types';
-import { returnToPreviousStep, updateDraft, useInputDraft } from '@store/inputDraftStore';
+import { returnToPreviousStep, suspendDraft, useInputDraft } from '@store/inputDraftStore';
 
 import { CropStep } from './crop/CropStep';
 import { LegendStep } from './detection/LegendStep';
@@ -30,7 +30,7 @@ export function InputScreen({
     () => navigation.setOptions({ gestureEnabled: isFirstStep }),
     [navigation, isFirstStep],
   );
-  useEffect(() => () => updateDraft(mode, { step: 'source' }), [mode]);
+  useEffect(() => () => suspendDraft(mode), [mode]);
 
   if (step === 'crop' && source) return <CropStep mode={mode} overview={source.overview} />;
   if (step === 'detection' && outline) return <ThresholdStep {...outline} />;

@@ -14,6 +14,7 @@ import { NEAREST_SAMPLING } from './PhotoLayer';
 const MASK_SHADER = `
 uniform shader mask;
 uniform float2 origin;
+uniform float2 size;
 uniform float cellSize;
 uniform float pointsPerCell;
 uniform float fillOpacity;
@@ -46,6 +47,7 @@ half4 main(float2 xy) {
   float2 normal = float2(-offset.y, offset.x);
   float2 coverage = (interpolateCells(position + offset) + interpolateCells(position - offset)
     + interpolateCells(position + normal) + interpolateCells(position - normal)) / 4.0;
+  if (position != clamp(position, float2(0), size)) coverage = float2(0);
   // Signed distances, in screen points, to the coast and to the foot of the mountains.
   float2 distances = (coverage - 0.5) * (2.0 * radius + 1.0) * pointsPerCell;
   float2 inside = smoothstep(-0.5, 0.5, distances);
@@ -86,10 +88,12 @@ export function MaskLayer({
   scale,
 }: MaskLayerProps): ReactElement {
   const image = useRasterImage(mask, mask.cells);
+  const { width, height } = mask;
   const colorUniforms = getColorUniforms();
   const uniforms = useDerivedValue(() => ({
     ...colorUniforms,
     origin: [originX, originY],
+    size: [width, height],
     cellSize,
     pointsPerCell: scale.get() * cellSize,
     fillOpacity,
@@ -97,7 +101,7 @@ export function MaskLayer({
   return (
     <Rect x={0} y={0} {...MASK_SIZE}>
       <Shader source={getMaskEffect()} uniforms={uniforms}>
-        <ImageShader image={image} tx="decal" ty="decal" sampling={NEAREST_SAMPLING} />
+        <ImageShader image={image} tx="clamp" ty="clamp" sampling={NEAREST_SAMPLING} />
       </Shader>
     </Rect>
   );

@@ -1,0 +1,112 @@
+import { SILENT_CONTEXT } from '@model/jobContext';
+import { MASK_CLASS } from '@model/project';
+
+import { drawImage, getInlandDistance } from '../../../dev/sampleImages';
+import { getClassAtPixel, measureLandIou } from '../../../test/fixtures/maskComparison';
+import { applyMaskEdit } from '../maskEditing/applyMaskEdit';
+import { getImageRect, measureLandShare } from '../maskGrid';
+import { analyzeOutline } from './analyzeOutline';
+import { extractOutlineMask, traceLand } from './traceLand';
+
+const SIZE = { width: 480, height: 360 };
+const PAPER = 240;
+const INK = 40;
+const MIN_IOU = 0.93;
+
+const inlandDistances = new Float32Array(SIZE.width * SIZE.height).map((_, index) =>
+  getInlandDistance(SIZE, index % SIZE.width, Math.floor(index / SIZE.width)),
+);
+const isIsland = (x, y) => inlandDistances[y * SIZE.width + x] > 0;
+const isCoast = (x, y) => isIsland(x, y) && inlandDistances[y * SIZE.width + x] < 3;
+
+function drawGreyImage(getLevel, size = SIZE) {
+  return drawImage(size, (x, y) => Array(3).fill(getLevel(x, y)));
+}
+
+function extractMask(getLevel, size = SIZE) {
+  const { inkMap, settings } = analyzeOutline(drawGreyImage(getLevel, size), SILENT_CONTEXT);
+  return extractOutlineMask(inkMap, settings, SILENT_CONTEXT);
+}
+
+const drawInk = (isInk) => (x, y) => (isInk(x, y) ? INK : PAPER);
+const isInsideMargin = (x, y, margin) => Math.min(x, y, SIZE.width - x, SIZE.height - y) < margin;
+
+describe('the island is found', () => {
+  test.each([
+    ['inside a closed line', drawInk(isCoast)],
+    ['inside a line with a gap', drawInk((x, y) => isCoast(x, y) && Math.abs(x - 240) > 5)],
+    ['as a solid shape', drawInk(isIsland)],
+    ['as hatching', drawInk((x, y) => isCoast(x, y) || (isIsland(x, y) && (x + y) % 9 < 2))],
+    ['in chalk on a dark board', (x, y) => (isCoast(x, y) ? 220 : 45)],
+    ['as a light shape on black', (x, y) => (isIsland(x, y) ? 255 : 0)],
+    ['in faint pencil under uneven light', (x, y) => (isCoast(x, y) ? 195 : PAPER) * (1 - x / 900)],
+    [
+      'on tilted graph paper as dark as the pencil',
+      (x, y) =>
+        isCoast(x, y) || (y + x * 0.04) % 24 < 1.5 || (x + 48 - y * 0.04) % 24 < 1.5 ? 150 : PAPER,
+    ],
+    [
+      'inside a drawn frame',
+      drawInk((x, y) => isCoast(x, y) || (isInsideMargin(x, y, 16) && !isInsideMargin(x, y, 12))),
+    ],
+    [
+      'on a tilted sheet on a dark table',
+      drawInk(
+        (x, y) => isCoast(x, y) || isInsideMargin(x + (y - 180) * 0.05, y - (x - 240) * 0.05, 20),
+      ),
+    ],
+    [
+      'among specks',
+      drawInk((x, y) => isCoast(x, y) || ((x + 5 * Math.floor(y / 17)) % 23 < 3 && y % 17 < 3)),
+    ],
+  ])('%s', (_, getLevel) => {
+    expect(measureLandIou(extractMask(getLevel), SIZE, isIsland)).toBeGreaterThan(MIN_IOU);
+  });
+});
+
+test('a coast that runs off the edge makes its smaller side land', () => {
+  const getCoastDistance = (x, y) => 150 + 40 * Math.sin(y / 30) - x;
+  const mask = extractMask(drawInk((x, y) => Math.abs(getCoastDistance(x, y)) < 2));
+  expect(measureLandIou(mask, SIZE, (x, y) => getCoastDistance(x, y) > 0)).toBeGreaterThan(MIN_IOU);
+});
+
+test('an isthmus across the page has sea on both sides', () => {
+  const getCoastDistance = (x, y) => 45 - Math.abs(220 + 40 * Math.sin(y / 30) - x);
+  const mask = extractMask(drawInk((x, y) => Math.abs(getCoastDistance(x, y)) < 2));
+  expect(measureLandIou(mask, SIZE, (x, y) => getCoastDistance(x, y) > 0)).toBeGreaterThan(MIN_IOU);
+});
+
+test('a one-pixel strait between solid shapes stays sea', () => {
+  const mask = extractMask(drawInk((x, y) => isIsland(x, y) && x !== 240));
+  expect([239, 240, 241].map((x) => getClassAtPixel(mask, SIZE, x, 180))).toEqual([
+    MASK_CLASS.land,
+    MASK_CLASS.sea,
+    MASK_CLASS.land,
+  ]);
+});
+
+test('a fill inside a drawn lake stops at its shore', () => {
+  const mask = extractMask(
+    drawInk((x, y) => isCoast(x, y) || Math.abs(Math.hypot(x - 240, y - 180) - 30) < 1.5),
+  );
+  const { x, y } = getImageRect(SIZE);
+  const filled = applyMaskEdit(mask, { type: 'fill', point: [x + 240, y + 180] });
+  expect(getClassAtPixel(filled, SIZE, 265, 180)).toBe(MASK_CLASS.sea);
+  expect(getClassAtPixel(filled, SIZE, 275, 180)).toBe(MASK_CLASS.land);
+});
+
+test('a threshold above the ink strength leaves no land in the preview', () => {
+  const { previewInkMap, settings } = analyzeOutline(
+    drawGreyImage(drawInk(isCoast)),
+    SILENT_CONTEXT,
+  );
+  expect(measureLandShare(traceLand(previewInkMap, settings).cells)).toBeGreaterThan(0.25);
+  expect(measureLandShare(traceLand(previewInkMap, { ...settings, threshold: 90 }).cells)).toBe(0);
+});
+
+test.each([SIZE, { width: 1024, height: 1 }, { width: 1, height: 768 }])(
+  'a blank image of $width×$height has no land',
+  (size) => {
+    expect(extractMask(() => PAPER, size).landShare).toBe(0);
+  },
+);
