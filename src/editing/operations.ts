@@ -1,5 +1,4 @@
-import { updateRoads } from '@generation/roads/updateRoads';
-import { getById } from '@model/memoize';
+import { connectNewSettlements } from '@generation/roads/updateRoads';
 import type { WorldMap } from '@model/worldMap';
 
 import { mergeUnits, type MergePayload } from './merge';
@@ -34,23 +33,18 @@ export function applyOperation(map: WorldMap, operation: EditOperation): WorldMa
   }
 }
 
-/** The capitals that operations have founded. They append settlements and remove none. */
+/**
+ * The capitals that operations have appended to the settlements. Routing is too slow for each
+ * operation, so they get their roads at the end.
+ */
 export function listFoundedSettlementIds(base: WorldMap, edited: WorldMap): number[] {
   return edited.politics.settlements.slice(base.politics.settlements.length).map(({ id }) => id);
 }
 
-function connectSettlement(map: WorldMap, settlementId: number): WorldMap {
-  const { settlements, placementSeaLevel } = map.politics;
-  // Only a road to one of the user's settlements may cross what was sea at `placementSeaLevel`.
-  const seaLevel = getById(settlements, settlementId).isUserEdited
-    ? map.seaLevel
-    : Math.max(map.seaLevel, placementSeaLevel);
-  return updatePolitics(map, { roads: updateRoads({ ...map, seaLevel }, settlementId) });
-}
-
-/** Routes roads to new settlements. That is too slow for each operation, so Done does it. */
-export function connectSettlements(map: WorldMap, settlementIds: readonly number[]): WorldMap {
-  return settlementIds.reduce(connectSettlement, map);
+/** Routes roads to settlements that have none. */
+export function connectSettlements(map: WorldMap, settlementIds: number[]): WorldMap {
+  if (settlementIds.length === 0) return map;
+  return updatePolitics(map, { roads: connectNewSettlements(map, settlementIds) });
 }
 
 /** The result of making `operations` in Edit Regions and pressing Done. */

@@ -11,7 +11,7 @@ export interface Vertex {
 /** How far a traced line may depart from its smooth course; about a point at village zoom. */
 const TRACE_TOLERANCE_CELLS = 0.09;
 /** A closed line with fewer vertices would shrink to almost nothing if it were smoothed. */
-const MIN_SMOOTHED_RING_LENGTH = 14;
+const MIN_SMOOTHED_RING_LENGTH = 18;
 
 function convertToVertex(point: Point): Vertex {
   return { x: point[0], y: point[1] };
@@ -29,7 +29,7 @@ export function simplifyVertices(
   return simplify(vertices, toleranceCells, true);
 }
 
-/** Removes cell steps with a 1-4-6-4-1 filter at every second vertex. The ends stay fixed. */
+/** Removes cell steps with a 1-2-3-2-1 filter at every third vertex. The ends stay fixed. */
 export function smoothVertices(vertices: Vertex[]): Vertex[] {
   const lastIndex = vertices.length - 1;
   if (lastIndex < 2) return vertices;
@@ -39,28 +39,23 @@ export function smoothVertices(vertices: Vertex[]): Vertex[] {
   if (isClosed && vertices.length < MIN_SMOOTHED_RING_LENGTH) return vertices;
 
   const smoothed = [first];
-  for (let index = 2; index + 2 <= lastIndex; index += 2) {
+  for (let index = 2; index + 2 <= lastIndex; index += 3) {
     const farBefore = vertices[index - 2];
     const before = vertices[index - 1];
     const center = vertices[index];
     const after = vertices[index + 1];
     const farAfter = vertices[index + 2];
     smoothed.push({
-      x: (farBefore.x + farAfter.x + 4 * (before.x + after.x) + 6 * center.x) / 16,
-      y: (farBefore.y + farAfter.y + 4 * (before.y + after.y) + 6 * center.y) / 16,
+      x: (farBefore.x + farAfter.x + 2 * (before.x + after.x) + 3 * center.x) / 9,
+      y: (farBefore.y + farAfter.y + 2 * (before.y + after.y) + 3 * center.y) / 9,
     });
   }
   smoothed.push(last);
-  return simplifyVertices(smoothed);
+  return smoothed;
 }
 
 export function simplifyPolyline(points: readonly Point[], toleranceCells: number): Point[] {
   return simplifyVertices(points.map(convertToVertex), toleranceCells).map(convertToPoint);
-}
-
-/** Turns a line of cell steps into a smooth one with fewer points. The ends stay fixed. */
-export function smoothPolyline(points: readonly Point[]): Point[] {
-  return smoothVertices(points.map(convertToVertex)).map(convertToPoint);
 }
 
 /** Area of a closed ring in square cells; positive when it runs counterclockwise on screen. */

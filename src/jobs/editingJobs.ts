@@ -1,10 +1,11 @@
 import { replayOperations, type EditHistory } from '@editing/history';
-import { connectSettlements, type EditOperation } from '@editing/operations';
+import type { EditOperation } from '@editing/operations';
 import { changeSeaLevel, type SeaLevelChange } from '@editing/seaLevel';
 import { measureSeaLevelProfile } from '@editing/seaLevelProfile';
 import { regeneratePolitics, setVillageDensity } from '@editing/settlements';
+import { connectNewSettlements } from '@generation/roads/updateRoads';
 import type { JobContext } from '@model/jobContext';
-import type { Politics, VillageDensity } from '@model/politics';
+import type { Politics, Road, VillageDensity } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
 
 /** Each job returns only the parts that it changed, so that no layer is copied back. */
@@ -38,7 +39,13 @@ export const EDITING_JOBS = {
     return { politics: history.map.politics, entries: history.entries };
   },
 
-  connectSettlements({ map, settlementIds }: { map: WorldMap; settlementIds: number[] }): Politics {
-    return connectSettlements(map, settlementIds).politics;
+  connectNewSettlements({
+    map,
+    settlementIds,
+  }: {
+    map: WorldMap;
+    settlementIds: number[];
+  }): Road[] {
+    return connectNewSettlements(map, settlementIds);
   },
 };

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import { popOperation, pushOperation, type EditHistory } from '@editing/history';
 import { listFoundedSettlementIds, type EditOperation } from '@editing/operations';
+import { updatePolitics } from '@editing/units';
 import { throwIfAborted } from '@model/errors';
 import type { WorldMap } from '@model/worldMap';
 import { getServices } from '@services/registry';
@@ -87,8 +88,8 @@ export function revertPendingEdits(): void {
 async function connectFoundedCapitals(baseMap: WorldMap, map: WorldMap): Promise<WorldMap> {
   const settlementIds = listFoundedSettlementIds(baseMap, map);
   if (settlementIds.length === 0) return map;
-  const politics = await getServices().jobRunner.run('connectSettlements', { map, settlementIds });
-  return { ...map, politics };
+  const roads = await getServices().jobRunner.run('connectNewSettlements', { map, settlementIds });
+  return updatePolitics(map, { roads });
 }
 
 /** Saves the pending operations as one change. If that fails, they stay pending. */

@@ -98,6 +98,7 @@ export const editing = {
   regions: {
     map: 'Map for editing regions',
     level: 'Layer',
+    levels: { country: 'Country', province: 'Province', commandery: 'Commandery' },
     toolbar: 'Tools',
     tools: { select: 'Select', merge: 'Merge', remove: 'Remove', paint: 'Paint', split: 'Split' },
     revert: 'Revert',

@@ -89,6 +89,7 @@ export const editing: Translation<typeof english> = {
   regions: {
     map: '領土を編集する地図',
     level: '行政区分',
+    levels: { country: '国', province: '州', commandery: '郡' },
     toolbar: 'ツール',
     tools: { select: '選択', merge: '併合', remove: '削除', paint: '塗る', split: '分離' },
     revert: 'すべて戻す',

@@ -90,6 +90,7 @@ export const editing: Translation<typeof english> = {
   regions: {
     map: '영토 편집용 지도',
     level: '행정 단위',
+    levels: { country: '국가', province: '주', commandery: '군' },
     toolbar: '도구',
     tools: { select: '선택', merge: '병합', remove: '제거', paint: '칠하기', split: '분리' },
     revert: '처음으로',

@@ -32,7 +32,10 @@ export function LevelBar({ level, onChange, onBack }: LevelBarProps): ReactEleme
         <SegmentedControl
           testID="regions-level"
           label={t('editing.regions.level')}
-          options={UNIT_LEVELS.map((value) => ({ value, label: t(`terms.entityKinds.${value}`) }))}
+          options={UNIT_LEVELS.map((value) => ({
+            value,
+            label: t(`editing.regions.levels.${value}`),
+          }))}
           value={level}
           onChange={onChange}
         />
