@@ -71,6 +71,6 @@ function drawRiverSvg({ grid, terrain }: PhysicalWorld, zoom: number): string {
     const lineWidth = clamp((RIVER_WIDTH_FACTOR * Math.sqrt(discharge)) / grid.kmPerCell, 0.5, 1.3);
     return `<polyline points="${course.join(' ')}" stroke-width="${lineWidth}"/>`;
   });
-  return `<svg width="${grid.width * zoom}" height="${grid.height * zoom}" viewBox="0 0 ${grid.width} ${grid.height}"
+  return `<svg width="${grid.width * zoom}" height="${Math.floor(grid.height * zoom)}" viewBox="0 0 ${grid.width} ${grid.height}"
     fill="none" stroke="#3b7fbd" stroke-linejoin="round">${lines.join('')}</svg>`;
 }

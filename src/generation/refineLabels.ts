@@ -16,16 +16,23 @@ export function refineLabels(
   labels: Uint16Array,
   toGrid: MapGrid,
   random: Random,
+  throwIfCancelled?: () => void,
 ): Uint16Array {
   if (fromGrid.width === toGrid.width) return labels;
   const doubledGrid = scaleGrid(fromGrid, 2);
-  const shiftChance = doubledGrid.width === toGrid.width ? 0 : BORDER_SHIFT_CHANCE;
+  const isLastDoubling = doubledGrid.width === toGrid.width;
   const chooseLabel = (own: number, horizontal: number, vertical: number): number => {
     if (horizontal === vertical) return horizontal;
-    if (random.nextFloat() >= shiftChance) return own;
+    if (isLastDoubling || random.nextFloat() >= BORDER_SHIFT_CHANCE) return own;
     return horizontal === own ? vertical : horizontal;
   };
-  return refineLabels(doubledGrid, doubleLabels(fromGrid, labels, chooseLabel), toGrid, random);
+  return refineLabels(
+    doubledGrid,
+    doubleLabels(fromGrid, labels, chooseLabel, throwIfCancelled),
+    toGrid,
+    random,
+    throwIfCancelled,
+  );
 }
 
 /** `chooseLabel` decides each new cell on a border, given the labels of the nearest old cells. */
@@ -33,6 +40,7 @@ export function doubleLabels(
   grid: MapGrid,
   labels: Uint16Array,
   chooseLabel: (own: number, horizontal: number, vertical: number, cellIndex: number) => number,
+  throwIfCancelled?: () => void,
 ): Uint16Array {
   const { width, height } = grid;
   const doubled = new Uint16Array(width * height * 4);
@@ -69,6 +77,7 @@ export function doubleLabels(
       own = east;
     }
     fillRun(west, width);
+    throwIfCancelled?.();
   }
   return doubled;
 }

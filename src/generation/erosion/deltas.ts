@@ -4,7 +4,7 @@ import { visitDisc } from '@grid/disc';
 import { getCellIndex, type Point } from '@model/geometry';
 import { atan2 } from '@model/portableMath';
 
-import { createRandomCurve, getCellCenter } from '../curves';
+import { createRandomCurve, getCellCenter, resampleCurve } from '../curves';
 import type { Random } from '../random';
 import { getTypicalDischarge } from './discharge';
 import { followReceivers, lowerCells } from './downstream';
@@ -17,8 +17,9 @@ const MAX_LENGTH_CELLS = 19;
 /** Directions of the lobes, relative to the main channel. */
 const LOBE_ANGLES_RAD = [-1.1, -0.55, 0, 0.55, 1.1];
 /** A lobe's radius at the apex as a share of its length, and the radius that it adds to that. */
-const LOBE_RADIUS_SHARE = 0.55;
-const TIP_RADIUS_CELLS = 1;
+const LOBE_RADIUS_SHARE = 0.45;
+const TIP_RADIUS_CELLS = 1.5;
+const DISC_SPACING_CELLS = 2.5;
 const CHANNEL_TURN_RAD = 0.06;
 /** Sediment that reaches deeper water is lost. */
 const MAX_WATER_DEPTH_M = 900;
@@ -95,9 +96,14 @@ export function depositDelta(
     cellIndices.push(index);
   };
   for (const angleRad of LOBE_ANGLES_RAD) {
-    createChannel(apex, headingRad + angleRad, lengthCells, random).forEach((point, step) =>
-      visitDisc(grid, point, TIP_RADIUS_CELLS + LOBE_RADIUS_SHARE * (lengthCells - step), fillCell),
+    const spine = resampleCurve(
+      createChannel(apex, headingRad + angleRad, lengthCells, random),
+      DISC_SPACING_CELLS,
     );
+    spine.forEach((point, step) => {
+      const remainingCells = lengthCells * (1 - step / (spine.length - 1));
+      visitDisc(grid, point, TIP_RADIUS_CELLS + LOBE_RADIUS_SHARE * remainingCells, fillCell);
+    });
   }
   const carveCell = (index: number): void => {
     elevation[index] = Math.min(elevation[index], MIN_LAND_ELEVATION_M);

@@ -20,7 +20,10 @@ const FULL_GRID_PROGRESS = 0.5;
 export function erodeTerrain(context: StageContext, coarseWorld: CoarseWorld): Surface {
   const random = createRandom(context.request.params.seed, 'erosion');
   const { level, deltas, alluviumCellIndices } = erodeCoarseLevels(context, coarseWorld, random);
-  const deltaCellIndices = deltas.flatMap((delta) => depositDelta(level, delta, random));
+  const deltaCellIndices = deltas.flatMap((delta) => {
+    context.throwIfCancelled();
+    return depositDelta(level, delta, random);
+  });
   context.reportProgress(FULL_GRID_PROGRESS);
   const flow = runIteration(context, level);
   const lakeBasins = formLakes(context, coarseWorld, level, flow, random);

@@ -1,3 +1,5 @@
+import { chunk } from 'es-toolkit';
+
 import { doubleField, scaleGrid } from '@grid/resample';
 import { MIN_SEA_LEVEL } from '@model/limits';
 
@@ -11,6 +13,8 @@ import { createLevel, type Flow, type Level } from './level';
 /** Noise as a share of the local slope: it shifts contours sideways and leaves flats smooth. */
 const ROUGHNESS = 0.18;
 const SHORE_ROUGHNESS = 0.34;
+/** Stream cells that are shaped between two polls for cancellation. */
+const BATCH_CELL_COUNT = 4000;
 
 /** Doubles the resolution. The last doubling also lays the flood plains of the large rivers. */
 export function refineLevel(
@@ -28,11 +32,15 @@ export function refineLevel(
 
   const channelIndices = findChannelIndices(level, flow);
   const reaches = isLastDoubling ? findReaches(level, flow, channelIndices, random) : [];
-  context.throwIfCancelled();
-  const alluviumCellIndices = depositFloodPlains(reaches, fields);
-  context.throwIfCancelled();
+  const alluviumCellIndices = chunk(reaches, BATCH_CELL_COUNT).flatMap((batch) => {
+    context.throwIfCancelled();
+    return depositFloodPlains(batch, fields);
+  });
   const meanderPoints = new Map(reaches.map((reach) => [reach.cellIndex, reach.meanderPoint]));
-  carveChannels(level, flow.receivers, channelIndices, meanderPoints, fields);
+  for (const batch of chunk(channelIndices, BATCH_CELL_COUNT)) {
+    context.throwIfCancelled();
+    carveChannels(level, flow.receivers, batch, meanderPoints, fields);
+  }
   return { level: createLevel(context, fields, random), alluviumCellIndices };
 }
 

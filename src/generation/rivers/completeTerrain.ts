@@ -38,7 +38,7 @@ export function completeTerrain(
   const layers = createLayers(context, coarseWorld, surface);
   const highestPeak = findHighestPeak(grid, surface.elevation);
   context.reportProgress(LAYER_PROGRESS);
-  const rivers = traceRivers(grid, surface);
+  const rivers = traceRivers(grid, surface, context.throwIfCancelled);
   const frame = drawMapFrame(grid, layers);
   for (const river of rivers.slice(0, FRAME_RIVER_COUNT))
     drawFramePolyline(frame, grid, river.points, WATER_COLOR);
@@ -61,18 +61,16 @@ function createLayers(
   { plateState, geology, climate }: CoarseWorld,
   surface: Surface,
 ): UnnamedTerrain['layers'] {
-  const { grid, coarseGrid, request } = context;
+  const { grid, coarseGrid, request, throwIfCancelled } = context;
   const random = createRandom(request.params.seed, 'layers');
-  const plateId = refineLabels(coarseGrid, plateState.plateId, grid, random);
-  context.throwIfCancelled();
+  const plateId = refineLabels(coarseGrid, plateState.plateId, grid, random, throwIfCancelled);
   const rockType = new Uint8Array(
-    refineLabels(coarseGrid, new Uint16Array(geology.rockType), grid, random),
+    refineLabels(coarseGrid, new Uint16Array(geology.rockType), grid, random, throwIfCancelled),
   );
   for (const index of surface.alluviumCellIndices) rockType[index] = ROCK_TYPE.alluvium;
   for (const basin of surface.lakeBasins) {
     for (const index of basin.saltFlatCellIndices) rockType[index] = ROCK_TYPE.evaporite;
   }
-  context.throwIfCancelled();
   return {
     elevation: surface.elevation,
     plateId,

@@ -17,10 +17,15 @@ const MAX_POINT_OFFSET_CELLS = 0.45;
 const ROUNDING_FACTOR = 100;
 
 /** The rivers of `surface`, largest first. A tributary ends on a point of its trunk. */
-export function traceRivers(grid: MapGrid, surface: Surface): River[] {
+export function traceRivers(
+  grid: MapGrid,
+  surface: Surface,
+  throwIfCancelled: () => void,
+): River[] {
   const { elevation, discharge, distributaries } = surface;
   const splitCourse = (course: number[]): number[][] => splitAtAntimeridian(grid, course);
   const courses = findCourses(grid, surface).flatMap(splitCourse);
+  throwIfCancelled();
   const branches = distributaries.flatMap((course) => splitCourse(course).slice(0, 1));
   const pinnedIndices = new Set(
     [...courses, ...branches].flatMap((course) => [course[0], course[course.length - 1]]),
