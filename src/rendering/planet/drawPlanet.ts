@@ -22,8 +22,8 @@ export interface PlanetDrawing {
   overview: PlanetTexture;
   detail?: PlanetTexture;
   labelSheet?: LabelSheet;
-  /** Red, green and blue of the near and of the far sky, from 0 to 1. */
-  spaceColors: number[];
+  /** One of `SPACE_COLORS`. */
+  spaceColors: string[];
   regionRects: readonly RegionRect[];
   frame?: DrawnFrame;
 }
@@ -39,8 +39,9 @@ function drawSurface(
   const detail = drawing.detail ?? overview;
   const { x, y, width, height } = detail.rect;
   const sizes = [overview.width, overview.height, detail.width, detail.height];
+  const colors = spaceColors.flatMap((color) => Array.from(skia.Color(color)));
   const shader = effect.makeShaderWithChildren(
-    [...getViewUniforms(view), ...sizes, x, y, width, height, ...spaceColors],
+    [...getViewUniforms(view), ...sizes, x, y, width, height, ...colors],
     [overview.pixels, detail.pixels],
   );
   const paint = skia.Paint();

@@ -21,8 +21,8 @@ uniform float isFlat;
 uniform float2 overviewSize;
 uniform float2 detailSize;
 uniform float4 detailRect;
-uniform float3 nearSpace;
-uniform float3 farSpace;
+uniform float4 nearSpace;
+uniform float4 farSpace;
 
 const float PI = 3.14159265;
 const float3 SUN = float3(-0.42, 0.46, 0.782);
@@ -51,7 +51,7 @@ float3 getSpaceColor(float2 point) {
   float distanceToStar = STAR_SPACING * length(fract(skyPosition) - 0.1 - 0.8 * star.xy);
   float magnitude = pow(star.z, 5.0);
   float light = magnitude * saturate(0.7 + 0.7 * magnitude - distanceToStar);
-  return mix(nearSpace, farSpace, smoothstep(0.0, 520.0, length(point - center))) + 0.85 * light;
+  return mix(nearSpace.rgb, farSpace.rgb, smoothstep(0.0, 520.0, length(point - center))) + 0.85 * light;
 }
 
 float3 getGlobeColor(float3 normal) {

@@ -24,7 +24,6 @@ import {
   type TextureSource,
 } from '@rendering/planet/planetTextures';
 import type { PlanetView } from '@rendering/planet/projection';
-import { getColorUniform } from '@rendering/shaders/createShader';
 
 import { disposeAfterDrawing, useOwnedValue } from './useOwnedValue';
 
@@ -86,7 +85,7 @@ export function usePlanetPicture(options: PictureOptions): {
   const constants = useMemo(
     () => ({
       effect: getPlanetEffect(Skia),
-      spaceColors: getColorUniform(Skia, isDark ? SPACE_COLORS.dark : SPACE_COLORS.light),
+      spaceColors: isDark ? SPACE_COLORS.dark : SPACE_COLORS.light,
       regionRects: regions.map(({ regionRect }) => regionRect),
     }),
     [isDark, regions],

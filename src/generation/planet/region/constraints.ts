@@ -16,27 +16,29 @@ export function createRegionConstraints(
   edgeElevations: Map<number, number>,
 ): Constraints {
   const imposeMask = createMaskConstraint(grid, { ...grid, cells: shores.mask });
-  const beds = new Map<number, number>();
-  for (const { cells } of channels) cells.forEach(({ index, bedM }) => beds.set(index, bedM));
-  const getPinnedElevations = memoize((levelWidth: number) => {
-    const pinned = new Map<number, number>();
-    for (const elevations of [edgeElevations, shores.lakeSurfaces, beds]) {
-      reduceCells(grid.width, elevations, levelWidth).forEach((elevationM, index) =>
-        pinned.set(index, elevationM),
-      );
-    }
-    return pinned;
-  });
+  const waterElevations = new Map(shores.lakeSurfaces);
+  for (const { cells } of channels)
+    cells.forEach(({ index, bedM }) => waterElevations.set(index, bedM));
+  const getLevelElevations = memoize((levelWidth: number) => ({
+    edges: reduceCells(grid.width, edgeElevations, levelWidth),
+    water: reduceCells(grid.width, waterElevations, levelWidth),
+  }));
   return {
     constrainElevation: (levelGrid, elevation) => {
-      const pinned = getPinnedElevations(levelGrid.width);
+      const { edges, water } = getLevelElevations(levelGrid.width);
       imposeMask(levelGrid, elevation);
-      blendEdges(levelGrid, elevation, pinned);
-      pinned.forEach((elevationM, index) => {
-        elevation[index] = elevationM;
-      });
+      blendEdges(levelGrid, elevation, edges);
+      for (const pinned of [edges, water]) {
+        pinned.forEach((elevationM, index) => {
+          elevation[index] = elevationM;
+        });
+      }
     },
-    getFixedCellIndices: ({ width }) => Array.from(getPinnedElevations(width).keys()),
+    getFixedCellIndices: ({ width }) => {
+      const { edges, water } = getLevelElevations(width);
+      // A fixed cell takes in water, so edges fixed at the coarse levels would become valleys.
+      return width === grid.width ? [...water.keys(), ...edges.keys()] : [...water.keys()];
+    },
   };
 }
 

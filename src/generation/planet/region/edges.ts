@@ -16,14 +16,14 @@ interface Side {
 
 /** Features per planet cell, and height as a share of the uplift, of the ridges along an edge. */
 const RIDGE_OCTAVES = [
-  { scale: 1, share: 0.2 },
-  { scale: 2, share: 0.1 },
+  { scale: 1, share: 0.45 },
+  { scale: 2, share: 0.22 },
 ];
 /** Noise takes at most this share of a cell's height or depth. */
 const MAX_NOISE_SHARE = 0.6;
 const MIN_SHORE_OFFSET_M = 3;
 /** Cells of each level over which the difference from the pinned edge fades. */
-const BLEND_DEPTH_CELLS = 3;
+const BLEND_DEPTH_CELLS = 4;
 
 function listSides({ width, height }: GridSize): Side[] {
   const cellCount = width * height;

@@ -10,8 +10,10 @@ import { NO_COUNTY } from '@model/terrain';
 import { isDryLand } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
+import type { Channel } from './channels';
 import { NO_LABEL, refineKeyedLabels, spreadLabels } from './keyedDetail';
 import { convertToRegion, getMagnification, isInsideGrid, type PlanetWindow } from './planetWindow';
+import { snapBordersToRivers } from './riverBorders';
 import { findNearestCell } from './shores';
 
 /** How far refined land can lie from the planet's, in planet cells. */
@@ -40,9 +42,11 @@ export function relocatePlace<Place extends { x: number; y: number }>(
 export function inheritPolitics(
   window: PlanetWindow,
   terrain: UnnamedTerrain,
+  channels: Channel[],
 ): Omit<InheritedPolitics, 'features'> {
   const { countries, provinces } = window.planet.politics;
   const provinceIds = mapProvinces(window);
+  snapBordersToRivers(window, channels, provinceIds);
   return {
     provinceIds,
     countries,

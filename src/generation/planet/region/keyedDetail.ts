@@ -12,7 +12,7 @@ import { resampleLabels, scaleRect, type PlanetWindow } from './planetWindow';
 const MIN_RESOLUTION_SHARE = 0.53;
 const MAX_SCALE = 32;
 /** Chance that a cell on a border takes the label from across it when the window doubles. */
-const BORDER_SHIFT_CHANCE = 0.3;
+const BORDER_SHIFT_CHANCE = 0.12;
 
 /** The power of two by which the window is enlarged before it is resampled to `size`. */
 export function getDetailScale({ regionRect }: PlanetWindow, size: GridSize): number {

@@ -1,10 +1,11 @@
-import { orderBy } from 'es-toolkit';
+import { minBy, orderBy } from 'es-toolkit';
 
 import { getTypicalDischarge } from '@generation/erosion/discharge';
 import { NO_RECEIVER } from '@generation/types';
 import { createNeighborOffsets } from '@grid/neighbors';
 import { getCellIndex, type MapGrid, type Point } from '@model/geometry';
 import type { River } from '@model/terrain';
+import type { WorldMap } from '@model/worldMap';
 
 import { createCellHash } from './keyedDetail';
 import {
@@ -37,6 +38,7 @@ const MIN_REGION_BASIN_CELL_COUNT = 400;
 const NODE_JITTER_CELLS = 0.6;
 /** The points of a river are at most this many planet cells apart. */
 const MAX_POINT_SPACING_CELLS = 3;
+const MAX_CUT_GAP_CELLS = 5;
 
 /** The planet's rivers in the window and their larger feeders. A trunk precedes its tributaries. */
 export function listPlanetStreams(window: PlanetWindow): PlanetStream[] {
@@ -65,12 +67,31 @@ function listMappedRivers(window: PlanetWindow): PlanetStream[] {
     )
     .map((river) => ({
       river,
-      nodes: river.points.map((point, position) => ({
+      nodes: [...river.points, ...findContinuation(planet, river)].map((point, position) => ({
         point: convertToRegion(window, point),
         planetIndex: getCellIndex(planet.grid, ...point),
-        discharge: river.pointDischarges[position],
+        discharge: river.pointDischarges[Math.min(position, river.points.length - 1)],
       })),
     }));
+}
+
+/** A planet's rivers are cut at the antimeridian. Finds the point, if any, at which one resumes. */
+function findContinuation({ grid, terrain }: WorldMap, river: River): Point[] {
+  const end = river.points[river.points.length - 1];
+  if (end[0] >= 1 && end[0] < grid.width - 1) return [];
+  const getElevation = (point: Point): number =>
+    terrain.layers.elevation[getCellIndex(grid, ...point)];
+  const getGap = (point: Point): number => {
+    const columnGap = Math.abs(point[0] - end[0]);
+    return Math.min(columnGap, grid.width - columnGap) + Math.abs(point[1] - end[1]);
+  };
+  const candidates = terrain.rivers
+    .flatMap((other) => (other === river ? [] : other.points))
+    .filter(
+      (point) => getGap(point) <= MAX_CUT_GAP_CELLS && getElevation(point) <= getElevation(end),
+    );
+  const nearest = minBy(candidates, getGap);
+  return nearest ? [nearest] : [];
 }
 
 /** The streams that only the planet's `flowAccum` layer records. Each ends on a node of another. */

@@ -35,7 +35,9 @@ import { createPlanetWindow, type PlanetWindow } from './planetWindow';
 import { measureRelief } from './relief';
 import { refineShores, type Shores } from './shores';
 
-interface InheritedWater {
+/** What the later stages take over from the planet. */
+interface Inheritance {
+  window: PlanetWindow;
   shores: Shores;
   channels: Channel[];
 }
@@ -58,9 +60,9 @@ export function createRegionMode(planet: WorldMap, bounds: RegionRect): Generati
   const grid = { ...size, bounds, kmPerCell: getFrameSizeKm(bounds).heightKm / size.height };
   const window = createPlanetWindow(planet, grid, bounds);
   const relief = measureRelief(window);
-  const getWater = once(({ throwIfCancelled }: StageContext): InheritedWater => {
+  const getInheritance = once(({ throwIfCancelled }: StageContext): Inheritance => {
     const shores = refineShores(window, throwIfCancelled);
-    return { shores, channels: layChannels(window, shores, throwIfCancelled) };
+    return { window, shores, channels: layChannels(window, shores, throwIfCancelled) };
   });
   return {
     grid,
@@ -71,14 +73,14 @@ export function createRegionMode(planet: WorldMap, bounds: RegionRect): Generati
     stages: {
       ...createCoarseStages(window, relief),
       erosion: (context, coarseWorld) => {
-        const { shores, channels } = getWater(context);
+        const { shores, channels } = getInheritance(context);
         const edgeElevations = computeEdgeElevations(window, relief, shores.mask);
         const constraints = createRegionConstraints(grid, shores, channels, edgeElevations);
         return erodeTerrain({ ...context, constraints }, coarseWorld);
       },
       rivers: (context, coarseWorld, surface) =>
-        completeRegion(context, coarseWorld, surface, { window, ...getWater(context) }),
-      settlement: (context, world) => settleRegion(context, world, window),
+        completeRegion(context, coarseWorld, surface, getInheritance(context)),
+      settlement: (context, world) => settleRegion(context, world, getInheritance(context)),
     },
   };
 }
@@ -87,7 +89,7 @@ function completeRegion(
   context: StageContext,
   coarseWorld: CoarseWorld,
   surface: Surface,
-  { window, shores, channels }: InheritedWater & { window: PlanetWindow },
+  { window, shores, channels }: Inheritance,
 ): PhysicalWorld {
   const lakeBasins = [
     ...shores.lakes.map(({ lake, cellIndices }) => ({
@@ -118,12 +120,12 @@ function completeRegion(
 function settleRegion(
   context: StageContext,
   world: PhysicalWorld,
-  window: PlanetWindow,
+  { window, channels }: Inheritance,
 ): GeneratedMap {
   const { inherited, own } = inheritFeatures(window, world.terrain.features);
   return settleWorld(
     context,
     { ...world, terrain: { ...world.terrain, features: own } },
-    { ...inheritPolitics(window, world.terrain), features: inherited },
+    { ...inheritPolitics(window, world.terrain, channels), features: inherited },
   );
 }

@@ -13,8 +13,8 @@ export type Relief = Pick<Tectonics, 'elevation' | 'uplift'>;
 
 const PLAIN_UPLIFT_M = 40;
 /** Uplift for each metre between neighbouring planet cells, and for each metre of elevation. */
-const UPLIFT_PER_STEP_M = 2.6;
-const UPLIFT_PER_ELEVATION_M = 0.15;
+const UPLIFT_PER_STEP_M = 1.7;
+const UPLIFT_PER_ELEVATION_M = 0.08;
 /** Roughness given to erosion to start from, as a share of the uplift. */
 const NOISE_SHARE = 0.06;
 const RELIEF_NOISE = { wavelengthCells: 4, persistence: 0.8 };

@@ -27,8 +27,8 @@ const FIRST_LAKE_LABEL = 2;
 /** Dryness is 1 on land and -1 on water, so this noise acts only along the shores. */
 const SHORE_NOISE = {
   streamName: 'shores',
-  amplitude: 2.2,
-  persistence: 0.58,
+  amplitude: 2.6,
+  persistence: 0.48,
   getWeight: (dryness: number) => 1 - dryness * dryness,
 };
 /** Beyond this dryness, the nearest sample decides between land and water as well as four would. */

@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+
+import { chooseMode, submitParameters } from './createMap';
+import type { ScreenPoint } from './gestures';
+
+/** Longer than a move of the Planet Viewer's camera. */
+const CAMERA_MOVE_MS = 900;
+/** The width on screen to which the camera enlarges a new frame, in points. */
+export const NEW_FRAME_WIDTH = 150;
+
+export async function createPlanet(page: Page, seed = 42): Promise<void> {
+  await chooseMode(page, 'planet');
+  await submitParameters(page, { seed });
+}
+
+/** A point relative to the middle of the screen, where the camera puts a new frame. */
+export function getViewPoint(page: Page, offsetX = 0, offsetY = 0): ScreenPoint {
+  const { width, height } = page.viewportSize() ?? { width: 0, height: 0 };
+  return { x: width / 2 + offsetX, y: height / 2 + offsetY };
+}
+
+export async function tapPlanet(page: Page, offsetX = 0, offsetY = 0): Promise<void> {
+  const { x, y } = getViewPoint(page, offsetX, offsetY);
+  await page.touchscreen.tap(x, y);
+}
+
+/** Presses a control that moves the camera, and waits until the move has been drawn. */
+export async function pressCameraControl(page: Page, testId: string): Promise<void> {
+  await page.getByTestId(testId).click();
+  await page.waitForTimeout(CAMERA_MOVE_MS);
+  await page.evaluate(
+    'new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))',
+  );
+}
+
+/** Goes from a placed frame to the Map Viewer of its region. */
+export async function submitFrame(page: Page): Promise<void> {
+  await page.getByTestId('frame-submit').click();
+  await submitParameters(page);
+}
+
+export async function returnToPlanet(page: Page): Promise<void> {
+  await page.getByTestId('back').filter({ visible: true }).click();
+  await page.getByTestId('planet-newRegion').waitFor();
+}

@@ -1,0 +1,57 @@
+import { uniq } from 'es-toolkit';
+
+import { visitDisc } from '@grid/disc';
+import type { GridSize } from '@model/geometry';
+
+import type { Channel } from './channels';
+import { getMagnification, type PlanetWindow } from './planetWindow';
+
+/** A border within this many planet cells of one of the planet's rivers follows that river. */
+const SNAP_DISTANCE_CELLS = 1.2;
+
+const SETTLED = 0;
+const OPEN = 1;
+const OPEN_RIVER = 2;
+
+/**
+ * Moves the borders that run beside a planet river onto its refined course, in place: the cells on
+ * each bank take the province behind them. The outermost cells of the grid never change.
+ */
+export function snapBordersToRivers(
+  window: PlanetWindow,
+  channels: Channel[],
+  provinceIds: Int32Array,
+): void {
+  const { width, height } = window.regionGrid;
+  const offsets = [-1, 1, -width, width];
+  const riverCells = channels.flatMap(({ river, cells }) => (river ? cells : []));
+  const radiusCells = SNAP_DISTANCE_CELLS * getMagnification(window);
+  const states = new Uint8Array(width * height);
+  const discIndices = riverCells
+    .filter((_, position) => position % Math.ceil(radiusCells / 2) === 0)
+    .flatMap(({ point }) => {
+      const disc: number[] = [];
+      visitDisc(window.regionGrid, point, radiusCells, (index) => disc.push(index));
+      return disc.some((index) => provinceIds[index] !== provinceIds[disc[0]]) ? disc : [];
+    });
+  const openIndices = uniq(discIndices).filter((index) => isInterior(window.regionGrid, index));
+  for (const index of openIndices) states[index] = OPEN;
+  for (const { index } of riverCells) states[index] = states[index] === OPEN ? OPEN_RIVER : SETTLED;
+
+  const queue = openIndices.flatMap((index) =>
+    offsets.map((offset) => index + offset).filter((neighbor) => states[neighbor] === SETTLED),
+  );
+  for (let position = 0; position < queue.length; position++) {
+    const index = queue[position];
+    offsets.forEach((offset) => {
+      if (!states[index + offset]) return;
+      if (states[index + offset] === OPEN) queue.push(index + offset);
+      states[index + offset] = SETTLED;
+      provinceIds[index + offset] = provinceIds[index];
+    });
+  }
+}
+
+function isInterior({ width, height }: GridSize, index: number): boolean {
+  return index >= width && index < width * (height - 1) && (index + 1) % width > 1;
+}
