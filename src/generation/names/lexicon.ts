@@ -50,7 +50,7 @@ export type FeatureTopic =
 export interface Language {
   /** Patterns that take a culture's proper noun. One without `*` is a whole name. */
   features: Record<FeatureTopic, WordList>;
-  /** The topic whose patterns make the proper noun of a sea, continent or planet. */
+  /** The topic whose patterns make the proper noun of a sea, a landmark or the map. */
   grandNounTopic: PlaceTopic;
   applyPattern: (pattern: string, stem: string) => string;
   /** Refuses names that are offensive, famous or hard to say. */

@@ -1,5 +1,6 @@
 import { createRandom, type Random } from '@generation/random';
 import { getEntities, NAMED_ENTITY_KINDS, type NamedEntityKind } from '@model/entities';
+import { MAX_NAME_LENGTH } from '@model/limits';
 import { memoizeByIdentity } from '@model/memoize';
 import { getNameKey } from '@model/names';
 import type { NameLanguage } from '@model/project';
@@ -34,8 +35,8 @@ const FIRST_DOUBLE_ATTEMPT = 10;
 /** Units are few, so they can afford many attempts before they take a qualifier. */
 const UNIT_ATTEMPT_SHARE = 0.1;
 const UNIT_TOPICS: PlaceTopic[] = ['country', 'province', 'commandery'];
-/** These are named after the land beside them, and take the stems of countries. */
-const GRAND_TOPICS: FeatureTopic[] = ['sea', 'ocean', 'continent', 'planet'];
+/** Other features are named after a land or people, and take the stems of countries. */
+const LOCAL_TOPICS: FeatureTopic[] = ['river', 'lake', 'mountains', 'hills'];
 
 /** Makes a function that draws from a list as from a deck, so entries repeat as late as possible. */
 function createDealer(random: Random): (list: WordList) => string {
@@ -68,7 +69,7 @@ export function createNameGenerator(
     if (usedKeys.has(key) || reservedKeySets.some((keys) => keys.has(key))) return false;
     usedKeys.add(key);
     origins.set(name, { lexicon, stem });
-    return isAcceptable(name);
+    return name.length <= MAX_NAME_LENGTH && isAcceptable(name);
   };
   const drawStem = (lexicon: Lexicon, isGrand: boolean): string =>
     drawEntry((isGrand && lexicon.countryStems) || lexicon.stems);
@@ -96,7 +97,7 @@ export function createNameGenerator(
 
   const createFeatureName: NameGenerator['createFeatureName'] = (cultureId, topic) => {
     const lexicon = CULTURES[cultureId % CULTURES.length][nameLanguage];
-    const isGrand = GRAND_TOPICS.includes(topic);
+    const isGrand = !LOCAL_TOPICS.includes(topic);
     for (let attempt = 0; ; attempt += UNIT_ATTEMPT_SHARE) {
       const stem = drawStem(lexicon, isGrand);
       const noun = applyPattern(drawEntry(lexicon[isGrand ? grandNounTopic : 'properNoun']), stem);

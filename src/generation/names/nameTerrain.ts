@@ -1,8 +1,8 @@
-import { maxBy, minBy } from 'es-toolkit';
+import { maxBy, minBy, range } from 'es-toolkit';
 
 import { rankByScore } from '@generation/ranking';
 import { UNNAMED } from '@generation/settlement/draftSettlement';
-import { createDistanceMetric } from '@generation/settlement/positions';
+import { COMPASS_STEPS, createDistanceMetric } from '@generation/settlement/positions';
 import { getCellIndex, isWrapped, type Point } from '@model/geometry';
 import { isPlanetId } from '@model/ids';
 import { getUnitCountyIds } from '@model/ownership';
@@ -24,11 +24,14 @@ const CELLS_PER_NAMED_RIVER = 28;
 const CELLS_PER_NAMED_LAKE = 64;
 const MIN_NAMED_LAKE_CELLS = 30;
 const MIN_MOUNTAIN_METERS = 1200;
-/** Limits of a sea's breadth, as shares of the map's width. */
-const MAX_GULF_BREADTH_SHARE = 0.07;
-const MIN_OCEAN_BREADTH_SHARE = 0.2;
-/** A planet shows so much more that its seas take this share of those limits. */
-const PLANET_BREADTH_FACTOR = 0.35;
+/** Limits of a sea's breadth. */
+const MAX_GULF_BREADTH_CELLS = 80;
+const MIN_OCEAN_BREADTH_CELLS = 130;
+/** How far the shore of an enclosed sea may lie from its middle, in breadths. */
+const MAX_SHORE_BREADTHS = 2;
+const SHORE_SAMPLE_COUNT = 16;
+/** A gulf has a shore in at least this share of directions. One with no opening is a sea. */
+const MIN_GULF_ENCLOSURE = 0.7;
 
 /** The culture of the county at `point`, or, out at sea, of the nearest settlement. */
 export function findCultureId(map: WorldMap, [x, y]: Point): number {
@@ -43,19 +46,36 @@ export function findCultureId(map: WorldMap, [x, y]: Point): number {
   return cultureIds[nearest?.countyId ?? 0];
 }
 
+/** The share of directions in which land lies near the middle of a sea. */
+function measureEnclosure(
+  { grid, seaLevel, terrain }: WorldMap,
+  { spine, breadth }: NaturalFeature,
+): number {
+  const [x, y] = spine[spine.length >> 1];
+  const distances = range(1, SHORE_SAMPLE_COUNT + 1).map(
+    (sample) => (sample / SHORE_SAMPLE_COUNT) * MAX_SHORE_BREADTHS * breadth,
+  );
+  const shoreSteps = COMPASS_STEPS.filter((step) =>
+    distances.some((distance) => {
+      const cellIndex = getCellIndex(grid, x + step.x * distance, y + step.y * distance);
+      return terrain.layers.elevation[cellIndex] > seaLevel;
+    }),
+  );
+  return shoreSteps.length / COMPASS_STEPS.length;
+}
+
 /** Tells hills from mountains, and a gulf from a sea and an ocean. */
-export function getFeatureTopic(
-  { grid, terrain }: WorldMap,
-  feature: NaturalFeature,
-): FeatureTopic {
+export function getFeatureTopic(map: WorldMap, feature: NaturalFeature): FeatureTopic {
+  const { grid, terrain } = map;
   if (feature.kind === 'range') {
     const isHigh = ([x, y]: Point): boolean =>
       terrain.layers.elevation[getCellIndex(grid, x, y)] >= MIN_MOUNTAIN_METERS;
     return feature.spine.some(isHigh) ? 'mountains' : 'hills';
   }
-  const breadthShare = feature.breadth / grid.width / (isWrapped(grid) ? PLANET_BREADTH_FACTOR : 1);
-  if (breadthShare <= MAX_GULF_BREADTH_SHARE) return 'gulf';
-  return breadthShare >= MIN_OCEAN_BREADTH_SHARE ? 'ocean' : 'sea';
+  const enclosure = measureEnclosure(map, feature);
+  const isOpen = enclosure < MIN_GULF_ENCLOSURE;
+  if ((isOpen || isWrapped(grid)) && feature.breadth >= MIN_OCEAN_BREADTH_CELLS) return 'ocean';
+  return !isOpen && enclosure < 1 && feature.breadth <= MAX_GULF_BREADTH_CELLS ? 'gulf' : 'sea';
 }
 
 /** The map takes its name from the culture of its largest country. */

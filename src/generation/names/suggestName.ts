@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy, range } from 'es-toolkit';
 
 import { draftSettlement } from '@generation/settlement/draftSettlement';
 import { createDistanceMetric } from '@generation/settlement/positions';
@@ -19,6 +19,9 @@ export interface NameSubject extends Position {
   landmarkKind?: LandmarkKind;
 }
 
+/** This many consecutive suggestions come from one generator, so none of them repeats. */
+const SERIES_LENGTH = 10;
+
 function suggestSettlementName(map: WorldMap, { x, y }: Position, names: NameGenerator): string {
   const existing = map.politics.settlements.find((other) => other.x === x && other.y === y);
   const site = createSiteSurveyor(map)({ x, y });
@@ -35,13 +38,8 @@ function findFeatureTopic(map: WorldMap, kind: 'range' | 'sea', position: Positi
   return kind === 'range' ? 'mountains' : 'sea';
 }
 
-/** A name in the local culture that is unique in its level. Each `attemptIndex` gives another. */
-export function suggestName(map: WorldMap, subject: NameSubject, attemptIndex: number): string {
+function createName(map: WorldMap, subject: NameSubject, names: NameGenerator): string {
   const { kind, x, y } = subject;
-  // Settlements can number 20,000, so their names are read only to name another settlement.
-  const kinds = NAMED_ENTITY_KINDS.filter((other) => other !== 'settlement' || other === kind);
-  const streamName = `suggestion ${attemptIndex} for ${kind} at ${x}, ${y}`;
-  const names = createMapNameGenerator(map, streamName, { kinds });
   const cultureId = findCultureId(map, [x, y]);
   switch (kind) {
     case 'map':
@@ -63,4 +61,17 @@ export function suggestName(map: WorldMap, subject: NameSubject, attemptIndex: n
     case 'sea':
       return names.createFeatureName(cultureId, findFeatureTopic(map, kind, subject));
   }
+}
+
+/** A name in the local culture that is unique in its level. Each `attemptIndex` gives another. */
+export function suggestName(map: WorldMap, subject: NameSubject, attemptIndex: number): string {
+  const { kind, x, y } = subject;
+  // Settlements can number 20,000, so their names are read only to name another settlement.
+  const kinds = NAMED_ENTITY_KINDS.filter((other) => other !== 'settlement' || other === kind);
+  const seriesIndex = Math.floor(attemptIndex / SERIES_LENGTH);
+  const names = createMapNameGenerator(map, `${kind} at ${x}, ${y}, series ${seriesIndex}`, {
+    kinds,
+  });
+  const index = attemptIndex % SERIES_LENGTH;
+  return range(index + 1).map(() => createName(map, subject, names))[index];
 }

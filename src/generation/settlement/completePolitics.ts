@@ -8,7 +8,7 @@ import { getSettlementScale } from './scale';
 import { claimPlots, createVillageFactory, findVillagePlots } from './villages';
 
 /** The villages that a map has before the user fills in more. */
-const FIRST_VILLAGES = { pitchCells: 20, maxDensity: 1.4 };
+const FIRST_VILLAGES = { pitchCells: 18, maxDensity: 2.5 };
 const FIRST_VILLAGE_SPACING_CELLS = 9;
 
 /** Names the drafted politics of `draftMap` and adds the first villages. */

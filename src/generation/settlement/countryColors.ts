@@ -5,41 +5,39 @@ import { rankByScore } from '@generation/ranking';
 
 /** Atlas tints. None is blue, which would read as water. */
 const PALETTE = {
-  butter: '#f7e9a3',
-  rose: '#f5c4d0',
-  lime: '#bdd682',
-  lilac: '#d9c8f3',
-  apricot: '#f4bc8b',
-  mint: '#c4ead2',
-  coral: '#df8a78',
-  teal: '#6fb7a6',
-  violet: '#a799dd',
-  ochre: '#d9b054',
-  mauve: '#c78bb0',
-  sage: '#8fae78',
+  butter: '#f8ecaa',
+  rose: '#f7cdd6',
+  lime: '#c8dd92',
+  lilac: '#dfd0f5',
+  apricot: '#f6c89b',
+  mint: '#c9edd4',
+  coral: '#e8a294',
+  violet: '#b0a6e0',
+  ochre: '#e0c070',
+  teal: '#88c4b6',
+  mauve: '#d3a0c4',
+  sage: '#a3bd8f',
 };
 type ColorName = keyof typeof PALETTE;
 
 export const COUNTRY_COLORS: readonly string[] = Object.values(PALETTE);
 
 /**
- * The pairs that protanopia, deuteranopia or tritanopia brings within 10 CIEDE2000 units. They are
+ * The pairs that protanopia, deuteranopia or tritanopia brings within 8 CIEDE2000 units. They are
  * listed, and checked by a test, because colour conversions differ between engines.
  */
 const CONFUSABLE_PAIRS: [ColorName, ColorName][] = [
-  ['butter', 'rose'],
   ['butter', 'apricot'],
   ['butter', 'lime'],
   ['rose', 'apricot'],
   ['rose', 'mint'],
+  ['rose', 'teal'],
   ['apricot', 'lime'],
   ['apricot', 'ochre'],
   ['apricot', 'sage'],
   ['lime', 'ochre'],
   ['coral', 'ochre'],
   ['coral', 'sage'],
-  ['coral', 'mauve'],
-  ['ochre', 'sage'],
   ['teal', 'mauve'],
   ['violet', 'mauve'],
 ];

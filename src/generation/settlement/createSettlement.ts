@@ -9,7 +9,7 @@ import { draftSettlement, UNNAMED } from './draftSettlement';
 import { createSiteSurveyor } from './sites/surveySite';
 import type { Position } from './types';
 
-const TYPICAL_POPULATIONS: Record<SettlementKind, number> = {
+export const TYPICAL_POPULATIONS: Record<SettlementKind, number> = {
   city: 12_000,
   town: 2800,
   village: 400,

@@ -67,10 +67,10 @@ export function fillVillages(
 
   const mask = createExclusionMask(grid);
   politics.settlements.forEach((settlement) => mask.excludeAround(settlement, FILL_SPACING_CELLS));
-  const foundVillage = createVillageFactory(map, createMapNameGenerator(map, 'fill villages'));
+  const createVillage = createVillageFactory(map, createMapNameGenerator(map, 'fill villages'));
   const villages = plots
     .filter((plot) => !mask.isExcluded(plot) && terrain.layers.elevation[getCell(plot)] > seaLevel)
-    .map(foundVillage);
+    .map((plot) => ({ ...createVillage(plot), isFillVillage: true }));
   return {
     ...politics,
     villageDensity: density,

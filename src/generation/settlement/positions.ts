@@ -3,6 +3,14 @@ import { memoizeByIdentity } from '@model/memoize';
 
 import type { Position } from './types';
 
+/** Unit vectors in eight directions. */
+export const COMPASS_STEPS = [-1, 1].flatMap((sign) => [
+  { x: sign, y: 0 },
+  { x: 0, y: sign },
+  { x: sign * Math.SQRT1_2, y: Math.SQRT1_2 },
+  { x: sign * Math.SQRT1_2, y: -Math.SQRT1_2 },
+]);
+
 /** Exceeds the width of any grid. */
 const KEY_ROW_LENGTH = 4096;
 

@@ -5,14 +5,16 @@ const VOWELS = 'aeiou';
 /** Refused anywhere in a name, across the spaces in it too. */
 const OFFENSIVE_PARTS = `anal anus arse bitch bollock boob chink clit cock coon crap cum cunt dago
   damn dick dildo dyke fag fart fuck gook hitler homo jap jew jizz kike kkk nazi negr nigg niger
-  orgas orgy paki pedo penis piss poo porn prick pube puke puss rape rectum semen sex shag shit
+  orgas orgy paki pedo penis piss poop porn prick pube puke puss rape rectum semen sex shag shit
   slut sperm spic tard tit turd twat urin vagin vulv wank whore`;
 
 /** Real places, the places of well-known books, brands and common words that the stems can form. */
-const FAMOUS_NAMES = `alabama albania alexandria amaretto arcadia argentia arkadia astoria belgrad
-  blackpool calamare camelot cassino corvette darwen delos flavia florence gondor hallmark lorien
-  lorraine moravia mordor narnia naxos nirvana ravenna rhodos rivendell rohan salerno serbia
-  smolensk sorrento summerland sunderland thermos valinor valentia verona westeros winterfell`;
+const FAMOUS_NAMES = `alabama albania albino alexandria amaretto arcadia argon arkadia armenia
+  arnor arwen astoria belgrad blackpool calamare camelot cassino corona
+  corvette delos doris florence gondor hallmark korinth lorien lorraine marina
+  melon moravia mordor moron narnia naxos nirvana pylon ravenna rhodos
+  rivendell rohan salerno samara serbia shiraz smolensk sorrento sunderland
+  tashkent thermos valinor verona westeros westminster winterfell`;
 
 const OFFENSIVE_PATTERN = new RegExp(`${splitWordList(OFFENSIVE_PARTS).join('|')}|^ass|ass$`);
 /** A repeated element as in "Holtholt", a stutter as in "Ananan", or a pile of consonants. */
@@ -51,16 +53,17 @@ export const ENGLISH: Language = {
   features: {
     river: 'River_* *_River',
     lake: 'Lake_* Lake_* *_Lake *_Mere',
-    mountains: `*_Mountains *_Mountains *_Mountains *_Range *_Range *_Peaks *_Heights *_Crags
-      Spine_of_* Crown_of_* *_Wall`,
+    mountains: '*_Mountains *_Mountains *_Mountains *_Range *_Range *_Peaks *_Heights *_Crags',
     hills: '*_Hills *_Hills *_Downs *_Highlands *_Uplands *_Ridge',
-    gulf: 'Gulf_of_* Gulf_of_* Bay_of_* *_Bay *_Sound *_Bight',
-    sea: `Sea_of_* Sea_of_* Sea_of_* Sea_of_* *_Sea *_Sea *_Sea *_Sea *_Sea *_Deep Sea_of_Glass
-      Sea_of_Mists Sea_of_Lanterns Sea_of_Gales Pale_Sea Jade_Sea Sundering_Deep Pewter_Sea`,
-    ocean: `*_Ocean *_Ocean *_Ocean Ocean_of_* Great_*_Sea Boundless_Ocean Twilight_Ocean
-      Sapphire_Ocean Ocean_of_Dawn`,
+    gulf: 'Gulf_of_* Gulf_of_* Bay_of_*',
+    sea: `Sea_of_* Sea_of_* Sea_of_* Sea_of_* Sea_of_* Sea_of_* Sea_of_* Sea_of_* Sea_of_* Sea_of_*
+      Sea_of_* Sea_of_* Sea_of_Glass Sea_of_Mists Sea_of_Lanterns Sea_of_Gales Sea_of_Pearls
+      Sea_of_Sighs Pale_Sea Jade_Sea Amber_Sea Whispering_Sea Restless_Sea Silent_Sea Opal_Sea`,
+    ocean: `Great_Sea_of_* Great_Sea_of_* Great_Sea_of_* Great_Sea_of_* Boundless_Ocean Twilight_Ocean
+      Sapphire_Ocean Ocean_of_Dawn Ocean_of_Tempests Starlit_Ocean Outer_Ocean Fathomless_Deep
+      Cerulean_Ocean Sundered_Ocean Leviathan_Deep`,
     continent: '*',
-    region: '*_Marches *_Reach Lands_of_* *_Country *_Frontier',
+    region: 'Marches_of_* Lands_of_* Reaches_of_*',
     planet: '*',
     ruin: 'Ruins_of_* Old_* Fallen_* *_Stones',
     castle: 'Castle_* *_Keep *_Hold Fort_*',

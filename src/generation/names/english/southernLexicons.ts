@@ -1,9 +1,9 @@
 import type { Lexicon } from '../lexicon';
 
 export const DESERT: Lexicon = {
-  stems: `Akh Am Anb Ard Ash Az Bah Bakh Bar Dar Daz Esh Far Fir Gol Hal Ham Har Isf Jah Jal Kash
-    Kev Khar Khaz Kir Mah Mar Mehr Mir Nah Nar Naz Nish Par Qad Qas Rah Rash Rav Saf Sah Sam Sar
-    Shad Shah Shir Sim Tab Tam Tash Vash Yas Yaz Zab Zaf Zah Zam Zar Zir`,
+  stems: `Akh Am Anb Ard Ash Az Bah Bakh Bar Dar Daz Esh Far Fir Gul Hal Har Hur Isk Jah Jal Kash
+    Kev Khar Khaz Kir Mah Mar Mehr Mir Nah Nar Nav Nish Par Qad Qas Rah Rash Rav Saf Sah Sam
+    Sar Shad Shah Shir Sim Tab Tam Tash Vash Yas Yaz Zab Zaf Zah Zam Zar Zir`,
   country: '*estan *ara *iyan *azar *esh',
   province: '*an *istan *ava *ira',
   commandery: '*adasht *iyeh *avand',
@@ -31,7 +31,7 @@ export const STEPPE: Lexicon = {
     'Altan Arslan Bayan Berke Chagan Erden Karakh Kerel Mergen Naran Orkhan Sayan Tarkan Temur Togan Ulgen',
   country: '*ia *ai *ur *khai',
   province: '*tai *gir *dala',
-  commandery: '*_Banner *_Sum *jai',
+  commandery: '*_Banner *dala *jai',
   city: '*balik *kent *ordu *khot',
   town: '*kala *sarai *bazar *tura *dai',
   village: '*aul *tal *gai *lik *chi *tam *oba *dur *sai *jar *bel',

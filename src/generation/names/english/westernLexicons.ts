@@ -27,27 +27,27 @@ export const CELTIC: Lexicon = {
 };
 
 export const FRANKISH: Lexicon = {
-  stems: `Aigre Ambre Argen Aube Aure Beau Belle Blanche Bois Bran Cassel Cerise Chal Chante Char
-    Clair Corbe Cor Dore Estel Fauve Ferre Fleur Fon Gar Gran Haute Ivre Jolie Lan Laure Lion Lis
-    Lor Lune Mar Merle Mire Mor Noir Or Perle Pierre Plaine Ravel Roche Rose Rouge Sable Sainte
-    Sauve Sere Sol Tour Tre Val Vau Verde Vian Vire`,
+  stems: `Aigre Ambre Argen Aube Aure Beau Belle Blanche Bran Brie Cassel Cerise Chal Chante Char
+    Chaum Clair Cor Corbe Cour Dore Estel Fauve Ferre Fleur Fon Gar Gran Haute Ivre Lan
+    Laure Lion Lis Lor Lune Mar Merle Mire Mor Noir Or Perle Pierre Ravel Roche Rose Rouge
+    Sable Sauve Sene Sere Sol Tarn Tour Val Vau Verde Vian Vire`,
   countryStems:
     'Aquil Ard Auber Aur Belv Cal Char Cler Estr Lor Mar Mont Orl Sav Tour Val Verm Vir',
   country: '*aine *ence *ennes *onne *ance',
-  province: '*lais *nois *gne *vois',
-  commandery: '*val *pays *champ',
+  province: '*ais *ois *agne *ine',
+  commandery: '*val *iere *champ',
   city: '*mont *ville *chastel *fort',
-  town: '*court *ville *bourg *nay *lieu *gnac',
-  village: '*champ *pre *villiers *mesnil *val *ry *lles *croix *moulin *vaux *ssy',
+  town: '*court *ville *bourg *enay *lieu *ignac',
+  village: '*champ *pre *villiers *mesnil *val *ery *elles *croix *moulin *vaux *igny',
   mouth: '*fleur *rive',
-  harbor: '*port *havre *nay-sur-Mer *mer',
-  ford: '*pont *rive Pont-*nay',
-  lakeside: '*lac *nay-le-Lac',
+  harbor: '*port *havre *enay-sur-Mer *mer',
+  ford: '*pont *rive Pont-*enay',
+  lakeside: '*lac *enay-le-Lac',
   oasis: '*fontaine *puits',
-  mine: '*forge *nay-les-Mines',
+  mine: '*forge *enay-les-Mines',
   hill: '*mont *roc *puy',
   forest: '*bois *breuil *chene',
-  properNoun: '*nne *lle *nce *sse',
+  properNoun: '*onne *elle *ance *ise',
   qualifiers: 'Petit_* Grand_* Haut_* Vieux_* *-le-Bas *-le-Haut *-le-Neuf *-en-Val',
 };
 
@@ -85,7 +85,7 @@ export const HELLENIC: Lexicon = {
   city: '*opolis *essos *inth *ene *andria',
   town: '*os *on *ion *ara *ai *issa',
   village: '*ia *ina *ika *ada *ini *eri *oni *ena *ochori *ithos *ora',
-  mouth: '*ostomo *ekbole',
+  mouth: '*ostoma *oussa',
   harbor: '*ormos *olimen Port_*os *onisi',
   ford: '*oporos *opotamo *os_Ford',
   lakeside: '*olimni *eloi',

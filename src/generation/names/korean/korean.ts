@@ -6,9 +6,8 @@ const OFFENSIVE_PARTS = `강간 개새 고자 관장 매춘 변태 병신 보지
   창녀 치질 포경 항문 호구 화냥 화장`;
 
 /** Real cities and countries, and common words that the stems and endings can form. */
-const FAMOUS_NAMES = `강릉 강화도 개성 경성 경주 광주 금강산 낙동강 남해 대구 대전 독도 동해 백두산
-  부산 북한 서울 서해 수원 울산 인천 일본 전주 제주 중국 청주 평양 한강 한국 한양 해운대 해골 대장터
-  대못 대들 대실 대소 대포 대목 대마을 매실 매장터 매개 한숨 한우물 돌대 별거리 곰실 밤거리`;
+const FAMOUS_NAMES = `개성 경성 경주 광주 낙동강 남해 대구 대전 독도 동해 부산 북한 서울 서해 수원 울산
+  인천 일본 전주 제주 중국 청주 평양 한강 한국 한성 한양 해골 한우물`;
 
 const OFFENSIVE_PATTERN = new RegExp(splitWordList(OFFENSIVE_PARTS).join('|'));
 /** A syllable twice in a row, as in 고리리. */

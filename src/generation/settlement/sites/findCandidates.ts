@@ -5,6 +5,7 @@ import { getCellIndex } from '@model/geometry';
 import type { River } from '@model/terrain';
 import { SEA_SIDE } from '@model/topology';
 
+import { COMPASS_STEPS } from '../positions';
 import { getRiverDischarges } from '../riverSizes';
 import type { Geography, Position } from '../types';
 import { createPlotFinder } from './plots';
@@ -31,12 +32,6 @@ const HINTERLAND_RADIUS_CELLS = 20;
 /** Stands for the land inside that radius. */
 const ISLET_LAND_SHARE = 0.12;
 const MINE_TOWN_OFFSET_CELLS = 2.5;
-const COMPASS_STEPS = [-1, 1].flatMap((sign) => [
-  { x: sign, y: 0 },
-  { x: 0, y: sign },
-  { x: sign * Math.SQRT1_2, y: Math.SQRT1_2 },
-  { x: sign * Math.SQRT1_2, y: -Math.SQRT1_2 },
-]);
 
 /** Weights of the suitability. A great river waters even barren land. */
 const IRRIGATION_WEIGHT = 0.5;
