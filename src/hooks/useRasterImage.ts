@@ -2,6 +2,7 @@ import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-
 import { useEffect, useMemo } from 'react';
 
 import type { GridSize } from '@model/geometry';
+import { disposeAfterDrawing } from '@utils/disposeAfterDrawing';
 
 /**
  * A Skia image of RGBA pixels, or of one alpha byte per pixel. Call it in a child of the `Canvas`,
@@ -13,6 +14,6 @@ export function useRasterImage({ width, height }: GridSize, bytes: Uint8Array): 
     const info = { width, height, colorType, alphaType: AlphaType.Premul };
     return Skia.Image.MakeImage(info, Skia.Data.fromBytes(bytes), bytes.length / height);
   }, [width, height, bytes]);
-  useEffect(() => () => image?.dispose(), [image]);
+  useEffect(() => (image ? () => disposeAfterDrawing(image) : undefined), [image]);
   return image;
 }

@@ -45,8 +45,8 @@ export function extendStroke(mode: InputMode, point: Point): void {
   updateDraft(mode, { activeStroke: { ...activeStroke, points: [...activeStroke.points, point] } });
 }
 
-export async function finishStroke(mode: InputMode): Promise<void> {
+export function finishStroke(mode: InputMode): void {
   const { activeStroke } = getDraft(mode);
+  if (activeStroke) void editMask(mode, activeStroke);
   updateDraft(mode, { activeStroke: undefined });
-  if (activeStroke) await editMask(mode, activeStroke);
 }

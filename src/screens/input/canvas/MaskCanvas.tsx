@@ -1,4 +1,4 @@
-import { Canvas, Fill, Group, rect } from '@shopify/react-native-skia';
+import { Canvas, Fill, Group } from '@shopify/react-native-skia';
 import { noop } from 'es-toolkit';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +19,8 @@ import { PhotoLayer } from './PhotoLayer';
 
 /** In screen points per cell. */
 const MAX_SCALE = 8;
+/** In cells. */
+const GRID_OUTLINE = { rect: { x: 0, y: 0, ...MASK_SIZE }, rx: 24, ry: 24 };
 /** The photo shows faintly through the mask. */
 const FILL_OPACITY_OVER_PHOTO = 0.74;
 
@@ -76,10 +78,7 @@ export function MaskCanvas({
           style={StyleSheet.absoluteFill}
         >
           <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
-            <Group
-              transform={camera.transform}
-              clip={rect(0, 0, MASK_SIZE.width, MASK_SIZE.height)}
-            >
+            <Group transform={camera.transform} clip={GRID_OUTLINE}>
               <Fill color={MASK_COLORS.sea} />
               {image && <PhotoLayer image={image} rect={imageRect} />}
               {mask && !previewMask && <MaskLayer mask={mask} {...layerProps} />}

@@ -13,6 +13,7 @@ import { editMask, extendStroke, finishStroke, undoEdit } from '@store/inputEdit
 import { MaskCanvas, useMaskCamera } from '../canvas/MaskCanvas';
 import type { Stage } from '../StepLayout';
 import { createStroke, type BrushSize, type EditorTool } from './brushes';
+import { LoopGuide } from './LoopGuide';
 import { StrokeLayer } from './StrokeLayer';
 
 interface EditorCanvasProps {
@@ -89,6 +90,7 @@ export function EditorCanvas({ mode, stage, tool, brushSize }: EditorCanvasProps
         </>
       }
     >
+      <LoopGuide mode={mode} />
       <StrokeLayer mode={mode} />
     </MaskCanvas>
   );
