@@ -11,6 +11,7 @@ import {
   getTrackedWidth,
   getTrackingForWidth,
   halveText,
+  hasEastAsianScript,
   type TextLine,
 } from './text';
 import { setTextOnArc } from './textShapes';
@@ -45,6 +46,8 @@ const SLIDE_SHARES = [0, -0.4, 0.4];
 const TILT_ADVANTAGE = 1.3;
 /** Half the height of a capital letter, in ems. */
 const HALF_CAP_HEIGHT = 0.34;
+/** Without capitals, size has to set a unit's name apart from a town's. */
+const EAST_ASIAN_SIZE_FACTOR = 1.2;
 /** A name without spaces is broken only when it has more characters than this. */
 const MAX_UNBROKEN_LENGTH = 16;
 
@@ -114,6 +117,7 @@ export function fitAreaLabel(
 ): TextShape | undefined {
   const { face, sizeShare, minSize, maxSize, maxTracking } = AREA_FONTS[level];
   const preferredSize = Math.min(area.size * scale * sizeShare, maxSize);
+  const scriptFactor = hasEastAsianScript(name) ? EAST_ASIAN_SIZE_FACTOR : 1;
   const sizes = uniq(SIZE_FACTORS.map((factor) => Math.max(preferredSize * factor, minSize)));
   const lineBreakings = listLineBreakings(name.toUpperCase()).map((texts) =>
     texts.map((text) => createTextLine(text, face, measureText)),
@@ -126,7 +130,7 @@ export function fitAreaLabel(
   };
 
   for (const size of sizes) {
-    const font = { fontSize: size / scale, maxTracking };
+    const font = { fontSize: (size * scriptFactor) / scale, maxTracking };
     for (const traceChords of chordTracers) {
       for (const lines of lineBreakings) {
         for (const chord of orderChords(

@@ -25,6 +25,18 @@ export function getBoundingBox(points: readonly Point[]): Box {
   return box;
 }
 
+export function uniteBoxes(boxes: Box[]): Box {
+  let { minX, minY, maxX, maxY } = boxes[0];
+  for (let index = 1; index < boxes.length; index++) {
+    const box = boxes[index];
+    if (box.minX < minX) minX = box.minX;
+    if (box.maxX > maxX) maxX = box.maxX;
+    if (box.minY < minY) minY = box.minY;
+    if (box.maxY > maxY) maxY = box.maxY;
+  }
+  return { minX, minY, maxX, maxY };
+}
+
 export function expandBox({ minX, minY, maxX, maxY }: Box, margin: number): Box {
   return { minX: minX - margin, minY: minY - margin, maxX: maxX + margin, maxY: maxY + margin };
 }

@@ -1,88 +1,90 @@
 import { memoize } from 'es-toolkit';
 
-import { doBoxesOverlap, expandBox } from './boxes';
-import {
-  MAX_LABEL_REACH,
-  type Candidate,
-  type LayoutContext,
-  type MapFeature,
-  type Placement,
-} from './candidates';
+import { createBox, doBoxesOverlap } from './boxes';
+import { MAX_REACH, type Candidate, type LayoutContext, type Placement } from './candidates';
+import type { FeatureIndex } from './featureIndex';
 import type { Box } from './types';
 
 /** A candidate with the result of its placement, once that is known. */
 export interface GridEntry {
   candidate: Candidate;
-  /** Breaks ties of priority. */
+  /** These two break ties of priority. */
   featureIndex: number;
   candidateIndex: number;
-  /** All entries of the same feature. */
-  siblings: GridEntry[];
+  /** The sibling without which the candidate is not shown. */
+  requiredEntry: GridEntry | undefined;
   isResolved: boolean;
   placement: Placement | undefined;
 }
 
 /** In screen points. */
-const BUCKET_SIZE = 128;
+const BUCKET_SIZE = 160;
+
+function createEntries(candidates: Candidate[], featureIndex: number): GridEntry[] {
+  const entries = candidates.map((candidate, candidateIndex): GridEntry => ({
+    candidate,
+    featureIndex,
+    candidateIndex,
+    requiredEntry: undefined,
+    isResolved: false,
+    placement: undefined,
+  }));
+  if (candidates[0]?.requiresSibling) entries[0].requiredEntry = entries[1];
+  if (candidates[1]?.requiresSibling) entries[1].requiredEntry = entries[0];
+  return entries;
+}
 
 /**
- * Returns a search for the entries whose bounds overlap a box. Rows, buckets and candidates are
- * made on first use, so a viewport costs only its surroundings. An R-tree would need the bounds,
- * and so the measured name, of every village on the map before its first query.
+ * Returns a search for the entries whose bounds overlap a box; an entry can be listed more than
+ * once. Buckets and candidates are made on first use, so a viewport costs only its surroundings.
  */
 export function createCandidateGrid(
-  features: readonly MapFeature[],
+  visitFeatures: FeatureIndex,
   context: LayoutContext,
 ): (box: Box) => GridEntry[] {
-  const bucketSize = BUCKET_SIZE / context.scale;
-  const reach = MAX_LABEL_REACH / context.scale;
+  const { scale } = context;
+  const bucketSize = BUCKET_SIZE / scale;
+  const entriesByFeature = new Map<number, GridEntry[]>();
 
-  const getEntries = memoize((featureIndex: number) => {
-    const siblings: GridEntry[] = [];
-    features[featureIndex].createCandidates(context).forEach((candidate, candidateIndex) => {
-      siblings.push({
-        candidate,
-        featureIndex,
-        candidateIndex,
-        siblings,
-        isResolved: false,
-        placement: undefined,
-      });
+  function createBucket(column: number, row: number): GridEntry[] {
+    const x = (column + 0.5) * bucketSize;
+    const y = (row + 0.5) * bucketSize;
+    const halfSize = bucketSize / 2;
+    const bucketBox = createBox(x, y, halfSize);
+    const surroundings = createBox(
+      x,
+      y,
+      halfSize + MAX_REACH.x / scale,
+      halfSize + MAX_REACH.y / scale,
+    );
+    const bucket: GridEntry[] = [];
+    visitFeatures(surroundings, (feature, index) => {
+      let entries = entriesByFeature.get(index);
+      if (!entries) {
+        entries = createEntries(feature.createCandidates(context), index);
+        entriesByFeature.set(index, entries);
+      }
+      appendOverlapping(entries, bucketBox, bucket);
     });
-    return siblings;
-  });
-
-  const getRow = memoize((row: number) => {
-    const minY = row * bucketSize;
-    const maxY = minY + bucketSize;
-    const featureIndices: number[] = [];
-    features.forEach(({ extent }, index) => {
-      if (extent.minY < maxY + reach && extent.maxY > minY - reach) featureIndices.push(index);
-    });
-    return memoize((column: number) => {
-      const bucket = { minX: column * bucketSize, minY, maxX: (column + 1) * bucketSize, maxY };
-      const surroundings = expandBox(bucket, reach);
-      return featureIndices
-        .filter((index) => doBoxesOverlap(features[index].extent, surroundings))
-        .flatMap((index) => getEntries(index))
-        .filter(({ candidate }) => doBoxesOverlap(candidate.bounds, bucket));
-    });
-  });
+    return bucket;
+  }
+  const getRow = memoize((row: number) => memoize((column: number) => createBucket(column, row)));
 
   return (box) => {
     const entries: GridEntry[] = [];
-    const addIfOverlapping = (entry: GridEntry): void => {
-      if (doBoxesOverlap(entry.candidate.bounds, box) && !entries.includes(entry)) {
-        entries.push(entry);
-      }
-    };
     const firstColumn = Math.floor(box.minX / bucketSize);
     for (let row = Math.floor(box.minY / bucketSize); row * bucketSize < box.maxY; row++) {
       const getBucket = getRow(row);
       for (let column = firstColumn; column * bucketSize < box.maxX; column++) {
-        getBucket(column).forEach(addIfOverlapping);
+        appendOverlapping(getBucket(column), box, entries);
       }
     }
     return entries;
   };
+}
+
+function appendOverlapping(entries: GridEntry[], box: Box, target: GridEntry[]): void {
+  for (let index = 0; index < entries.length; index++) {
+    if (doBoxesOverlap(entries[index].candidate.bounds, box)) target.push(entries[index]);
+  }
 }

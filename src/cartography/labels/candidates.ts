@@ -24,23 +24,22 @@ export interface Candidate {
   priority: number;
   /** Contains every position that `place` may take. */
   bounds: Box;
-  /** The symbol without which this label is not shown. */
-  symbol?: Candidate;
-  /** The label without which this symbol is not shown. */
-  requiredLabel?: Candidate;
+  /** Set on a symbol that is not shown without its label, or the reverse. */
+  requiresSibling?: boolean;
   /** Returns the best position that is free. */
   place: (isFree: IsFree) => Placement | undefined;
 }
 
 /** Something on the map that has a symbol or a name. It does not depend on the scale. */
 export interface MapFeature {
-  /** Its candidates lie within `MAX_LABEL_REACH` of this box. */
+  /** Its candidates lie within `MAX_REACH` of this box. */
   extent: Box;
+  /** A symbol comes before its label. */
   createCandidates: (context: LayoutContext) => Candidate[];
 }
 
 /** In screen points. */
-export const MAX_LABEL_REACH = 150;
+export const MAX_REACH = { x: 135, y: 70 };
 
 export type PriorityClass = LabelClass | 'deposit';
 

@@ -1,8 +1,9 @@
+import { intersection } from 'es-toolkit';
+
 import { UNIT_LEVELS, type UnitLevel } from '@model/politics';
 import type { MapStyleName, ViewSettings, ZoomLevel } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 
-import { isZoomAtLeast } from '../zoomLevels';
 import type { MapFeature } from './candidates';
 import { listLakeFeatures } from './lakeFeatures';
 import {
@@ -14,14 +15,15 @@ import { listRiverFeatures } from './riverFeatures';
 import { createSpineFeature } from './spineFeatures';
 import { listUnitFeatures } from './unitFeatures';
 
-const UNIT_MIN_ZOOMS: Record<UnitLevel, ZoomLevel> = {
-  country: 'overview',
-  province: 'regional',
-  commandery: 'detail',
+const ZOOM_UNIT_LEVELS: Record<ZoomLevel, readonly UnitLevel[]> = {
+  overview: ['country'],
+  regional: ['country', 'province'],
+  detail: ['country', 'province'],
+  village: ['commandery'],
 };
 
 /** The physical styles leave the room of the smaller units to ranges and rivers. */
-const NAMED_UNIT_LEVELS: Record<MapStyleName, readonly UnitLevel[]> = {
+const STYLE_UNIT_LEVELS: Record<MapStyleName, readonly UnitLevel[]> = {
   political: UNIT_LEVELS,
   blank: [],
   terrain: ['country'],
@@ -55,9 +57,7 @@ export function listFeatures(
   const symbolFeatures = listSymbolFeatures(map, viewSettings, zoomLevel, hasNames);
   if (!hasNames) return symbolFeatures;
 
-  const unitLevels = NAMED_UNIT_LEVELS[style].filter((level) =>
-    isZoomAtLeast(zoomLevel, UNIT_MIN_ZOOMS[level]),
-  );
+  const unitLevels = intersection(ZOOM_UNIT_LEVELS[zoomLevel], STYLE_UNIT_LEVELS[style]);
   return symbolFeatures.concat(
     unitLevels.flatMap((level) => listUnitFeatures(map, level)),
     map.terrain.features.map((feature) => createSpineFeature(map, feature)),

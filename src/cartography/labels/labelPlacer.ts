@@ -8,7 +8,7 @@ import type { WorldMap } from '@model/worldMap';
 import { getVisibleRect, type Viewport } from '../viewport';
 import { getZoomLevel } from '../zoomLevels';
 import { convertRectToBox } from './boxes';
-import type { MapFeature } from './candidates';
+import { createFeatureIndex, type FeatureIndex } from './featureIndex';
 import { listFeatures } from './features';
 import { createPlacement } from './placement';
 import type { Box, LabelLayout, MeasureText } from './types';
@@ -39,20 +39,22 @@ function quantizeScale(scale: number): number {
 export function createLabelPlacer(
   measureText: MeasureText,
 ): (request: LayoutRequest) => LabelLayout {
-  const getFeatures = memoizeByIdentity((map: WorldMap) =>
+  const getIndex = memoizeByIdentity((map: WorldMap) =>
     memoizeByIdentity((viewSettings: ViewSettings) =>
-      memoize((zoomLevel: ZoomLevel) => listFeatures(map, viewSettings, zoomLevel)),
+      memoize((zoomLevel: ZoomLevel) =>
+        createFeatureIndex(listFeatures(map, viewSettings, zoomLevel), map.grid),
+      ),
     ),
   );
   let current:
-    { features: MapFeature[]; key: string; layOutArea: (area: Box) => LabelLayout } | undefined;
+    { index: FeatureIndex; key: string; layOutArea: (area: Box) => LabelLayout } | undefined;
 
   return ({ map, viewSettings, viewport, reservedRects = [] }) => {
     const scale = quantizeScale(viewport.scale);
     const zoomLevel = getZoomLevel(viewport.scale);
-    const features = getFeatures(map)(viewSettings)(zoomLevel);
+    const index = getIndex(map)(viewSettings)(zoomLevel);
     const key = JSON.stringify([scale, reservedRects]);
-    if (current?.features !== features || current.key !== key) {
+    if (current?.index !== index || current.key !== key) {
       const space = {
         bounds: { minX: 0, minY: 0, maxX: map.grid.width, maxY: map.grid.height },
         reservedBoxes: reservedRects.map(convertRectToBox),
@@ -63,7 +65,7 @@ export function createLabelPlacer(
         measureText,
         isPictorial: viewSettings.style === 'sepia',
       };
-      current = { features, key, layOutArea: createPlacement(features, space, context) };
+      current = { index, key, layOutArea: createPlacement(index, space, context) };
     }
     return current.layOutArea(convertRectToBox(getVisibleRect(viewport)));
   };

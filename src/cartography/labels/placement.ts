@@ -1,6 +1,7 @@
-import { doBoxesOverlap, isBoxInside } from './boxes';
+import { doBoxesOverlap, isBoxInside, uniteBoxes } from './boxes';
 import { createCandidateGrid, type GridEntry } from './candidateGrid';
-import type { Candidate, LayoutContext, MapFeature, Placement } from './candidates';
+import type { Candidate, LayoutContext, Placement } from './candidates';
+import type { FeatureIndex } from './featureIndex';
 import type { Box, LabelLayout } from './types';
 
 /** Where labels may go. */
@@ -17,13 +18,11 @@ function isPlacedBefore(first: GridEntry, second: GridEntry): boolean {
   return order < 0;
 }
 
-function getUnion(boxes: Box[]): Box {
-  return boxes.reduce((union, box) => ({
-    minX: Math.min(union.minX, box.minX),
-    minY: Math.min(union.minY, box.minY),
-    maxX: Math.max(union.maxX, box.maxX),
-    maxY: Math.max(union.maxY, box.maxY),
-  }));
+function doAnyOverlap(obstacles: Box[], boxes: Box[], union: Box): boolean {
+  return obstacles.some(
+    (obstacle) =>
+      doBoxesOverlap(obstacle, union) && boxes.some((box) => doBoxesOverlap(obstacle, box)),
+  );
 }
 
 /**
@@ -32,44 +31,43 @@ function getUnion(boxes: Box[]): Box {
  * order. A candidate is resolved only when it is in view, or may block one that is.
  */
 export function createPlacement(
-  features: readonly MapFeature[],
+  featureIndex: FeatureIndex,
   space: LabelSpace,
   context: LayoutContext,
 ): (area: Box) => LabelLayout {
-  const findEntries = createCandidateGrid(features, context);
+  const findEntries = createCandidateGrid(featureIndex, context);
 
   function isFreeFor(entry: GridEntry, boxes: Box[]): boolean {
-    const union = getUnion(boxes);
-    const isHit = (obstacle: Box): boolean =>
-      doBoxesOverlap(obstacle, union) && boxes.some((box) => doBoxesOverlap(obstacle, box));
-
+    const union = uniteBoxes(boxes);
     if (!isBoxInside(union, entry.candidate.bounds)) return false;
     if (entry.candidate.part === 'label' && !isBoxInside(union, space.bounds)) return false;
-    if (space.reservedBoxes.some(isHit)) return false;
-    for (const rival of findEntries(union)) {
-      if (isPlacedBefore(rival, entry) && resolveEntry(rival)?.boxes.some(isHit)) return false;
+    if (doAnyOverlap(space.reservedBoxes, boxes, union)) return false;
+
+    const rivals = findEntries(union);
+    for (let index = 0; index < rivals.length; index++) {
+      const placement = isPlacedBefore(rivals[index], entry) && resolveEntry(rivals[index]);
+      if (placement && doAnyOverlap(placement.boxes, boxes, union)) return false;
     }
     return true;
   }
 
-  function isMissing(entry: GridEntry, required: Candidate | undefined): boolean {
-    const sibling = required && entry.siblings.find(({ candidate }) => candidate === required);
-    return sibling !== undefined && resolveEntry(sibling) === undefined;
+  function isSiblingMissing({ requiredEntry }: GridEntry): boolean {
+    return requiredEntry !== undefined && resolveEntry(requiredEntry) === undefined;
   }
 
   function resolveEntry(entry: GridEntry): Placement | undefined {
-    if (!entry.isResolved && !isMissing(entry, entry.candidate.symbol)) {
-      entry.placement = entry.candidate.place((boxes) => isFreeFor(entry, boxes));
-    }
+    if (entry.isResolved) return entry.placement;
     entry.isResolved = true;
+    if (entry.candidate.part === 'label' && isSiblingMissing(entry)) return undefined;
+    entry.placement = entry.candidate.place((boxes) => isFreeFor(entry, boxes));
     return entry.placement;
   }
 
   return (area) => {
     const layout: LabelLayout = { symbols: [], labels: [] };
-    findEntries(area).forEach((entry) => {
+    new Set(findEntries(area)).forEach((entry) => {
       const placement = resolveEntry(entry);
-      if (!placement || isMissing(entry, entry.candidate.requiredLabel)) return;
+      if (!placement || isSiblingMissing(entry)) return;
       if ('runs' in placement) layout.labels.push(placement);
       else layout.symbols.push(placement);
     });

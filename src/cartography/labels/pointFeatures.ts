@@ -40,6 +40,7 @@ function createSymbol(
     part: 'symbol',
     priority,
     bounds: boxes[0],
+    requiresSibling: false,
     place: (isFree) =>
       isFree(boxes)
         ? { ref, kind, x, y, radius, boxes, isSecret, isFlooded: isFlooded(map, entity) }
@@ -73,8 +74,7 @@ function createSettlementCandidates(
   if (!hasName) return [symbol];
 
   const label = createPointLabel({ ref, labelClass, name, x, y, radius, priority }, context);
-  label.symbol = symbol;
-  if (isOptional) symbol.requiredLabel = label;
+  symbol.requiresSibling = isOptional;
   return [symbol, label];
 }
 
@@ -116,7 +116,7 @@ export function createLandmarkFeature(
       });
       if (!hasName) return [symbol];
       const subject = { ref, labelClass: 'landmark', name, x, y, radius, priority } as const;
-      return [symbol, { ...createPointLabel(subject, context), symbol }];
+      return [symbol, createPointLabel(subject, context)];
     },
   };
 }

@@ -1,10 +1,10 @@
 import type { Point } from '@model/geometry';
 
 import { createBox } from './boxes';
-import { MAX_LABEL_REACH, type Candidate, type LayoutContext } from './candidates';
+import { MAX_REACH, type Candidate, type IsFree, type LayoutContext } from './candidates';
 import { wrapText } from './text';
 import { getRunBox, LINE_HEIGHT, TEXT_PADDING } from './textShapes';
-import type { FontFace, PlacedLabel } from './types';
+import type { FontFace, MeasureText, PlacedLabel } from './types';
 
 type PointLabelClass = keyof typeof POINT_FONTS;
 
@@ -21,8 +21,8 @@ const POINT_FONTS = {
 /** Names grow a little as the view comes closer and there is more room. */
 const ZOOM_FONT_FACTORS = { overview: 0.76, regional: 1, detail: 1.08, village: 1.18 };
 
-/** In screen points. It leaves room for the symbol within `MAX_LABEL_REACH`. */
-const MAX_LINE_WIDTH = 125;
+/** In screen points. It leaves room for the symbol within `MAX_REACH`. */
+const MAX_LINE_WIDTH = 112;
 /** Between a symbol's box and its label's box, in screen points. */
 const SYMBOL_GAP = 0.5;
 /** How far a corner position is raised or lowered, as a share of a position above or below. */
@@ -55,19 +55,20 @@ interface PointLabelSubject {
   isCentered?: boolean;
 }
 
-/** A horizontal label beside a point. Its lines are aligned towards the point. */
-export function createPointLabel(subject: PointLabelSubject, context: LayoutContext): Candidate {
-  const { ref, labelClass, name, x, y } = subject;
-  const { scale, measureText } = context;
-  const { face, size } = POINT_FONTS[labelClass];
-  const fontSize = (size * ZOOM_FONT_FACTORS[context.zoomLevel]) / scale;
+/** Tries each direction in turn. The lines of a long name are aligned towards the point. */
+function placeBesidePoint(
+  { ref, labelClass, name, x, y, isCentered }: PointLabelSubject,
+  { fontSize, clearance, maxWidth }: { fontSize: number; clearance: number; maxWidth: number },
+  measureText: MeasureText,
+  isFree: IsFree,
+): PlacedLabel | undefined {
+  const { face } = POINT_FONTS[labelClass];
   const measureLine = (line: string): number => measureText(line, face);
-  const lines = wrapText(name, MAX_LINE_WIDTH / scale / fontSize, measureLine);
+  const lines = wrapText(name, maxWidth / fontSize, measureLine);
   const widths = lines.map(measureLine);
-  const clearance = (subject.radius + SYMBOL_GAP) / scale + TEXT_PADDING * fontSize;
   const height = lines.length * LINE_HEIGHT * fontSize;
 
-  function createLabel(direction: Point): PlacedLabel {
+  for (const direction of isCentered ? CENTERED_DIRECTIONS : DIRECTIONS) {
     const top = y + direction[1] * (clearance + height / 2) - height / 2;
     const runs = lines.map((text, index) => ({
       text,
@@ -76,22 +77,28 @@ export function createPointLabel(subject: PointLabelSubject, context: LayoutCont
       angle: 0,
     }));
     const boxes = runs.map((run, index) => getRunBox(run, widths[index], fontSize));
-    return { ref, labelClass, face, fontSize, runs, boxes };
+    if (isFree(boxes)) return { ref, labelClass, face, fontSize, runs, boxes };
   }
+  return undefined;
+}
 
-  const getReach = (textExtent: number): number =>
-    Math.min(clearance + textExtent + 2 * TEXT_PADDING * fontSize, MAX_LABEL_REACH / scale);
-
+/** A horizontal label beside a point. It is shown only with the symbol, if the point has one. */
+export function createPointLabel(subject: PointLabelSubject, context: LayoutContext): Candidate {
+  const { scale, zoomLevel, measureText } = context;
+  const { face, size } = POINT_FONTS[subject.labelClass];
+  const fontSize = (size * ZOOM_FONT_FACTORS[zoomLevel]) / scale;
+  const clearance = (subject.radius + SYMBOL_GAP) / scale + TEXT_PADDING * fontSize;
+  const maxWidth = MAX_LINE_WIDTH / scale;
+  const width = measureText(subject.name, face) * fontSize;
+  const margin = clearance + 2 * TEXT_PADDING * fontSize;
+  const reachX = Math.min(margin + width, MAX_REACH.x / scale);
+  const reachY = width > maxWidth ? MAX_REACH.y / scale : margin + LINE_HEIGHT * fontSize;
   return {
     part: 'label',
     priority: subject.priority,
-    bounds: createBox(x, y, getReach(Math.max(...widths) * fontSize), getReach(height)),
-    place: (isFree) => {
-      for (const direction of subject.isCentered ? CENTERED_DIRECTIONS : DIRECTIONS) {
-        const label = createLabel(direction);
-        if (isFree(label.boxes)) return label;
-      }
-      return undefined;
-    },
+    bounds: createBox(subject.x, subject.y, reachX, reachY),
+    requiresSibling: subject.labelClass !== 'lake',
+    place: (isFree) =>
+      placeBesidePoint(subject, { fontSize, clearance, maxWidth }, measureText, isFree),
   };
 }

@@ -34,7 +34,7 @@ const BANK_DISTANCE = 0.75;
 /** A name is not set beside meanders that are wider than this, in ems. */
 const MAX_MEANDER_WIDTH = 1.1;
 /** Where a name is tried in its section, best first. */
-const POSITION_SHARES = [0.5, 0.62, 0.38, 0.75, 0.25, 0.9, 0.1];
+const POSITION_SHARES = [0.5, 0.68, 0.32, 0.88, 0.12];
 
 const getRiverExtent = memoizeByIdentity(getBoundingBox);
 

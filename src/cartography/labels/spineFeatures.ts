@@ -6,7 +6,13 @@ import type { WorldMap } from '@model/worldMap';
 
 import { offsetArc, type Arc } from './arcs';
 import { expandBox, getBoundingBox } from './boxes';
-import { getPriority, type IsFree, type LayoutContext, type MapFeature } from './candidates';
+import {
+  getPriority,
+  MAX_REACH,
+  type IsFree,
+  type LayoutContext,
+  type MapFeature,
+} from './candidates';
 import { fitArcToStretch, measureLine, sampleStretch, type MeasuredLine } from './measuredLine';
 import {
   createTextLine,
@@ -36,8 +42,6 @@ const POSITION_SHARES = [0.5, 0.38, 0.62];
 const SIDE_OFFSETS = [0, -1.1, 1.1];
 /** Drawn mountains give way to a name, so a name on the spine would erase its own range. */
 const FOOTHILL_OFFSETS = [1.3, -2, 2.2];
-/** How far a name may extend beyond the box of its spine, in screen points. */
-const SPINE_MARGIN = 70;
 /** A sea whose spine is steeper than this, in radians, gets a level name if there is room. */
 const MAX_SEA_TILT = 0.9;
 /** Of a level name, in ems. */
@@ -112,7 +116,7 @@ export function createSpineFeature(map: WorldMap, feature: NaturalFeature): MapF
       {
         part: 'label',
         priority: getPriority(kind, breadth),
-        bounds: expandBox(extent, SPINE_MARGIN / context.scale),
+        bounds: expandBox(extent, MAX_REACH.y / context.scale),
         place: (isFree) => {
           const shape = fitAlongSpine(map, feature, context, isFree);
           return shape && { ...shape, ref: { kind, id }, labelClass: kind };

@@ -19,6 +19,10 @@ export interface TextLine {
 const SEPARABLE_TEXT =
   /^[ -\u02ff\u0370-\u0482\u1e00-\u1eff\u2010-\u2027\u3001-\u3029\u3041-\u3096\u30a0-\u30ff\u4e00-\u9fff\uac00-\ud7a3]*$/;
 
+export function hasEastAsianScript(text: string): boolean {
+  return /[\u3041-\ud7a3]/.test(text);
+}
+
 export function createTextLine(text: string, face: FontFace, measureText: MeasureText): TextLine {
   const pieces = SEPARABLE_TEXT.test(text) ? text.split('') : [text];
   const advances = pieces.map((piece) => measureText(piece, face));

@@ -1,8 +1,8 @@
-import { once, sumBy } from 'es-toolkit';
+import { compact, once, sumBy } from 'es-toolkit';
 
 import { getCountyCenter } from '@model/adjacency';
 import { getCellWidthKm } from '@model/geometry';
-import { getById } from '@model/memoize';
+import { getById, memoizeByIdentity } from '@model/memoize';
 import { getCountyOwnerIds, getUnit, getUnitCountyIds, getUnits } from '@model/ownership';
 import type { PoliticalUnit, UnitLevel } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
@@ -20,19 +20,22 @@ import type { Box, PlacedLabel } from './types';
 const NAMED_SIZES: Record<UnitLevel, { min: number; max: number }> = {
   country: { min: 14, max: 1100 },
   province: { min: 105, max: 1100 },
-  commandery: { min: 190, max: Infinity },
+  commandery: { min: 0, max: Infinity },
 };
 
 /** The room that a country's name leaves for its capital if it can, in screen points. */
 const CAPITAL_CLEARANCE = 5;
 
+const listCountyCenters = memoizeByIdentity((map: WorldMap) =>
+  map.politics.counties.map((county) => getCountyCenter(map, county.id)),
+);
+
 /** Undefined for a unit that is wholly under water. */
 function getUnitArea(map: WorldMap, level: UnitLevel, unitId: number): Area | undefined {
   const { grid, politics, seaLevel, topology } = map;
   const countyIds = getUnitCountyIds(politics, level, unitId);
-  const countyCenters = countyIds
-    .map((countyId) => getCountyCenter(map, countyId))
-    .filter((center) => center !== undefined);
+  const centers = listCountyCenters(map);
+  const countyCenters = compact(countyIds.map((countyId) => centers[countyId]));
   if (countyCenters.length === 0) return undefined;
 
   const { width, height } = grid;

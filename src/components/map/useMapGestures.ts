@@ -51,7 +51,6 @@ function useStrokeGesture({ viewport }: Camera, stroke: StrokeHandlers | undefin
     scheduleOnRN(notifyStroke, name, toContentPoint(viewport.get(), touch.x, touch.y));
   };
   return Gesture.Pan()
-    .enabled(stroke !== undefined)
     .minDistance(1)
     .onBegin((event) => {
       isStroking.set(event.numberOfPointers <= 1);
@@ -82,7 +81,6 @@ export function useMapGestures(
   const doubleTap = Gesture.Tap()
     .withTestId('map-double-tap')
     .runOnJS(true)
-    .enabled(isDoubleTapEnabled && !stroke)
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_DELAY_MS)
     .maxDistance(MAX_DOUBLE_TAP_DISTANCE)
@@ -90,17 +88,13 @@ export function useMapGestures(
   const singleTap = Gesture.Tap()
     .withTestId('map-tap')
     .runOnJS(true)
-    .enabled(!stroke)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart((event) => onTap(getPoint(event)));
   const longPress = Gesture.LongPress()
     .runOnJS(true)
-    .enabled(onLongPress !== undefined && !stroke)
     .onStart((event) => onLongPress?.(getPoint(event)));
 
-  return Gesture.Race(
-    Gesture.Simultaneous(cameraGesture, strokeGesture),
-    longPress,
-    Gesture.Exclusive(doubleTap, singleTap),
-  );
+  if (stroke) return Gesture.Simultaneous(cameraGesture, strokeGesture);
+  const taps = isDoubleTapEnabled ? Gesture.Exclusive(doubleTap, singleTap) : singleTap;
+  return Gesture.Race(cameraGesture, taps, ...(onLongPress ? [longPress] : []));
 }

@@ -5,7 +5,7 @@ export const viewer = {
   zoomLevel: 'Zoom level',
   scaleBar: 'Scale bar, {{distance}}',
   fit: 'Show the whole map',
-  hint: 'Tap a town for its details, or a name to change it.',
+  hint: 'Tap a town for details, or a name to edit it.',
   toolbar: {
     seaLevel: 'Sea Level',
     settlements: 'Settlements',

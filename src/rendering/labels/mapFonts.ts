@@ -32,6 +32,8 @@ export interface MapFonts {
 const MEASURING_SIZE = 100;
 /** Neither East Asian font has an italic, so their letters are slanted, as in Korean atlases. */
 const OBLIQUE_SKEW = -0.18;
+/** Two setters of a font declare a boolean, but their native bindings throw on anything but a number. */
+const NUMERIC_TRUE = 1 as unknown as boolean;
 const COMBINING_MARK = /[\u0300-\u036f\u3099\u309a]/;
 
 /** The fonts in which a character is looked for, in order. */
@@ -39,13 +41,13 @@ export function getFontNames(face: FontFace): FontName[] {
   return [face, 'hangul', 'japanese'];
 }
 
-function createFont(skia: SkiaApi, typeface: SkTypeface, isOblique: boolean): SkFont {
+function createFont(skia: SkiaApi, typeface: SkTypeface, syntheticFace: FontFace): SkFont {
   const font = skia.Font(typeface, MEASURING_SIZE);
   font.setHinting(FontHinting.None);
   font.setLinearMetrics(true);
-  // Declared as a boolean, but the native binding reads a number and throws on `true`.
-  font.setSubpixel(1 as unknown as boolean);
-  if (isOblique) font.setSkewX(OBLIQUE_SKEW);
+  font.setSubpixel(NUMERIC_TRUE);
+  if (syntheticFace === 'bold') font.setEmbolden(NUMERIC_TRUE);
+  if (syntheticFace === 'italic') font.setSkewX(OBLIQUE_SKEW);
   return font;
 }
 
@@ -71,7 +73,7 @@ export function createMapFonts(skia: SkiaApi, fontData: Record<FontName, SkData>
 
   const getGlyphLookup = memoize((face: FontFace) => {
     const fonts = getFontNames(face).map((name) =>
-      createFont(skia, typefaces[name], face === 'italic' && name !== face),
+      createFont(skia, typefaces[name], name === face ? 'regular' : face),
     );
     return memoize((character: string) => findGlyph(fonts, character));
   });
