@@ -4,10 +4,7 @@ import { useEffect, useMemo } from 'react';
 import type { GridSize } from '@model/geometry';
 import { disposeAfterDrawing } from '@utils/disposeAfterDrawing';
 
-/**
- * A Skia image of RGBA pixels, or of one alpha byte per pixel. Call it in a child of the `Canvas`,
- * so that a replaced image is disposed of only after the canvas has stopped drawing it.
- */
+/** A Skia image of RGBA pixels, or of one alpha byte per pixel. */
 export function useRasterImage({ width, height }: GridSize, bytes: Uint8Array): SkImage | null {
   const image = useMemo(() => {
     const colorType = bytes.length === width * height ? ColorType.Alpha_8 : ColorType.RGBA_8888;

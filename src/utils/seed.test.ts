@@ -8,7 +8,7 @@ test.each([
   ['leading zeros', '007', 7],
   ['thousands separators', '4,294,967,295', 4294967295],
 ])('parseSeed accepts %s', (_description, text, expectedSeed) => {
-  expect(parseSeed(text)).toEqual({ seed: expectedSeed });
+  expect(parseSeed(text)).toEqual({ value: expectedSeed });
 });
 
 test.each([

@@ -27,7 +27,7 @@ export function ParametersForm({ draft }: { draft: ParametersDraft }): ReactElem
   const [seedText, setSeedText] = useState(String(recipe.params.seed));
   const [params, setParams] = useState(recipe.params);
   const [nameLanguage, setNameLanguage] = useState(recipe.nameLanguage);
-  const { seed } = parseSeed(seedText);
+  const { value: seed } = parseSeed(seedText);
   const hasLatitudeWinds = recipe.mode === 'planet' || recipe.mode === 'planetRegion';
 
   function updateParams(changes: Partial<GenParams>): void {
