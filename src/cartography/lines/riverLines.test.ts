@@ -27,6 +27,11 @@ test('the widest reach ends at the mouth', () => {
   expect(widest.lines[0].at(-1)).toEqual([320, 40]);
 });
 
+test('a delta branch starts at its full width', () => {
+  const branch = { ...createRiver(900), pointDischarges: range(41).map(() => 900) };
+  expect(getRiverLines([branch], KM_PER_CELL, viewport)).toHaveLength(1);
+});
+
 test('a stream shows only in a close view', () => {
   const isShown = (scale) =>
     getRiverLines([createRiver(3)], KM_PER_CELL, { ...viewport, scale }).length > 0;

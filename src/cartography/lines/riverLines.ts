@@ -23,8 +23,10 @@ const MIN_WIDTH = 0.34;
 const WIDTH_RATIO = 1.155;
 const DISCHARGE_RATIO = 1.62;
 const WIDTH_CLASS_COUNT = 22;
-/** From its source, a river widens by at most this many classes per vertex. */
+/** From a spring, a river widens by at most this many classes per vertex. */
 const MAX_CLASSES_PER_VERTEX = 3;
+/** A river that starts with more is a delta branch or enters from beyond the map, at full width. */
+const MAX_SPRING_CATCHMENT_CELLS = 2000;
 
 const getRoughenedRiver = memoizeByIdentity((river: River): River => {
   const segments = river.points.map((point, index) =>
@@ -47,17 +49,19 @@ function projectReach(viewport: Viewport, points: Point[], first: number, last: 
 /** Splits `river` where its width class changes, and adds each reach to its class. */
 function addReaches(
   river: River,
-  minDischarge: number,
+  { minDischarge, maxSpringDischarge }: { minDischarge: number; maxSpringDischarge: number },
   viewport: Viewport,
   widthClasses: RiverLines[],
 ): void {
   const { points, pointDischarges } = river;
   const lastIndex = points.length - 1;
+  const hasSpring = pointDischarges[0] <= maxSpringDischarge;
+  const classesPerVertex = hasSpring ? MAX_CLASSES_PER_VERTEX : WIDTH_CLASS_COUNT;
   let classIndex = -1;
   let nextDischarge = minDischarge;
   let reachStart = 0;
   for (let index = 0; index <= lastIndex; index++) {
-    const maxClassIndex = Math.min((index + 1) * MAX_CLASSES_PER_VERTEX, WIDTH_CLASS_COUNT - 1);
+    const maxClassIndex = Math.min((index + 1) * classesPerVertex, WIDTH_CLASS_COUNT - 1);
     const reachClassIndex = classIndex;
     while (pointDischarges[index] >= nextDischarge && classIndex < maxClassIndex) {
       classIndex++;
@@ -80,6 +84,7 @@ export function getRiverLines(
 ): RiverLines[] {
   const minCatchmentKm2 = (MIN_CATCHMENT_AREA / density) * (kmPerCell / viewport.scale) ** 2;
   const minDischarge = TYPICAL_RUNOFF * minCatchmentKm2;
+  const maxSpringDischarge = TYPICAL_RUNOFF * MAX_SPRING_CATCHMENT_CELLS * kmPerCell ** 2;
   const cullBox = getCullBox(viewport);
   const widthClasses = Array.from({ length: WIDTH_CLASS_COUNT }, (_, classIndex): RiverLines => ({
     width: MIN_WIDTH * WIDTH_RATIO ** classIndex,
@@ -89,6 +94,8 @@ export function getRiverLines(
     .filter(({ pointDischarges }) => pointDischarges[pointDischarges.length - 1] >= minDischarge)
     .filter(({ points }) => doBoxesOverlap(getMemoizedBox(points), cullBox))
     .map((river) => (viewport.scale < MIN_ROUGHENED_SCALE ? river : getRoughenedRiver(river)))
-    .forEach((river) => addReaches(river, minDischarge, viewport, widthClasses));
+    .forEach((river) =>
+      addReaches(river, { minDischarge, maxSpringDischarge }, viewport, widthClasses),
+    );
   return widthClasses.filter(({ lines }) => lines.length > 0);
 }

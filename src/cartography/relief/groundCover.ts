@@ -44,6 +44,8 @@ const COVERS_BY_BIOME: Record<number, Cover | undefined> = {
   [BIOME.grassland]: defineCover(BROADLEAF, 0.24, 'grass', 0.13),
   [BIOME.steppe]: defineCover(['grass'], 0.22, 'grass', 0.1),
   [BIOME.tundra]: defineCover(['grass'], 0.15, 'grass', 0.06),
+  [BIOME.alpine]: defineCover([], 0, 'crag', 0.3),
+  [BIOME.ice]: defineCover([], 0, 'crag', 0.16),
   [BIOME.desert]: defineCover(['dune'], 0.38, 'dune', 0.07),
   [BIOME.marsh]: defineCover(['marsh', 'grass'], 1, 'marsh', 0),
 };

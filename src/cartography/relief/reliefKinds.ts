@@ -18,6 +18,7 @@ const COVER_SIZES = {
   coniferGrove: [2.4, 2.3],
   palm: [1.2, 1.4],
   palmGrove: [2.5, 2.2],
+  crag: [1.7, 0.75],
   marsh: [1.7, 0.75],
   dune: [2.4, 0.6],
   grass: [0.8, 0.42],

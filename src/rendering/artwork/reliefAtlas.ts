@@ -62,6 +62,7 @@ function getDrawFunction(kind: ReliefKind, zoomStep: number): DrawRelief {
     coniferGrove: createGrove('conifer', [drawConifer]),
     palm: drawPalm,
     palmGrove: createGrove('palm', [drawPalm, drawBroadleaf]),
+    crag: drawMountain,
     marsh: drawMarsh,
     dune: drawDune,
     grass: drawGrass,

@@ -9,6 +9,7 @@ uniform shader slope;
 uniform float reliefStrength;
 
 const float TAU = 6.2831853;
+const float PLAIN_ROUGHNESS = 0.06;
 const float WIDEST_GULLY_CELLS = 2.2;
 const int GULLY_OCTAVE_COUNT = 3;
 // An octave of gullies fades in between these widths, in screen points.
@@ -48,23 +49,27 @@ float2 addGullies(float2 position, float2 tilt) {
 
 // From -1 in full shadow, through 0 on level ground, to 1 facing the light.
 float getRelief(float2 position) {
-  float2 warped = position;
-  if (pixelsPerCell > 4.0) warped += 0.9 * readNoise(position * 3.5).xy;
-  float3 texel = slope.eval(warped - 0.5).rgb;
+  float closeness = smoothstep(2.0, 9.0, scale);
+  float2 roughness = float2(0.0);
+  if (closeness > 0.0) roughness = min(8.0 * closeness, 1.0) * readNoise(position * 3.5).xy;
+  float3 texel = slope.eval(position + 0.9 * roughness - 0.5).rgb;
   float2 tilt = decodeTilt(texel.rg);
   // Filtering shortens the tilt across a crest or valley floor. Restoring it keeps them sharp.
   float rounding = 0.01 + texel.b / pixelsPerCell;
   tilt *= (texel.b + rounding) / (length(tilt) + rounding);
-  if (pixelsPerCell > 4.0) tilt = addGullies(position, tilt);
+  if (closeness > 0.0) {
+    // One plain or one shadow can fill a close view, so it evens out their contrast.
+    tilt = mix(tilt, tilt * 0.5 / (texel.b + 0.26) + PLAIN_ROUGHNESS * roughness, closeness);
+    tilt = addGullies(position, tilt);
+  }
 
   // A distant view shows ranges as masses, and a close one their spurs.
   float massShare = 0.72 / (1.0 + 0.17 * pixelsPerCell) - 0.22;
   tilt = mix(tilt, readLandformTilt(position), massShare);
   float3 lights = tilt.x * LIGHTS_X + tilt.y * LIGHTS_Y;
   // Each light saturates by itself, so the others still model a face that one lights squarely.
-  float light = dot(lights / (abs(lights) * 0.62 + 0.3), LIGHT_WEIGHTS);
-  // A close view is lit more gently, because one shadow can fill it.
-  return reliefStrength * (0.7 + 1.2 / (4.0 + scale)) * (light - 0.16 * dot(tilt, tilt));
+  float light = dot(lights / (abs(lights) * 0.7 + 0.32), LIGHT_WEIGHTS);
+  return reliefStrength * (light - 0.16 * dot(tilt, tilt));
 }
 
 half4 applyRelief(float3 color, float3 shadowColor, float3 lightColor, float relief) {

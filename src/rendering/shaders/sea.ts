@@ -48,9 +48,9 @@ ${LANDFORM_SKSL}
 uniform shader coverShare;
 
 // The depths over which each colour blends into the next, in metres.
-const float4 BLEND_STARTS = float4(0.0, 130.0, 1200.0, OPEN_SEA_DEPTH);
-const float4 BLEND_ENDS = float4(BLEND_STARTS.yzw, 7000.0);
-const float FLOOR_RELIEF = 0.3;
+const float4 BLEND_STARTS = float4(0.0, 130.0, 1200.0, 4600.0);
+const float4 BLEND_ENDS = float4(130.0, 1200.0, 3000.0, 7000.0);
+const float FLOOR_RELIEF = 0.24;
 // Faint steps in the tint trace the floor's contours, which a smooth blend would only blur.
 const float STEPS_PER_COLOR = 3.0;
 const float STEP_STRENGTH = 0.6;
