@@ -8,13 +8,16 @@ import { pinchFingers } from '../../browser/gestures';
 import { chooseStyle, closeSheet, goToSettlement, waitForCamera } from '../../browser/viewer';
 import type { Scenario } from '../scenario';
 
-/** One pinch by this factor reaches the next zoom level. */
-const LEVEL_ZOOM_FACTOR = 3.6;
+const PINCH_FACTOR = 3;
 
 async function zoomToNextLevel(page: Page): Promise<void> {
   const { width = 0, height = 0 } = page.viewportSize() ?? {};
-  await pinchFingers(page, { x: width / 2, y: height / 2 }, LEVEL_ZOOM_FACTOR);
-  await waitForCamera(page);
+  const indicator = page.getByTestId('zoom-level');
+  const initialLevel = await indicator.innerText();
+  while ((await indicator.innerText()) === initialLevel) {
+    await pinchFingers(page, { x: width / 2, y: height / 2 }, PINCH_FACTOR);
+    await waitForCamera(page);
+  }
 }
 
 function createZoomScenario(nameLanguage: NameLanguage): Scenario {

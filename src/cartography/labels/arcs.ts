@@ -30,6 +30,10 @@ export function offsetArc({ x, y, angle, curvature }: Arc, offset: number): Arc 
   return { x: x - offset * Math.sin(angle), y: y + offset * Math.cos(angle), angle, curvature };
 }
 
+export function reverseArc({ x, y, angle, curvature }: Arc): Arc {
+  return { x, y, angle: angle + Math.PI, curvature: -curvature };
+}
+
 /** How far `point` lies to the side of a shallow arc, with the sign of `offsetArc`. */
 export function getOffsetFromArc({ x, y, angle, curvature }: Arc, point: Point): number {
   const along = (point[0] - x) * Math.cos(angle) + (point[1] - y) * Math.sin(angle);

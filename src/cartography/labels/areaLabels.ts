@@ -47,7 +47,7 @@ const TILT_ADVANTAGE = 1.3;
 /** Half the height of a capital letter, in ems. */
 const HALF_CAP_HEIGHT = 0.34;
 /** Without capitals, size has to set a unit's name apart from a town's. */
-const EAST_ASIAN_SIZE_FACTOR = 1.2;
+const EAST_ASIAN_SIZE_FACTOR = 1.12;
 /** A name without spaces is broken only when it has more characters than this. */
 const MAX_UNBROKEN_LENGTH = 16;
 
@@ -70,14 +70,12 @@ function listLineBreakings(name: string): string[][] {
   return [halves, halves.flatMap((half) => (isLong(half) ? halveText(half) : [half]))];
 }
 
-/** The tilted chord comes first only where the level one is cramped and it is clearly longer. */
-function orderChords(chords: Chord[], spaciousLength: number): Chord[] {
+/** Only a single line is tilted, and by choice only where the level chord is cramped. */
+function orderChords(chords: Chord[], lines: TextLine[], fontSize: number): Chord[] {
+  if (chords.length < 2 || lines.length > 1) return chords.slice(0, 1);
   const [level, tilted] = chords;
-  const isTiltBetter =
-    chords.length > 1 &&
-    level.length < spaciousLength &&
-    tilted.length > level.length * TILT_ADVANTAGE;
-  return isTiltBetter ? [tilted, level] : chords;
+  const isCramped = level.length * SPREAD_SHARE < lines[0].width * fontSize;
+  return isCramped && tilted.length > level.length * TILT_ADVANTAGE ? [tilted, level] : chords;
 }
 
 function fitOnChord(
@@ -133,10 +131,7 @@ export function fitAreaLabel(
     const font = { fontSize: (size * scriptFactor) / scale, maxTracking };
     for (const traceChords of chordTracers) {
       for (const lines of lineBreakings) {
-        for (const chord of orderChords(
-          traceChords(),
-          (lines[0].width * font.fontSize) / SPREAD_SHARE,
-        )) {
+        for (const chord of orderChords(traceChords(), lines, font.fontSize)) {
           const shape = fitOnChord(lines, chord, font, isAllowed);
           if (shape) return shape;
         }

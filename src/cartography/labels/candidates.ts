@@ -1,4 +1,4 @@
-import type { ZoomLevel } from '@model/viewSettings';
+import type { MapStyleName, ZoomLevel } from '@model/viewSettings';
 
 import type { Box, LabelClass, MeasureText, PlacedLabel, PlacedSymbol } from './types';
 
@@ -7,8 +7,7 @@ export interface LayoutContext {
   /** Screen points per cell. */
   scale: number;
   zoomLevel: ZoomLevel;
-  /** Whether settlements and mountains are drawn as pictures, as in Sepia. */
-  isPictorial: boolean;
+  styleName: MapStyleName;
   measureText: MeasureText;
 }
 
@@ -41,7 +40,7 @@ export interface MapFeature {
 /** In screen points. */
 export const MAX_REACH = { x: 135, y: 70 };
 
-export type PriorityClass = LabelClass | 'deposit';
+type PriorityClass = LabelClass | 'deposit';
 
 const CLASS_RANKS: Record<PriorityClass, number> = {
   country: 0,
@@ -49,11 +48,11 @@ const CLASS_RANKS: Record<PriorityClass, number> = {
   landmark: 2,
   sea: 3,
   city: 4,
-  deposit: 5,
-  province: 6,
-  range: 7,
-  lake: 8,
-  town: 9,
+  province: 5,
+  range: 6,
+  lake: 7,
+  town: 8,
+  deposit: 9,
   river: 10,
   village: 11,
   commandery: 12,

@@ -59,12 +59,7 @@ export function createLabelPlacer(
         bounds: { minX: 0, minY: 0, maxX: map.grid.width, maxY: map.grid.height },
         reservedBoxes: reservedRects.map(convertRectToBox),
       };
-      const context = {
-        scale,
-        zoomLevel,
-        measureText,
-        isPictorial: viewSettings.style === 'sepia',
-      };
+      const context = { scale, zoomLevel, measureText, styleName: viewSettings.style };
       current = { index, key, layOutArea: createPlacement(index, space, context) };
     }
     return current.layOutArea(convertRectToBox(getVisibleRect(viewport)));

@@ -23,7 +23,7 @@ const POOREST_DEPOSIT_RADIUS = 4.5;
 const RICHEST_DEPOSIT_RADIUS = 8;
 const ZOOM_SYMBOL_FACTORS = { overview: 0.72, regional: 1, detail: 1.1, village: 1.3 };
 /** A drawing of a castle needs more room than a dot. */
-const PICTORIAL_SYMBOL_FACTOR = 1.55;
+const SEPIA_SYMBOL_FACTOR = 1.55;
 /** At the far end of the regional level, towns would crowd the cities. In points per cell. */
 const MIN_TOWN_SCALE = 1.25;
 
@@ -55,15 +55,16 @@ function createSettlementCandidates(
   context: LayoutContext,
 ): Candidate[] {
   const { id, name, x, y } = settlement;
-  const { scale, zoomLevel } = context;
+  const { scale, zoomLevel, styleName } = context;
   const ref = { kind: 'settlement', id } as const;
   const labelClass = isCapital ? 'capital' : settlement.kind;
-  const styleFactor = context.isPictorial ? PICTORIAL_SYMBOL_FACTOR : 1;
+  const styleFactor = styleName === 'sepia' ? SEPIA_SYMBOL_FACTOR : 1;
   const radius = SYMBOL_RADII[labelClass] * ZOOM_SYMBOL_FACTORS[zoomLevel] * styleFactor;
   const priority = getPriority(labelClass, settlement.population);
+  const isEssential = isCapital || (styleName === 'geology' && settlement.depositIds.length > 0);
   // At the level that reveals it, a settlement shows only where its name fits too.
   // From the next level on, every label gives way to its symbol.
-  const isOptional = !isCapital && zoomLevel !== 'village' && settlement.minZoom === zoomLevel;
+  const isOptional = !isEssential && zoomLevel !== 'village' && settlement.minZoom === zoomLevel;
   if (isOptional && settlement.kind === 'town' && scale < MIN_TOWN_SCALE) return [];
 
   const symbol = createSymbol(map, ref, labelClass, settlement, {
@@ -127,15 +128,12 @@ export function createDepositFeature(map: WorldMap, deposit: Deposit): MapFeatur
     POOREST_DEPOSIT_RADIUS + richness * (RICHEST_DEPOSIT_RADIUS - POOREST_DEPOSIT_RADIUS);
   return {
     extent: createBox(x, y, 0),
-    createCandidates: ({ scale, zoomLevel }) => {
-      const priority = getPriority('deposit', richness);
-      return [
-        createSymbol(map, { kind: 'deposit', id }, kind, deposit, {
-          radius: radius * ZOOM_SYMBOL_FACTORS[zoomLevel],
-          scale,
-          priority: zoomLevel === 'overview' ? priority : raisePriority(priority),
-        }),
-      ];
-    },
+    createCandidates: ({ scale, zoomLevel }) => [
+      createSymbol(map, { kind: 'deposit', id }, kind, deposit, {
+        radius: radius * ZOOM_SYMBOL_FACTORS[zoomLevel],
+        scale,
+        priority: raisePriority(getPriority('deposit', richness)),
+      }),
+    ],
   };
 }

@@ -82,12 +82,13 @@ function listSettings(
 function fitAlongSpine(
   map: WorldMap,
   feature: NaturalFeature,
-  { scale, measureText, isPictorial }: LayoutContext,
+  { scale, measureText, styleName }: LayoutContext,
   isFree: IsFree,
 ): TextShape | undefined {
   const { minSize, maxSize } = SPINE_FONTS[feature.kind];
   const spine = measureLine(feature.spine);
-  const sideOffsets = isPictorial && feature.kind === 'range' ? FOOTHILL_OFFSETS : SIDE_OFFSETS;
+  const sideOffsets =
+    styleName === 'sepia' && feature.kind === 'range' ? FOOTHILL_OFFSETS : SIDE_OFFSETS;
   const isOnOwnSurface = ({ runs }: TextShape): boolean =>
     runs.every((run) => isFlooded(map, run) === (feature.kind === 'sea'));
 

@@ -10,6 +10,7 @@ export interface TextLine {
   advances: number[];
   /** Width without tracking, in ems. */
   width: number;
+  isEastAsian: boolean;
 }
 
 /**
@@ -26,7 +27,7 @@ export function hasEastAsianScript(text: string): boolean {
 export function createTextLine(text: string, face: FontFace, measureText: MeasureText): TextLine {
   const pieces = SEPARABLE_TEXT.test(text) ? text.split('') : [text];
   const advances = pieces.map((piece) => measureText(piece, face));
-  return { face, pieces, advances, width: sum(advances) };
+  return { face, pieces, advances, width: sum(advances), isEastAsian: hasEastAsianScript(text) };
 }
 
 /** Width in ems when `tracking` ems separate the pieces. */

@@ -4,6 +4,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
 import type { Rect } from '@model/geometry';
+import { disposeAfterDrawing } from '@utils/disposeAfterDrawing';
 
 /** An image that a Skia canvas shows, and the area in cells that it covers. */
 export interface FrameSlot {
@@ -25,8 +26,7 @@ export function useFrameSlot(): FrameSlot {
       const previousImage = image.get();
       image.set(nextImage);
       rect.set(nextRect);
-      // The canvas records the new image within one frame and presents it by the next.
-      requestAnimationFrame(() => requestAnimationFrame(() => previousImage?.dispose()));
+      if (previousImage) disposeAfterDrawing(previousImage);
     };
     return {
       image,

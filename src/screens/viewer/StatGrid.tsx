@@ -1,31 +1,61 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { ScalePressable } from '@components/ScalePressable';
 import { Text } from '@components/Text';
 import { createThemedStyles } from '@hooks/useTheme';
+import type { EntityRef } from '@model/worldMap';
 import { RADIUS, SPACING } from '@theme/tokens';
 
 export interface Stat {
   label: string;
   value: string;
+  /** Makes the value a link. */
+  entity?: EntityRef;
+}
+
+interface StatGridProps {
+  stats: Stat[];
+  onShowEntity?: (entity: EntityRef) => void;
 }
 
 /** Figures side by side. Long values and large text wrap onto further rows. */
-export function StatGrid({ stats }: { stats: Stat[] }): ReactElement {
+export function StatGrid({ stats, onShowEntity }: StatGridProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.grid}>
-      {stats.map(({ label, value }) => (
-        <View key={label} accessible aria-label={`${label}, ${value}`} style={styles.stat}>
-          <Text variant="row" isCentered>
-            {value}
-          </Text>
-          <Text variant="caption" color="textMuted" isCentered>
-            {label}
-          </Text>
-        </View>
-      ))}
+      {stats.map((stat) => {
+        const { label, value, entity } = stat;
+        const cellProps = { 'aria-label': `${label}, ${value}`, style: styles.stat };
+        return entity ? (
+          <ScalePressable
+            key={label}
+            testID={`${entity.kind}-link`}
+            onPress={() => onShowEntity?.(entity)}
+            {...cellProps}
+          >
+            <StatText {...stat} />
+          </ScalePressable>
+        ) : (
+          <View key={label} accessible {...cellProps}>
+            <StatText {...stat} />
+          </View>
+        );
+      })}
     </View>
+  );
+}
+
+function StatText({ label, value, entity }: Stat): ReactElement {
+  return (
+    <>
+      <Text variant="row" color={entity ? 'primary' : 'text'} isCentered>
+        {value}
+      </Text>
+      <Text variant="caption" color="textMuted" isCentered>
+        {label}
+      </Text>
+    </>
   );
 }
 
@@ -33,13 +63,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.md,
+    columnGap: SPACING.sm,
+    padding: SPACING.sm,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: RADIUS.button,
     backgroundColor: colors.background,
   },
-  stat: { flexGrow: 1, minWidth: '26%', maxWidth: '100%' },
+  stat: { flexGrow: 1, minWidth: '26%', maxWidth: '100%', paddingVertical: SPACING.xs },
 }));

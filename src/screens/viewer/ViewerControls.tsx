@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Hint } from '@components/Hint';
@@ -13,8 +13,11 @@ import { ViewerOverlay } from '@components/map/ViewerOverlay';
 import { ZoomIndicator } from '@components/map/ZoomIndicator';
 import type { MapGrid } from '@model/geometry';
 import type { MapProject } from '@model/project';
+import { useHintStore } from '@store/hintStore';
 
-export type SheetName = 'style' | 'search' | 'seaLevel' | 'settlements' | 'export' | 'info';
+import type { SheetName } from './useViewerState';
+
+const TAP_HINT_ID = 'mapViewer';
 
 const TOOLBAR_ACTIONS = [
   { action: 'seaLevel', icon: 'water-outline' },
@@ -29,6 +32,7 @@ interface ViewerControlsProps {
   grid: MapGrid;
   camera: Camera;
   onOpenSheet: (sheetName: SheetName) => void;
+  onOpenTravel: () => void;
 }
 
 /** Everything that floats over the Map Viewer's canvas. */
@@ -37,11 +41,16 @@ export function ViewerControls({
   grid,
   camera,
   onOpenSheet,
+  onOpenTravel,
 }: ViewerControlsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { style, isPlayerView } = project.viewSettings;
   const styleName = t(`terms.styles.${style}`);
+  // Read once, so that the second hint waits for a later visit.
+  const [hadSeenTapHint] = useState(() =>
+    useHintStore.getState().dismissedIds.includes(TAP_HINT_ID),
+  );
 
   const toolbarItems = TOOLBAR_ACTIONS.map(({ action, icon }) => ({
     icon,
@@ -83,6 +92,13 @@ export function ViewerControls({
             onPress={() => onOpenSheet('search')}
           />
           <IconButton
+            testID="open-travel"
+            variant="floating"
+            icon="walk-outline"
+            label={t('campaign.actions.travel')}
+            onPress={onOpenTravel}
+          />
+          <IconButton
             testID="fit-map"
             variant="floating"
             icon="scan-outline"
@@ -94,7 +110,8 @@ export function ViewerControls({
       footer={
         <>
           <ScaleBar camera={camera} grid={grid} />
-          <Hint id="mapViewer" message={t('viewer.hint')} />
+          <Hint id={TAP_HINT_ID} message={t('viewer.hint')} />
+          {hadSeenTapHint && <Hint id="addPlace" message={t('campaign.hint')} />}
           <Toolbar items={toolbarItems} />
         </>
       }

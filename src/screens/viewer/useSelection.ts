@@ -21,7 +21,7 @@ interface Target {
   hasCard: boolean;
 }
 
-interface Selection {
+export interface Selection {
   entity: EntityRef | undefined;
   isRenaming: boolean;
   handleTap: (tap: MapTap) => void;
@@ -65,11 +65,9 @@ export function useSelection(map: WorldMap, camera: Camera): Selection {
 
   return {
     entity,
-    isRenaming,
+    isRenaming: isRenaming && entity !== undefined,
     setSheetHeight,
     handleTap: ({ point, hit }) => {
-      // The rename sheet may hold typed text, so only its own controls close it.
-      if (entity && isRenaming) return;
       if (hit) playHaptic('selection');
       selectTarget(hit && { ref: hit.ref, tapPoint: point, hasCard: hit.part === 'symbol' });
     },

@@ -10,6 +10,9 @@ import { findEntity } from '@model/entities';
 import type { MapProject } from '@model/project';
 import { isFlooded } from '@model/water';
 import type { EntityRef, WorldMap } from '@model/worldMap';
+import { PlaceActions } from '@screens/campaign/PlaceActions';
+import { PlaceAnnotations } from '@screens/campaign/PlaceAnnotations';
+import type { CampaignTool } from '@screens/campaign/useCampaignTools';
 import { updateViewSettings } from '@store/mapStore';
 import { showErrorToast } from '@store/toastStore';
 
@@ -28,6 +31,7 @@ interface EntityCardProps {
   map: WorldMap;
   entity: EntityRef;
   onShowEntity: (entity: EntityRef) => void;
+  onOpenTool: (tool: CampaignTool) => void;
   onRename: () => void;
   onClose: () => void;
   onHeightChange: (height: number) => void;
@@ -39,6 +43,7 @@ export function EntityCard({
   map,
   entity,
   onShowEntity,
+  onOpenTool,
   onRename,
   onClose,
   onHeightChange,
@@ -74,10 +79,12 @@ export function EntityCard({
       {record && 'x' in record && isFlooded(map, record) && (
         <Notice icon="water" tone="warning" message={t('viewer.card.flooded')} />
       )}
-      <StatGrid stats={listEntityStats(map, entity, formatters)} />
+      <StatGrid stats={listEntityStats(map, entity, formatters)} onShowEntity={onShowEntity} />
+      <PlaceActions entity={entity} onOpenTool={onOpenTool} />
       {kind === 'settlement' && <SettlementLinks {...linkProps} />}
       {kind === 'country' && <CountryLinks {...linkProps} />}
       {kind === 'deposit' && <DepositLinks {...linkProps} />}
+      <PlaceAnnotations entity={entity} />
       {kind === 'deposit' && project.viewSettings.style !== 'geology' && (
         <Button
           variant="secondary"

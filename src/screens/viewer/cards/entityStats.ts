@@ -26,8 +26,16 @@ function listOwnerStats(map: WorldMap, { x, y }: { x: number; y: number }): Stat
   if (countyId === NO_COUNTY) return [];
   const { country, province } = getCountyOwners(map.politics, countyId);
   return [
-    { label: t('terms.entityKinds.country'), value: country.name },
-    { label: t('terms.entityKinds.province'), value: province.name },
+    {
+      label: t('terms.entityKinds.country'),
+      value: country.name,
+      entity: { kind: 'country', id: country.id },
+    },
+    {
+      label: t('terms.entityKinds.province'),
+      value: province.name,
+      entity: { kind: 'province', id: province.id },
+    },
   ];
 }
 

@@ -31,6 +31,7 @@ const OVERLAY_TILES: Record<OverlayName, { icon: IconName; tone: Tone }> = {
 interface MapStyleSheetProps {
   isOpen: boolean;
   onClose: () => void;
+  onHeightChange: (height: number) => void;
   project: MapProject;
   map: WorldMap;
   scene: Scene;
@@ -40,6 +41,7 @@ interface MapStyleSheetProps {
 export function MapStyleSheet({
   isOpen,
   onClose,
+  onHeightChange,
   project,
   map,
   scene,
@@ -55,6 +57,7 @@ export function MapStyleSheet({
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
+      onHeightChange={onHeightChange}
       title={t('viewer.style.title')}
       subtitle={t(`viewer.style.descriptions.${style}`)}
       hasBackdrop={false}

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+
+import type { Camera } from '@components/map/useCamera';
+import type { MapProject } from '@model/project';
+import type { WorldMap } from '@model/worldMap';
+import type { Scene } from '@rendering/scene';
+import { CampaignSheets } from '@screens/campaign/CampaignSheets';
+import { RenameSheet } from '@screens/editing/RenameSheet';
+import { SeaLevelSheet } from '@screens/editing/SeaLevelSheet';
+import { SettlementsSheet } from '@screens/editing/SettlementsSheet';
+
+import { EntityCard } from './cards/EntityCard';
+import { ExportSheet } from './export/ExportSheet';
+import { InfoSheet } from './info/InfoSheet';
+import { SearchSheet } from './search/SearchSheet';
+import { MapStyleSheet } from './style/MapStyleSheet';
+import { useSheetOffset } from './useSheetOffset';
+import type { SheetName, ViewerState } from './useViewerState';
+
+interface ViewerSheetsProps {
+  project: MapProject;
+  /** As shown, which in player view is without secrets and notes. */
+  map: WorldMap;
+  scene: Scene;
+  camera: Camera;
+  state: ViewerState;
+  previewSeaLevel: SharedValue<number | null>;
+}
+
+/** Every sheet of the Map Viewer. */
+export function ViewerSheets({
+  project,
+  map,
+  scene,
+  camera,
+  state,
+  previewSeaLevel,
+}: ViewerSheetsProps): ReactElement {
+  const { selection, campaign, showEntity } = state;
+  const { entity, isRenaming } = selection;
+  const offsetView = useSheetOffset(camera);
+
+  function getSheetProps(sheetName: SheetName): { isOpen: boolean; onClose: () => void } {
+    return { isOpen: state.sheetName === sheetName, onClose: state.closeSheet };
+  }
+
+  return (
+    <>
+      {entity && !isRenaming && !campaign.tool && (
+        <EntityCard
+          project={project}
+          map={map}
+          entity={entity}
+          onShowEntity={showEntity}
+          onOpenTool={state.openTool}
+          onRename={selection.startRenaming}
+          onClose={selection.clear}
+          onHeightChange={selection.setSheetHeight}
+        />
+      )}
+      <RenameSheet
+        entity={isRenaming ? entity : undefined}
+        onClose={selection.stopRenaming}
+        onHeightChange={selection.setSheetHeight}
+      />
+      <CampaignSheets map={map} camera={camera} campaign={campaign} onShowEntity={showEntity} />
+      <MapStyleSheet
+        {...getSheetProps('style')}
+        project={project}
+        map={map}
+        scene={scene}
+        onHeightChange={offsetView}
+      />
+      <SearchSheet {...getSheetProps('search')} map={map} onShowEntity={showEntity} />
+      <SeaLevelSheet
+        {...getSheetProps('seaLevel')}
+        previewSeaLevel={previewSeaLevel}
+        onHeightChange={offsetView}
+      />
+      <SettlementsSheet {...getSheetProps('settlements')} />
+      <ExportSheet {...getSheetProps('export')} scene={scene} />
+      <InfoSheet
+        {...getSheetProps('info')}
+        onSelectCountry={(id) => showEntity({ kind: 'country', id })}
+      />
+    </>
+  );
+}
