@@ -2,7 +2,7 @@ import { maxBy, minBy, range } from 'es-toolkit';
 
 import { rankByScore } from '@generation/ranking';
 import { UNNAMED } from '@generation/settlement/draftSettlement';
-import { COMPASS_STEPS, createDistanceMetric } from '@generation/settlement/positions';
+import { COMPASS_STEPS, createDistanceMetric, isSubmerged } from '@generation/settlement/positions';
 import { getCellIndex, isWrapped, type Point } from '@model/geometry';
 import { isPlanetId } from '@model/ids';
 import { getUnitCountyIds } from '@model/ownership';
@@ -47,19 +47,13 @@ export function findCultureId(map: WorldMap, [x, y]: Point): number {
 }
 
 /** The share of directions in which land lies near the middle of a sea. */
-function measureEnclosure(
-  { grid, seaLevel, terrain }: WorldMap,
-  { spine, breadth }: NaturalFeature,
-): number {
+function measureEnclosure(map: WorldMap, { spine, breadth }: NaturalFeature): number {
   const [x, y] = spine[spine.length >> 1];
   const distances = range(1, SHORE_SAMPLE_COUNT + 1).map(
     (sample) => (sample / SHORE_SAMPLE_COUNT) * MAX_SHORE_BREADTHS * breadth,
   );
   const shoreSteps = COMPASS_STEPS.filter((step) =>
-    distances.some((distance) => {
-      const cellIndex = getCellIndex(grid, x + step.x * distance, y + step.y * distance);
-      return terrain.layers.elevation[cellIndex] > seaLevel;
-    }),
+    distances.some((distance) => isSubmerged(map, x + step.x * distance, y + step.y * distance)),
   );
   return shoreSteps.length / COMPASS_STEPS.length;
 }

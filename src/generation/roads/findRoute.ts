@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit';
 import FlatQueue from 'flatqueue';
 
 import { getCellAspects } from '@generation/settlement/positions';
-import type { Point } from '@model/geometry';
+import { getCellIndex, type Point } from '@model/geometry';
 
 import {
   computeEdgeCost,
@@ -20,6 +20,8 @@ export type RouteFinder = (from: Point, to: Point, maxDetour: number) => Point[]
 
 /** An existing road costs this share of a new one, so routes gather into trunks. */
 const ROAD_COST_SHARE = 0.5;
+/** High ground is rugged. An estimate that ignored this would make the search cover all of it. */
+const ESTIMATED_COST_PER_METER = 0.0015;
 /** Straightening a bend may raise its cost by this factor at most. */
 const MAX_STRAIGHTENING_COST = 1.25;
 const STRAIGHTENING_SHARE = 0.5;
@@ -87,7 +89,8 @@ function shapeRoute(
 /** Makes an A* search on `lattice`. A higher `estimatedCostPerCell` makes it narrower and greedier. */
 export function createRouteFinder(lattice: RoadLattice, estimatedCostPerCell: number): RouteFinder {
   const { xs, ys, offsets, edgeCosts, roadMasks } = lattice;
-  const cellAspects = getCellAspects(lattice.geography.grid);
+  const { grid, seaLevel, terrain } = lattice.geography;
+  const cellAspects = getCellAspects(grid);
   const costs = new Float64Array(xs.length);
   const parents = new Int32Array(xs.length);
   // Each search has its own two marks, so the arrays are never cleared.
@@ -104,6 +107,9 @@ export function createRouteFinder(lattice: RoadLattice, estimatedCostPerCell: nu
       return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
     };
     const maxLength = maxDetour * (getDistance(start, goal) + lattice.strideCells);
+    const middleCell = getCellIndex(grid, (xs[start] + xs[goal]) / 2, (ys[start] + ys[goal]) / 2);
+    const altitude = Math.max(0, terrain.layers.elevation[middleCell] - seaLevel);
+    const costPerCell = estimatedCostPerCell + altitude * ESTIMATED_COST_PER_METER;
     const queue = new FlatQueue<number>();
     costs[start] = 0;
     for (let node: number | undefined = start; node !== undefined; node = queue.pop()) {
@@ -123,7 +129,7 @@ export function createRouteFinder(lattice: RoadLattice, estimatedCostPerCell: nu
         marks[neighbor] = openMark;
         costs[neighbor] = cost;
         parents[neighbor] = node;
-        queue.push(neighbor, cost + estimatedCostPerCell * getDistance(neighbor, goal));
+        queue.push(neighbor, cost + costPerCell * getDistance(neighbor, goal));
       }
     }
     return false;

@@ -1,7 +1,7 @@
 import { groupBy, minBy } from 'es-toolkit';
 
 import { rankByScore } from '@generation/ranking';
-import { createDistanceMetric } from '@generation/settlement/positions';
+import { createDistanceMetric, isSubmerged } from '@generation/settlement/positions';
 import { findNeighborPairs, type NeighborPair } from '@generation/settlement/triangulate';
 import type { Road, Settlement } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
@@ -18,15 +18,10 @@ const ACCEPTED_DETOURS = { major: 1.7, minor: 1.6, ore: 1.35 };
 const SEA_SAMPLE_SHARES = [0.2, 0.35, 0.5, 0.65, 0.8];
 const MAX_SEA_SAMPLE_COUNT = 3;
 
-function isAcrossSea(
-  { grid, seaLevel, terrain }: WorldMap,
-  { from, to }: NeighborPair<Settlement>,
-): boolean {
-  const seaSamples = SEA_SAMPLE_SHARES.filter((share) => {
-    const column = Math.floor(from.x + share * (to.x - from.x));
-    const row = Math.floor(from.y + share * (to.y - from.y));
-    return terrain.layers.elevation[row * grid.width + column] <= seaLevel;
-  });
+function isAcrossSea(map: WorldMap, { from, to }: NeighborPair<Settlement>): boolean {
+  const seaSamples = SEA_SAMPLE_SHARES.filter((share) =>
+    isSubmerged(map, from.x + share * (to.x - from.x), from.y + share * (to.y - from.y)),
+  );
   return seaSamples.length > MAX_SEA_SAMPLE_COUNT;
 }
 
@@ -67,8 +62,9 @@ function joinNetworks(
     throwIfCancelled();
     const smallest = minBy(networks, (network) => network.length) ?? [];
     const others = networks.filter((network) => network !== smallest);
-    const nearest = searchByLand(map, smallest, others.flat())?.target;
-    const isJoined = nearest !== undefined && builder.joinNearest(nearest, smallest);
+    const search = { sources: smallest, targets: others.flat(), maxStepCount: Infinity };
+    const nearest = searchByLand(map, search)?.target;
+    const isJoined = nearest !== undefined && builder.joinNearest(nearest, smallest, Infinity);
     networks = others.map((network) =>
       isJoined && network.includes(nearest) ? network.concat(smallest) : network,
     );

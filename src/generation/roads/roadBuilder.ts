@@ -15,8 +15,8 @@ export interface RoadBuilder {
   getNetworkId: (settlement: Settlement) => number;
   /** Adds a road, unless it would make a long detour or only repeat existing ones. */
   addRoad: (from: Settlement, to: Settlement, rank: Road['rank']) => void;
-  /** Adds a road to the nearest of `targets` on the same landmass. Returns whether there is one. */
-  joinNearest: (from: Settlement, targets: Settlement[]) => boolean;
+  /** Adds a road to the nearest of `targets` by land. Returns whether one is within `maxStepCount`. */
+  joinNearest: (from: Settlement, targets: Settlement[], maxStepCount: number) => boolean;
 }
 
 const LATTICE_STRIDE_CELLS = 7;
@@ -103,8 +103,8 @@ export function createRoadBuilder(
     }
   };
 
-  const joinNearest: RoadBuilder['joinNearest'] = (from, targets) => {
-    const nearest = searchByLand(geography, [from], targets);
+  const joinNearest: RoadBuilder['joinNearest'] = (from, targets, maxStepCount) => {
+    const nearest = searchByLand(geography, { sources: [from], targets, maxStepCount });
     if (!nearest) return false;
     const [start, end] = [from, nearest.target].map(getPoint);
     const pathDetour = nearest.stepCount / createDistanceMetric(grid)(from, nearest.target);

@@ -13,6 +13,8 @@ const MAX_ROAD_COUNTS = { city: 4, town: 3, village: 1 };
 /** A moved settlement keeps a road whose straight distance grows by at most this factor. */
 const MAX_STRETCH = 1.6;
 const MAX_NEIGHBOR_DISTANCE_CELLS = 70;
+/** Keeps an edit from searching a whole continent for a town that the sea has cut off. */
+const MAX_SEARCH_STEP_COUNT = 300;
 
 /** A removed road, seen from the settlement that was changed. */
 interface FormerLink {
@@ -29,10 +31,12 @@ function chooseNeighbors(
 ): Settlement[] {
   const getDistance = createDistanceMetric(map.grid);
   const neighbors: Settlement[] = [];
-  let options = others.map((other) => ({ other, distance: getDistance(settlement, other) }));
+  let options = others
+    .filter((other) => getDistance(settlement, other) <= MAX_NEIGHBOR_DISTANCE_CELLS)
+    .map((other) => ({ other, distance: getDistance(settlement, other) }));
   while (neighbors.length < MAX_ROAD_COUNTS[settlement.kind]) {
     const nearest = minBy(options, (option) => option.distance);
-    if (!nearest || nearest.distance > MAX_NEIGHBOR_DISTANCE_CELLS) break;
+    if (!nearest) break;
     neighbors.push(nearest.other);
     options = options.filter(({ other, distance }) => distance < getDistance(nearest.other, other));
   }
@@ -68,7 +72,8 @@ function connectSettlement(
     const rank = settlement.kind === 'city' && neighbor.kind === 'city' ? 'major' : 'minor';
     if (!linkedIds.includes(neighbor.id)) builder.addRoad(settlement, neighbor, rank);
   });
-  if (builder.roads.length === roadCount) builder.joinNearest(settlement, stops);
+  if (builder.roads.length === roadCount)
+    builder.joinNearest(settlement, stops, MAX_SEARCH_STEP_COUNT);
 }
 
 /** A road between generated settlements must also be dry at the level that they were placed for. */
@@ -88,7 +93,7 @@ function reconnectNeighbors(map: WorldMap, links: FormerLink[], roads: Road[]): 
     const detached = neighbors.filter(
       (other) => builder.getNetworkId(other) !== builder.getNetworkId(neighbor),
     );
-    if (detached.length > 0) builder.joinNearest(neighbor, detached);
+    if (detached.length > 0) builder.joinNearest(neighbor, detached, MAX_SEARCH_STEP_COUNT);
   });
   return builder.roads;
 }

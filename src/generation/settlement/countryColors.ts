@@ -41,25 +41,47 @@ const CONFUSABLE_PAIRS: [ColorName, ColorName][] = [
   ['teal', 'mauve'],
   ['violet', 'mauve'],
 ];
-const CONFUSABLE_KEYS = new Set(
-  CONFUSABLE_PAIRS.map(([first, second]) => PALETTE[first] + PALETTE[second]),
-);
+
+/** Every reader can tell these apart, but side by side they make a map look monotonous. */
+const SIMILAR_HUES: ColorName[][] = [
+  ['butter', 'ochre'],
+  ['rose', 'coral', 'mauve'],
+  ['apricot', 'coral'],
+  ['rose', 'lilac', 'violet', 'mauve'],
+  ['lime', 'mint', 'teal', 'sage'],
+];
 
 /** Penalties, where each earlier use of a colour anywhere on the map counts 1. */
+const SIMILAR_HUE_PENALTY = 0.7;
 const CONFUSABLE_PENALTY = 100;
 const SAME_COLOR_PENALTY = 10_000;
 const MAX_COLORING_ATTEMPTS = 20;
+
+function getClashPenalty(first: ColorName, second: ColorName): number {
+  const hasBoth = (group: ColorName[]): boolean => group.includes(first) && group.includes(second);
+  if (first === second) return SAME_COLOR_PENALTY;
+  if (CONFUSABLE_PAIRS.some(hasBoth)) return CONFUSABLE_PENALTY;
+  return SIMILAR_HUES.some(hasBoth) ? SIMILAR_HUE_PENALTY : 0;
+}
+
+const COLOR_NAMES = Object.keys(PALETTE) as ColorName[];
+/** By colour, the penalty for each colour beside it. */
+const CLASH_PENALTIES = new Map(
+  COLOR_NAMES.map((first) => [
+    PALETTE[first],
+    new Map(COLOR_NAMES.map((second) => [PALETTE[second], getClashPenalty(first, second)])),
+  ]),
+);
 
 function getPenalty(
   color: string,
   neighborColors: readonly string[],
   usedColors: readonly string[],
 ): number {
-  const clashPenalty = sumBy(neighborColors, (other) => {
-    if (other === color) return SAME_COLOR_PENALTY;
-    const isConfusable = CONFUSABLE_KEYS.has(color + other) || CONFUSABLE_KEYS.has(other + color);
-    return isConfusable ? CONFUSABLE_PENALTY : 0;
-  });
+  const clashPenalty = sumBy(
+    neighborColors,
+    (other) => CLASH_PENALTIES.get(color)?.get(other) ?? 0,
+  );
   return clashPenalty + usedColors.filter((used) => used === color).length;
 }
 

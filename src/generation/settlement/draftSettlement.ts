@@ -13,13 +13,11 @@ export const UNNAMED = '';
 const ORE_POPULATION_GAIN = 0.5;
 const MAX_COUNTED_RICHNESS = 1.5;
 /** Linked deposits of this total richness make a mining town even at a distance. */
-const MINING_RICHNESS = 0.5;
-/** Values of `Site.riverSize` from which a river brings trade. */
-const TRADE_RIVER_SIZES: Record<SettlementKind, number> = {
-  city: 0.6,
-  town: 0.8,
-  village: Infinity,
-};
+const MINING_RICHNESS = 0.7;
+/** The `Site.riverSize` from which a river brings trade. */
+const TRADE_RIVER_SIZE = 0.7;
+/** Land this fertile supports more people than its river's trade does. */
+const GRANARY_FERTILITY = 0.8;
 
 interface SettlementOrder {
   id: number;
@@ -30,9 +28,9 @@ interface SettlementOrder {
 
 function chooseEconomy(site: Site, kind: SettlementKind, richness: number): Economy {
   if (site.kind === 'mine' || (kind === 'town' && richness >= MINING_RICHNESS)) return 'mining';
-  if (site.riverSize >= TRADE_RIVER_SIZES[kind]) return 'trade';
-  if (site.hasShore) return kind === 'city' ? 'trade' : 'fishing';
-  return 'farming';
+  const hasRiverTrade = kind !== 'village' && site.riverSize >= TRADE_RIVER_SIZE;
+  if (site.hasShore) return hasRiverTrade ? 'trade' : 'fishing';
+  return hasRiverTrade && site.fertility < GRANARY_FERTILITY ? 'trade' : 'farming';
 }
 
 /** An unnamed settlement whose deposits, economy and population follow from its site. */

@@ -1,7 +1,13 @@
-import { getCellWidthKm, isWrapped, type GridSize, type MapGrid } from '@model/geometry';
+import {
+  getCellIndex,
+  getCellWidthKm,
+  isWrapped,
+  type GridSize,
+  type MapGrid,
+} from '@model/geometry';
 import { memoizeByIdentity } from '@model/memoize';
 
-import type { Position } from './types';
+import type { Geography, Position } from './types';
 
 /** Unit vectors in eight directions. */
 export const COMPASS_STEPS = [-1, 1].flatMap((sign) => [
@@ -21,6 +27,10 @@ export function getCellKey(x: number, y: number): number {
 
 export function getCellCenter({ width }: GridSize, cellIndex: number): Position {
   return { x: (cellIndex % width) + 0.5, y: Math.floor(cellIndex / width) + 0.5 };
+}
+
+export function isSubmerged({ grid, seaLevel, terrain }: Geography, x: number, y: number): boolean {
+  return terrain.layers.elevation[getCellIndex(grid, x, y)] <= seaLevel;
 }
 
 /** By row, the width of a cell over its height: 1 on a flat map, and less toward a pole. */

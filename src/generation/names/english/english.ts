@@ -1,6 +1,8 @@
 import { splitWordList, type Language } from '../lexicon';
 
 const VOWELS = 'aeiou';
+/** How many times more likely "Sea of" a land is than any one of the fixed names. */
+const NAMED_SEA_WEIGHT = 20;
 
 /** Refused anywhere in a name, across the spaces in it too. */
 const OFFENSIVE_PARTS = `anal anus arse bitch bollock boob chink clit cock coon crap cum cunt dago
@@ -56,12 +58,16 @@ export const ENGLISH: Language = {
     mountains: '*_Mountains *_Mountains *_Mountains *_Range *_Range *_Peaks *_Heights *_Crags',
     hills: '*_Hills *_Hills *_Downs *_Highlands *_Uplands *_Ridge',
     gulf: 'Gulf_of_* Gulf_of_* Bay_of_*',
-    sea: `Sea_of_* Sea_of_* Sea_of_* Sea_of_* Sea_of_* Sea_of_* Sea_of_* Sea_of_* Sea_of_* Sea_of_*
-      Sea_of_* Sea_of_* Sea_of_Glass Sea_of_Mists Sea_of_Lanterns Sea_of_Gales Sea_of_Pearls
-      Sea_of_Sighs Pale_Sea Jade_Sea Amber_Sea Whispering_Sea Restless_Sea Silent_Sea Opal_Sea`,
-    ocean: `Great_Sea_of_* Great_Sea_of_* Great_Sea_of_* Great_Sea_of_* Boundless_Ocean Twilight_Ocean
-      Sapphire_Ocean Ocean_of_Dawn Ocean_of_Tempests Starlit_Ocean Outer_Ocean Fathomless_Deep
-      Cerulean_Ocean Sundered_Ocean Leviathan_Deep`,
+    sea: `${'Sea_of_* '.repeat(NAMED_SEA_WEIGHT)} Sea_of_Glass Sea_of_Mists Sea_of_Lanterns
+      Sea_of_Gales Sea_of_Pearls Sea_of_Sighs Sea_of_Sails Sea_of_Echoes Sea_of_Crowns Sea_of_Stars
+      Sea_of_Serpents Sea_of_Bells Sea_of_Cinders Sea_of_Omens Pale_Sea Jade_Sea Amber_Sea Opal_Sea
+      Whispering_Sea Restless_Sea Silent_Sea Silver_Sea Sable_Sea Shrouded_Sea Gleaming_Sea
+      Wandering_Sea Sleeping_Sea Bitter_Sea Halcyon_Sea Petrel_Sea Corsair_Sea Indigo_Sea`,
+    ocean: `Great_Sea_of_* Great_Sea_of_* Boundless_Ocean Twilight_Ocean Sapphire_Ocean Starlit_Ocean
+      Outer_Ocean Cerulean_Ocean Sundered_Ocean Shoreless_Ocean Elder_Ocean Meridian_Ocean
+      Windward_Ocean Obsidian_Ocean Veiled_Ocean Roaring_Ocean Encircling_Ocean Trackless_Ocean
+      Argent_Ocean Ocean_of_Tempests Ocean_of_Moons Ocean_of_Kings Ocean_of_Exiles Fathomless_Deep
+      Leviathan_Deep Mourning_Deep`,
     continent: '*',
     region: 'Marches_of_* Lands_of_* Reaches_of_*',
     planet: '*',

@@ -27,7 +27,7 @@ export const CELTIC: Lexicon = {
 };
 
 export const FRANKISH: Lexicon = {
-  stems: `Aigre Ambre Argen Aube Aure Beau Belle Blanche Bran Brie Cassel Cerise Chal Chante Char
+  stems: `Aigre Ambre Argen Aube Aure Beau Belle Blanche Bran Bress Cassel Cerise Chal Chante Char
     Chaum Clair Cor Corbe Cour Dore Estel Fauve Ferre Fleur Fon Gar Gran Haute Ivre Lan
     Laure Lion Lis Lor Lune Mar Merle Mire Mor Noir Or Perle Pierre Ravel Roche Rose Rouge
     Sable Sauve Sene Sere Sol Tarn Tour Val Vau Verde Vian Vire`,

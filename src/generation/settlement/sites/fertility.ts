@@ -41,14 +41,12 @@ export interface LandGauge {
 export function createLandGauge({ grid, seaLevel, terrain }: Geography): LandGauge {
   const { elevation, biome, rainfall } = terrain.layers;
   const rowOffset = RELIEF_REACH_CELLS * grid.width;
-  // The sea floor does not count, and neither does an index outside the layer.
-  const getRise = (first: number, second: number): number =>
-    elevation[first] > seaLevel && elevation[second] > seaLevel
-      ? elevation[first] - elevation[second]
-      : 0;
   const getRelief = (cell: number): number => {
-    const eastRise = getRise(cell + RELIEF_REACH_CELLS, cell - RELIEF_REACH_CELLS);
-    const southRise = getRise(cell + rowOffset, cell - rowOffset);
+    // A neighbour above or below the grid has no elevation, and counts as level.
+    const getHeight = (offset: number): number =>
+      Math.max(elevation[cell + offset] ?? elevation[cell], seaLevel);
+    const eastRise = getHeight(RELIEF_REACH_CELLS) - getHeight(-RELIEF_REACH_CELLS);
+    const southRise = getHeight(rowOffset) - getHeight(-rowOffset);
     return Math.sqrt(eastRise * eastRise + southRise * southRise);
   };
   const getFertility = (cell: number): number => {

@@ -5,11 +5,11 @@ import { getCellIndex } from '@model/geometry';
 import type { River } from '@model/terrain';
 import { SEA_SIDE } from '@model/topology';
 
-import { COMPASS_STEPS } from '../positions';
+import { COMPASS_STEPS, isSubmerged } from '../positions';
 import { getRiverDischarges } from '../riverSizes';
 import type { Geography, Position } from '../types';
 import { createPlotFinder } from './plots';
-import { createSiteSurveyor, type Site } from './surveySite';
+import { createSiteSurveyor, isInReach, type Site } from './surveySite';
 
 export interface Candidate {
   site: Site;
@@ -27,11 +27,13 @@ const RIVER_POINT_INTERVAL = 12;
 const SHORE_POINT_INTERVAL = 8;
 const HARBOR_RADIUS_CELLS = 7;
 /** A cape or islet feeds fewer people than a site with this share of land around it. */
-const FULL_HINTERLAND_SHARE = 0.75;
+const FULL_HINTERLAND_SHARE = 0.6;
 const HINTERLAND_RADIUS_CELLS = 20;
 /** Stands for the land inside that radius. */
-const ISLET_LAND_SHARE = 0.12;
-const MINE_TOWN_OFFSET_CELLS = 2.5;
+const ISLET_LAND_SHARE = 0.04;
+const MINE_TOWN_OFFSET_CELLS = 7.5;
+/** Any nearer, the symbols of a town and its deposit would hide each other. */
+const DEPOSIT_CLEARANCE_CELLS = 6;
 
 /** Weights of the suitability. A great river waters even barren land. */
 const IRRIGATION_WEIGHT = 0.5;
@@ -74,14 +76,13 @@ function proposeInlandSites(
 
 /** The last dry point of a river is its mouth or its confluence. */
 function proposeRiverSites(geography: Geography, river: River, propose: ProposeSite): void {
-  const { grid, seaLevel, terrain } = geography;
   const { points, pointDischarges } = river;
-  const isInSea = (index: number): boolean =>
-    terrain.layers.elevation[getCellIndex(grid, points[index][0], points[index][1])] <= seaLevel;
   let endIndex = points.length - 1;
-  while (endIndex >= 0 && isInSea(endIndex)) endIndex--;
+  while (endIndex >= 0 && isSubmerged(geography, points[endIndex][0], points[endIndex][1])) {
+    endIndex--;
+  }
   const endDischarge = pointDischarges[endIndex];
-  const endTraffic = endDischarge / (endDischarge + getRiverDischarges(grid).navigable);
+  const endTraffic = endDischarge / (endDischarge + getRiverDischarges(geography.grid).navigable);
   for (let index = endIndex; index >= 0; index -= RIVER_POINT_INTERVAL) {
     propose(points[index][0], points[index][1], index === endIndex ? endTraffic : 0);
   }
@@ -150,6 +151,7 @@ export function findCandidates(geography: Geography, random: Random): Candidate[
     const plot = findPlot(x, y);
     if (!plot) return;
     const site = surveySite(plot);
+    if (site.deposits.some((deposit) => isInReach(plot, deposit, DEPOSIT_CLEARANCE_CELLS))) return;
     const jitter = random.nextInRange(1 - SUITABILITY_JITTER, 1 + SUITABILITY_JITTER);
     const landShare = getLandShare(geography, plot, HINTERLAND_RADIUS_CELLS);
     const hinterland = Math.min(1, (landShare + ISLET_LAND_SHARE) / FULL_HINTERLAND_SHARE);

@@ -1,7 +1,7 @@
 import { memoizeByIdentity } from '@model/memoize';
 import { BIOME, type Deposit } from '@model/terrain';
 
-import { getCellKey } from '../positions';
+import { getCellKey, isSubmerged } from '../positions';
 import { getRiverDischarges } from '../riverSizes';
 import type { Geography, Position } from '../types';
 import { createLandGauge } from './fertility';
@@ -26,17 +26,17 @@ export interface Site extends Position {
   hasRiver: boolean;
   /** From 0 for no stream to 1 for a great river. */
   riverSize: number;
-  /** Those within `MINING_REACH_CELLS`. */
+  /** Those above the sea within `MINING_REACH_CELLS`. */
   deposits: Deposit[];
 }
 
 export type SiteSurveyor = (position: Position) => Site;
 
 /** A city or town works the deposits within this distance. */
-const MINING_REACH_CELLS = 12;
+const MINING_REACH_CELLS = 18;
 const DEPOSIT_BUCKET_CELLS = 2 * MINING_REACH_CELLS;
 /** A settlement this near a deposit exists because of it. */
-const MINE_SITE_REACH_CELLS = 4.5;
+const MINE_SITE_REACH_CELLS = 9;
 const HILL_RELIEF_METERS = 110;
 const FOREST_BIOMES: number[] = [
   BIOME.taiga,
@@ -62,7 +62,7 @@ const indexDeposits = memoizeByIdentity((deposits: Deposit[]): Map<number, Depos
   return buckets;
 });
 
-function isInReach(position: Position, deposit: Deposit, reachCells: number): boolean {
+export function isInReach(position: Position, deposit: Deposit, reachCells: number): boolean {
   const deltaX = deposit.x - position.x;
   const deltaY = deposit.y - position.y;
   return deltaX * deltaX + deltaY * deltaY <= reachCells * reachCells;
@@ -112,8 +112,10 @@ export function createSiteSurveyor(geography: Geography): SiteSurveyor {
     const { x, y } = position;
     const cellIndex = Math.floor(y) * grid.width + Math.floor(x);
     const water = findWater(geography, cellIndex);
-    const deposits = (depositIndex.get(getBucketKey(x, y)) ?? []).filter((deposit) =>
-      isInReach(position, deposit, MINING_REACH_CELLS),
+    const deposits = (depositIndex.get(getBucketKey(x, y)) ?? []).filter(
+      (deposit) =>
+        isInReach(position, deposit, MINING_REACH_CELLS) &&
+        !isSubmerged(geography, deposit.x, deposit.y),
     );
     const isMine = deposits.some((deposit) => isAtMine(position, deposit));
     return {
