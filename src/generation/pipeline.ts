@@ -87,7 +87,7 @@ function createMode(request: GenerationRequest): GenerationMode {
     return createMaskMode(request.mode, request.mask, request.params);
   }
   if (request.mode === 'planet') return createPlanetMode();
-  if (request.mode === 'planetRegion') return createRegionMode(request.planet, request.regionRect);
+  if (request.mode === 'planetRegion') return createRegionMode(request.excerpt);
   return createRandomMode(request.params);
 }
 

@@ -8,17 +8,17 @@ import type { ClimateBand } from '../types';
 /** Rainfall from saturated air over level ground. */
 const LEVEL_RAIN_MM = 1350;
 /** Extra rainfall from saturated air for each metre that it rises per kilometre. */
-const OROGRAPHIC_RAIN_MM = 200;
+const OROGRAPHIC_RAIN_MM = 230;
 /** Air loses about two thirds of its moisture in rising by this height. */
 const MOISTURE_SCALE_HEIGHT_M = 3300;
 /** Distances, at `landformScale` 1, over which the air changes by about two thirds. */
 const SEA_RECHARGE_KM = 260;
 const LAND_DRYING_KM = 700;
-const DESCENT_KM = 150;
+const DESCENT_KM = 125;
 /** The humidity that evaporation from the land sustains far from the sea. */
 const INTERIOR_HUMIDITY = 0.55;
 /** Air that has this far to sink gives half the rain. */
-const HALF_RAIN_DESCENT_M = 480;
+const HALF_RAIN_DESCENT_M = 340;
 
 interface Air {
   /** From 0 to 1. */

@@ -12,7 +12,7 @@ import { advectMoisture } from './moisture';
 import { computeTemperature } from './temperature';
 
 /** The wind blows this far to either side of its mean, which softens the edges of rain shadows. */
-const WIND_SPREAD_DEG = 20;
+const WIND_SPREAD_DEG = 18;
 const RAIN_NOISE = { wavelengthCells: 16, persistence: 0.7 };
 /** Relative deviation of rainfall that the terrain does not explain. */
 const RAIN_DEVIATION = 0.11;

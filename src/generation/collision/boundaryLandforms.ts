@@ -7,9 +7,9 @@ import { createRandomCurve, offsetCurve } from '../curves';
 import type { BoundarySegment } from './boundaries';
 import { addLandform, addVolcanoes, type Landforms } from './landforms';
 
-const FOLD_BELT = { radiusKm: 62, heightM: 2000 };
+const FOLD_BELT = { radiusKm: 62, heightM: 2300 };
 const FRONT_RANGE = { radiusKm: 40, heightM: 1100 };
-const FOOTHILLS = { radiusKm: 120, heightM: 380 };
+const FOOTHILLS = { radiusKm: 115, heightM: 320 };
 const CORDILLERA = { radiusKm: 58, heightM: 2000 };
 
 const TRENCH = { radiusKm: 38, heightM: 2200 };
@@ -23,7 +23,7 @@ const ARC_OFFSET_KM = 45;
 const TRENCH_OFFSET_KM = -45;
 const RIFT_SHOULDER_OFFSET_KM = 75;
 const PLATEAU_OFFSET_KM = 120;
-const PLATEAU_CHANCE = 0.3;
+const PLATEAU_CHANCE = 0.25;
 const EXTENSION_STEP_KM = 36;
 const MAX_EXTENSION_STEP_COUNT = 12;
 const EXTENSION_TURN_RAD = 0.13;

@@ -35,14 +35,16 @@ interface Flood extends Drainage {
  */
 export function routeDrainage(level: Level, throwIfCancelled: () => void): Drainage {
   const { elevation } = level;
+  const receivers = new Int32Array(elevation.length).fill(NO_RECEIVER);
   const flood = {
     level,
     states: new Uint8Array(elevation.length),
-    receivers: new Int32Array(elevation.length).fill(NO_RECEIVER),
+    receivers,
     order: new Int32Array(elevation.length),
     orderLength: 0,
     bucketHeads: new Int32Array(getBucket(level, level.floorM) + 1).fill(END_OF_BUCKET),
-    nextInBucket: new Int32Array(elevation.length),
+    // A cell needs its link only until it gets its receiver, so the two share their memory.
+    nextInBucket: receivers,
   };
   const { shelfIndices, shelfEdgeIndices } = scanSea(level, flood.states, throwIfCancelled);
   level.fixedCellIndices.forEach((index) => addOutlet(flood, index, SINK));
@@ -64,7 +66,7 @@ export function routeDrainage(level: Level, throwIfCancelled: () => void): Drain
     drainBuckets(flood, getBucket(level, elevation[index]), shoreBucket, throwIfCancelled);
   }
   drainBuckets(flood, shoreBucket, 0, throwIfCancelled);
-  return { receivers: flood.receivers, order: flood.order.subarray(0, flood.orderLength) };
+  return { receivers, order: flood.order.subarray(0, flood.orderLength) };
 }
 
 function getBucket({ bucketsPerM }: Level, elevationM: number): number {
@@ -160,7 +162,7 @@ function drainBuckets(
           bucketHeads[neighborBucket] = neighbor;
         }
       }
-      if (states[index] !== SINK) receivers[index] = receiver;
+      receivers[index] = states[index] === SINK ? NO_RECEIVER : receiver;
       states[index] = DRAINED;
       order[orderLength++] = index;
       if ((orderLength & POLL_INTERVAL_MASK) === 0) throwIfCancelled();

@@ -18,6 +18,8 @@ const INITIAL_DEVIATION = 0.3;
 const MIN_INITIAL_SHARE = 0.2;
 /** The land starts below this height, so that rivers are older than the ranges that they cross. */
 const MAX_INITIAL_HEIGHT_M = 500;
+/** Deviation of the low swells that keep the rivers of a plain from running straight. */
+const PLAIN_SWELL_M = 22;
 
 /**
  * Erodes the coarse grid while the ranges rise. It starts from low, uneven land, because water on
@@ -50,7 +52,9 @@ export function cutMainValleys(
   }
   // Height that the uplift does not explain is that of plateaus and high plains, which rise whole.
   tectonics.elevation.forEach((height, index) => {
-    if (elevation[index] > 0) elevation[index] += Math.max(0, height - tectonics.uplift[index]);
+    const riseM = Math.max(0, height - tectonics.uplift[index]);
+    const swellM = Math.min(PLAIN_SWELL_M, INITIAL_DEVIATION * riseM) * noise[index];
+    if (elevation[index] > 0) elevation[index] += Math.max(0, riseM + swellM);
   });
   applyRebound(grid, elevation, tectonics.elevation);
   context.reportProgress(MAIN_VALLEY_PROGRESS, drawReliefFrame(grid, elevation));

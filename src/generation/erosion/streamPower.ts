@@ -8,7 +8,7 @@ const HILLSLOPE_RISE_SHARES: Record<number, number> = { 1: 0.23, 2: 0.36, 4: 0.6
 /** A stream that drains this many cells has half the slope of a hillside. */
 const HALF_SLOPE_CELL_COUNT = 5;
 /** The rise per cell of the full grid that even the largest river needs to carry its sediment. */
-const MIN_RISE_M = 0.5;
+const MIN_RISE_M = 0.45;
 
 /**
  * One implicit step of a stream-power law. It moves the land toward the profile whose slope grows
@@ -22,8 +22,7 @@ export function erodeLevel(
   throwIfCancelled: () => void,
 ): void {
   const { width } = grid;
-  const straightRiseShare = HILLSLOPE_RISE_SHARES[cellSize];
-  const diagonalRiseShare = straightRiseShare * Math.SQRT2;
+  const riseShare = HILLSLOPE_RISE_SHARES[cellSize];
   const dischargePerMm = getTypicalDischarge(grid, 1) / TYPICAL_RAIN_MM;
   const minRise = MIN_RISE_M * cellSize;
   const orderLength = order.length;
@@ -34,13 +33,14 @@ export function erodeLevel(
     const receiver = receivers[index];
     if (height <= 0 || receiver === NO_RECEIVER) continue;
     const offset = receiver > index ? receiver - index : index - receiver;
-    const riseShare = offset === 1 || offset === width ? straightRiseShare : diagonalRiseShare;
+    const distance = offset === 1 || offset === width ? 1 : Math.SQRT2;
     const receiverHeight = elevation[receiver];
     const baseLevel = receiverHeight > 0 ? receiverHeight : MIN_LAND_ELEVATION_M;
     // Discharge counts relative to the local rain, because bare, dry ground erodes more easily.
     const basinCellCount = 1 + discharge[index] / (dischargePerMm * (rainfall[index] + 1));
     const hillslopeRise = riseShare * steepness[index] * (1 - baseLevel / MAX_ELEVATION_M);
-    const steadyRise = minRise + hillslopeRise / (1 + basinCellCount / HALF_SLOPE_CELL_COUNT);
+    const steadyRise =
+      distance * (minRise + hillslopeRise / (1 + basinCellCount / HALF_SLOPE_CELL_COUNT));
     const rise = height > baseLevel ? height - baseLevel : 0;
     elevation[index] =
       baseLevel + steadyRise + (rise - steadyRise) / (1 + timeStep * Math.sqrt(basinCellCount));

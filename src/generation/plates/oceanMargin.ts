@@ -7,8 +7,8 @@ import { createRandom } from '../random';
 /** Mean width of the margin, and the least that noise leaves of it, as shares of the height. */
 const MARGIN_SHARE = 0.14;
 const MIN_MARGIN_SHARE = 0.06;
-const MARGIN_DEVIATION_SHARE = 0.05;
-const MARGIN_NOISE = { wavelengthCells: 8, persistence: 0.55 };
+const MARGIN_DEVIATION_SHARE = 0.06;
+const MARGIN_NOISE = { wavelengthCells: 8, persistence: 0.7 };
 const EDGE_CRUST = -0.6;
 
 /** Fades `crust` into deep ocean toward the edges, so that the frame cuts no coast. */

@@ -13,23 +13,23 @@ import type { ModeSetup } from '../types';
 import { sinkOceanMargin } from './oceanMargin';
 
 /** Bounds of the share of the grid that is continent before the drift. */
-const MIN_LAND_SHARE = 0.385;
-const MAX_LAND_SHARE = 0.42;
+const MIN_LAND_SHARE = 0.375;
+const MAX_LAND_SHARE = 0.4;
 /** The broadest octave of the noise has this many lattice cells across the map. */
 const LATTICE_COLUMN_COUNT = 8;
-const CRUST_PERSISTENCE = 0.52;
+const CRUST_PERSISTENCE = 0.56;
 const CRUST_DEVIATION = 0.33;
 /** Warping draws the round forms of the noise out into peninsulas and gulfs. */
 const WARP_PERSISTENCE = 0.45;
 const WARP_PER_WAVELENGTH = 0.25;
 /** Extra buoyancy at the centre of the map, which gathers the land there. */
-const CENTER_BUOYANCY = 1.15;
+const CENTER_BUOYANCY = 1;
 const BASIN_COUNTS = [2, 3];
-const BASIN_BUOYANCY_LOSS = 0.8;
+const BASIN_BUOYANCY_LOSS = 0.95;
 /** The size of an ocean basin, in shares of the grid's height. */
-const BASIN_RADIUS_SHARE = 0.17;
-const MIN_BASIN_LENGTH_SHARE = 0.28;
-const MAX_BASIN_LENGTH_SHARE = 0.62;
+const BASIN_RADIUS_SHARE = 0.15;
+const MIN_BASIN_LENGTH_SHARE = 0.36;
+const MAX_BASIN_LENGTH_SHARE = 0.7;
 const BASIN_STEP_COUNT = 5;
 const BASIN_TURN_RAD = 0.35;
 /** Every this many cells contribute to the estimate of a quantile. */
@@ -62,12 +62,10 @@ export function createRandomCrust({ coarseGrid }: ModeSetup, random: Random): Fl
       CENTER_BUOYANCY * getCentrality(x / width) * getCentrality(y / height)
     );
   });
-  sinkOceanMargin(grid, crust, random.nextSeed());
-  const shoreline = findQuantile(crust, 1 - random.nextInRange(MIN_LAND_SHARE, MAX_LAND_SHARE));
-  return doubleField(
-    grid,
-    crust.map((buoyancy) => buoyancy - shoreline),
-  );
+  const landShare = random.nextInRange(MIN_LAND_SHARE, MAX_LAND_SHARE);
+  const levelledCrust = setLandShare(crust, landShare);
+  sinkOceanMargin(grid, levelledCrust, random.nextSeed());
+  return doubleField(grid, setLandShare(levelledCrust, landShare));
 }
 
 /** Arms of an older ocean that reach from the rim toward the centre, as gulfs and inland seas. */
@@ -102,10 +100,12 @@ function getCentrality(share: number): number {
   return squaredOffset < 1 ? 1 - squaredOffset * Math.sqrt(squaredOffset) : 0;
 }
 
-function findQuantile(field: Float32Array, share: number): number {
+/** Shifts `crust` until `landShare` of it is positive. */
+function setLandShare(crust: Float32Array, landShare: number): Float32Array {
   const samples = Float32Array.from(
-    range(0, field.length, QUANTILE_STRIDE),
-    (index) => field[index],
+    range(0, crust.length, QUANTILE_STRIDE),
+    (index) => crust[index],
   ).sort();
-  return samples[Math.floor(share * samples.length)];
+  const shoreline = samples[Math.floor((1 - landShare) * samples.length)];
+  return crust.map((buoyancy) => buoyancy - shoreline);
 }

@@ -5,18 +5,18 @@ import { cos, sin } from '@model/portableMath';
 import type { Plate } from '@model/terrain';
 
 import type { Random } from '../random';
-import { CONTINENTAL_CRUST, type PlateState } from '../types';
+import type { PlateState } from '../types';
 
 /** The share of a plate's velocity that points to the centre of the map. */
 const CONVERGENCE_SHARE = 0.36;
-const CANDIDATE_COUNT = 20;
-/** Ideal means, over the edges inside continents, of the speeds at which they close and open. */
-const IDEAL_CLOSING_SPEED = 0.35;
-const IDEAL_OPENING_SPEED = 0.12;
+const CANDIDATE_COUNT = 32;
+/** Ideal speeds at which a continent closes and opens, for each plate's width of it. */
+const IDEAL_CLOSING_SPEED = 1.08;
+const IDEAL_OPENING_SPEED = 0.3;
 
 type Velocity = Plate['velocity'];
 
-/** Two continental cells of different plates, the second one next along `axis`. */
+/** Two land cells of different plates, the second one next along `axis`. */
 interface Contact {
   firstId: number;
   secondId: number;
@@ -31,13 +31,19 @@ export function chooseVelocities(
   random: Random,
 ): Velocity[] {
   const contacts = findContacts(grid, fields);
+  const plateWidthCells = Math.sqrt(fields.crust.length / centers.length);
+  const edgeLengthCells = fields.crust.filter((buoyancy) => buoyancy > 0).length / plateWidthCells;
   const getDeviation = (velocities: Velocity[]): number => {
     const speeds = contacts.map(
       ({ firstId, secondId, axis }) => velocities[firstId][axis] - velocities[secondId][axis],
     );
     return (
-      Math.abs(sumBy(speeds, (speed) => Math.max(0, speed) - IDEAL_CLOSING_SPEED)) +
-      Math.abs(sumBy(speeds, (speed) => Math.max(0, -speed) - IDEAL_OPENING_SPEED))
+      Math.abs(
+        sumBy(speeds, (speed) => Math.max(0, speed)) - IDEAL_CLOSING_SPEED * edgeLengthCells,
+      ) +
+      Math.abs(
+        sumBy(speeds, (speed) => Math.max(0, -speed)) - IDEAL_OPENING_SPEED * edgeLengthCells,
+      )
     );
   };
   const candidates = range(CANDIDATE_COUNT).map(() =>
@@ -52,7 +58,7 @@ function findContacts(
 ): Contact[] {
   const contacts: Contact[] = [];
   for (let index = crust.length - width - 1; index >= 0; index--) {
-    if (crust[index] <= CONTINENTAL_CRUST || index % width === width - 1) continue;
+    if (crust[index] <= 0 || index % width === width - 1) continue;
     const firstId = plateId[index];
     if (plateId[index + 1] !== firstId)
       contacts.push({ firstId, secondId: plateId[index + 1], axis: 'x' });

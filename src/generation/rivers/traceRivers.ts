@@ -24,7 +24,7 @@ export function traceRivers(
 ): River[] {
   const { elevation, discharge, distributaries } = surface;
   const splitCourse = (course: number[]): number[][] => splitAtAntimeridian(grid, course);
-  const courses = findCourses(grid, surface).flatMap(splitCourse);
+  const courses = findCourses(grid, surface, throwIfCancelled).flatMap(splitCourse);
   throwIfCancelled();
   const branches = distributaries.flatMap((course) => splitCourse(course).slice(0, 1));
   const pinnedIndices = new Set(
@@ -60,7 +60,11 @@ export function traceRivers(
 }
 
 /** Cell indices of each river from source to mouth. At a fork, the larger branch is the river. */
-function findCourses(grid: MapGrid, { elevation, discharge, drainage }: Surface): number[][] {
+function findCourses(
+  grid: MapGrid,
+  { elevation, discharge, drainage }: Surface,
+  throwIfCancelled: () => void,
+): number[][] {
   const { receivers, order } = drainage;
   const minDischarge = getTypicalDischarge(grid, MIN_BASIN_CELL_COUNT);
   const channelIndices: number[] = [];
@@ -74,6 +78,8 @@ function findCourses(grid: MapGrid, { elevation, discharge, drainage }: Surface)
     if (rival === undefined || discharge[index] > discharge[rival])
       mainDonors.set(receivers[index], index);
   }
+
+  throwIfCancelled();
 
   const isTraced = new Uint8Array(elevation.length);
   const isMapped = new Uint8Array(elevation.length);
