@@ -8,6 +8,7 @@ import { setVillageDensity } from '@editing/settlements';
 import { JSON_SECTIONS } from '@export/formats';
 import { exportJson } from '@export/jsonExport';
 import { generateWorld } from '@generation/pipeline';
+import { createPlanetExcerpt } from '@generation/planet/region/createExcerpt';
 import type { GenerationSource } from '@model/generationRequest';
 import { SILENT_CONTEXT } from '@model/jobContext';
 import { MAX_SEED } from '@model/limits';
@@ -31,7 +32,7 @@ async function createSource(
   }
   if (!region) throw new Error('--mode=planetRegion requires --region');
   const planet = generateWorld({ mode: 'planet', params, nameLanguage }, SILENT_CONTEXT).map;
-  return { mode, planet, regionRect: region };
+  return { mode, excerpt: createPlanetExcerpt(planet, region) };
 }
 
 function applyEdits(

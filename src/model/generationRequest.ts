@@ -1,4 +1,5 @@
-import type { GridSize, RegionRect } from './geometry';
+import type { GridSize } from './geometry';
+import type { PlanetExcerpt } from './planetExcerpt';
 import type { GenParams, InputMask, NameLanguage } from './project';
 import type { WorldMap } from './worldMap';
 
@@ -19,7 +20,7 @@ export type GenerationSource =
   | { mode: 'random' }
   | { mode: 'planet' }
   | { mode: 'outline' | 'fromMap'; mask: InputMask }
-  | { mode: 'planetRegion'; planet: WorldMap; regionRect: RegionRect };
+  | { mode: 'planetRegion'; excerpt: PlanetExcerpt };
 
 export type GenerationRequest = GenerationSource & {
   params: GenParams;

@@ -1,3 +1,5 @@
+import type { MapMode } from './project';
+
 export const MAP_STYLE_NAMES = ['political', 'blank', 'terrain', 'geology', 'sepia'] as const;
 export type MapStyleName = (typeof MAP_STYLE_NAMES)[number];
 
@@ -35,3 +37,8 @@ export const DEFAULT_VIEW_SETTINGS: ViewSettings = {
   hexGrid: { isVisible: false, orientation: 'pointy', sizeKm: 50, hasNumbers: false },
   isPlayerView: false,
 };
+
+/** A new planet opens as a physical globe. */
+export function getInitialViewSettings(mode: MapMode): ViewSettings {
+  return mode === 'planet' ? { ...DEFAULT_VIEW_SETTINGS, style: 'terrain' } : DEFAULT_VIEW_SETTINGS;
+}

@@ -6,7 +6,7 @@ import type { Generator, GeneratorParams, JobRunner } from './types';
 function getSource(
   mode: MapMode,
   mask: InputMask | undefined,
-  region: GeneratorParams['region'],
+  excerpt: GeneratorParams['excerpt'],
 ): GenerationSource {
   switch (mode) {
     case 'random':
@@ -17,15 +17,15 @@ function getSource(
       if (!mask) throw new Error(`mode ${mode} requires a mask`);
       return { mode, mask };
     case 'planetRegion':
-      if (!region) throw new Error('mode planetRegion requires params.region');
-      return { mode, ...region };
+      if (!excerpt) throw new Error('mode planetRegion requires params.excerpt');
+      return { mode, excerpt };
   }
 }
 
 export function createGenerator(jobRunner: JobRunner): Generator {
   return {
-    async run(mode, { nameLanguage, region, ...params }, mask, onStage, signal) {
-      const request = { ...getSource(mode, mask, region), params, nameLanguage };
+    async run(mode, { nameLanguage, excerpt, ...params }, mask, onStage, signal) {
+      const request = { ...getSource(mode, mask, excerpt), params, nameLanguage };
       return jobRunner.run('generateMap', request, { onProgress: onStage, signal });
     },
   };

@@ -2,9 +2,8 @@ import type { SkImage } from '@shopify/react-native-skia';
 
 import type { JobInput, JobName, JobOutput, JobProgress } from '@jobs/jobList';
 import type { GenerationProgress } from '@model/generationRequest';
-import type { RegionRect } from '@model/geometry';
+import type { PlanetExcerpt } from '@model/planetExcerpt';
 import type { GenParams, InputMask, MapMode, NameLanguage } from '@model/project';
-import type { WorldMap } from '@model/worldMap';
 import type { FileReader, FileWriter } from '@storage/fileSystem';
 import type { ProjectStore } from '@storage/types';
 
@@ -30,7 +29,7 @@ export interface JobRunner {
 export interface GeneratorParams extends GenParams {
   nameLanguage: NameLanguage;
   /** Required in planetRegion mode. */
-  region?: { planet: WorldMap; regionRect: RegionRect };
+  excerpt?: PlanetExcerpt;
 }
 
 export interface Generator {

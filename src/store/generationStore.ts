@@ -2,13 +2,14 @@ import { noop } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
+import { createPlanetExcerpt } from '@generation/planet/region/createExcerpt';
 import { GENERATOR_VERSION } from '@generation/version';
 import { i18n } from '@i18n/i18n';
 import { getErrorCode, throwIfAborted } from '@model/errors';
 import type { GenerationProgress, GenerationStage, RgbaImage } from '@model/generationRequest';
 import { getGridSize } from '@model/limits';
 import type { FailureReason, InputMask, MapProject, MapSize } from '@model/project';
-import { DEFAULT_VIEW_SETTINGS } from '@model/viewSettings';
+import { getInitialViewSettings } from '@model/viewSettings';
 import { getServices } from '@services/registry';
 import type { GeneratorParams } from '@services/types';
 
@@ -63,7 +64,7 @@ export function startGeneration(recipe: MapRecipe, mask?: InputMask): Promise<vo
     updatedAt: now,
     thumbnailPath: '',
     generatorVersion: GENERATOR_VERSION,
-    viewSettings: DEFAULT_VIEW_SETTINGS,
+    viewSettings: getInitialViewSettings(recipe.mode),
   };
   return runGeneration({ project, mask, isNewProject: true });
 }
@@ -135,7 +136,7 @@ async function loadGeneratorParams(project: MapProject): Promise<GeneratorParams
   const { params, nameLanguage, parentPlanetId, regionRect } = project;
   if (!parentPlanetId || !regionRect) return { ...params, nameLanguage };
   const { map: planet } = await getServices().projectStore.get(parentPlanetId);
-  return { ...params, nameLanguage, region: { planet, regionRect } };
+  return { ...params, nameLanguage, excerpt: createPlanetExcerpt(planet, regionRect) };
 }
 
 async function loadMask({ project, mask }: GenerationInput): Promise<InputMask | undefined> {

@@ -15,13 +15,14 @@ export const PLANET_SCENARIOS: Scenario[] = [
     name: 'planet',
     async run(page, capture) {
       await createPlanet(page);
-      await capture('globe-political');
-      await page.getByTestId('hint-dismiss').click();
-      await page.getByTestId('planet-look').click();
       await capture('globe-terrain');
+      await page.getByTestId('hint-dismiss').filter({ visible: true }).click();
+      await page.getByTestId('planet-look').click();
+      await capture('globe-political');
       await pinchFingers(page, getViewPoint(page), 4);
       await capture('globe-close');
       await pressCameraControl(page, 'planet-fit');
+      await page.getByTestId('planet-look').click();
       await page.getByTestId('planet-projection').click();
       await capture('flat-terrain');
       await page.getByTestId('planet-regions').click();

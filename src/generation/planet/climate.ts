@@ -4,6 +4,10 @@ import { evaluateCurve, type Curve } from '@generation/interpolation';
 import { createFractalNoise } from '@generation/noise';
 import { createRandom } from '@generation/random';
 import type { Climate, ClimateBand, StageContext, Tectonics } from '@generation/types';
+import { resizeField } from '@grid/resample';
+import type { MapGrid } from '@model/geometry';
+
+import { createPlanetGrid } from './sphere/sphereGrid';
 
 const TRADE_WIND_MAX_LATITUDE = 30;
 const WESTERLY_MAX_LATITUDE = 60;
@@ -26,8 +30,9 @@ const RAIN_FACTOR_BY_LATITUDE: Curve = [
   [90, 0.15],
 ];
 
+const CLIMATE_GRID_WIDTH = 256;
 /** Ocean currents and standing waves bend the belts away from the parallels. */
-const ANOMALY_NOISE = { wavelengthCells: 64, persistence: 0.66 };
+const ANOMALY_NOISE = { wavelengthCells: 32, persistence: 0.66 };
 /** The effect of one standard deviation: warmth, and a shift of the rain belts toward the poles. */
 const ANOMALY_DEVIATION_C = 2.6;
 const BELT_SHIFT_DEG = 3.5;
@@ -52,35 +57,38 @@ function getNorthernWindDirection(latitudeDeg: number): number {
 
 /** The Climate stage of a planet: the shared one, with belts that bend. */
 export function simulatePlanetClimate(context: StageContext, tectonics: Tectonics): Climate {
-  const { width, height } = context.coarseGrid;
-  const { rainfall, temperature } = simulateClimate(context, tectonics);
+  const { coarseGrid, request } = context;
+  const { width, height } = coarseGrid;
+  const { rainfall } = simulateClimate(context, tectonics);
   context.throwIfCancelled();
-  const anomalies = createAnomalies(context);
+  const { climateGrid, temperature, anomalies } = computePlanetTemperature(
+    context,
+    request.params.seed,
+  );
+  const shifts = resizeField(climateGrid, anomalies, coarseGrid);
   for (let row = 0; row < height; row++) {
     const { latitudeDeg, rainFactor } = getPlanetClimateBand((row + 0.5) / height);
     for (let index = row * width; index < (row + 1) * width; index++) {
-      const beltLatitudeDeg = Math.abs(latitudeDeg) - BELT_SHIFT_DEG * anomalies[index];
+      const beltLatitudeDeg = Math.abs(latitudeDeg) - BELT_SHIFT_DEG * shifts[index];
       rainfall[index] *= evaluateCurve(RAIN_FACTOR_BY_LATITUDE, beltLatitudeDeg) / rainFactor;
     }
+    context.throwIfCancelled();
   }
-  return { rainfall, temperature: addWarmth(temperature, anomalies) };
+  return { rainfall, temperature: resizeField(climateGrid, temperature, coarseGrid) };
 }
 
-/** The temperature that `simulatePlanetClimate` gives. A map does not store it, and regions need it. */
-export function computePlanetTemperature(context: StageContext): Float32Array {
-  const temperature = computeTemperature(context);
-  context.throwIfCancelled();
-  return addWarmth(temperature, createAnomalies(context));
-}
-
-function createAnomalies({ coarseGrid, request }: StageContext): Float32Array {
-  return createFractalNoise(
-    coarseGrid,
-    createRandom(request.params.seed, 'currents'),
-    ANOMALY_NOISE,
-  );
-}
-
-function addWarmth(temperature: Float32Array, anomalies: Float32Array): Float32Array {
-  return temperature.map((value, index) => value + ANOMALY_DEVIATION_C * anomalies[index]);
+/** A map stores no temperature, so a region computes it again from its planet's `seed`. */
+export function computePlanetTemperature(
+  context: StageContext,
+  seed: number,
+): { climateGrid: MapGrid; temperature: Float32Array; anomalies: Float32Array } {
+  const climateGrid = createPlanetGrid(CLIMATE_GRID_WIDTH);
+  const anomalies = createFractalNoise(climateGrid, createRandom(seed, 'currents'), ANOMALY_NOISE);
+  const temperature = computeTemperature({
+    ...context,
+    coarseGrid: climateGrid,
+    getClimateBand: getPlanetClimateBand,
+    request: { ...context.request, params: { ...context.request.params, seed } },
+  }).map((value, index) => value + ANOMALY_DEVIATION_C * anomalies[index]);
+  return { climateGrid, temperature, anomalies };
 }

@@ -1,11 +1,17 @@
+import { createRandom } from '@generation/random';
+import { refineLabels } from '@generation/refineLabels';
+import type { StageContext, UnnamedTerrain } from '@generation/types';
 import { blurRows } from '@grid/blur';
-import { sampleField } from '@grid/resample';
-import type { ModeSetup, UnnamedTerrain } from '@generation/types';
+import { scaleGrid } from '@grid/resample';
 import { getCellWidthKm, type MapGrid } from '@model/geometry';
 import { BIOME } from '@model/terrain';
 
 /** The sea stays frozen where the annual mean is below this, in degrees Celsius. */
-const SEA_ICE_MAX_C = -13;
+const SEA_ICE_MAX_C = -14;
+/** Loose floes drift in water up to this much warmer. */
+const FLOE_RANGE_C = 3;
+/** The share of the rows at each pole, down to latitude 61, that can be cold enough. */
+const CAP_HEIGHT_SHARE = 0.16;
 
 /**
  * Removes detail narrower than a cell is tall from the rows near the poles, whose cells are very
@@ -24,38 +30,23 @@ export function filterPolarRows(grid: MapGrid, field: Float32Array): void {
 
 /** Marks the polar sea as ice in `biome`. `temperature` lies on the coarse grid. */
 export function freezePolarSeas(
-  { grid, coarseGrid }: ModeSetup,
+  { grid, coarseGrid, request, throwIfCancelled }: StageContext,
   temperature: Float32Array,
   { elevation, biome }: UnnamedTerrain['layers'],
 ): void {
-  const { width, height } = grid;
-  const scale = coarseGrid.width / width;
-  const isFrozenAt = (x: number, y: number): boolean =>
-    sampleField(coarseGrid, temperature, x * scale, y * scale) < SEA_ICE_MAX_C;
-  const { isFrozen, isThawed } = classifyRows(coarseGrid, temperature);
-  for (let row = 0; row < height; row++) {
-    const upperRow = Math.max(0, Math.floor((row + 0.5) * scale - 0.5));
-    const lowerRow = Math.min(coarseGrid.height - 1, upperRow + 1);
-    if (isThawed[upperRow] && isThawed[lowerRow]) continue;
-    const isRowFrozen = isFrozen[upperRow] && isFrozen[lowerRow];
-    for (let column = 0; column < width; column++) {
-      const index = row * width + column;
-      if (elevation[index] > 0) continue;
-      if (isRowFrozen || isFrozenAt(column + 0.5, row + 0.5)) biome[index] = BIOME.ice;
+  const random = createRandom(request.params.seed, 'seaIce');
+  const scale = grid.width / coarseGrid.width;
+  const capGrid = { ...coarseGrid, height: Math.round(CAP_HEIGHT_SHARE * coarseGrid.height) };
+  const capCellCount = capGrid.width * capGrid.height;
+  for (const coarseStart of [0, temperature.length - capCellCount]) {
+    throwIfCancelled();
+    const isCoarseFrozen = new Uint16Array(capCellCount).map((_, index) =>
+      Number(temperature[coarseStart + index] < SEA_ICE_MAX_C + FLOE_RANGE_C * random.nextFloat()),
+    );
+    const isFrozen = refineLabels(capGrid, isCoarseFrozen, scaleGrid(capGrid, scale), random);
+    const start = coarseStart * scale * scale;
+    for (let index = isFrozen.length - 1; index >= 0; index--) {
+      if (isFrozen[index] && elevation[start + index] <= 0) biome[start + index] = BIOME.ice;
     }
   }
-}
-
-/** By row, whether all of it is frozen and whether none of it is. Only the rest need sampling. */
-function classifyRows(
-  { width, height }: MapGrid,
-  temperature: Float32Array,
-): { isFrozen: boolean[]; isThawed: boolean[] } {
-  const rows = Array.from({ length: height }, (_, row) =>
-    temperature.subarray(row * width, (row + 1) * width),
-  );
-  return {
-    isFrozen: rows.map((values) => values.every((value) => value < SEA_ICE_MAX_C)),
-    isThawed: rows.map((values) => values.every((value) => value >= SEA_ICE_MAX_C)),
-  };
 }

@@ -11,9 +11,7 @@ export interface PlacedSprite {
 
 /** A label fades out between these values of `ScreenPosition.facing`, towards the horizon. */
 const OPAQUE_FACING = 0.5;
-const HIDDEN_FACING = 0.38;
-/** A label fades out over this many points as it nears an earlier one, so that none flickers. */
-const FADE_GAP = 2;
+const HIDDEN_FACING = 0.46;
 
 /** The clear distance between two rectangles along one axis; negative when they overlap. */
 function getGap(first: Rect, second: Rect): number {
@@ -36,11 +34,9 @@ export function placeSprites(view: PlanetView, sprites: readonly LabelSprite[]):
     const { x, y, facing } = projectLonLat(view, position, position[0]);
     const target = { x: x - anchorX, y: y - height / 2, width, height };
     if (facing <= HIDDEN_FACING || getGap(target, screen) > 0) return;
-    const opacity = placed.reduce(
-      (lowest, other) => Math.min(lowest, getGap(target, other.target) / FADE_GAP),
-      Math.min(1, (facing - HIDDEN_FACING) / (OPAQUE_FACING - HIDDEN_FACING)),
-    );
-    if (opacity > 0) placed.push({ source, target, opacity });
+    if (placed.some((other) => getGap(target, other.target) < 0)) return;
+    const opacity = Math.min(1, (facing - HIDDEN_FACING) / (OPAQUE_FACING - HIDDEN_FACING));
+    placed.push({ source, target, opacity });
   });
   return placed;
 }

@@ -13,6 +13,10 @@ export const SPACE_COLORS = {
   dark: ['#0f1c38', '#04070f'],
 };
 
+/** Exponents that deepen the pale seas of a printed map, so that they suit a planet in space. */
+export const SEA_CONTRASTS: Record<PlanetLook, number> = { terrain: 2.1, political: 1.35 };
+const DEEP_SEA_LABEL = { color: '#d5e9fa', haloColor: '#12376699' };
+
 /** Lengths are in screen points. Every outline lies on a dark casing, so it shows on ice too. */
 export const OUTLINE_STYLES = {
   region: { color: '#ffffff', fillAlpha: 0.14, width: 1.5 },
@@ -42,7 +46,11 @@ export function getLabelStyles(look: PlanetLook): Record<PlanetLabel['kind'], Te
   return {
     region: { face: 'bold', fontSize: 12, color: OUTLINE_STYLES.region.color },
     country: { face: 'bold', fontSize: 10.5, color: country, haloColor: halo },
-    sea: { face: 'italic', fontSize: 12, color: water, haloColor: seaHalo },
+    sea: {
+      face: 'italic',
+      fontSize: 12,
+      ...(look === 'terrain' ? DEEP_SEA_LABEL : { color: water, haloColor: seaHalo }),
+    },
     capital: { face: 'bold', fontSize: 11, color: settlement, haloColor: halo },
     city: { face: 'regular', fontSize: 11, color: settlement, haloColor: halo },
   };

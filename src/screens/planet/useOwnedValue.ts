@@ -2,18 +2,10 @@ import { useEffect, useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
-interface SkiaObject {
-  dispose: () => void;
-}
-
-/** The canvas records a replacement within one frame and presents it by the next. */
-export function disposeAfterDrawing(object: SkiaObject): void {
-  'worklet';
-  requestAnimationFrame(() => requestAnimationFrame(() => object.dispose()));
-}
+import { disposeAfterDrawing } from '@utils/disposeAfterDrawing';
 
 /** A shared value whose `pixels` are disposed when it is replaced, and on unmount. */
-export function useOwnedValue<Value extends { pixels: SkiaObject }>(): [
+export function useOwnedValue<Value extends { pixels: { dispose: () => void } }>(): [
   value: SharedValue<Value | undefined>,
   replaceValue: (next: Value | undefined) => void,
 ] {

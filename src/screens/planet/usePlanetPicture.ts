@@ -24,8 +24,9 @@ import {
   type TextureSource,
 } from '@rendering/planet/planetTextures';
 import type { PlanetView } from '@rendering/planet/projection';
+import { disposeAfterDrawing } from '@utils/disposeAfterDrawing';
 
-import { disposeAfterDrawing, useOwnedValue } from './useOwnedValue';
+import { useOwnedValue } from './useOwnedValue';
 
 interface PictureOptions {
   /** Each new value redraws the textures, so memoize it. */

@@ -4,13 +4,12 @@ import { getCellCenter } from '@generation/curves';
 import { MIN_LAND_ELEVATION_M } from '@generation/erosion/level';
 import type { GridSize, Point } from '@model/geometry';
 import { MIN_SEA_LEVEL } from '@model/limits';
+import type { PlanetExcerpt, PlanetStream } from '@model/planetExcerpt';
 import { MASK_CLASS } from '@model/project';
-import type { River } from '@model/terrain';
-import { isDryLand } from '@model/water';
 
 import { listPlanetStreams } from './planetStreams';
-import { getMagnification, isInsideGrid, type PlanetWindow } from './planetWindow';
-import { findNearestCell, isDryCell, type Shores } from './shores';
+import { findNearestCell, getMagnification, isInsideGrid } from './sampling';
+import { isDryCell, type Shores } from './shores';
 import { sampleStream, type CurveSample } from './streamCurves';
 
 export interface ChannelCell extends CurveSample {
@@ -19,7 +18,7 @@ export interface ChannelCell extends CurveSample {
 
 /** An unbroken stretch of one of the planet's streams, on the region's grid. */
 export interface Channel {
-  river?: River;
+  river?: PlanetStream['river'];
   /** From source to mouth, never climbing. No two channels share a cell. */
   cells: ChannelCell[];
   /** The cell of an earlier channel that this one flows into. */
@@ -33,18 +32,16 @@ const MAX_SHORE_SHIFT_CELLS = 2;
 
 /** Lays the planet's streams on the region's grid. A trunk precedes its tributaries. */
 export function layChannels(
-  window: PlanetWindow,
+  excerpt: PlanetExcerpt,
   shores: Shores,
   throwIfCancelled: () => void,
 ): Channel[] {
-  const grid = window.regionGrid;
+  const grid = excerpt.regionGrid;
   const claimedCells = new Map<number, ChannelCell>();
-  return listPlanetStreams(window).flatMap((stream) => {
+  return listPlanetStreams(excerpt).flatMap((stream) => {
     throwIfCancelled();
-    const curve = sampleStream(window, stream);
-    const mouthIndex = stream.nodes[stream.nodes.length - 1].planetIndex;
-    const isTributary = isDryLand(window.planet.terrain.layers, 0, mouthIndex);
-    const samples = isTributary ? curve : extendToWater(window, shores, curve);
+    const curve = sampleStream(excerpt, stream);
+    const samples = stream.isTributary ? curve : extendToWater(excerpt, shores, curve);
     return splitCourse(grid, shores, samples, claimedCells)
       .filter(
         (channel) => isWorthMapping(grid, shores, channel) && hasOutlet(grid, shores, channel),
@@ -63,14 +60,14 @@ function getSampleIndex({ width }: GridSize, point: Point): number {
 
 /** Continues a stream in a straight line when the refined shore has moved past its mouth. */
 function extendToWater(
-  window: PlanetWindow,
+  excerpt: PlanetExcerpt,
   shores: Shores,
   samples: CurveSample[],
 ): CurveSample[] {
-  const grid = window.regionGrid;
+  const grid = excerpt.regionGrid;
   const mouth: CurveSample | undefined = samples[samples.length - 1];
   if (!mouth || !isInsideGrid(grid, mouth.point)) return samples;
-  const radius = Math.ceil(MAX_SHORE_SHIFT_CELLS * getMagnification(window));
+  const radius = Math.ceil(MAX_SHORE_SHIFT_CELLS * getMagnification(excerpt));
   const waterIndex = findNearestCell(
     grid,
     mouth.point,

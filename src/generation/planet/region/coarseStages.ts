@@ -6,13 +6,13 @@ import { ROCK_PROPERTIES } from '@generation/geology/rocks';
 import { TECTONIC_SETTING, type PhysicalStages } from '@generation/types';
 import { scaleGrid } from '@grid/resample';
 import type { GridSize } from '@model/geometry';
+import type { PlanetExcerpt } from '@model/planetExcerpt';
 import { ROCK_TYPE } from '@model/terrain';
 
 import { computePlanetTemperature } from '../climate';
-import { createPlanetMode } from '../planetMode';
 import { clipPlanetLine } from './inheritFeatures';
 import { getDetailScale, refineKeyedField, refineKeyedLabels } from './keyedDetail';
-import { cropLayer, resampleField, scaleRect, type PlanetWindow } from './planetWindow';
+import { resampleField, scaleRect } from './sampling';
 import { shapeInterior, type Relief } from './relief';
 
 /** The elevation that stands for a crust of buoyancy 1. */
@@ -31,13 +31,12 @@ const SETTING_BY_ROCK: Partial<Record<number, number>> = {
 
 /** The first four stages of a region, which read their results from the planet. */
 export function createCoarseStages(
-  window: PlanetWindow,
+  excerpt: PlanetExcerpt,
   relief: Relief,
 ): Pick<PhysicalStages, 'plates' | 'collision' | 'geology' | 'climate'> {
-  const { planet, grid, regionRect, originX, originY } = window;
-  const { layers, plates, plateBoundaries } = planet.terrain;
-  const refineLayer = (layer: ArrayLike<number>, size: GridSize): Uint16Array =>
-    refineKeyedLabels(window, new Uint16Array(cropLayer(window, layer)), size);
+  const { grid, regionRect, originX, originY, layers, plates, plateBoundaries } = excerpt;
+  const refineLayer = (layer: Float32Array, size: GridSize): Uint16Array =>
+    refineKeyedLabels(excerpt, new Uint16Array(layer), size);
   const getRockTypes = once((size: GridSize) => new Uint8Array(refineLayer(layers.rockType, size)));
   return {
     plates: ({ coarseGrid, reportProgress }) => {
@@ -51,7 +50,7 @@ export function createCoarseStages(
       return { ...state, plates, getVelocity: (plateId) => plates[plateId].velocity };
     },
     collision: (context) => {
-      const { elevation, uplift } = shapeInterior(context, window, relief);
+      const { elevation, uplift } = shapeInterior(context, excerpt, relief);
       context.reportProgress(1, drawReliefFrame(context.coarseGrid, elevation));
       return {
         elevation,
@@ -60,7 +59,7 @@ export function createCoarseStages(
           (rock) => SETTING_BY_ROCK[rock] ?? TECTONIC_SETTING.platform,
         ),
         plateBoundaries: plateBoundaries.flatMap(({ kind, points }) =>
-          clipPlanetLine(window, points).map((part) => ({ kind, points: part })),
+          clipPlanetLine(excerpt, points).map((part) => ({ kind, points: part })),
         ),
       };
     },
@@ -77,38 +76,28 @@ export function createCoarseStages(
       return { rockType };
     },
     climate: (context) => {
-      const { coarseGrid, getClimateBand } = createPlanetMode();
-      const request = {
-        ...context.request,
-        params: { ...context.request.params, seed: planet.seed },
-      };
-      const temperature = computePlanetTemperature({
-        ...context,
-        coarseGrid,
-        getClimateBand,
-        request,
-      });
+      const { climateGrid, temperature } = computePlanetTemperature(context, excerpt.seed);
+      context.throwIfCancelled();
       const planetRect = { ...regionRect, x: originX + regionRect.x, y: originY + regionRect.y };
-      const coarseRect = scaleRect(planetRect, coarseGrid.width / planet.grid.width);
+      const climateRect = scaleRect(planetRect, climateGrid.width / excerpt.planetGrid.width);
       return {
-        rainfall: refineRainfall(window, context.coarseGrid),
-        temperature: resampleField(coarseGrid, temperature, coarseRect, context.coarseGrid),
+        rainfall: refineRainfall(excerpt, context.coarseGrid),
+        temperature: resampleField(climateGrid, temperature, climateRect, context.coarseGrid),
       };
     },
   };
 }
 
-function refineRainfall(window: PlanetWindow, size: GridSize): Float32Array {
-  const scale = getDetailScale(window, size);
-  const planetRainfall = cropLayer(window, window.planet.terrain.layers.rainfall);
-  const rainfall = refineKeyedField(window, planetRainfall, scale, {
+function refineRainfall(excerpt: PlanetExcerpt, size: GridSize): Float32Array {
+  const scale = getDetailScale(excerpt, size);
+  const rainfall = refineKeyedField(excerpt, excerpt.layers.rainfall, scale, {
     ...RAIN_NOISE,
     getWeight: (rainMm) => rainMm,
   });
   return resampleField(
-    scaleGrid(window.grid, scale),
+    scaleGrid(excerpt.grid, scale),
     rainfall,
-    scaleRect(window.regionRect, scale),
+    scaleRect(excerpt.regionRect, scale),
     size,
   );
 }

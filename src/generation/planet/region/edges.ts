@@ -2,10 +2,11 @@ import { range } from 'es-toolkit';
 
 import { sampleField } from '@grid/resample';
 import type { GridSize } from '@model/geometry';
+import type { PlanetExcerpt } from '@model/planetExcerpt';
 import { MASK_CLASS } from '@model/project';
 
 import { createKeyedNoise } from './keyedDetail';
-import { getSamplePositions, type PlanetWindow } from './planetWindow';
+import { getSamplePositions } from './sampling';
 import type { Relief } from './relief';
 
 interface Side {
@@ -37,15 +38,15 @@ function listSides({ width, height }: GridSize): Side[] {
 
 /** By cell index, the elevation of the region's outermost cells. It depends only on the planet. */
 export function computeEdgeElevations(
-  window: PlanetWindow,
+  excerpt: PlanetExcerpt,
   relief: Relief,
   mask: Uint8Array,
 ): Map<number, number> {
-  const { grid, regionGrid, regionRect } = window;
+  const { grid, regionGrid, regionRect } = excerpt;
   const { xs, ys } = getSamplePositions(regionRect, regionGrid);
   const octaves = RIDGE_OCTAVES.map(({ scale, share }) => ({
     share,
-    getNoise: createKeyedNoise(window, 'edges', scale),
+    getNoise: createKeyedNoise(excerpt, 'edges', scale),
   }));
   const computeElevation = (index: number): number => {
     const x = xs[index % regionGrid.width];

@@ -2,9 +2,10 @@ import { maxBy, minBy, range } from 'es-toolkit';
 
 import type { UnnamedTerrain } from '@generation/types';
 import type { Point } from '@model/geometry';
+import type { PlanetExcerpt } from '@model/planetExcerpt';
 import type { NaturalFeature } from '@model/terrain';
 
-import { convertToRegion, getMagnification, isInsideGrid, type PlanetWindow } from './planetWindow';
+import { convertToRegion, getMagnification, isInsideGrid } from './sampling';
 
 type LocalFeature = UnnamedTerrain['features'][number];
 
@@ -16,12 +17,12 @@ const MAX_RANGE_BREADTH_CELLS = 60;
 const SAME_RANGE_DISTANCE_CELLS = 70;
 
 /** The parts of a line of the planet that lie in the region, in the region's cells. */
-export function clipPlanetLine(window: PlanetWindow, planetPoints: readonly Point[]): Point[][] {
-  const points = planetPoints.map((point) => convertToRegion(window, point));
+export function clipPlanetLine(excerpt: PlanetExcerpt, planetPoints: readonly Point[]): Point[][] {
+  const points = planetPoints.map((point) => convertToRegion(excerpt, point));
   const parts: Point[][] = [[]];
   points.forEach(([x, y], position) => {
     const [nextX, nextY] = points[position + 1] ?? [x, y];
-    const isNear = isInsideGrid(window.regionGrid, [x, y], window.regionGrid.width);
+    const isNear = isInsideGrid(excerpt.regionGrid, [x, y], excerpt.regionGrid.width);
     const stepCount = isNear
       ? 1 + Math.floor((Math.abs(nextX - x) + Math.abs(nextY - y)) / CLIP_STEP_CELLS)
       : 1;
@@ -30,7 +31,7 @@ export function clipPlanetLine(window: PlanetWindow, planetPoints: readonly Poin
         x + ((nextX - x) * step) / stepCount,
         y + ((nextY - y) * step) / stepCount,
       ];
-      if (isInsideGrid(window.regionGrid, point)) parts[parts.length - 1].push(point);
+      if (isInsideGrid(excerpt.regionGrid, point)) parts[parts.length - 1].push(point);
       else parts.push([]);
     }
   });
@@ -39,12 +40,12 @@ export function clipPlanetLine(window: PlanetWindow, planetPoints: readonly Poin
 
 /** Splits the region's ranges and seas into those of the planet and those that are its own. */
 export function inheritFeatures(
-  window: PlanetWindow,
+  excerpt: PlanetExcerpt,
   localFeatures: LocalFeature[],
 ): { inherited: NaturalFeature[]; own: LocalFeature[] } {
-  const ranges = clipRanges(window);
+  const ranges = clipRanges(excerpt);
   const seas = adoptSeas(
-    window,
+    excerpt,
     localFeatures.filter(({ kind }) => kind === 'sea'),
   );
   const isOwn = (feature: LocalFeature): boolean =>
@@ -56,27 +57,27 @@ export function inheritFeatures(
   return { inherited: [...ranges, ...seas.values()], own: localFeatures.filter(isOwn) };
 }
 
-function clipRanges(window: PlanetWindow): NaturalFeature[] {
-  return window.planet.terrain.features.flatMap((feature) => {
+function clipRanges(excerpt: PlanetExcerpt): NaturalFeature[] {
+  return excerpt.features.flatMap((feature) => {
     if (feature.kind !== 'range') return [];
-    const spine = maxBy(clipPlanetLine(window, feature.spine), (part) => part.length) ?? [];
-    const breadth = Math.min(MAX_RANGE_BREADTH_CELLS, feature.breadth * getMagnification(window));
+    const spine = maxBy(clipPlanetLine(excerpt, feature.spine), (part) => part.length) ?? [];
+    const breadth = Math.min(MAX_RANGE_BREADTH_CELLS, feature.breadth * getMagnification(excerpt));
     return spine.length < MIN_RANGE_POINT_COUNT ? [] : [{ ...feature, spine, breadth }];
   });
 }
 
 /** An ocean's own spine is far offshore, so its name goes to the largest local sea within its reach. */
 function adoptSeas(
-  window: PlanetWindow,
+  excerpt: PlanetExcerpt,
   localSeas: LocalFeature[],
 ): Map<LocalFeature, NaturalFeature> {
-  const planetSeas = window.planet.terrain.features
+  const planetSeas = excerpt.features
     .filter(({ kind }) => kind === 'sea')
-    .map((sea) => ({ ...sea, spine: sea.spine.map((point) => convertToRegion(window, point)) }));
+    .map((sea) => ({ ...sea, spine: sea.spine.map((point) => convertToRegion(excerpt, point)) }));
   const adopted = new Map<LocalFeature, NaturalFeature>();
   for (const localSea of localSeas) {
     const getRemoteness = ({ spine, breadth }: NaturalFeature): number =>
-      getLineDistance(spine, localSea.spine) / (breadth * getMagnification(window));
+      getLineDistance(spine, localSea.spine) / (breadth * getMagnification(excerpt));
     const sea = minBy(planetSeas, getRemoteness);
     if (!sea || getRemoteness(sea) > 1) continue;
     if (Array.from(adopted.values()).some(({ id }) => id === sea.id)) continue;

@@ -5,33 +5,32 @@ import type { InheritedPolitics } from '@generation/settlement/types';
 import type { UnnamedTerrain } from '@generation/types';
 import { indexById } from '@model/memoize';
 import { getCountyOwnerIds } from '@model/ownership';
+import type { PlanetExcerpt } from '@model/planetExcerpt';
 import type { Settlement } from '@model/politics';
 import { NO_COUNTY } from '@model/terrain';
 import { isDryLand } from '@model/water';
-import type { WorldMap } from '@model/worldMap';
 
 import type { Channel } from './channels';
 import { NO_LABEL, refineKeyedLabels, spreadLabels } from './keyedDetail';
-import { convertToRegion, getMagnification, isInsideGrid, type PlanetWindow } from './planetWindow';
+import { convertToRegion, findNearestCell, getMagnification, isInsideGrid } from './sampling';
 import { snapBordersToRivers } from './riverBorders';
-import { findNearestCell } from './shores';
 
 /** How far refined land can lie from the planet's, in planet cells. */
 const MAX_SHIFT_CELLS = 2;
 
 /** Moves a place of the planet to the nearest of the region's cells that `isSuitable`. */
 export function relocatePlace<Place extends { x: number; y: number }>(
-  window: PlanetWindow,
+  excerpt: PlanetExcerpt,
   place: Place,
   isSuitable: (cellIndex: number) => boolean,
 ): Place | undefined {
-  const grid = window.regionGrid;
-  const point = convertToRegion(window, [place.x, place.y]);
+  const grid = excerpt.regionGrid;
+  const point = convertToRegion(excerpt, [place.x, place.y]);
   if (!isInsideGrid(grid, point)) return undefined;
   const cellIndex = findNearestCell(
     grid,
     point,
-    MAX_SHIFT_CELLS * getMagnification(window),
+    MAX_SHIFT_CELLS * getMagnification(excerpt),
     isSuitable,
   );
   if (cellIndex === undefined) return undefined;
@@ -40,47 +39,42 @@ export function relocatePlace<Place extends { x: number; y: number }>(
 }
 
 export function inheritPolitics(
-  window: PlanetWindow,
+  excerpt: PlanetExcerpt,
   terrain: UnnamedTerrain,
   channels: Channel[],
 ): Omit<InheritedPolitics, 'features'> {
-  const { countries, provinces } = window.planet.politics;
-  const provinceIds = mapProvinces(window);
-  snapBordersToRivers(window, channels, provinceIds);
+  const { countries, provinces } = excerpt.politics;
+  const provinceIds = mapProvinces(excerpt);
+  snapBordersToRivers(excerpt, channels, provinceIds);
   return {
     provinceIds,
     countries,
     provinces,
-    settlements: relocateSettlements(window, terrain, provinceIds),
-    reservedNames: listNames(window.planet),
+    settlements: relocateSettlements(excerpt, terrain, provinceIds),
+    reservedNames: excerpt.names,
   };
 }
 
 /** The planet's province for each of the region's cells. */
-function mapProvinces(window: PlanetWindow): Int32Array {
-  const { planet, planetIndices, regionGrid } = window;
-  const { countyId, elevation } = planet.terrain.layers;
-  const { provinces } = planet.politics;
+function mapProvinces(excerpt: PlanetExcerpt): Int32Array {
+  const { layers, politics, regionGrid } = excerpt;
+  const { provinces } = politics;
   // Label 0 is left only on deep sea floor, where any province will do.
   const idsByLabel = [provinces[0], ...provinces].map(({ id }) => id);
-  const countyLabels = getCountyOwnerIds(planet.politics, 'province').map((id) =>
+  const countyLabels = getCountyOwnerIds(politics, 'province').map((id) =>
     idsByLabel.lastIndexOf(id),
   );
   const labels = new Uint16Array(
-    planetIndices.map((index) =>
-      countyId[index] === NO_COUNTY ? NO_LABEL : countyLabels[countyId[index]],
-    ),
+    layers.countyId.map((id) => (id === NO_COUNTY ? NO_LABEL : countyLabels[id])),
   );
   // New land along a refined shore belongs with the land behind it, whoever owns the shelf.
-  const landLabels = labels.map((label, index) =>
-    elevation[planetIndices[index]] > 0 ? label : NO_LABEL,
-  );
-  const coastalLabels = spreadLabels(window, landLabels, 1).map((label, index) =>
+  const landLabels = labels.map((label, index) => (layers.elevation[index] > 0 ? label : NO_LABEL));
+  const coastalLabels = spreadLabels(excerpt, landLabels, 1).map((label, index) =>
     label === NO_LABEL ? labels[index] : label,
   );
   const refined = refineKeyedLabels(
-    window,
-    spreadLabels(window, coastalLabels, MAX_SHIFT_CELLS),
+    excerpt,
+    spreadLabels(excerpt, coastalLabels, MAX_SHIFT_CELLS),
     regionGrid,
   );
   const provinceIds = new Int32Array(refined.length);
@@ -90,11 +84,11 @@ function mapProvinces(window: PlanetWindow): Int32Array {
 }
 
 function relocateSettlements(
-  window: PlanetWindow,
+  excerpt: PlanetExcerpt,
   { layers, rivers }: UnnamedTerrain,
   provinceIds: Int32Array,
 ): Settlement[] {
-  const { politics } = window.planet;
+  const { politics } = excerpt;
   const countyProvinceIds = getCountyOwnerIds(politics, 'province');
   return politics.settlements.flatMap((settlement) => {
     const { countyId, riverId } = settlement;
@@ -103,23 +97,10 @@ function relocateSettlements(
       isDryLand(layers, 0, index) && provinceIds[index] === countyProvinceIds[countyId];
     return (
       relocatePlace(
-        window,
+        excerpt,
         isRiverAbsent ? omit(settlement, ['riverId']) : settlement,
         isSuitable,
       ) ?? []
     );
   });
-}
-
-function listNames({ politics, terrain }: WorldMap): string[] {
-  const { countries, provinces, settlements } = politics;
-  const entities = [
-    ...countries,
-    ...provinces,
-    ...settlements,
-    ...terrain.rivers,
-    ...terrain.lakes,
-    ...terrain.features,
-  ];
-  return entities.flatMap(({ name }) => name ?? []);
 }

@@ -11,17 +11,8 @@ import type {
   Surface,
 } from '@generation/types';
 import { scaleGrid } from '@grid/resample';
-import {
-  findFrameProblem,
-  MAX_REGION_LATITUDE,
-  MIN_REGION_LAND_SHARE,
-  type FrameProblem,
-} from '@model/frameProblems';
 import type { GeneratedMap } from '@model/generationRequest';
-import type { RegionRect } from '@model/geometry';
-import { getGridSize } from '@model/limits';
-import { getFrameSizeKm } from '@model/regionFrame';
-import type { WorldMap } from '@model/worldMap';
+import type { PlanetExcerpt } from '@model/planetExcerpt';
 
 import { getPlanetClimateBand } from '../climate';
 import { layChannels, type Channel } from './channels';
@@ -31,38 +22,24 @@ import { computeEdgeElevations } from './edges';
 import { inheritFeatures } from './inheritFeatures';
 import { inheritPolitics, relocatePlace } from './inheritPlaces';
 import { inheritRivers } from './inheritRivers';
-import { createPlanetWindow, type PlanetWindow } from './planetWindow';
 import { measureRelief } from './relief';
 import { refineShores, type Shores } from './shores';
 
 /** What the later stages take over from the planet. */
 interface Inheritance {
-  window: PlanetWindow;
+  excerpt: PlanetExcerpt;
   shores: Shores;
   channels: Channel[];
 }
 
-const FRAME_PROBLEM_MESSAGES: Record<FrameProblem, string> = {
-  nearPole: `is too near a pole: it reaches beyond latitude ${MAX_REGION_LATITUDE}`,
-  tooLittleLand: `has too little land: less than ${100 * MIN_REGION_LAND_SHARE}% of its area`,
-};
-
 /** Planet Region mode: the planet supplies the coarse world, and the shared stages add the detail. */
-export function createRegionMode(planet: WorldMap, bounds: RegionRect): GenerationMode {
-  const { lon0, lat0, lon1, lat1 } = bounds;
-  const problem = findFrameProblem(planet, bounds);
-  if (problem) {
-    throw new Error(
-      `The region ${[lon0, lat0, lon1, lat1].join()} ${FRAME_PROBLEM_MESSAGES[problem]}`,
-    );
-  }
-  const size = getGridSize('planetRegion');
-  const grid = { ...size, bounds, kmPerCell: getFrameSizeKm(bounds).heightKm / size.height };
-  const window = createPlanetWindow(planet, grid, bounds);
-  const relief = measureRelief(window);
+export function createRegionMode(excerpt: PlanetExcerpt): GenerationMode {
+  const grid = excerpt.regionGrid;
+  const { lat0, lat1 } = grid.bounds;
+  const relief = measureRelief(excerpt);
   const getInheritance = once(({ throwIfCancelled }: StageContext): Inheritance => {
-    const shores = refineShores(window, throwIfCancelled);
-    return { window, shores, channels: layChannels(window, shores, throwIfCancelled) };
+    const shores = refineShores(excerpt, throwIfCancelled);
+    return { excerpt, shores, channels: layChannels(excerpt, shores, throwIfCancelled) };
   });
   return {
     grid,
@@ -71,11 +48,12 @@ export function createRegionMode(planet: WorldMap, bounds: RegionRect): Generati
     hasFixedCoast: true,
     getClimateBand: (yShare) => getPlanetClimateBand((90 - lat1 + yShare * (lat1 - lat0)) / 180),
     stages: {
-      ...createCoarseStages(window, relief),
+      ...createCoarseStages(excerpt, relief),
       erosion: (context, coarseWorld) => {
         const { shores, channels } = getInheritance(context);
-        const edgeElevations = computeEdgeElevations(window, relief, shores.mask);
+        const edgeElevations = computeEdgeElevations(excerpt, relief, shores.mask);
         const constraints = createRegionConstraints(grid, shores, channels, edgeElevations);
+        context.throwIfCancelled();
         return erodeTerrain({ ...context, constraints }, coarseWorld);
       },
       rivers: (context, coarseWorld, surface) =>
@@ -89,7 +67,7 @@ function completeRegion(
   context: StageContext,
   coarseWorld: CoarseWorld,
   surface: Surface,
-  { window, shores, channels }: Inheritance,
+  { excerpt, shores, channels }: Inheritance,
 ): PhysicalWorld {
   const lakeBasins = [
     ...shores.lakes.map(({ lake, cellIndices }) => ({
@@ -101,8 +79,8 @@ function completeRegion(
   ];
   const lakeIndices = new Set(lakeBasins.flatMap(({ cellIndices }) => cellIndices));
   const isDry = (index: number): boolean => surface.elevation[index] > 0 && !lakeIndices.has(index);
-  const deposits = window.planet.terrain.deposits.flatMap(
-    (deposit) => relocatePlace(window, deposit, isDry) ?? [],
+  const deposits = excerpt.deposits.flatMap(
+    (deposit) => relocatePlace(excerpt, deposit, isDry) ?? [],
   );
   const constraints = { constrainElevation: noop, deposits };
   const world = completeTerrain({ ...context, constraints }, coarseWorld, {
@@ -120,12 +98,12 @@ function completeRegion(
 function settleRegion(
   context: StageContext,
   world: PhysicalWorld,
-  { window, channels }: Inheritance,
+  { excerpt, channels }: Inheritance,
 ): GeneratedMap {
-  const { inherited, own } = inheritFeatures(window, world.terrain.features);
+  const { inherited, own } = inheritFeatures(excerpt, world.terrain.features);
   return settleWorld(
     context,
     { ...world, terrain: { ...world.terrain, features: own } },
-    { ...inheritPolitics(window, world.terrain, channels), features: inherited },
+    { ...inheritPolitics(excerpt, world.terrain, channels), features: inherited },
   );
 }

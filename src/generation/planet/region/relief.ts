@@ -5,9 +5,10 @@ import { createFractalNoise } from '@generation/noise';
 import { createRandom } from '@generation/random';
 import type { StageContext, Tectonics } from '@generation/types';
 import { blurField } from '@grid/blur';
+import type { PlanetExcerpt } from '@model/planetExcerpt';
 import { DEFAULT_PARAMS } from '@model/project';
 
-import { cropLayer, resampleField, type PlanetWindow } from './planetWindow';
+import { resampleField } from './sampling';
 
 export type Relief = Pick<Tectonics, 'elevation' | 'uplift'>;
 
@@ -25,10 +26,9 @@ const INLAND_RANGE_SHARE = 0.3;
 /** The region's own parameters reach their full effect this many coarse cells from its edge. */
 const INTERIOR_DEPTH_CELLS = 16;
 
-/** The planet's elevation in the window, and the ruggedness that its slopes imply. */
-export function measureRelief(window: PlanetWindow): Relief {
-  const { grid, planet } = window;
-  const elevation = cropLayer(window, planet.terrain.layers.elevation);
+/** The planet's elevation in the excerpt, and the ruggedness that its slopes imply. */
+export function measureRelief({ grid, layers }: PlanetExcerpt): Relief {
+  const { elevation } = layers;
   const heights = elevation.map((value) => Math.max(0, value));
   const uplift = heights.map((height, index) => {
     const eastStep = Math.abs((heights[index + 1] ?? height) - height);
@@ -43,14 +43,14 @@ export function measureRelief(window: PlanetWindow): Relief {
 /** `planetRelief` on the coarse grid. The region's seed and sliders change only its interior. */
 export function shapeInterior(
   context: StageContext,
-  window: PlanetWindow,
+  excerpt: PlanetExcerpt,
   planetRelief: Relief,
 ): Relief {
   const { coarseGrid } = context;
   const { width, height } = coarseGrid;
   const { seed, massifStrength, inlandRanges } = context.request.params;
   const [elevation, uplift] = [planetRelief.elevation, planetRelief.uplift].map((field) =>
-    resampleField(window.grid, field, window.regionRect, coarseGrid),
+    resampleField(excerpt.grid, field, excerpt.regionRect, coarseGrid),
   );
   const random = createRandom(seed, 'collision');
   const landforms = createLandforms(context, random);

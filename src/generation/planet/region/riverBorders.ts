@@ -2,9 +2,10 @@ import { uniq } from 'es-toolkit';
 
 import { visitDisc } from '@grid/disc';
 import type { GridSize } from '@model/geometry';
+import type { PlanetExcerpt } from '@model/planetExcerpt';
 
 import type { Channel } from './channels';
-import { getMagnification, type PlanetWindow } from './planetWindow';
+import { getMagnification } from './sampling';
 
 /** A border within this many planet cells of one of the planet's rivers follows that river. */
 const SNAP_DISTANCE_CELLS = 1.2;
@@ -18,23 +19,23 @@ const OPEN_RIVER = 2;
  * each bank take the province behind them. The outermost cells of the grid never change.
  */
 export function snapBordersToRivers(
-  window: PlanetWindow,
+  excerpt: PlanetExcerpt,
   channels: Channel[],
   provinceIds: Int32Array,
 ): void {
-  const { width, height } = window.regionGrid;
+  const { width, height } = excerpt.regionGrid;
   const offsets = [-1, 1, -width, width];
   const riverCells = channels.flatMap(({ river, cells }) => (river ? cells : []));
-  const radiusCells = SNAP_DISTANCE_CELLS * getMagnification(window);
+  const radiusCells = SNAP_DISTANCE_CELLS * getMagnification(excerpt);
   const states = new Uint8Array(width * height);
   const discIndices = riverCells
     .filter((_, position) => position % Math.ceil(radiusCells / 2) === 0)
     .flatMap(({ point }) => {
       const disc: number[] = [];
-      visitDisc(window.regionGrid, point, radiusCells, (index) => disc.push(index));
+      visitDisc(excerpt.regionGrid, point, radiusCells, (index) => disc.push(index));
       return disc.some((index) => provinceIds[index] !== provinceIds[disc[0]]) ? disc : [];
     });
-  const openIndices = uniq(discIndices).filter((index) => isInterior(window.regionGrid, index));
+  const openIndices = uniq(discIndices).filter((index) => isInterior(excerpt.regionGrid, index));
   for (const index of openIndices) states[index] = OPEN;
   for (const { index } of riverCells) states[index] = states[index] === OPEN ? OPEN_RIVER : SETTLED;
 

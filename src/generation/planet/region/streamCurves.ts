@@ -1,8 +1,8 @@
 import { hashCoordinates } from '@generation/random';
 import type { Point } from '@model/geometry';
+import type { PlanetExcerpt, PlanetStream } from '@model/planetExcerpt';
 
-import type { PlanetStream } from './planetStreams';
-import { isInsideGrid, type PlanetWindow } from './planetWindow';
+import { isInsideGrid } from './sampling';
 
 export interface CurveSample {
   point: Point;
@@ -19,10 +19,9 @@ const S_BEND_FACTOR = 3.5;
 
 /** A smooth, meandering line through the stream's nodes, wherever it is near the region. */
 export function sampleStream(
-  { planet, regionGrid }: PlanetWindow,
+  { seed, regionGrid }: PlanetExcerpt,
   { nodes }: PlanetStream,
 ): CurveSample[] {
-  const { elevation } = planet.terrain.layers;
   const samples: CurveSample[] = [];
   nodes.slice(1).forEach((to, position) => {
     const from = nodes[position];
@@ -33,9 +32,7 @@ export function sampleStream(
     const stepCount = isNear ? 1 + Math.floor(SAMPLES_PER_CELL * length) : 1;
     const controls = [nodes[position - 1] ?? from, from, to, nodes[position + 2] ?? to];
     const [xs, ys] = [0, 1].map((axis) => controls.map(({ point }) => point[axis]));
-    const [bow, bend] = [0, 1].map(
-      (key) => 2 * hashCoordinates(planet.seed, from.planetIndex, key) - 1,
-    );
+    const [bow, bend] = [0, 1].map((key) => 2 * hashCoordinates(seed, from.planetIndex, key) - 1);
     for (let step = position === 0 ? 0 : 1; step <= stepCount; step++) {
       const share = step / stepCount;
       const arch = 4 * share * (1 - share);
@@ -45,7 +42,7 @@ export function sampleStream(
           interpolateSpline(xs, share) - swing * chordY,
           interpolateSpline(ys, share) + swing * chordX,
         ],
-        bedM: (1 - share) * elevation[from.planetIndex] + share * elevation[to.planetIndex],
+        bedM: (1 - share) * from.bedM + share * to.bedM,
         discharge: (1 - share) * from.discharge + share * to.discharge,
       });
     }

@@ -47,9 +47,11 @@ export function driftSpherePlates(context: StageContext): PlateState {
     drawPlateFrame(draft.grid, { ...draft, overlapCount: new Float32Array(draft.crust.length) }),
   );
   const motion = simulatePlateMotion(layout, draft, random, context.throwIfCancelled);
+  context.throwIfCancelled();
 
   const footprints = mapFootprints(layout, context.coarseGrid.width / 2);
   const { grid } = footprints;
+  context.throwIfCancelled();
   const snapshot = replayMotion(context, footprints, motion);
   const finalRotations = motion.rotations[motion.rotations.length - 1];
 

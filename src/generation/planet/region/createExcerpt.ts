@@ -1,0 +1,141 @@
+import { mapValues, minBy, pick } from 'es-toolkit';
+
+import {
+  findFrameProblem,
+  MAX_REGION_LATITUDE,
+  MIN_REGION_LAND_SHARE,
+  type FrameProblem,
+} from '@model/frameProblems';
+import { getCellIndex, type MapGrid, type Point, type RegionRect } from '@model/geometry';
+import { getGridSize } from '@model/limits';
+import type { ExcerptLayout, PlanetExcerpt, PlanetStream } from '@model/planetExcerpt';
+import { getFrameSizeKm } from '@model/regionFrame';
+import { BIOME, type River } from '@model/terrain';
+import { isDryLand } from '@model/water';
+import type { WorldMap } from '@model/worldMap';
+
+import {
+  convertToRegion,
+  findNearestCell,
+  getMagnification,
+  isInsideGrid,
+  listPlanetIndices,
+} from './sampling';
+
+/** Nothing that a region inherits depends on planet cells farther away than this. */
+const MARGIN_CELLS = 5;
+/** Edges are rounded to this part of a cell, so that two regions compute exactly the same one. */
+const EDGE_PRECISION = 1024;
+/** The widest gap that the cut at the antimeridian leaves in a river. */
+const MAX_CUT_GAP_CELLS = 5;
+/** A smoothed shore lies within this many cells of its lake. */
+const SHORE_SEARCH_CELLS = 3;
+
+const FRAME_PROBLEM_MESSAGES: Record<FrameProblem, string> = {
+  nearPole: `is too near a pole: it reaches beyond latitude ${MAX_REGION_LATITUDE}`,
+  tooLittleLand: `has too little land: less than ${100 * MIN_REGION_LAND_SHARE}% of its area`,
+};
+
+/** The input of Planet Region mode. Throws if `bounds` cannot become a region of `planet`. */
+export function createPlanetExcerpt(planet: WorldMap, bounds: RegionRect): PlanetExcerpt {
+  const problem = findFrameProblem(planet, bounds);
+  if (problem) {
+    const edges = [bounds.lon0, bounds.lat0, bounds.lon1, bounds.lat1];
+    throw new Error(`The region ${edges.join()} ${FRAME_PROBLEM_MESSAGES[problem]}`);
+  }
+  const { terrain, politics } = planet;
+  const layout = layOutExcerpt(planet.grid, bounds);
+  const planetIndices = listPlanetIndices(layout);
+  const namedEntities = [
+    politics.countries,
+    politics.provinces,
+    politics.settlements,
+    terrain.rivers,
+    terrain.lakes,
+    terrain.features,
+  ];
+  return {
+    ...layout,
+    ...pick(terrain, ['plates', 'plateBoundaries', 'features', 'deposits']),
+    seed: planet.seed,
+    layers: mapValues(terrain.layers, (layer) =>
+      new Float32Array(planetIndices.length).map((_, index) => layer[planetIndices[index]]),
+    ),
+    rivers: listRivers(planet, layout),
+    lakes: listLakes(planet),
+    politics: { ...politics, roads: [] },
+    names: namedEntities.flat().flatMap(({ name }) => name ?? []),
+  };
+}
+
+function layOutExcerpt(planetGrid: MapGrid, bounds: RegionRect): ExcerptLayout {
+  const convertToCells = (degrees: number): number =>
+    Math.round((degrees / 360) * planetGrid.width * EDGE_PRECISION) / EDGE_PRECISION;
+  const [left, right] = [bounds.lon0, bounds.lon1].map((lon) => convertToCells(lon + 180));
+  const [top, bottom] = [bounds.lat1, bounds.lat0].map((lat) => convertToCells(90 - lat));
+  const originX = Math.floor(left) - MARGIN_CELLS;
+  const originY = Math.floor(top) - MARGIN_CELLS;
+  const size = getGridSize('planetRegion');
+  return {
+    planetGrid,
+    originX,
+    originY,
+    grid: {
+      width: Math.ceil(right) + MARGIN_CELLS - originX,
+      height: Math.ceil(bottom) + MARGIN_CELLS - originY,
+      kmPerCell: planetGrid.kmPerCell,
+    },
+    regionRect: { x: left - originX, y: top - originY, width: right - left, height: bottom - top },
+    regionGrid: { ...size, bounds, kmPerCell: getFrameSizeKm(bounds).heightKm / size.height },
+  };
+}
+
+function listRivers(planet: WorldMap, layout: ExcerptLayout): PlanetStream[] {
+  const { layers, rivers } = planet.terrain;
+  const marginCells = MARGIN_CELLS * getMagnification(layout);
+  const isNear = (point: Point): boolean =>
+    isInsideGrid(layout.regionGrid, convertToRegion(layout, point), marginCells);
+  return rivers
+    .filter(({ points }) => points.some(isNear))
+    .map((river) => {
+      const nodes = [...river.points, ...findContinuation(planet, river)].map((point, position) => {
+        const planetIndex = getCellIndex(planet.grid, ...point);
+        return {
+          point: convertToRegion(layout, point),
+          planetIndex,
+          bedM: layers.elevation[planetIndex],
+          discharge: river.pointDischarges[Math.min(position, river.points.length - 1)],
+        };
+      });
+      const isTributary = isDryLand(layers, 0, nodes[nodes.length - 1].planetIndex);
+      return { river: pick(river, ['id', 'name']), nodes, isTributary };
+    });
+}
+
+/** A planet's rivers are cut at the antimeridian. Finds the point, if any, at which one resumes. */
+function findContinuation({ grid, terrain }: WorldMap, river: River): Point[] {
+  const end = river.points[river.points.length - 1];
+  if (end[0] >= 1 && end[0] < grid.width - 1) return [];
+  const getElevation = (point: Point): number =>
+    terrain.layers.elevation[getCellIndex(grid, ...point)];
+  const getGap = (point: Point): number => {
+    const columnGap = Math.abs(point[0] - end[0]);
+    return Math.min(columnGap, grid.width - columnGap) + Math.abs(point[1] - end[1]);
+  };
+  const candidates = terrain.rivers
+    .flatMap((other) => (other === river ? [] : other.points))
+    .filter(
+      (point) => getGap(point) <= MAX_CUT_GAP_CELLS && getElevation(point) <= getElevation(end),
+    );
+  const nearest = minBy(candidates, getGap);
+  return nearest ? [nearest] : [];
+}
+
+function listLakes({ grid, terrain }: WorldMap): PlanetExcerpt['lakes'] {
+  const { biome, elevation } = terrain.layers;
+  const isLake = (index: number): boolean => biome[index] === BIOME.lake;
+  return terrain.lakes.flatMap((lake) => {
+    const index = findNearestCell(grid, lake.rings[0][0], SHORE_SEARCH_CELLS, isLake);
+    return index === undefined ? [] : [{ lake, surfaceM: elevation[index] }];
+  });
+}
