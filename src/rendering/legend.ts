@@ -2,7 +2,7 @@ import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { BIOME_COLORS } from '@cartography/biomeColors';
 import type { Line } from '@cartography/lines/projection';
-import { getReliefSize, type ReliefKind } from '@cartography/relief/reliefKinds';
+import { getReliefSizes, type ReliefKind } from '@cartography/relief/reliefKinds';
 import { LANDMARK_KINDS } from '@model/landmarks';
 import { SETTLEMENT_KINDS } from '@model/politics';
 import { DEPOSIT_KINDS, type PlateBoundary, type RockName } from '@model/terrain';
@@ -154,7 +154,7 @@ export function drawSwatch(painter: Painter, style: MapStyle, swatch: Swatch): v
     }
     case 'relief':
       return painter.isolateState(() => {
-        const { height } = getReliefSize(swatch.reliefKind, SWATCH_ZOOM_STEP);
+        const { height } = getReliefSizes(SWATCH_ZOOM_STEP)[swatch.reliefKind];
         canvas.translate(SWATCH_CENTER.x, SWATCH_CENTER.y + height / 2);
         drawReliefSymbol(painter, { kind: swatch.reliefKind, variant: 0 }, SWATCH_ZOOM_STEP);
       });

@@ -6,7 +6,7 @@ import type { Line, Ring } from '@cartography/lines/projection';
 import { PathVerb } from './skiaApi';
 
 /** A shorter segment looks the same straight as curved, in screen points. */
-const MIN_CURVED_LENGTH = 4;
+const MIN_CURVED_LENGTH = 5;
 
 /** Appends a smooth curve through every vertex, so that lines which share a vertex still meet. */
 function appendCurve(commands: PathCommand[], line: Line, firstVerb: number): void {
@@ -18,7 +18,9 @@ function appendCurve(commands: PathCommand[], line: Line, firstVerb: number): vo
   for (let index = 1; index <= lastIndex; index++) {
     const from = line[index - 1];
     const to = line[index];
-    if (getLength(from, to) < MIN_CURVED_LENGTH) {
+    const deltaX = to[0] - from[0];
+    const deltaY = to[1] - from[1];
+    if (deltaX * deltaX + deltaY * deltaY < MIN_CURVED_LENGTH * MIN_CURVED_LENGTH) {
       commands.push([PathVerb.Line, to[0], to[1]]);
       continue;
     }

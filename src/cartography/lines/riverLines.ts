@@ -41,8 +41,10 @@ const getRoughenedRiver = memoizeByIdentity((river: River): River => {
 
 function projectReach(viewport: Viewport, points: Point[], first: number, last: number): Line {
   const line = projectLine(viewport, points.slice(first, last + 1));
-  if (first > 0) line.leadIn = projectPoint(viewport, ...points[first - 1]);
-  if (last + 1 < points.length) line.leadOut = projectPoint(viewport, ...points[last + 1]);
+  const before = points[first - 1];
+  const after = points[last + 1];
+  if (before) line.leadIn = projectPoint(viewport, before[0], before[1]);
+  if (after) line.leadOut = projectPoint(viewport, after[0], after[1]);
   return line;
 }
 

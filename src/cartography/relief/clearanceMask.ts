@@ -19,31 +19,30 @@ export function createClearanceMask(viewport: Viewport, bucketSize: number): Cle
     return MARGIN + start - Math.floor(start / bucketSize) * bucketSize;
   };
   const [shiftX, shiftY] = [getShift(viewport.x), getShift(viewport.y)];
-  const getColumn = (x: number): number => Math.floor((x + shiftX) / bucketSize);
-  const getRow = (y: number): number => Math.floor((y + shiftY) / bucketSize);
+  const getColumn = (x: number): number => ((x + shiftX) / bucketSize) | 0;
+  const getRow = (y: number): number => ((y + shiftY) / bucketSize) | 0;
   const columnCount = getColumn(viewport.width + MARGIN) + 1;
   const rowCount = getRow(viewport.height + MARGIN) + 1;
   const isBlocked = new Uint8Array(columnCount * rowCount);
 
-  /** Calls `test` with the index range of each row of `box`, until it returns false. */
-  function testRows(box: Box, test: (start: number, end: number) => boolean): boolean {
-    const startColumn = Math.max(0, getColumn(box.minX));
-    const endColumn = Math.min(columnCount, getColumn(box.maxX) + 1);
-    const endRow = startColumn < endColumn ? Math.min(rowCount, getRow(box.maxY) + 1) : 0;
-    for (let row = Math.max(0, getRow(box.minY)); row < endRow; row++) {
-      if (!test(row * columnCount + startColumn, row * columnCount + endColumn)) return false;
+  /** Whether every bucket under `box` was free. Blocks them all if `shouldBlock`. */
+  function scanBox(box: Box, shouldBlock: boolean): boolean {
+    const firstColumn = box.minX > -MARGIN ? getColumn(box.minX) : 0;
+    const lastColumn = getColumn(box.maxX);
+    const lastRow = getRow(box.maxY);
+    let blockedCount = 0;
+    for (
+      let row = box.minY > -MARGIN ? getRow(box.minY) : 0;
+      row <= lastRow && row < rowCount;
+      row++
+    ) {
+      for (let column = firstColumn; column <= lastColumn && column < columnCount; column++) {
+        blockedCount += isBlocked[row * columnCount + column];
+        if (shouldBlock) isBlocked[row * columnCount + column] = 1;
+      }
+      if (blockedCount > 0 && !shouldBlock) break;
     }
-    return true;
-  }
-
-  function blockRange(start: number, end: number): boolean {
-    isBlocked.fill(1, start, end);
-    return true;
-  }
-
-  function isRangeFree(start: number, end: number): boolean {
-    for (let index = start; index < end; index++) if (isBlocked[index]) return false;
-    return true;
+    return blockedCount === 0;
   }
 
   function blockLine(line: Line): void {
@@ -53,8 +52,8 @@ export function createClearanceMask(viewport: Viewport, bucketSize: number): Cle
       const deltaY = line[index][1] - from[1];
       const stepShare = bucketSize / Math.sqrt(deltaX * deltaX + deltaY * deltaY);
       for (let share = 0; share < 1; share += stepShare) {
-        const column = ((from[0] + deltaX * share + shiftX) / bucketSize) | 0;
-        const row = ((from[1] + deltaY * share + shiftY) / bucketSize) | 0;
+        const column = getColumn(from[0] + deltaX * share);
+        const row = getRow(from[1] + deltaY * share);
         const isInside = column >= 0 && column < columnCount && row >= 0 && row < rowCount;
         if (isInside) isBlocked[row * columnCount + column] = 1;
       }
@@ -63,7 +62,7 @@ export function createClearanceMask(viewport: Viewport, bucketSize: number): Cle
 
   return {
     blockLine,
-    blockBox: (box) => testRows(box, blockRange),
-    isFree: (box) => testRows(box, isRangeFree),
+    blockBox: (box) => scanBox(box, true),
+    isFree: (box) => scanBox(box, false),
   };
 }

@@ -32,8 +32,9 @@ const MIN_RIDGE_HEIGHT = 110;
 const ELEVATION_WEIGHT = 0.1;
 const MIN_HILL_PROMINENCE = 260;
 export const MIN_MOUNTAIN_PROMINENCE = 680;
-/** The half axes of the ellipse that a symbol keeps free, as shares of the mountain width. */
-const CLEARANCE = { x: 0.5, y: 0.29 };
+const MOUNTAIN_WIDTH = { atUnitScale: 20, exponent: 0.44 };
+/** A symbol keeps free the 3 by 3 buckets round it. This is the size of one, in mountain widths. */
+const BUCKET_SIZE = { x: 0.33, y: 0.19 };
 
 /** Symbols are laid out for steps of scale, each larger than the last by the square root of two. */
 export function getZoomStep(scale: number): number {
@@ -46,7 +47,7 @@ export function getZoomStepScale(zoomStep: number): number {
 
 /** In screen points. It grows more slowly than the map, so zooming in reveals more peaks. */
 export function getMountainWidth(zoomStep: number): number {
-  return 20 * getZoomStepScale(zoomStep) ** 0.44;
+  return MOUNTAIN_WIDTH.atUnitScale * getZoomStepScale(zoomStep) ** MOUNTAIN_WIDTH.exponent;
 }
 
 function findHighestCell(elevation: Float32Array, width: number, center: number): number {
@@ -105,9 +106,8 @@ function findSummits(
 /** Adds to `placed` each of `summits`, in order, whose symbol has room at `zoomStep`. */
 function placeSummits(grid: GridSize, summits: Summit[], placed: Summit[], zoomStep: number): void {
   const widthCells = getMountainWidth(zoomStep) / getZoomStepScale(zoomStep);
-  // With buckets of half the clearance, a symbol blocks the 3 by 3 buckets round it.
-  const bucketWidth = (widthCells * CLEARANCE.x) / 1.5;
-  const bucketHeight = (widthCells * CLEARANCE.y) / 1.5;
+  const bucketWidth = widthCells * BUCKET_SIZE.x;
+  const bucketHeight = widthCells * BUCKET_SIZE.y;
   const columnCount = Math.ceil(grid.width / bucketWidth) + 2;
   const isBlocked = new Uint8Array(columnCount * (Math.ceil(grid.height / bucketHeight) + 2));
   const placedCount = placed.length;

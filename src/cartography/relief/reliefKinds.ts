@@ -1,6 +1,10 @@
+import { mapValues } from 'es-toolkit';
+
 import type { GridSize } from '@model/geometry';
 
 import { getMountainWidth, getZoomStepScale } from './peaks';
+
+const TREE_WIDTH = { atUnitScale: 5.8, exponent: 0.3 };
 
 /** Width and height of each landform, in mountain widths. */
 const LANDFORM_SIZES = {
@@ -33,6 +37,14 @@ export const RELIEF_KINDS = Object.keys(RELIEF_SIZES) as ReliefKind[];
 /** How many different drawings there are of each kind. */
 export const VARIANT_COUNT = 6;
 
+/** A position, in cells, with the kinds to try there in order of preference. */
+export interface ReliefSite {
+  x: number;
+  y: number;
+  kinds: ReliefKind[];
+  variant: number;
+}
+
 export interface ReliefSymbol {
   kind: ReliefKind;
   variant: number;
@@ -43,11 +55,13 @@ export interface ReliefSymbol {
 
 /** In screen points. */
 export function getTreeWidth(zoomStep: number): number {
-  return 5.4 * getZoomStepScale(zoomStep) ** 0.33;
+  return TREE_WIDTH.atUnitScale * getZoomStepScale(zoomStep) ** TREE_WIDTH.exponent;
 }
 
 /** In screen points. */
-export function getReliefSize(kind: ReliefKind, zoomStep: number): GridSize {
-  const unit = kind in LANDFORM_SIZES ? getMountainWidth(zoomStep) : getTreeWidth(zoomStep);
-  return { width: RELIEF_SIZES[kind][0] * unit, height: RELIEF_SIZES[kind][1] * unit };
+export function getReliefSizes(zoomStep: number): Record<ReliefKind, GridSize> {
+  return mapValues(RELIEF_SIZES, (size, kind) => {
+    const unit = kind in LANDFORM_SIZES ? getMountainWidth(zoomStep) : getTreeWidth(zoomStep);
+    return { width: size[0] * unit, height: size[1] * unit };
+  });
 }

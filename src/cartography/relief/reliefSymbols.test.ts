@@ -6,7 +6,7 @@ import { generateTestMap } from '../../../test/fixtures/generateTestMap';
 import { createArcProjector } from '../lines/arcProjector';
 import { getMapLines } from '../lines/mapLines';
 import { findPeaks, getZoomStep } from './peaks';
-import { getReliefSize } from './reliefKinds';
+import { getReliefSizes } from './reliefKinds';
 import { placeReliefSymbols } from './reliefSymbols';
 
 const SCALE = 2;
@@ -22,7 +22,7 @@ function placeSymbols(viewport, obstacles = []) {
   return placeReliefSymbols({ map, peaks, viewport, lines, obstacles }).map(({ kind, x, y }) => ({
     kind,
     x: Math.fround(viewport.x + x / SCALE),
-    y: Math.fround(viewport.y + (y - getReliefSize(kind, getZoomStep(SCALE)).height / 2) / SCALE),
+    y: Math.fround(viewport.y + (y - getReliefSizes(getZoomStep(SCALE))[kind].height / 2) / SCALE),
   }));
 }
 

@@ -1,13 +1,12 @@
-import { memoize } from 'es-toolkit';
-
 import { hashCoordinates } from '@generation/random';
+import type { GridSize } from '@model/geometry';
 import type { WorldMap } from '@model/worldMap';
 
 import type { Box } from '../labels/types';
 import type { MapLines } from '../lines/mapLines';
 import { projectPoint } from '../lines/projection';
 import { getVisibleRect, type Viewport } from '../viewport';
-import { createClearanceMask } from './clearanceMask';
+import { type ClearanceMask, createClearanceMask } from './clearanceMask';
 import { getCoverSites, isInCoverPatch } from './groundCover';
 import {
   getMountainWidth,
@@ -17,20 +16,13 @@ import {
   type Peaks,
 } from './peaks';
 import {
-  getReliefSize,
+  getReliefSizes,
   getTreeWidth,
   type LandformKind,
-  type ReliefKind,
+  type ReliefSite,
   type ReliefSymbol,
   VARIANT_COUNT,
 } from './reliefKinds';
-
-interface Site {
-  x: number;
-  y: number;
-  kinds: ReliefKind[];
-  variant: number;
-}
 
 interface ReliefRequest {
   map: WorldMap;
@@ -40,6 +32,15 @@ interface ReliefRequest {
   /** The boxes of labels and point symbols, in cells. */
   obstacles: Box[];
 }
+
+interface Clearances {
+  /** Names, point symbols and shores, which the bulk of a symbol must not touch. */
+  solids: ClearanceMask;
+  /** Rivers and roads, which may pass behind a mountain's flank or a tree's crown. */
+  routes: ClearanceMask;
+}
+
+type SymbolPart = Record<'width' | 'top' | 'bottom', number>;
 
 /** Largest first. A peak that has no room for its own kind takes a smaller one. */
 const LANDFORMS: { kind: LandformKind; minProminence: number }[] = [
@@ -68,14 +69,14 @@ function findFirstPeakBelow(cellIndices: Int32Array, cellIndex: number): number 
   return low;
 }
 
-function getPeakSites({ map, peaks, viewport }: ReliefRequest): Site[] {
+function getPeakSites({ map, peaks, viewport }: ReliefRequest): ReliefSite[] {
   const zoomStep = getZoomStep(viewport.scale);
   const view = getVisibleRect(viewport, getMountainWidth(zoomStep));
   const { cellIndices, prominences, minZoomSteps } = peaks;
   const { width } = map.grid;
   const start = findFirstPeakBelow(cellIndices, (view.y - PEAK_BLOCK_CELLS) * width);
   const end = findFirstPeakBelow(cellIndices, (view.y + view.height + PEAK_BLOCK_CELLS) * width);
-  const sites: Site[] = [];
+  const sites: ReliefSite[] = [];
   for (let index = start; index < end; index++) {
     if (minZoomSteps[index] > zoomStep) continue;
     const cellIndex = cellIndices[index];
@@ -99,45 +100,53 @@ function projectBox(viewport: Viewport, box: Box): Box {
   return { minX, minY, maxX, maxY };
 }
 
-/** Sepia's mountains, hills and ground cover, back to front, clear of names, water and roads. */
-export function placeReliefSymbols(request: ReliefRequest): ReliefSymbol[] {
-  const { map, viewport, lines, obstacles } = request;
-  const zoomStep = getZoomStep(viewport.scale);
-  const getSize = memoize((kind: ReliefKind) => getReliefSize(kind, zoomStep));
-  const bucketSize = getTreeWidth(zoomStep) / BUCKETS_PER_TREE_WIDTH;
+function getPartBox({ x, y }: ReliefSymbol, { width, height }: GridSize, part: SymbolPart): Box {
+  const halfWidth = (width * part.width) / 2;
+  return {
+    minX: x - halfWidth,
+    minY: y - height * part.top,
+    maxX: x + halfWidth,
+    maxY: y - height * part.bottom,
+  };
+}
 
+function createClearances({ viewport, lines, obstacles }: ReliefRequest): Clearances {
+  const bucketSize = getTreeWidth(getZoomStep(viewport.scale)) / BUCKETS_PER_TREE_WIDTH;
   const solids = createClearanceMask(viewport, bucketSize);
   obstacles.forEach((box) => solids.blockBox(projectBox(viewport, box)));
-  [...lines.coast, ...lines.lakeShores].forEach(solids.blockLine);
-  // A river or road may pass behind the flank of a mountain, but not through its core.
+  lines.coast.concat(lines.lakeShores).forEach(solids.blockLine);
   const routes = createClearanceMask(viewport, bucketSize);
   lines.rivers.forEach((reaches) => reaches.lines.forEach(routes.blockLine));
-  [...lines.roads.major, ...lines.roads.minor].forEach(routes.blockLine);
+  lines.roads.major.concat(lines.roads.minor).forEach(routes.blockLine);
+  return { solids, routes };
+}
 
-  function getBox({ kind, x, y }: ReliefSymbol, part: typeof BULK): Box {
-    const { width, height } = getSize(kind);
-    const halfWidth = (width * part.width) / 2;
-    const [minY, maxY] = [y - height * part.top, y - height * part.bottom];
-    return { minX: x - halfWidth, minY, maxX: x + halfWidth, maxY };
+/** Sepia's mountains, hills and ground cover, back to front, clear of names, water and roads. */
+export function placeReliefSymbols(request: ReliefRequest): ReliefSymbol[] {
+  const { map, viewport } = request;
+  const { solids, routes } = createClearances(request);
+  const sizes = getReliefSizes(getZoomStep(viewport.scale));
+  const symbols: ReliefSymbol[] = [];
+
+  function addFirstFit({ x, y, kinds, variant }: ReliefSite, routePart: SymbolPart): void {
+    const center = projectPoint(viewport, x, y);
+    for (let index = 0; index < kinds.length; index++) {
+      const size = sizes[kinds[index]];
+      const symbol = {
+        kind: kinds[index],
+        variant,
+        x: center[0],
+        y: center[1] + BASE_DROP * size.height,
+      };
+      if (!solids.isFree(getPartBox(symbol, size, BULK))) continue;
+      if (!routes.isFree(getPartBox(symbol, size, routePart))) continue;
+      symbols.push(symbol);
+      return;
+    }
   }
 
-  function fitSymbols(sites: Site[], routePart: typeof BULK): ReliefSymbol[] {
-    return sites.flatMap((site) => {
-      const center = projectPoint(viewport, site.x, site.y);
-      for (const kind of site.kinds) {
-        const y = center[1] + BASE_DROP * getSize(kind).height;
-        const symbol = { kind, variant: site.variant, x: center[0], y };
-        const isFree =
-          routes.isFree(getBox(symbol, routePart)) && solids.isFree(getBox(symbol, BULK));
-        if (isFree) return symbol;
-      }
-      return [];
-    });
-  }
-
-  const landforms = fitSymbols(getPeakSites(request), CORE);
-  landforms.forEach((symbol) => solids.blockBox(getBox(symbol, BULK)));
-  return [...landforms, ...fitSymbols(getCoverSites(map, viewport), TRUNKS)].sort(
-    (first, second) => first.y - second.y || first.x - second.x,
-  );
+  getPeakSites(request).forEach((site) => addFirstFit(site, CORE));
+  symbols.forEach((symbol) => solids.blockBox(getPartBox(symbol, sizes[symbol.kind], BULK)));
+  getCoverSites(map, viewport).forEach((site) => addFirstFit(site, TRUNKS));
+  return symbols.sort((first, second) => first.y - second.y || first.x - second.x);
 }

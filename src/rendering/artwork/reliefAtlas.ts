@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 
 import { getZoomStepScale } from '@cartography/relief/peaks';
 import {
-  getReliefSize,
+  getReliefSizes,
   RELIEF_KINDS,
   type ReliefKind,
   VARIANT_COUNT,
@@ -43,6 +43,7 @@ export interface ReliefAtlasCache {
   dispose: () => void;
 }
 
+const NIB_WIDTH = { atUnitScale: 0.72, exponent: 0.2 };
 /** Room for the strokes that overshoot a symbol's size: screen points, plus a share of its width. */
 const PADDING = { fixed: 1.5, widthShare: 0.08 };
 
@@ -50,7 +51,7 @@ function getDrawFunction(kind: ReliefKind, zoomStep: number): DrawRelief {
   const createGrove =
     (treeKind: ReliefKind, drawTrees: DrawRelief[]): DrawRelief =>
     (pen, size) =>
-      drawGrove(pen, size, getReliefSize(treeKind, zoomStep), drawTrees);
+      drawGrove(pen, size, getReliefSizes(zoomStep)[treeKind], drawTrees);
   return {
     highPeak: drawMountain,
     mountain: drawMountain,
@@ -75,15 +76,15 @@ export function drawReliefSymbol(
   { kind, variant }: { kind: ReliefKind; variant: number },
   zoomStep: number,
 ): void {
-  const nibWidth = 0.72 * getZoomStepScale(zoomStep) ** 0.2;
+  const nibWidth = NIB_WIDTH.atUnitScale * getZoomStepScale(zoomStep) ** NIB_WIDTH.exponent;
   const pen = { painter, nibWidth, random: createRandom(variant, kind) };
-  getDrawFunction(kind, zoomStep)(pen, getReliefSize(kind, zoomStep));
+  getDrawFunction(kind, zoomStep)(pen, getReliefSizes(zoomStep)[kind]);
 }
 
 function layOutRows(zoomStep: number, pixelRatio: number): ReliefAtlas['rows'] {
   let y = 0;
   const entries = RELIEF_KINDS.map((kind) => {
-    const size = getReliefSize(kind, zoomStep);
+    const size = getReliefSizes(zoomStep)[kind];
     const padding = PADDING.fixed + PADDING.widthShare * size.width;
     const halfWidth = Math.ceil((size.width / 2 + padding) * pixelRatio);
     const anchorY = Math.ceil((size.height + padding) * pixelRatio);
