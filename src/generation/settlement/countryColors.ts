@@ -3,7 +3,7 @@ import { minBy, sumBy } from 'es-toolkit';
 import type { Random } from '@generation/random';
 import { rankByScore } from '@generation/ranking';
 
-/** Atlas tints. None is blue, which would read as water. */
+/** Atlas tints, the palest first. None is blue, which would read as water. */
 const PALETTE = {
   butter: '#f8ecaa',
   rose: '#f7cdd6',
@@ -85,15 +85,13 @@ function getPenalty(
   return clashPenalty + usedColors.filter((used) => used === color).length;
 }
 
-/** The least used of the colours that every reader can tell from `neighborColors`. */
+/** The least used colour that every reader can tell from `neighborColors`; the first among equals. */
 export function chooseCountryColor(
   neighborColors: readonly string[],
   usedColors: readonly string[],
+  palette = COUNTRY_COLORS,
 ): string {
-  return (
-    minBy(COUNTRY_COLORS, (color) => getPenalty(color, neighborColors, usedColors)) ??
-    COUNTRY_COLORS[0]
-  );
+  return minBy(palette, (color) => getPenalty(color, neighborColors, usedColors)) ?? palette[0];
 }
 
 /**
@@ -106,6 +104,11 @@ export function colorCountries(
   random: Random,
 ): string[] {
   const newIndices = keptColors.flatMap((color, index) => (color ? [] : [index]));
+  // Shuffled, so that maps differ, with a bias that keeps the pale colours early.
+  const palette = rankByScore(
+    COUNTRY_COLORS,
+    (color) => random.nextFloat() - COUNTRY_COLORS.indexOf(color) / COUNTRY_COLORS.length,
+  );
   let best = { colors: [] as string[], penalty: Infinity };
   for (let attempt = 0; attempt < MAX_COLORING_ATTEMPTS && best.penalty > 0; attempt++) {
     const colors = keptColors.map((color) => color ?? '');
@@ -113,7 +116,7 @@ export function colorCountries(
       neighborIndices[index].length * (1 + random.nextFloat());
     const penalty = sumBy(rankByScore(newIndices, getPriority), (index) => {
       const neighborColors = neighborIndices[index].map((neighborIndex) => colors[neighborIndex]);
-      const color = chooseCountryColor(neighborColors, colors);
+      const color = chooseCountryColor(neighborColors, colors, palette);
       const colorPenalty = getPenalty(color, neighborColors, colors);
       colors[index] = color;
       return colorPenalty;

@@ -14,7 +14,7 @@ import { createExclusionMask } from './positions';
 import type { Position } from './types';
 import { claimPlots, createVillageFactory, findVillagePlots } from './villages';
 
-const DENSITY_VALUES: Record<VillageDensity, number> = { low: 0.25, medium: 0.65, high: 1.5 };
+const DENSITY_VALUES: Record<VillageDensity, number> = { low: 0.3, medium: 0.8, high: 2 };
 const FILL_PITCH_CELLS = 7;
 /** More than the least spacing, because the user's settlements need not lie at cell centres. */
 const FILL_SPACING_CELLS = MIN_VILLAGE_SPACING_CELLS + 1;

@@ -8,7 +8,8 @@ const NAMED_SEA_WEIGHT = 20;
 const OFFENSIVE_PARTS = `anal anus arse bitch bollock boob chink clit cock coon crap cum cunt dago
   damn dick dildo dyke fag fart fuck gook hitler homo jap jew jizz kike kkk nazi negr nigg niger
   orgas orgy paki pedo penis piss poop porn prick pube puke puss rape rectum semen sex shag shit
-  slut sperm spic tard tit turd twat urin vagin vulv wank whore`;
+  slut sperm spic tard tit turd twat urin vagin vulv wank whore caca cazz
+  culo isis kaka kakka merd moron puta rapist scrot slave testic`;
 
 /** Real places, the places of well-known books, brands and common words that the stems can form. */
 const FAMOUS_NAMES = `alabama albania albino alexandria amaretto arcadia argon arkadia armenia

@@ -28,7 +28,7 @@ export const ANGLIC: Lexicon = {
 };
 
 export const NORDIC: Lexicon = {
-  stems: `Alv Arn Aske Aust Birke Bjarn Bram Brand Brei Dag Drang Dyr Eid Eike Eld Fager Falk Frey
+  stems: `Alv Arn Aske Aust Birke Bjarn Bram Brand Brei Dag Drang Dyr Eid Eike Eld Fjal Falk Frey
     Frost Geir Glam Grim Gunn Haf Hall Hauk Hjal Hrafn Hval Ingel Isa Jarn Jor Kald Ketil Kol Kvit
     Lang Lyng Mork Myr Njal Nor Orm Ragn Rand Rau Rime Sael Sig Skag Skar Skjel Snae Sol Stein Stor
     Sval Svan Thrand Tor Tyr Ulf Val Varg Vest Vid Vind Yng`,
@@ -104,7 +104,7 @@ export const GERMANIC: Lexicon = {
 export const SLAVIC: Lexicon = {
   stems: `Bel Berez Bor Bran Bystr Chern Dobr Drag Dren Dub Gor Grab Jar Jasen Javor Jelen Kalin
     Kamen Kras Krem Lad Lesk Lip Lub Malin Medv Mil Mir Mor Nev Oresh Orl Ostr Perun Plam Rad Rakit
-    Ros Rud Seber Slav Smol Snez Sokol Star Stribr Svet Tikh Topol Trav Tur Vel Veres Vesel Vish
+    Ros Rud Seber Sosn Smol Snez Sokol Star Stribr Svet Tikh Topol Trav Tur Vel Veres Vesel Vish
     Vlad Vol Vran Yav Zar Zelen Zim Zlat Zor Zvon`,
   country: '*avia *ovia *esia *ania',
   province: '*ovina *ava *insk *esia',

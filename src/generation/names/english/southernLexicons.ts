@@ -24,8 +24,8 @@ export const DESERT: Lexicon = {
 
 export const STEPPE: Lexicon = {
   stems: `Ak Ala Altan Arslan Ay Bai Baga Batu Bayan Berke Bor Boz Burkut Chagan Dalan Delger Erden
-    Esen Gur Ilan Jarga Kara Kaya Khar Khon Kizil Kok Kulan Kum Mergen Mon Naran Nogon Orda Orkhon
-    Otgon Saikhan Sary Sayan Shar Sukh Tal Tarkan Tash Temir Tengiz Togan Tolun Tor Tuman Ulan Ulug
+    Esen Gur Ilan Jarga Kara Kaya Khar Khon Kizil Kerei Kulan Kurgan Mergen Mon Naran Nogon Orda Orkhon
+    Otgon Saikhan Sary Sayan Shar Selen Tal Tarkan Tash Temir Tengiz Togan Tolun Tor Tuman Ulan Ulug
     Uzun Yash Yildiz Zun`,
   countryStems:
     'Altan Arslan Bayan Berke Chagan Erden Karakh Kerel Mergen Naran Orkhan Sayan Tarkan Temur Togan Ulgen',

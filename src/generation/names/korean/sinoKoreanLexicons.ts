@@ -10,7 +10,7 @@ const COMMON_PATTERNS = {
   village: '*리 *리 *촌 *촌 *동 *평 *곡 *골 *마을 *말 *들',
   mouth: '*포 *진',
   harbor: '*포 *항 *곶',
-  ford: '*진 *교 *탄 *천',
+  ford: '*진 *나루 *탄 *천',
   lakeside: '*담 *포',
   oasis: '*정 *천',
   mine: '*_광산 *_광산촌',
@@ -114,7 +114,7 @@ export const CARAVAN: Lexicon = {
   country: '*국 *_왕국',
   province: '*주',
   commandery: '*군',
-  city: '*성 *도호부',
+  city: '*성 *부',
   town: '* *관 *역참 *장',
   village: '*정 *참 *촌 *막 *둔 *리 *원 *평 *곡 *마을',
 };

@@ -38,7 +38,7 @@ const DEPOSIT_CLEARANCE_CELLS = 6;
 /** Weights of the suitability. A great river waters even barren land. */
 const IRRIGATION_WEIGHT = 0.5;
 const RIVER_WEIGHT = 0.8;
-const SHORE_WEIGHT = 0.05;
+const SHORE_WEIGHT = 0.35;
 const TRAFFIC_WEIGHT = 1;
 const ORE_WEIGHT = 0.5;
 const MINE_SITE_WEIGHT = 1.6;

@@ -11,7 +11,7 @@ export interface CountyLink {
   countyId: number;
   /** The effort to extend a unit across the link, in cells of level ground. */
   cost: number;
-  /** Mean height of the border above the sea, in metres. */
+  /** Mean height of the border above the sea in metres, with a great river counted as a ridge. */
   altitude: number;
   isOverWater: boolean;
 }
@@ -34,9 +34,10 @@ export interface CountyGraph {
 }
 
 /** Barriers, as the distance in cells that takes the same effort. */
-const GREAT_RIVER_COST = 400;
+const GREAT_RIVER_COST = 300;
 const COST_PER_METER_OF_RIDGE = 0.22;
 
+const GREAT_RIVER_ALTITUDE_METERS = 1500;
 /** A border this short doubles the cost of crossing it, which keeps units compact. */
 const NARROW_BORDER_CELLS = 5;
 const WATER_COST_PER_CELL = 8;
@@ -107,7 +108,8 @@ function linkByLand(geography: Geography, { nodes, getDistance }: CountyGraph): 
     const barrier = GREAT_RIVER_COST * riverShare + COST_PER_METER_OF_RIDGE * ridgeHeight;
     const lengthCells = Math.max(1, topology.arcLengthsKm[arcIndex] / grid.kmPerCell);
     const cost = (getDistance(left, right) + barrier) * (1 + NARROW_BORDER_CELLS / lengthCells);
-    addLink(left, right, { cost, altitude: elevation - seaLevel, isOverWater: false });
+    const altitude = elevation - seaLevel + GREAT_RIVER_ALTITUDE_METERS * riverShare;
+    addLink(left, right, { cost, altitude, isOverWater: false });
   });
 }
 

@@ -4,7 +4,7 @@ import FlatQueue from 'flatqueue';
 import type { Random } from '@generation/random';
 import { rankByScore } from '@generation/ranking';
 
-import type { CountyGraph, CountyNode } from './countyGraph';
+import type { CountyGraph, CountyLink, CountyNode } from './countyGraph';
 
 /** The counties of one unit. The first is its seat, and has dry land. */
 export interface Territory<Unit> {
@@ -27,6 +27,8 @@ export interface Division<Unit> {
   unitCount: number;
   /** How many times farther the strongest unit reaches than the weakest. */
   maxStrength: number;
+  /** Whether a unit takes the neighbours of its seat at no cost, which keeps the seat off its border. */
+  surroundsSeat: boolean;
 }
 
 /** The distance from which seats no longer repel each other, as a share of their mean distance. */
@@ -80,36 +82,30 @@ function drawStrengths(count: number, maxStrength: number, random: Random): numb
   return rankByScore(strengths, random.nextFloat);
 }
 
-/**
- * Chooses seats among `countyIds` and grows units from them and from the claims, all at once.
- * Growth is slow across ridges and great rivers, so units meet there. Each result lists its
- * counties in the order in which it reached them.
- */
-export function divideTerritory<Unit>(
-  context: DivisionContext,
-  { countyIds, claims, unitCount, maxStrength }: Division<Unit>,
-): Territory<Unit>[] {
-  const { nodes, getDistance } = context.graph;
-  const freeIds = new Set(countyIds);
-  const localClaims = claims.filter((claim) => freeIds.has(claim.countyIds[0]));
-  const members = countyIds.map((countyId) => nodes[countyId]);
-  const territories = addSeats(context, members, localClaims, unitCount).map((seat) => ({
-    keptUnit: seat.keptUnit,
-    countyIds: seat.countyIds.filter((countyId) => freeIds.delete(countyId)),
-  }));
-  const strengths = drawStrengths(territories.length, maxStrength, context.random);
+/** Moves counties from `freeIds` to the territory that reaches each at the least cost. */
+function growTerritories<Unit>(
+  { graph: { nodes }, random }: DivisionContext,
+  { countyIds, maxStrength, surroundsSeat }: Division<Unit>,
+  territories: Territory<Unit>[],
+  freeIds: Set<number>,
+): void {
+  const strengths = drawStrengths(territories.length, maxStrength, random);
 
   const costPerMeter = Math.sqrt(countyIds.length / territories.length) * ALTITUDE_COST_PER_METER;
 
   const queue = new FlatQueue<{ countyId: number; ownerIndex: number; cost: number }>();
-  const enqueueNeighbors = (fromId: number, ownerIndex: number, fromCost: number): void =>
+  const getCost = (link: CountyLink, ownerIndex: number, fromCost: number): number =>
+    link.isOverWater
+      ? Math.max(fromCost, OVERSEAS_COST) + link.cost
+      : Math.max(fromCost, link.altitude * costPerMeter) + link.cost / strengths[ownerIndex];
+  const enqueueNeighbors = (fromId: number, ownerIndex: number, fromCost: number): void => {
+    const isCostless = surroundsSeat && fromId === territories[ownerIndex].countyIds[0];
     nodes[fromId].links.forEach((link) => {
       if (!freeIds.has(link.countyId)) return;
-      const cost = link.isOverWater
-        ? Math.max(fromCost, OVERSEAS_COST) + link.cost
-        : Math.max(fromCost, link.altitude * costPerMeter) + link.cost / strengths[ownerIndex];
+      const cost = isCostless && !link.isOverWater ? 0 : getCost(link, ownerIndex, fromCost);
       queue.push({ countyId: link.countyId, ownerIndex, cost }, cost);
     });
+  };
   territories.forEach((territory, ownerIndex) =>
     territory.countyIds.forEach((countyId) => enqueueNeighbors(countyId, ownerIndex, 0)),
   );
@@ -118,6 +114,27 @@ export function divideTerritory<Unit>(
     territories[step.ownerIndex].countyIds.push(step.countyId);
     enqueueNeighbors(step.countyId, step.ownerIndex, step.cost);
   }
+}
+
+/**
+ * Chooses seats among `countyIds` and grows units from them and from the claims, all at once.
+ * Growth is slow across ridges and great rivers, so units meet there. Each result lists its
+ * counties in the order in which it reached them.
+ */
+export function divideTerritory<Unit>(
+  context: DivisionContext,
+  division: Division<Unit>,
+): Territory<Unit>[] {
+  const { countyIds, claims, unitCount } = division;
+  const { nodes, getDistance } = context.graph;
+  const freeIds = new Set(countyIds);
+  const localClaims = claims.filter((claim) => freeIds.has(claim.countyIds[0]));
+  const members = countyIds.map((countyId) => nodes[countyId]);
+  const territories = addSeats(context, members, localClaims, unitCount).map((seat) => ({
+    keptUnit: seat.keptUnit,
+    countyIds: seat.countyIds.filter((countyId) => freeIds.delete(countyId)),
+  }));
+  growTerritories(context, division, territories, freeIds);
 
   // What remains is cut off by land outside `countyIds`.
   freeIds.forEach((countyId) => {

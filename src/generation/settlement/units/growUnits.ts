@@ -21,8 +21,8 @@ export interface GrownCountry {
 
 type Subdivisions = Pick<Politics, 'provinces' | 'commanderies' | 'counties'>;
 
-const MAX_COUNTRY_STRENGTH = 2.2;
-const MAX_SUBDIVISION_STRENGTH = 1.2;
+const COUNTRY_GROWTH = { maxStrength: 2.2, surroundsSeat: true };
+const SUBDIVISION_GROWTH = { maxStrength: 1.2, surroundsSeat: false };
 const MIN_COUNTRY_COUNT_FACTOR = 0.85;
 const MAX_COUNTRY_COUNT_FACTOR = 1.2;
 /** A map with less land than this for each country has fewer countries. */
@@ -90,7 +90,7 @@ function growCountries(
     countyIds,
     claims,
     unitCount,
-    maxStrength: MAX_COUNTRY_STRENGTH,
+    ...COUNTRY_GROWTH,
   });
 
   const neighborIndices = findNeighborIndices(graph, territories);
@@ -128,7 +128,7 @@ function subdivideCountries(
       countyIds,
       claims,
       unitCount,
-      maxStrength: MAX_SUBDIVISION_STRENGTH,
+      ...SUBDIVISION_GROWTH,
     });
   };
   const createProvince = createUnitFactory(kept.provinces);
