@@ -1,6 +1,6 @@
-import { Portal } from '@gorhom/portal';
+import { usePortal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
-import { useId, type ReactElement } from 'react';
+import { useId, useLayoutEffect, type ReactElement } from 'react';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -13,12 +13,14 @@ export function Sheet({
   ...panelProps
 }: SheetPanelProps & { isOpen: boolean }): ReactElement | null {
   const isScreenFocused = useIsFocused();
-  // The portal host lists its children without keys, and would reuse one sheet's state for the next.
-  const key = useId();
-  if (!isOpen || !isScreenFocused) return null;
-  return (
-    <Portal>
-      <SheetPanel key={key} {...panelProps} />
-    </Portal>
-  );
+  return isOpen && isScreenFocused ? <SheetPortal {...panelProps} /> : null;
+}
+
+/** Updates in a layout effect, unlike `Portal`, so that the next tap never meets a stale handler. */
+function SheetPortal(panelProps: SheetPanelProps): null {
+  const { updatePortal, removePortal } = usePortal();
+  const name = useId();
+  useLayoutEffect(() => updatePortal(name, <SheetPanel key={name} {...panelProps} />));
+  useLayoutEffect(() => () => removePortal(name), [name, removePortal]);
+  return null;
 }

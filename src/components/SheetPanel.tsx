@@ -1,7 +1,4 @@
-import BottomSheet, {
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import {
   useEffect,
   useEffectEvent,
@@ -11,17 +8,18 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
+import Animated, { Easing, FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@hooks/useBackHandler';
 import { createThemedStyles } from '@hooks/useTheme';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@theme/tokens';
+import { MAX_CONTENT_WIDTH, SPACING, TRANSITION_DURATION_MS } from '@theme/tokens';
 
+import { HANDLE_HEIGHT, SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetHeader } from './SheetHeader';
+import { SheetPhaseContext } from './SheetPhaseContext';
 
-/** In points. */
-const HANDLE_HEIGHT = 20;
+const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 /** The sheet follows a drag after this vertical distance, which leaves sideways drags to sliders. */
 const DRAG_ACTIVATION_RANGE: [number, number] = [-12, 12];
 
@@ -61,6 +59,7 @@ export function SheetPanel({
   const windowSize = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const [contentHeight, setContentHeight] = useState(0);
+  const [hasOpened, setHasOpened] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const maxHeight = Math.min(windowSize.height * maxHeightShare, windowSize.height - insets.top);
@@ -111,11 +110,13 @@ export function SheetPanel({
           topInset={insets.top}
           snapPoints={[height]}
           enableDynamicSizing={false}
+          animationConfigs={SLIDE_TIMING}
           enablePanDownToClose={isDismissible}
           activeOffsetY={DRAG_ACTIVATION_RANGE}
           keyboardBlurBehavior="restore"
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
+          onChange={() => setHasOpened(true)}
           onClose={handleDragClose}
           style={{ marginHorizontal }}
         >
@@ -138,7 +139,9 @@ export function SheetPanel({
               <View
                 style={[styles.content, { paddingBottom: footer ? footerHeight : paddingBottom }]}
               >
-                {children}
+                <SheetPhaseContext value={hasOpened && contentHeight > 0 ? 'open' : 'opening'}>
+                  {children}
+                </SheetPhaseContext>
               </View>
             </BottomSheetScrollView>
             {footer ? (
@@ -164,31 +167,9 @@ function useHeightReport(height: number, onHeightChange?: (height: number) => vo
   useEffect(() => () => reportHeight(0), []);
 }
 
-// The library's own background and handle carry English screen-reader labels.
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
-}
-
-function SheetHandle(): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.handle}>
-      <View style={styles.handleBar} />
-    </View>
-  );
-}
-
-const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  background: {
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: colors.surface,
-    boxShadow: floatingShadow,
-  },
-  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  handleBar: { width: 40, height: 4, borderRadius: RADIUS.round, backgroundColor: colors.outline },
   content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter },
   footer: {
     position: 'absolute',

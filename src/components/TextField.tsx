@@ -1,11 +1,13 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@hooks/useTheme';
+import { useTypedText } from '@hooks/useTypedText';
 import { RADIUS, SPACING, TYPOGRAPHY } from '@theme/tokens';
 
 import { Icon, type IconName } from './Icon';
+import { SheetPhaseContext } from './SheetPhaseContext';
 import { Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
@@ -24,6 +26,7 @@ export function TextField({
   icon,
   trailing,
   value,
+  autoFocus,
   onChangeText,
   onFocus,
   onBlur,
@@ -33,17 +36,15 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const isInSheet = useBottomSheetInternal(true) !== null;
-  const Input = isInSheet ? BottomSheetTextInput : TextInput;
+  const [text, recordEdit] = useTypedText(value);
+  const inputRef = useRef<{ focus(): void } | null>(undefined);
+  const sheetPhase = use(SheetPhaseContext);
+  const Input = sheetPhase ? BottomSheetTextInput : TextInput;
 
-  // Props cross a sheet's portal one render late. Restoring the old `value` in between would move
-  // the caret and break Korean and Japanese composition, so the input shows a local copy.
-  const [text, setText] = useState(value);
-  const [previousValue, setPreviousValue] = useState(value);
-  if (value !== previousValue) {
-    setPreviousValue(value);
-    setText(value);
-  }
+  // The keyboard waits for the sheet to stop moving, so that the sheet ends up above it.
+  useEffect(() => {
+    if (autoFocus && sheetPhase === 'open') inputRef.current?.focus();
+  }, [autoFocus, sheetPhase]);
 
   return (
     <View style={styles.field}>
@@ -62,9 +63,13 @@ export function TextField({
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           {...inputProps}
+          ref={(input: typeof inputRef.current) => {
+            inputRef.current = input;
+          }}
+          autoFocus={autoFocus && !sheetPhase}
           value={text}
           onChangeText={(nextText) => {
-            setText(nextText);
+            recordEdit(nextText);
             onChangeText?.(nextText);
           }}
           onFocus={(event) => {

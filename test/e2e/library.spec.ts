@@ -52,7 +52,9 @@ test('a fresh install shows the empty Library, whose button leads to Create', as
 test('a renamed map keeps its trimmed name after a restart', async ({ page }) => {
   await openLibrary(page, [createRecordFile('Varn')]);
   await chooseMapAction(page, 'Rename');
-  await page.getByRole('textbox', { name: 'Map name' }).fill('  Old  Varn ');
+  await expect(page.getByRole('textbox', { name: 'Map name' })).toBeFocused();
+  await page.getByRole('textbox', { name: 'Map name' }).clear();
+  await page.keyboard.type('  Old  Varn ');
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('dialog', { name: 'Rename' }).waitFor({ state: 'hidden' });
   await page.reload();

@@ -3,7 +3,7 @@ export const create = {
   subtitle: 'How should your world begin?',
   privacy: 'Everything is made and kept on this device.',
   modeDescriptions: {
-    random: 'Collide drifting plates into a brand-new continent.',
+    random: 'Let drifting plates collide and raise a new continent.',
     outline: 'Draw or photograph a coastline, and land rises under it.',
     fromMap: 'Rebuild a colored map, with its coasts and mountains.',
     planet: 'Simulate a whole world, then map any region of it.',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const create: Translation<typeof english> = {
   title: '作成',
   subtitle: 'どの方法で世界をつくりますか？',
-  privacy: '作成も保存も、すべてこの端末内で行います。',
+  privacy: '作成も保存も、この端末だけで完結。',
   modeDescriptions: {
     random: 'プレートを衝突させて、新しい大陸をつくります。',
     outline: '描いたり撮影したりした海岸線から、大地をつくります。',
@@ -101,7 +101,7 @@ export const create: Translation<typeof english> = {
     interrupted: '地図の生成中にアプリが終了しました。端末のメモリが不足していた可能性があります。',
     unknown:
       'シミュレーションが途中で停止しました。再試行するか、別のシードをお試しください。設定からレポートを送信できます。',
-    smallerSizeAdvice: 'サイズを小さくすると、必要なメモリが大きく減ります。',
+    smallerSizeAdvice: '小さいサイズなら負担を減らせます。',
     retrySmaller: '{{size}}サイズで試す',
   },
 };

@@ -22,8 +22,8 @@ export const library: Translation<typeof english> = {
   options: '並べ替えとバックアップ',
   sort: { title: '並べ替え', updatedAt: '更新日順', createdAt: '作成日順', name: '名前順' },
   problems: {
-    failed: '失敗・タップで再試行',
-    interrupted: '中断・タップで再試行',
+    failed: '生成に失敗しました',
+    interrupted: '中断されました',
     damagedMap: '破損した地図',
     newerVersion: '更新が必要',
     unreadable: '開けません',

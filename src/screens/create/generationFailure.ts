@@ -11,5 +11,5 @@ export function getSuggestedSize({ params, failureReason }: MapProject): MapSize
 
 export function getFailureMessage(t: TFunction, project: MapProject): string {
   const reason = t(`create.failure.${project.failureReason ?? 'unknown'}`);
-  return getSuggestedSize(project) ? `${reason} ${t('create.failure.smallerSizeAdvice')}` : reason;
+  return getSuggestedSize(project) ? `${reason}\n${t('create.failure.smallerSizeAdvice')}` : reason;
 }
