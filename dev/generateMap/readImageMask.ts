@@ -15,7 +15,7 @@ import { MIN_MASK_SHARE } from '@model/limits';
 import type { ColorLegend, InputMask } from '@model/project';
 
 /** Does the work of the phone's decoder: upright, over white, and fitted to the mask grid. */
-export async function decodeImage(path: string): Promise<RgbaImage> {
+async function decodeImage(path: string): Promise<RgbaImage> {
   function throwNotAnImage(cause: Error): never {
     throw createAppError('notAnImage', `${path} is not a readable image: ${cause.message}`, cause);
   }

@@ -24,7 +24,7 @@ import { downloadExport, expect, test } from './fixtures';
 async function readSavedMap(page: Page) {
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await holdFinger(page, await getCenter(page, 'map-card'));
-  await page.getByRole('button', { name: 'Back up' }).click();
+  await page.getByTestId('back-up-map').click();
   const { bytes } = await downloadExport(page.getByRole('button', { name: 'Share' }));
   const store = createProjectStore({
     fileSystem: createKeyValueFileSystem(new Map()),

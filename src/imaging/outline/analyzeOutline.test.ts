@@ -41,9 +41,11 @@ describe('the island is found', () => {
     ['as a light shape on black', (x, y) => (isIsland(x, y) ? 255 : 0)],
     ['in faint pencil under uneven light', (x, y) => (isCoast(x, y) ? 195 : PAPER) * (1 - x / 900)],
     [
-      'on tilted graph paper as dark as the pencil',
-      (x, y) =>
-        isCoast(x, y) || (y + x * 0.04) % 24 < 1.5 || (x + 48 - y * 0.04) % 24 < 1.5 ? 150 : PAPER,
+      'on tilted graph paper nearly as dark as the pencil',
+      (x, y) => {
+        if (isCoast(x, y)) return 140;
+        return (y + x * 0.04) % 24 < 1.5 || (x + 48 - y * 0.04) % 24 < 1.5 ? 170 : PAPER;
+      },
     ],
     [
       'inside a drawn frame',

@@ -1,4 +1,4 @@
-import { clamp, uniq } from 'es-toolkit';
+import { clamp, uniq, windowed } from 'es-toolkit';
 
 import type { RgbaImage } from '@model/generationRequest';
 import type { JobContext } from '@model/jobContext';
@@ -67,13 +67,15 @@ function findStableSettings(
   const stableTrials = CANDIDATE_GAP_WIDTHS.flatMap((gapWidth) => {
     const trials = thresholds.map((threshold) => {
       context.throwIfCancelled();
-      const settings = { threshold, gapWidth };
-      return { settings, landShare: measureLandShare(traceLand(inkMap, settings).cells) };
+      const { cells } = traceLand(inkMap, { threshold, gapWidth });
+      return { threshold, landShare: measureLandShare(cells) };
     });
-    return trials.filter(({ landShare }, index) => {
-      if (index === 0 || findMaskProblem(landShare)) return false;
-      const shares = [landShare, trials[index - 1].landShare];
-      return Math.min(...shares) >= Math.max(...shares) * MIN_AGREEMENT;
+    return windowed(trials, 2).flatMap(([higher, lower]) => {
+      const landShare = Math.min(higher.landShare, lower.landShare);
+      const isStable = landShare >= Math.max(higher.landShare, lower.landShare) * MIN_AGREEMENT;
+      if (!isStable || findMaskProblem(landShare)) return [];
+      const threshold = Math.round((higher.threshold + lower.threshold) / 2);
+      return [{ settings: { threshold, gapWidth }, landShare }];
     });
   });
   const maxLandShare = Math.max(...stableTrials.map(({ landShare }) => landShare));

@@ -20,8 +20,9 @@ const MIN_LINE_COVERAGE = 0.6;
 const MIN_LINE_PROMINENCE = 0.25;
 /** Fewer parallel lines than this belong to the drawing. */
 const MIN_LINE_COUNT = 3;
-/** A cross-section of a line with this many times its median ink also holds a drawn stroke. */
-const DRAWN_INK_RATIO = 1.5;
+/** A cross-section with this many times the line's median ink, in sum or at its peak, holds a stroke. */
+const STROKE_SUM_RATIO = 1.6;
+const STROKE_PEAK_RATIO = 1.35;
 
 function findRuledLines({ levels }: GreyImage, axis: Axis): StraightLine[] {
   const { acrossStride } = axis;
@@ -58,13 +59,18 @@ function eraseLine({ levels }: GreyImage, axis: Axis, line: StraightLine): void 
     const position = getLinePosition(axis, line, along);
     const first = along * alongStride + Math.max(0, position - LINE_RADIUS) * acrossStride;
     const last = along * alongStride + Math.min(breadth - 1, position + LINE_RADIUS) * acrossStride;
-    let inkSum = 0;
-    for (let index = first; index <= last; index += acrossStride) inkSum += levels[index];
-    return { first, last, inkSum };
+    let sum = 0;
+    let peak = 0;
+    for (let index = first; index <= last; index += acrossStride) {
+      sum += levels[index];
+      if (levels[index] > peak) peak = levels[index];
+    }
+    return { first, last, sum, peak };
   });
-  const maxInkSum = medianBy(crossSections, ({ inkSum }) => inkSum) * DRAWN_INK_RATIO;
-  for (const { first, last, inkSum } of crossSections) {
-    if (inkSum > maxInkSum) continue;
+  const maxSum = medianBy(crossSections, ({ sum }) => sum) * STROKE_SUM_RATIO;
+  const maxPeak = medianBy(crossSections, ({ peak }) => peak) * STROKE_PEAK_RATIO;
+  for (const { first, last, sum, peak } of crossSections) {
+    if (sum > maxSum || peak > maxPeak) continue;
     for (let index = first; index <= last; index += acrossStride) levels[index] = 0;
   }
 }

@@ -10,8 +10,8 @@ export function clearPhotoCache(): void {
   PHOTO_DIRECTORY_NAMES.forEach(resetCacheDirectory);
 }
 
-/** Deletes a temporary copy. A file outside the cache is the user's own, and stays. */
+/** Both libraries return only the addresses of their own copies, never of the user's file. */
 export function deleteCachedPhoto(uri: string): void {
   const file = new File(uri);
-  if (PHOTO_DIRECTORY_NAMES.includes(file.parentDirectory.name) && file.exists) file.delete();
+  if (file.exists) file.delete();
 }
