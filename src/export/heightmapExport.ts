@@ -7,9 +7,9 @@ import type { JobContext } from '@model/jobContext';
 import { getRawHeightmapSize, type EncodedExport, type HeightmapFormat } from './formats';
 
 const MAX_SAMPLE = 0xffff;
-/** Terrain is noisy, so a higher level takes much longer and saves little. */
-const PNG_COMPRESSION_LEVEL = 1;
-/** The share of a PNG export's time that passes before compression starts. */
+/** The low bytes of terrain are noise: deflating them takes Hermes many seconds and saves little. */
+const PNG_COMPRESSION_LEVEL = 0;
+/** The share of a PNG export's time that passes before encoding starts. */
 const PNG_SAMPLING_SHARE = 0.2;
 const ROWS_PER_REPORT = 128;
 
