@@ -47,6 +47,14 @@ export function connectSettlements(map: WorldMap, settlementIds: number[]): Worl
   return updatePolitics(map, { roads: connectNewSettlements(map, settlementIds) });
 }
 
+/** Villages are most of a map's settlements. A job that routes a city's roads needs no copy of them. */
+export function omitVillages(map: WorldMap): WorldMap {
+  const settlements = map.politics.settlements.filter(
+    ({ kind, isUserEdited }) => kind !== 'village' || isUserEdited,
+  );
+  return updatePolitics(map, { settlements });
+}
+
 /** The result of making `operations` in Edit Regions and pressing Done. */
 export function applyOperations(map: WorldMap, operations: readonly EditOperation[]): WorldMap {
   const edited = operations.reduce(applyOperation, map);

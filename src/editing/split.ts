@@ -9,7 +9,7 @@ import {
   getUnitCountyIds,
   getUnits,
 } from '@model/ownership';
-import type { Country, PoliticalUnit, Politics, Province } from '@model/politics';
+import type { Country, PoliticalUnit, Politics } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
 
 import { NO_CAPITAL } from './capitals';

@@ -65,6 +65,10 @@ test('+100 m with Re-place shrinks the coast, leaves no settlement at sea and ke
   await expect(page.getByTestId('sea-level-change')).toHaveText('+100 m');
   await page.getByTestId('sea-level-regenerate').click();
   await page.getByTestId('sea-level-apply').click();
+  await expect(page.getByRole('alertdialog')).toContainText(
+    'The 1 place you renamed or edited is kept.',
+  );
+  await page.getByTestId('dialog-choice-0').click();
   await expect(page.getByText('The sea rose 100 m.')).toBeVisible();
 
   const after = await exportJson(page);

@@ -1,5 +1,5 @@
 export const editing = {
-  regionOnly: 'Border and sea-level edits belong to this region only. The planet stays as it is.',
+  regionOnly: 'Border and sea-level edits belong to this region only.',
   undo: {
     action: 'Undo last change',
     done: 'Change undone.',
@@ -38,12 +38,12 @@ export const editing = {
   },
   seaLevel: {
     title: 'Sea level',
-    meters: '{{value}} m',
+    meters: '{{value}}\u00a0m',
     now: 'Now',
     original: {
       at: 'At the original level',
-      above: '{{count, number}} m above the original level',
-      below: '{{count, number}} m below the original level',
+      above: '{{count, number}}\u00a0m above the original level',
+      below: '{{count, number}}\u00a0m below the original level',
     },
     prompt: 'Drag to flood the lowlands or uncover the sea floor.',
     measuring: 'Measuring the land…',
@@ -56,12 +56,13 @@ export const editing = {
     landAndSettlementsGained_one: '{{share}} more land rises, and 1 settlement comes back.',
     landAndSettlementsGained_other:
       '{{share}} more land rises, and {{count, number}} settlements come back.',
-    raised: 'The sea rose {{count, number}} m.',
-    lowered: 'The sea fell {{count, number}} m.',
+    raised: 'The sea rose {{count, number}}\u00a0m.',
+    lowered: 'The sea fell {{count, number}}\u00a0m.',
   },
   regenerate: {
     title: 'Re-place nations & cities',
     description: 'Replaces borders, settlements and roads. Places you renamed are kept.',
+    shortDescription: 'Places you renamed are kept.',
     confirmTitle: 'Re-place nations & cities?',
     confirm: 'Re-place',
     replaces:
@@ -85,8 +86,7 @@ export const editing = {
     flooded_other:
       '{{count, number}} settlements are under water. Lower the sea to bring them back, or re-place.',
     fill: 'Fill villages',
-    fillDescription:
-      'Adds small villages around cities. A lower density never removes one you edited.',
+    fillDescription: 'Adds small villages around cities. Those you edit always stay.',
     density: 'Village density',
     densities: { low: 'Low', medium: 'Medium', high: 'High' },
     added_one: 'Added 1 village.',

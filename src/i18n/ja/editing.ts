@@ -2,7 +2,7 @@ import type { editing as english } from '../en/editing';
 import type { Translation } from '../translation';
 
 export const editing: Translation<typeof english> = {
-  regionOnly: '境界と海面の変更はこの地域だけに反映されます。惑星は変わりません。',
+  regionOnly: '境界と海面の変更はこの地域だけに反映されます。',
   undo: {
     action: '直前の変更を取り消す',
     done: '変更を取り消しました。',
@@ -41,12 +41,12 @@ export const editing: Translation<typeof english> = {
   },
   seaLevel: {
     title: '海面',
-    meters: '{{value}} m',
+    meters: '{{value}}\u00a0m',
     now: '現在',
     original: {
       at: '元の海面と同じ高さ',
-      above: '元の海面より{{count, number}} m高い',
-      below: '元の海面より{{count, number}} m低い',
+      above: '元の海面より{{count, number}}\u00a0m高い',
+      below: '元の海面より{{count, number}}\u00a0m低い',
     },
     prompt: 'スライダーを動かすと、低地が沈んだり海底が現れたりします。',
     measuring: '陸地を測定しています…',
@@ -56,12 +56,13 @@ export const editing: Translation<typeof english> = {
     landGained: '陸地が{{share}}広がります。',
     landAndSettlementsGained_other:
       '陸地が{{share}}広がり、{{count, number}}か所の集落が再び現れます。',
-    raised: '海面が{{count, number}} m上がりました。',
-    lowered: '海面が{{count, number}} m下がりました。',
+    raised: '海面が{{count, number}}\u00a0m上がりました。',
+    lowered: '海面が{{count, number}}\u00a0m下がりました。',
   },
   regenerate: {
     title: '国と都市を再配置',
     description: '境界・集落・道を作り直します。名前を変えた場所は残ります。',
+    shortDescription: '名前を変えた場所は残ります。',
     confirmTitle: '国と都市を再配置しますか？',
     confirm: '再配置',
     replaces: '国・境界・集落・道を地形に合わせて作り直します。編集した境界も引き直されます。',

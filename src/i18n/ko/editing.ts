@@ -2,7 +2,7 @@ import type { editing as english } from '../en/editing';
 import type { Translation } from '../translation';
 
 export const editing: Translation<typeof english> = {
-  regionOnly: '경계와 해수면 변경은 이 지역에만 적용돼요. 행성은 바뀌지 않아요.',
+  regionOnly: '경계와 해수면 변경은 이 지역에만 적용돼요.',
   undo: {
     action: '마지막 변경 취소',
     done: '변경을 취소했어요.',
@@ -62,6 +62,7 @@ export const editing: Translation<typeof english> = {
   regenerate: {
     title: '국가·도시 재배치',
     description: '경계, 정착지, 도로를 새로 만들어요. 이름을 바꾼 곳은 유지돼요.',
+    shortDescription: '이름을 바꾼 곳은 유지돼요.',
     confirmTitle: '국가와 도시를 재배치할까요?',
     confirm: '재배치',
     replaces:

@@ -5,7 +5,6 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { Button } from '@components/Button';
 import { ButtonRow } from '@components/ButtonRow';
-import { Notice } from '@components/Notice';
 import { RowGroup } from '@components/RowGroup';
 import { Sheet } from '@components/Sheet';
 import { SwitchRow } from '@components/SwitchRow';
@@ -31,8 +30,7 @@ export function SeaLevelSheet({
   isOpen,
   ...sheetProps
 }: SeaLevelSheetProps & { isOpen: boolean }): ReactElement | null {
-  const { map } = useOpenMap();
-  return isOpen ? <OpenSeaLevelSheet key={map.seaLevel} {...sheetProps} /> : null;
+  return isOpen ? <OpenSeaLevelSheet {...sheetProps} /> : null;
 }
 
 function compareWithOriginal(seaLevel: number): 'at' | 'above' | 'below' {
@@ -98,7 +96,12 @@ function OpenSeaLevelSheet({
       }
     >
       <View style={{ pointerEvents: isBusy ? 'none' : 'auto' }}>
-        <SeaLevelSummary levelChange={levelChange} impact={impact} error={error} />
+        <SeaLevelSummary
+          prompt={t(project.parentPlanetId ? 'editing.regionOnly' : 'editing.seaLevel.prompt')}
+          levelChange={levelChange}
+          impact={impact}
+          error={error}
+        />
         <SeaLevelSlider
           currentLevel={map.seaLevel}
           value={seaLevel}
@@ -110,15 +113,12 @@ function OpenSeaLevelSheet({
         <SwitchRow
           testID="sea-level-regenerate"
           title={t('editing.regenerate.title')}
-          description={t('editing.regenerate.description')}
+          description={t('editing.regenerate.shortDescription')}
           isDisabled={isBusy}
           value={shouldRegeneratePolitics}
           onChange={setShouldRegeneratePolitics}
         />
       </RowGroup>
-      {project.parentPlanetId ? (
-        <Notice icon="planet-outline" message={t('editing.regionOnly')} />
-      ) : null}
     </Sheet>
   );
 }

@@ -20,9 +20,15 @@ export function RegionsHeader({ toolState, onLevelChange }: RegionsHeaderProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { project } = useOpenMap();
+
+  function handleBack(): void {
+    // The second tap of a double tap arrives after the screen has lost focus.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
     <>
-      <LevelBar level={toolState.level} onChange={onLevelChange} onBack={navigation.goBack} />
+      <LevelBar level={toolState.level} onChange={onLevelChange} onBack={handleBack} />
       {project.parentPlanetId ? (
         <FloatingNote
           testID="regions-scope"

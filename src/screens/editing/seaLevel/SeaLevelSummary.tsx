@@ -16,6 +16,8 @@ const MIN_SHOWN_SHARE = 0.01;
 const SUMMARY_HEIGHT = 40;
 
 interface SeaLevelSummaryProps {
+  /** Shown until the level changes. */
+  prompt: string;
   /** In metres, relative to the current level. */
   levelChange: number;
   /** Undefined until the land has been measured. */
@@ -25,6 +27,7 @@ interface SeaLevelSummaryProps {
 
 /** Says what the chosen level does to the land and its settlements, or why it is refused. */
 export function SeaLevelSummary({
+  prompt,
   levelChange,
   impact,
   error,
@@ -34,7 +37,7 @@ export function SeaLevelSummary({
 
   function getMessage(): string {
     if (error) return getErrorMessage(error);
-    if (levelChange === 0) return t('editing.seaLevel.prompt');
+    if (levelChange === 0) return prompt;
     if (!impact) return t('editing.seaLevel.measuring');
     if (impact.refusal) return getRefusalMessage(impact.refusal);
     const landShare = Math.abs(impact.landShareChange);

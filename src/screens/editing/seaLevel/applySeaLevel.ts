@@ -10,7 +10,7 @@ import { commitChange, type OpenMap } from '@store/mapStore';
 import { showChangeToast } from '../changeToasts';
 import { confirmRegeneration } from '../confirmRegeneration';
 
-/** Asks first if Re-place would remove something that the user has edited. */
+/** With Re-place, says first what that will do at the new level. */
 export async function confirmSeaLevelChange(
   map: WorldMap,
   { countyPeakElevations }: SeaLevelProfile,
@@ -18,8 +18,7 @@ export async function confirmSeaLevelChange(
 ): Promise<boolean> {
   if (!shouldRegeneratePolitics) return true;
   const isCountyDry = (countyId: number): boolean => countyPeakElevations[countyId] > seaLevel;
-  const forecast = forecastRegeneration({ ...map, seaLevel }, isCountyDry);
-  return forecast.lostEntities.length === 0 || confirmRegeneration(forecast);
+  return confirmRegeneration(forecastRegeneration({ ...map, seaLevel }, isCountyDry));
 }
 
 function getResultMessage(levelChange: number): string {
