@@ -54,8 +54,8 @@ const CLASS_RANKS: Record<PriorityClass, number> = {
   town: 8,
   deposit: 9,
   river: 10,
-  village: 11,
-  commandery: 12,
+  commandery: 11,
+  village: 12,
 };
 const CLASS_COUNT = Object.keys(CLASS_RANKS).length;
 

@@ -5,7 +5,7 @@ import type { Lake } from '@model/terrain';
 import { isFlooded } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
-import { getBoundingBox } from './boxes';
+import { getMemoizedBox } from '../lines/projection';
 import { getPriority, type Candidate, type LayoutContext, type MapFeature } from './candidates';
 import { createPointLabel } from './pointLabels';
 
@@ -47,7 +47,7 @@ export function listLakeFeatures(map: WorldMap): MapFeature[] {
   return map.terrain.lakes
     .filter((lake) => lake.name !== undefined)
     .map((lake) => ({
-      extent: getBoundingBox(lake.rings[0]),
+      extent: getMemoizedBox(lake.rings[0]),
       createCandidates: (context) => createLakeCandidates(map, lake, context),
     }));
 }

@@ -1,6 +1,6 @@
 import { doBoxesOverlap, isBoxInside, uniteBoxes } from './boxes';
 import { createCandidateGrid, type GridEntry } from './candidateGrid';
-import type { Candidate, LayoutContext, Placement } from './candidates';
+import type { LayoutContext, Placement } from './candidates';
 import type { FeatureIndex } from './featureIndex';
 import type { Box, LabelLayout } from './types';
 

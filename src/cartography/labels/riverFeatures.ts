@@ -1,10 +1,12 @@
-import { once, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 
+import type { Point } from '@model/geometry';
 import { memoizeByIdentity } from '@model/memoize';
 import type { River } from '@model/terrain';
-import { getRiverCourse } from '@model/water';
+import { isFlooded } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
+import { getMemoizedBox } from '../lines/projection';
 import { getOffsetFromArc, offsetArc } from './arcs';
 import { expandBox, getBoundingBox } from './boxes';
 import {
@@ -14,10 +16,10 @@ import {
   type LayoutContext,
   type MapFeature,
 } from './candidates';
-import { fitArcToStretch, measureLine, sampleStretch, type MeasuredLine } from './measuredLine';
+import { fitArcToStretch, measureLine, sampleStretch } from './measuredLine';
 import { createTextLine, getTrackedWidth, type TextLine } from './text';
 import { setTextOnArc } from './textShapes';
-import type { TextShape } from './types';
+import type { PlacedLabel, TextShape } from './types';
 
 /** In screen points. */
 const FONT_SIZES = { overview: 10, regional: 10.5, detail: 11.5, village: 12.5 };
@@ -26,7 +28,7 @@ const SECTION_LENGTH = 480;
 /** How far a name may lie from the sampled points of its section, in screen points. */
 const SECTION_MARGIN = 40;
 /** A river is named once it is this many times as long as its name. */
-const MIN_LENGTH_RATIO = 2.2;
+const MIN_LENGTH_RATIO = 2.6;
 /** In ems. */
 const TRACKING = 0.07;
 /** From the river to the centre line of its name, in ems. */
@@ -36,18 +38,16 @@ const MAX_MEANDER_WIDTH = 1.1;
 /** Where a name is tried in its section, best first. */
 const POSITION_SHARES = [0.5, 0.68, 0.32, 0.88, 0.12];
 
-const getRiverExtent = memoizeByIdentity(getBoundingBox);
+const measureRiver = memoizeByIdentity(measureLine);
 
-/** Sets the name above the stretch that begins at `start`, or else below it. */
+/** Sets the name above the stretch of river through `samples`, or else below it. */
 function fitBesideStretch(
-  course: MeasuredLine,
-  start: number,
-  { line, fontSize }: { line: TextLine; fontSize: number },
+  samples: Point[],
+  line: TextLine,
+  fontSize: number,
   isFree: IsFree,
 ): TextShape | undefined {
-  const width = getTrackedWidth(line, TRACKING) * fontSize;
-  const samples = sampleStretch(course, start, start + width);
-  const arc = fitArcToStretch(samples, width);
+  const arc = fitArcToStretch(samples, line.width * fontSize);
   const offsets = samples.map((sample) => getOffsetFromArc(arc, sample));
   const upperBank = Math.min(...offsets);
   const lowerBank = Math.max(...offsets);
@@ -62,47 +62,47 @@ function fitBesideStretch(
 }
 
 function createRiverCandidates(
-  { id, discharge }: River,
-  name: string,
-  course: MeasuredLine,
+  map: WorldMap,
+  { id, discharge, points, name = '' }: River,
   { scale, zoomLevel, measureText }: LayoutContext,
 ): Candidate[] {
+  const course = measureRiver(points);
   const line = createTextLine(name, 'italic', measureText);
   const fontSize = FONT_SIZES[zoomLevel] / scale;
   const width = getTrackedWidth(line, TRACKING) * fontSize;
   if (course.length <= width * MIN_LENGTH_RATIO) return [];
 
+  function placeInSection(start: number, length: number, isFree: IsFree): PlacedLabel | undefined {
+    for (const share of POSITION_SHARES) {
+      const textStart = start + share * (length - width);
+      const samples = sampleStretch(course, textStart, textStart + width);
+      // A river's points continue across the shelf, and it never climbs out of the sea again.
+      const [x, y] = samples[samples.length - 1];
+      const shape = !isFlooded(map, { x, y }) && fitBesideStretch(samples, line, fontSize, isFree);
+      if (shape) return { ...shape, ref: { kind: 'river', id }, labelClass: 'river' };
+    }
+    return undefined;
+  }
+
   const sectionCount = Math.max(1, Math.round((course.length * scale) / SECTION_LENGTH));
   const sectionLength = course.length / sectionCount;
   return range(sectionCount).map((sectionIndex) => {
-    const sectionStart = sectionIndex * sectionLength;
-    const samples = sampleStretch(course, sectionStart, sectionStart + sectionLength);
+    const start = sectionIndex * sectionLength;
+    const samples = sampleStretch(course, start, start + sectionLength);
     return {
       part: 'label',
       priority: getPriority('river', discharge),
       bounds: expandBox(getBoundingBox(samples), SECTION_MARGIN / scale),
-      place: (isFree) => {
-        for (const share of POSITION_SHARES) {
-          const start = sectionStart + share * (sectionLength - width);
-          const shape = fitBesideStretch(course, start, { line, fontSize }, isFree);
-          if (shape) return { ...shape, ref: { kind: 'river', id }, labelClass: 'river' };
-        }
-        return undefined;
-      },
+      place: (isFree) => placeInSection(start, sectionLength, isFree),
     };
   });
 }
 
 export function listRiverFeatures(map: WorldMap): MapFeature[] {
-  return map.terrain.rivers.flatMap((river): MapFeature[] => {
-    const { name } = river;
-    if (name === undefined) return [];
-    const getCourse = once(() => measureLine(getRiverCourse(map, river)));
-    return [
-      {
-        extent: getRiverExtent(river.points),
-        createCandidates: (context) => createRiverCandidates(river, name, getCourse(), context),
-      },
-    ];
-  });
+  return map.terrain.rivers
+    .filter((river) => river.name !== undefined)
+    .map((river) => ({
+      extent: getMemoizedBox(river.points),
+      createCandidates: (context) => createRiverCandidates(map, river, context),
+    }));
 }

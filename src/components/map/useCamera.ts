@@ -48,7 +48,8 @@ export interface Camera {
 const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
 /** The farthest zoom as a share of the scale that fits the content. */
 const MIN_FIT_SHARE = 0.8;
-const MOVE_TIMING = { duration: 360, easing: Easing.inOut(Easing.cubic) };
+export const MOVE_DURATION_MS = 360;
+const MOVE_TIMING = { duration: MOVE_DURATION_MS, easing: Easing.inOut(Easing.cubic) };
 
 export function useCamera(options: CameraOptions): Camera {
   const { maxScale, minScale = Infinity, insets = NO_INSETS } = options;

@@ -1,4 +1,4 @@
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 import { MAX_SCALE, ZOOM_LEVEL_MIN_SCALES } from '@cartography/zoomLevels';
 import type { GridSize } from '@model/geometry';
@@ -14,7 +14,7 @@ const OVERVIEW_SCALE = 0.9 * ZOOM_LEVEL_MIN_SCALES.regional;
 export function useMapCamera(grid: GridSize, initialPose?: CameraPose): Camera {
   return useCamera({
     contentSize: grid,
-    viewSize: useSafeAreaFrame(),
+    viewSize: useWindowDimensions(),
     insets: useViewerInsets(),
     minScale: OVERVIEW_SCALE,
     maxScale: MAX_SCALE,

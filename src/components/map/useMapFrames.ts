@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { PixelRatio } from 'react-native';
+import { AppState, PixelRatio } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -55,9 +55,17 @@ export function useMapFrames(scene: Scene, drawing: MapDrawing, camera: Camera):
   }, []);
 
   useEffect(() => {
+    const redraw = (): void => schedulerRef.current?.redrawNow(viewport.get());
     // Deferred, so that the control which caused the change responds first.
-    const timer = setTimeout(() => schedulerRef.current?.redrawNow(viewport.get()));
-    return () => clearTimeout(timer);
+    const timer = setTimeout(redraw);
+    // iOS drops GPU work in the background, so a frame that was drawn there is blank.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') redraw();
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
   }, [renderer, drawing, viewport]);
 
   useEffect(() => {

@@ -80,10 +80,10 @@ export function EntityCard({
         <Notice icon="water" tone="warning" message={t('viewer.card.flooded')} />
       )}
       <StatGrid stats={listEntityStats(map, entity, formatters)} onShowEntity={onShowEntity} />
-      <PlaceActions entity={entity} onOpenTool={onOpenTool} />
       {kind === 'settlement' && <SettlementLinks {...linkProps} />}
-      {kind === 'country' && <CountryLinks {...linkProps} />}
       {kind === 'deposit' && <DepositLinks {...linkProps} />}
+      <PlaceActions entity={entity} onOpenTool={onOpenTool} />
+      {kind === 'country' && <CountryLinks {...linkProps} />}
       <PlaceAnnotations entity={entity} />
       {kind === 'deposit' && project.viewSettings.style !== 'geology' && (
         <Button
