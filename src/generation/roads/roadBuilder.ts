@@ -23,7 +23,7 @@ const LATTICE_STRIDE_CELLS = 7;
 /** Tried in turn on land that is too narrow for the main lattice. */
 const FINE_STRIDES_CELLS = [3, 1];
 /** About the cost of rolling land. The fine lattices have many more nodes, so they search greedily. */
-const ESTIMATED_COST_PER_CELL = { main: 1.5, fine: 5 };
+const ESTIMATED_COST_PER_CELL = { main: 1.6, fine: 5 };
 const MAX_DETOUR = 1.5;
 
 /** Holds every path of `stepCount` steps between the two points. */

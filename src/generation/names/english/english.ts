@@ -5,19 +5,20 @@ const VOWELS = 'aeiou';
 const NAMED_SEA_WEIGHT = 20;
 
 /** Refused anywhere in a name, across the spaces in it too. */
-const OFFENSIVE_PARTS = `anal anus arse bitch bollock boob chink clit cock coon crap cum cunt dago
-  damn dick dildo dyke fag fart fuck gook hitler homo jap jew jizz kike kkk nazi negr nigg niger
-  orgas orgy paki pedo penis piss poop porn prick pube puke puss rape rectum semen sex shag shit
-  slut sperm spic tard tit turd twat urin vagin vulv wank whore caca cazz
-  culo isis kaka kakka merd moron puta rapist scrot slave testic`;
+const OFFENSIVE_PARTS = `
+  anal anus arse bitch bollock boob caca cazz chink clit cock coon crap culo cum cunt dago damn
+  dick dildo dyke fag fart fuck gook hitler homo isis jap jew jizz kaka kakka kike kkk merd moron
+  nazi negr niger nigg orgas orgy paki pedo penis piss poop porn prick pube puke puss puta rape
+  rapist rectum scrot semen sex shag shit slave slut sperm spic tard testic tit turd twat urin
+  vagin vulv wank whore`;
 
 /** Real places, the places of well-known books, brands and common words that the stems can form. */
-const FAMOUS_NAMES = `alabama albania albino alexandria amaretto arcadia argon arkadia armenia
-  arnor arwen astoria belgrad blackpool calamare camelot cassino corona
-  corvette delos doris florence gondor hallmark korinth lorien lorraine marina
-  melon moravia mordor moron narnia naxos nirvana pylon ravenna rhodos
-  rivendell rohan salerno samara serbia shiraz smolensk sorrento sunderland
-  tashkent thermos valinor verona westeros westminster winterfell`;
+const FAMOUS_NAMES = `
+  alabama albania albino alexandria amaretto arcadia argon arkadia armenia arnor arwen astoria
+  belgrad below blackpool calamare camelot cassino corona corvette delos doris florence gondor
+  hallmark helena jayapura karachi korinth lorien lorraine marina melon moravia mordor moron
+  narnia naxos nirvana pylon ravenna rhodos rivendell rohan salerno samara serbia shiraz smolensk
+  sorrento sunderland tahiti tashkent thermos valinor verona westeros westminster winterfell`;
 
 const OFFENSIVE_PATTERN = new RegExp(`${splitWordList(OFFENSIVE_PARTS).join('|')}|^ass|ass$`);
 /** A repeated element as in "Holtholt", a stutter as in "Ananan", or a pile of consonants. */

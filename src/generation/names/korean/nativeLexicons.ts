@@ -8,10 +8,10 @@ const COMMON_PATTERNS = {
   city: '*성 *벌',
   town: '*벌 *장터 *거리 *들 *터',
   village: '*골 *말 *마을 *실 *뜸 *밭 *울 *목 *바위 *모루 *뜰 *배미',
-  mouth: '*개 *어귀',
-  harbor: '*개 *곶 *포 *구미',
+  mouth: '*포 *어귀',
+  harbor: '*포 *곶 *구미 *포구',
   ford: '*나루 *여울 *내 *다리',
-  lakeside: '*못 *소',
+  lakeside: '*못 *못골',
   oasis: '*샘 *우물',
   mine: '*쇠골 *쇠터 *_광산',
   hill: '*재 *뫼 *고개 *마루',
@@ -40,10 +40,6 @@ export const SKYLAND: Lexicon = {
   countryStems: '미르 미리내 하늬 노을 윤슬 나린 아라 샛별 한별 해오름 새녘 별하 은가람 하람',
   province: '*누리',
   city: '*성 *마루',
-  // After an adjective, 개 would read as "dog" and 소 as "cow".
-  mouth: '*나루 *포',
-  harbor: '*곶 *포 *구미',
-  lakeside: '*못',
 };
 
 /** The dialect of a volcanic island. */

@@ -53,11 +53,9 @@ export function cutCatchments(
 
   for (let orderIndex = order.length - 1; orderIndex >= 0; orderIndex--) {
     const cell = order[orderIndex];
-    if (elevation[cell] <= 0 || biome[cell] === lakeBiome || flowAccum[cell] >= greatDischarge) {
-      continue;
-    }
     const receiver = receivers[cell];
     const area = areas[cell];
+    // No area is passed on to water, so a water cell stays too small to be a catchment.
     const isOutlet =
       area >= targetArea ||
       receiver < 0 ||
