@@ -72,7 +72,7 @@ export function createRoadLattice(
 }
 
 /** The node of the square that holds `point`, which lies inside the extent. */
-export function getNode({ extent, strideCells, columnCount }: RoadLattice, point: Point): number {
+function getNode({ extent, strideCells, columnCount }: RoadLattice, point: Point): number {
   const column = Math.floor((point[0] - extent.x) / strideCells) + 1;
   const row = Math.floor((point[1] - extent.y) / strideCells) + 1;
   return row * columnCount + column;

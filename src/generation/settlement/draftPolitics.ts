@@ -63,7 +63,13 @@ export function draftPolitics(
     ...placeTowns(geography, candidates, kept.settlements, random),
   ];
   throwIfCancelled();
-  const { grownCountries, ...subdivisions } = growUnits(geography, placed, kept, random);
+  const { grownCountries, ...subdivisions } = growUnits(
+    geography,
+    placed,
+    kept,
+    random,
+    throwIfCancelled,
+  );
   throwIfCancelled();
 
   const countries = grownCountries.map((grown) => {

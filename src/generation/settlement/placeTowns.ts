@@ -30,7 +30,7 @@ const BEST_TOWN_SUITABILITY = 2;
 const KEPT_VILLAGE_CLEARANCE_CELLS = 6;
 
 /** The dry land in cells, each weighted by its width at its latitude. */
-export function getLandCellCount({ grid, topology }: Geography): number {
+function getLandCellCount({ grid, topology }: Geography): number {
   return sum(Array.from(topology.countyAreasKm2)) / (grid.kmPerCell * grid.kmPerCell);
 }
 

@@ -1,4 +1,4 @@
-import { clamp, uniq } from 'es-toolkit';
+import { clamp, range, uniq } from 'es-toolkit';
 
 import type { PhysicalWorld } from '@generation/types';
 import { isWrapped } from '@model/geometry';
@@ -8,7 +8,7 @@ import { NO_COUNTY } from '@model/terrain';
 import { getCellCenter } from '../positions';
 import { cutCatchments, type Catchment } from './catchments';
 import { createNearestFinder, mergeSlivers } from './mergeSlivers';
-import { spreadCounties, UNCLAIMED, type CountyLayer } from './spreadCounties';
+import { CELLS_PER_POLL, spreadCounties, UNCLAIMED, type CountyLayer } from './spreadCounties';
 
 /** The area in cells at which a catchment is cut, on a map that is all land. */
 const FULL_LAND_TARGET_AREA = 390;
@@ -32,16 +32,16 @@ function chooseTargetArea({ grid, terrain }: PhysicalWorld): number {
   return clamp(targetArea, MIN_TARGET_AREA, FULL_LAND_TARGET_AREA);
 }
 
-/** Turns catchment `labels` into county ids or `UNCLAIMED`. Returns the cells beside the latter. */
+/** Turns the catchment labels of `cells` into county ids or `UNCLAIMED`. Returns the frontier. */
 function relabelCells(
-  { grid: { width }, drainage: { order } }: PhysicalWorld,
-  labels: Int32Array,
+  { grid: { width }, countyIds: labels }: CountyLayer,
+  cells: Int32Array,
   idsByLabel: number[],
 ): number[] {
   const unclaimed = UNCLAIMED;
   const frontier: number[] = [];
-  for (let orderIndex = order.length - 1; orderIndex >= 0; orderIndex--) {
-    const cell = order[orderIndex];
+  for (let index = cells.length - 1; index >= 0; index--) {
+    const cell = cells[index];
     if (labels[cell] >= 0) {
       labels[cell] = idsByLabel[labels[cell]];
       continue;
@@ -99,11 +99,13 @@ export function createCountyLayer(
   const idsByLabel = mergedCatchments.map((county) => idsByCounty.get(county) ?? NO_COUNTY);
   throwIfCancelled();
 
-  const layer = { grid: world.grid, countyIds: catchmentMap.labels, provinceIds };
-  const frontier = relabelCells(world, layer.countyIds, idsByLabel);
-  throwIfCancelled();
+  const layer = { grid: world.grid, countyIds: catchmentMap.labels, provinceIds, throwIfCancelled };
+  const { order } = world.drainage;
+  const frontier = range(0, order.length, CELLS_PER_POLL).flatMap((start) => {
+    throwIfCancelled();
+    return relabelCells(layer, order.subarray(start, start + CELLS_PER_POLL), idsByLabel);
+  });
   spreadCounties(layer, frontier);
-  throwIfCancelled();
   claimDetachedCells(layer, counties);
   return layer.countyIds;
 }

@@ -3,6 +3,7 @@ import { isWrapped, type MapGrid } from '@model/geometry';
 /** Marks a cell that needs a county and has none yet. */
 export const UNCLAIMED = -2;
 
+export const CELLS_PER_POLL = 65_536;
 /** A large prime. Multiplying a cell index by it scatters the choice of the next cell. */
 const SCATTER_FACTOR = 7919;
 
@@ -11,6 +12,7 @@ export interface CountyLayer {
   countyIds: Int32Array;
   /** Set in a region only. */
   provinceIds: Int32Array | undefined;
+  throwIfCancelled: () => void;
 }
 
 /**
@@ -19,7 +21,7 @@ export interface CountyLayer {
  * queue, because a strict order leaves ruler-straight borders.
  */
 export function spreadCounties(
-  { grid, countyIds, provinceIds }: CountyLayer,
+  { grid, countyIds, provinceIds, throwIfCancelled }: CountyLayer,
   frontier: number[],
 ): void {
   const { width } = grid;
@@ -33,6 +35,7 @@ export function spreadCounties(
   };
   let cell = 0;
   for (let head = 0; head < cellCount; head++) {
+    if (head % CELLS_PER_POLL === 0) throwIfCancelled();
     const index = head + ((cell * SCATTER_FACTOR) % (((cellCount - head) >> 1) + 1));
     cell = frontier[index];
     frontier[index] = frontier[head];

@@ -162,10 +162,13 @@ export function growUnits(
   settlements: Settlement[],
   kept: KeptPolitics,
   random: Random,
+  throwIfCancelled: () => void,
 ): Subdivisions & { grownCountries: GrownCountry[] } {
   const scale = getSettlementScale(geography.grid);
   const graph = buildCountyGraph(geography);
+  throwIfCancelled();
   const context = { graph, seatWeights: weighSeats(graph, settlements), random };
   const grownCountries = growCountries(context, scale, kept.countries);
+  throwIfCancelled();
   return { grownCountries, ...subdivideCountries(context, scale, grownCountries, kept) };
 }
