@@ -31,18 +31,20 @@ export function doubleField(
     const nearStart = row * width;
     const farStart = clamp(outputRow % 2 ? row + 1 : row - 1, 0, height - 1) * width;
     // An output cell lies a quarter of a cell from one centre, hence the weights 3/4 and 1/4.
-    let left =
+    let left = 0.75 * field[nearStart] + 0.25 * field[farStart];
+    const beforeFirst =
       0.75 * field[nearStart + columnBeforeFirst] + 0.25 * field[farStart + columnBeforeFirst];
-    let center = 0.75 * field[nearStart] + 0.25 * field[farStart];
-    for (let column = 1; column <= width; column++) {
-      const rightColumn = column < width ? column : columnAfterLast;
-      const right = 0.75 * field[nearStart + rightColumn] + 0.25 * field[farStart + rightColumn];
-      doubled[outputIndex] = 0.75 * center + 0.25 * left;
-      doubled[outputIndex + 1] = 0.75 * center + 0.25 * right;
-      outputIndex += 2;
-      left = center;
-      center = right;
+    doubled[outputIndex++] = 0.75 * left + 0.25 * beforeFirst;
+    for (let column = 1; column < width; column++) {
+      const right = 0.75 * field[nearStart + column] + 0.25 * field[farStart + column];
+      const quarterStep = 0.25 * (right - left);
+      doubled[outputIndex++] = left + quarterStep;
+      doubled[outputIndex++] = right - quarterStep;
+      left = right;
     }
+    const afterLast =
+      0.75 * field[nearStart + columnAfterLast] + 0.25 * field[farStart + columnAfterLast];
+    doubled[outputIndex++] = 0.75 * left + 0.25 * afterLast;
   }
   return doubled;
 }

@@ -1,10 +1,10 @@
 import { createNeighborOffsets, NEIGHBOR_COUNT } from '@grid/neighbors';
-import { isWrapped, type MapGrid } from '@model/geometry';
 
 import { NOISE_TABLE_LENGTH } from '../noise';
 import { POLL_INTERVAL_MASK } from '../polling';
 import { NO_RECEIVER, type Drainage } from '../types';
 import type { Level } from './level';
+import { scanSea } from './outlets';
 
 /** No terrain reaches this elevation. Bucket 0 lies here, and lower cells have higher buckets. */
 const CEILING_M = 12_000;
@@ -46,11 +46,13 @@ export function routeDrainage(level: Level, throwIfCancelled: () => void): Drain
     // A cell needs its link only until it gets its receiver, so the two share their memory.
     nextInBucket: receivers,
   };
-  const { shelfIndices, shelfEdgeIndices } = scanSea(level, flood.states, throwIfCancelled);
-  level.fixedCellIndices.forEach((index) => addOutlet(flood, index, SINK));
-  [...shelfEdgeIndices, ...getEdgeIndices(level.grid)].forEach((index) =>
-    addOutlet(flood, index, QUEUED),
+  const { shelfIndices, outletIndices } = scanSea(
+    level,
+    (start, end) => flood.states.fill(DRAINED, start, end),
+    throwIfCancelled,
   );
+  level.fixedCellIndices.forEach((index) => addOutlet(flood, index, SINK));
+  outletIndices.forEach((index) => addOutlet(flood, index, QUEUED));
 
   const shoreBucket = getBucket(level, 0);
   drainBuckets(flood, getBucket(level, level.floorM), shoreBucket, throwIfCancelled);
@@ -79,44 +81,6 @@ function addOutlet(flood: Flood, index: number, state: number): void {
   flood.states[index] = state;
   flood.nextInBucket[index] = flood.bucketHeads[bucket];
   flood.bucketHeads[bucket] = index;
-}
-
-function getEdgeIndices(grid: MapGrid): number[] {
-  const { width, height } = grid;
-  const indices: number[] = [];
-  for (let column = 0; column < width; column++)
-    indices.push(column, (height - 1) * width + column);
-  if (isWrapped(grid)) return indices;
-  for (let row = 1; row < height - 1; row++) indices.push(row * width, (row + 1) * width - 1);
-  return indices;
-}
-
-/** Marks the deep sea as drained, and lists the shelf and the cells that border the deep sea. */
-function scanSea(
-  { grid: { width, height }, elevation, floorM }: Level,
-  states: Uint8Array,
-  throwIfCancelled: () => void,
-): { shelfIndices: number[]; shelfEdgeIndices: number[] } {
-  const shelfIndices: number[] = [];
-  const shelfEdgeIndices: number[] = [];
-  for (let row = 0; row < height; row++) {
-    const rowEnd = (row + 1) * width;
-    const northOffset = row > 0 ? -width : 0;
-    let westState = elevation[row * width] <= floorM ? DRAINED : UNVISITED;
-    for (let index = row * width; index < rowEnd; index++) {
-      const cellElevation = elevation[index];
-      let state = UNVISITED;
-      if (cellElevation <= floorM) state = states[index] = DRAINED;
-      else if (cellElevation <= 0) shelfIndices.push(index);
-      if (state !== westState) shelfEdgeIndices.push(state === DRAINED ? index - 1 : index);
-      if (state !== states[index + northOffset]) {
-        shelfEdgeIndices.push(state === DRAINED ? index + northOffset : index);
-      }
-      westState = state;
-    }
-    throwIfCancelled();
-  }
-  return { shelfIndices, shelfEdgeIndices };
 }
 
 /** Takes cells from low to high. Each picks its steepest drained neighbour and queues the rest. */

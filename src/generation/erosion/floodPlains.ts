@@ -79,7 +79,7 @@ export function depositFloodPlains(reaches: Reach[], { grid, elevation }: LevelF
   for (const { valleyPoint, amplitudeCells, bedElevation } of reaches) {
     visitDisc(grid, valleyPoint, PLAIN_RADIUS_PER_AMPLITUDE * amplitudeCells, (index, falloff) => {
       if (elevation[index] <= 0) return;
-      const share = smoothStep(0, LEVEL_FALLOFF, falloff);
+      const share = falloff < LEVEL_FALLOFF ? falloff / LEVEL_FALLOFF : 1;
       elevation[index] += share * (bedElevation + BANK_HEIGHT_M - elevation[index]);
       if (share === 1) alluviumCellIndices.push(index);
     });

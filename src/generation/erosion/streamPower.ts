@@ -26,6 +26,8 @@ export function erodeLevel(
   const dischargePerMm = getTypicalDischarge(grid, 1) / TYPICAL_RAIN_MM;
   const minRise = MIN_RISE_M * cellSize;
   const orderLength = order.length;
+  // An interpreter would look the global up again for each cell.
+  const { sqrt, SQRT2 } = Math;
   for (let position = 0; position < orderLength; position++) {
     if ((position & POLL_INTERVAL_MASK) === 0) throwIfCancelled();
     const index = order[position];
@@ -33,7 +35,7 @@ export function erodeLevel(
     const receiver = receivers[index];
     if (height <= 0 || receiver === NO_RECEIVER) continue;
     const offset = receiver > index ? receiver - index : index - receiver;
-    const distance = offset === 1 || offset === width ? 1 : Math.SQRT2;
+    const distance = offset === 1 || offset === width ? 1 : SQRT2;
     const receiverHeight = elevation[receiver];
     const baseLevel = receiverHeight > 0 ? receiverHeight : MIN_LAND_ELEVATION_M;
     // Discharge counts relative to the local rain, because bare, dry ground erodes more easily.
@@ -43,6 +45,6 @@ export function erodeLevel(
       distance * (minRise + hillslopeRise / (1 + basinCellCount / HALF_SLOPE_CELL_COUNT));
     const rise = height > baseLevel ? height - baseLevel : 0;
     elevation[index] =
-      baseLevel + steadyRise + (rise - steadyRise) / (1 + timeStep * Math.sqrt(basinCellCount));
+      baseLevel + steadyRise + (rise - steadyRise) / (1 + timeStep * sqrt(basinCellCount));
   }
 }

@@ -6,7 +6,7 @@ import { CONTINENTAL_CRUST, type ModeSetup, type PlateState, type StageContext }
 import type { PlateLayout } from './layout';
 
 /** Times at which the plates still approach the places where they first touch, at time 0. */
-const APPROACH_TIMES = [-2, -1.5, -1.05, -0.65, -0.3];
+const APPROACH_TIMES = [-1.8, -1.2, -0.7, -0.25];
 const DRIFT_STEP_COUNT = 6;
 const FRAME_COUNT = APPROACH_TIMES.length + DRIFT_STEP_COUNT;
 /** How far a plate of speed 1 travels, at `landformScale` 1. */

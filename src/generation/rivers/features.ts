@@ -6,7 +6,7 @@ import { sampleField, scaleGrid } from '@grid/resample';
 import { getCellIndex, type MapGrid, type Point } from '@model/geometry';
 import { cos, sin } from '@model/portableMath';
 
-import { getCellCenter, scalePoint } from '../curves';
+import { getCellCenter, resampleCurve, scalePoint } from '../curves';
 import { stampStroke } from '../strokes';
 import type { ModeSetup, UnnamedTerrain } from '../types';
 
@@ -15,6 +15,9 @@ type Feature = Omit<UnnamedTerrain['features'][number], 'id'>;
 const STEP_CELLS = 2;
 const TURNS_RAD = [0, -0.2, 0.2];
 const HEADING_COUNT = 12;
+/** Distances from a peak, in steps, at which each heading is tested. */
+const STRIKE_PROBE_STEPS = [-3, -1.5, 1.5, 3];
+const MIN_SPINE_POINT_COUNT = 3;
 /** A spine ends where its field falls below this share of the value at its start. */
 const END_VALUE_SHARE = 0.55;
 
@@ -91,13 +94,13 @@ function traceRidges(grid: MapGrid, field: Float32Array, rule: FeatureRule): Fea
   for (const index of findPeakIndices(grid, field, rule.minValue)) {
     if (claimed[index] > 0 || features.length >= field.length / rule.cellsPerFeature) continue;
     const spine = traceSpine(getCellCenter(grid, index), getValue, rule.maxStepCount);
-    if (spine.length < 3) continue;
+    if (spine.length < MIN_SPINE_POINT_COUNT) continue;
     const breadth = rule.getBreadthCells(meanBy(spine, getValue));
     const radiusCells = breadth / 2 + rule.clearanceCells;
     stampStroke(
       grid,
       claimed,
-      spine.map((point) => ({ point, radiusCells, height: 1 })),
+      resampleCurve(spine, radiusCells).map((point) => ({ point, radiusCells, height: 1 })),
     );
     features.push({ kind: rule.kind, spine, breadth });
   }
@@ -142,7 +145,7 @@ function traceSpine(
   );
   const strikeRad =
     maxBy(headings, (heading) =>
-      meanBy([-3, -1.5, 1.5, 3], (steps) => getValue(movePoint(peak, heading, steps * STEP_CELLS))),
+      meanBy(STRIKE_PROBE_STEPS, (steps) => getValue(movePoint(peak, heading, steps * STEP_CELLS))),
     ) ?? 0;
   return [
     ...followRidge(peak, strikeRad + Math.PI, maxStepCount).reverse(),
