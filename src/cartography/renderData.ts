@@ -10,7 +10,7 @@ import { packSlopeTexture } from './slopeTexture';
 import { packTerrainTexture } from './terrainTexture';
 
 /** Increase it whenever `prepareRenderData` changes its output, so that stored copies are rebuilt. */
-export const RENDER_DATA_VERSION = 7;
+export const RENDER_DATA_VERSION = 9;
 
 const LAND_SLOPE_PACKING = { midSlope: 300, minElevation: MIN_SEA_LEVEL };
 

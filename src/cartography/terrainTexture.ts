@@ -32,26 +32,26 @@ function packRow(layers: TerrainLayers, row: number, width: number, texels: Int3
   const zeroValue = -MIN_PACKED_ELEVATION * ELEVATION_STEPS_PER_METRE;
   const topSteps = MAX_PACKED_VALUE - zeroValue;
   const lowestLandValue = zeroValue + MIN_SEA_LEVEL * ELEVATION_STEPS_PER_METRE;
+  const [northWest, northEast] = [-width - 1, -width + 1];
   const end = (row + 1) * width;
   for (let index = row * width; index < end; index++) {
     // Truncating the distance from the top rounds up, without a call to Math.ceil.
     const stepsBelowTop = (topSteps - elevation[index] * ELEVATION_STEPS_PER_METRE) | 0;
     if (stepsBelowTop > MAX_PACKED_VALUE) continue;
     const value = stepsBelowTop > 0 ? MAX_PACKED_VALUE - stepsBelowTop : MAX_PACKED_VALUE;
-    let blue = 0;
-    if (value > lowestLandValue) {
-      const rock = rockType[index];
-      const isInterior =
-        rockType[index - width - 1] === rock &&
-        rockType[index - width + 1] === rock &&
-        rockType[index + width - 1] === rock &&
-        rockType[index + width + 1] === rock;
-      const majority = isInterior
-        ? FULL_ROCK_MAJORITY
-        : measureRockMajority(rockType, index, width);
-      blue = rock * ROCK_STRIDE + majority;
+    if (value <= lowestLandValue) {
+      texels[index] = value | OPAQUE_ALPHA;
+      continue;
     }
-    texels[index] = value | (blue << 16) | OPAQUE_ALPHA;
+    // Most cells lie well inside a unit, where the count is known without visiting the block.
+    const rock = rockType[index];
+    const isInterior =
+      rockType[index + northWest] === rock &&
+      rockType[index - northWest] === rock &&
+      rockType[index + northEast] === rock &&
+      rockType[index - northEast] === rock;
+    const majority = isInterior ? FULL_ROCK_MAJORITY : measureRockMajority(rockType, index, width);
+    texels[index] = value | ((rock * ROCK_STRIDE + majority) << 16) | OPAQUE_ALPHA;
   }
 }
 

@@ -1,5 +1,6 @@
 import { maxBy, range } from 'es-toolkit';
 
+import { traceTopology } from '@grid/topology/traceTopology';
 import { getCountyOwners } from '@model/ownership';
 import { DEFAULT_VIEW_SETTINGS, MAP_STYLE_NAMES, OVERLAY_NAMES } from '@model/viewSettings';
 
@@ -57,6 +58,19 @@ test.each(OVERLAY_NAMES)('switching off %s changes the picture', async (overlay)
     await renderBlank(options, { style, overlays }),
   ];
   expect(getDifferingShare(shown, hidden)).toBeGreaterThan(0);
+});
+
+test('roads that the sea has covered are not drawn', async () => {
+  const seaLevel = Math.ceil(map.terrain.highestPeak.elevation);
+  const drownedMap = {
+    ...map,
+    seaLevel,
+    topology: traceTopology(map.grid, map.terrain.layers, seaLevel),
+  };
+  const options = { map: drownedMap, isUnannotated: true };
+  expect(
+    getDifferingShare(await renderBlank(options), await renderBlank(options, { overlays: {} })),
+  ).toBe(0);
 });
 
 test('the hex grid shows when it is switched on', async () => {

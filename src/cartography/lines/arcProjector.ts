@@ -1,7 +1,7 @@
 import type { Point } from '@model/geometry';
 import { memoizeByIdentity } from '@model/memoize';
 import { getArcPoints } from '@model/polygons';
-import type { Topology } from '@model/topology';
+import { GRID_EDGE_SIDE, type Topology } from '@model/topology';
 
 import { doBoxesOverlap } from '../labels/boxes';
 import type { Box } from '../labels/types';
@@ -66,7 +66,8 @@ export function createArcProjector(topology: Topology, viewport: Viewport): ArcP
 
   function getPoints(arcIndex: number): Point[] {
     const points = getArcPoints(topology, arcIndex);
-    return viewport.scale < MIN_ROUGHENED_SCALE ? points : roughenLine(points);
+    const isGridEdge = topology.arcRightCountyIds[arcIndex] === GRID_EDGE_SIDE;
+    return isGridEdge || viewport.scale < MIN_ROUGHENED_SCALE ? points : roughenLine(points);
   }
 
   function projectArc(signedArc: number): Line {

@@ -20,14 +20,15 @@ interface Summit {
 
 const MIN_ZOOM_STEP = -5;
 const MAX_ZOOM_STEP = 8;
-const NOT_PLACED = MAX_ZOOM_STEP + 1;
+/** From this step, symbols are small enough for every summit to have one. */
+const UNCROWDED_ZOOM_STEP = 6;
 
 /** Each block of cells offers its highest cell as a summit. Peaks are in the order of their blocks. */
 export const PEAK_BLOCK_CELLS = 3;
 /** A summit is measured against the ground this many cells away, as a ridge and as a range. */
 const RIDGE = { radius: 4, weight: 0.35 };
 const RANGE = { radius: 15, weight: 0.36 };
-const MIN_SUMMIT_ELEVATION = 120;
+const MIN_SUMMIT_ELEVATION = 280;
 const MIN_RIDGE_HEIGHT = 110;
 const ELEVATION_WEIGHT = 0.1;
 const MIN_HILL_PROMINENCE = 260;
@@ -97,7 +98,12 @@ function findSummits(
         ELEVATION_WEIGHT * elevation[index];
       if (prominence < MIN_HILL_PROMINENCE) continue;
       const column = index % width;
-      summits.push({ x: column, y: (index - column) / width, prominence, minZoomStep: NOT_PLACED });
+      summits.push({
+        x: column,
+        y: (index - column) / width,
+        prominence,
+        minZoomStep: UNCROWDED_ZOOM_STEP,
+      });
     }
   }
   return summits;
@@ -130,15 +136,14 @@ function placeSummits(grid: GridSize, summits: Summit[], placed: Summit[], zoomS
 export function findPeaks(grid: GridSize, elevation: Float32Array, context: JobContext): Peaks {
   const summits = findSummits(grid, elevation, context);
   const rankedSummits = rankByScore(summits, ({ prominence }) => prominence);
-  const placedSoFar: Summit[] = [];
-  for (let zoomStep = MIN_ZOOM_STEP; zoomStep <= MAX_ZOOM_STEP; zoomStep++) {
+  const placed: Summit[] = [];
+  for (let zoomStep = MIN_ZOOM_STEP; zoomStep < UNCROWDED_ZOOM_STEP; zoomStep++) {
     context.throwIfCancelled();
-    placeSummits(grid, rankedSummits, placedSoFar, zoomStep);
+    placeSummits(grid, rankedSummits, placed, zoomStep);
   }
-  const placed = summits.filter(({ minZoomStep }) => minZoomStep !== NOT_PLACED);
   return {
-    cellIndices: new Int32Array(placed.map(({ x, y }) => y * grid.width + x)),
-    prominences: new Float32Array(placed.map(({ prominence }) => prominence)),
-    minZoomSteps: new Int32Array(placed.map(({ minZoomStep }) => minZoomStep)),
+    cellIndices: new Int32Array(summits.map(({ x, y }) => y * grid.width + x)),
+    prominences: new Float32Array(summits.map(({ prominence }) => prominence)),
+    minZoomSteps: new Int32Array(summits.map(({ minZoomStep }) => minZoomStep)),
   };
 }

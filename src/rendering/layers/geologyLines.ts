@@ -92,8 +92,8 @@ export function drawMineLines(context: DrawContext): void {
     links.map(({ points }) => points),
   );
   const path = painter.createPolylines(lines);
-  // A dot ends each line, because the label layout may have had no room for the town's symbol.
-  const ends = painter.createPolylines(lines.map((line) => [line[1], line[1]]));
+  // Dots end each line, because the label layout may have had no room for a symbol there.
+  const ends = painter.createPolylines(lines.flat().map((end) => [end, end]));
   for (const stroke of style.mineLine) {
     painter.strokePath(path, stroke, lineWeight);
     painter.strokePath(ends, { ...stroke, width: stroke.width + MINE_DOT_SIZE }, lineWeight);

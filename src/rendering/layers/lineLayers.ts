@@ -67,8 +67,14 @@ export function drawInlandWater(context: DrawContext, land: SkPath, shore: SkPat
 }
 
 export function drawRoads(context: DrawContext): void {
-  strokeLines(context, context.lines.roads.minor, context.style.roads.minor);
-  strokeLines(context, context.lines.roads.major, context.style.roads.major);
+  const { painter, map, style, lines } = context;
+  painter.isolateState(() => {
+    const hasSeaRisen = map.seaLevel > map.politics.placementSeaLevel;
+    if (hasSeaRisen)
+      painter.canvas.clipPath(painter.createArea(lines.land), ClipOp.Intersect, true);
+    strokeLines(context, lines.roads.minor, style.roads.minor);
+    strokeLines(context, lines.roads.major, style.roads.major);
+  });
 }
 
 export function drawBorders(context: DrawContext): void {

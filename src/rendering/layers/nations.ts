@@ -8,9 +8,6 @@ import { withOpacity } from '../painter';
 import { createShader } from '../shaders/createShader';
 import { ClipOp } from '../skiaApi';
 
-const PAPER_COLOR = '#fffaf0';
-/** The share of paper in a fill: a little for a light colour, and more the darker the colour is. */
-const PAPER_SHARE = { base: 0.08, perDarkness: 1.05 };
 /** A warm grey, because a neutral one turns yellow to olive. */
 const SHADOW_COLOR = '#3f2f45';
 const SHADOW_SHARE = 0.56;
@@ -24,9 +21,7 @@ const getNationColors = memoize((countryColor: string) => {
   const color = oklch(countryColor);
   if (!color) throw new Error(`countryColor ${countryColor} is not a colour`);
   const band = { ...color, l: color.l * BAND_LIGHTNESS_FACTOR, c: color.c * BAND_CHROMA_FACTOR };
-  const paperShare = PAPER_SHARE.base + PAPER_SHARE.perDarkness * (1 - color.l);
   return {
-    fill: formatHex(interpolate([countryColor, PAPER_COLOR])(paperShare)),
     shadow: formatHex(interpolate([formatHex(band), SHADOW_COLOR])(SHADOW_SHARE)),
     band: formatHex(band),
     wash: formatHex(interpolate([formatHex(band), WASH_COLOR])(WASH_SHARE)),
@@ -39,8 +34,8 @@ export function fillNations(context: DrawContext, reliefStrength: number): void 
   for (const { color, rings } of getCountryOutlines(map)) {
     const visibleRings = arcProjector.projectRings(rings);
     if (visibleRings.length === 0) continue;
-    const { fill, shadow } = getNationColors(color);
-    const uniforms = { reliefStrength, levelColor: getRgb(fill), shadowColor: getRgb(shadow) };
+    const { shadow } = getNationColors(color);
+    const uniforms = { reliefStrength, levelColor: getRgb(color), shadowColor: getRgb(shadow) };
     painter.fillPath(
       painter.createArea(visibleRings),
       createShader(context, 'hillshade', { uniforms }),

@@ -49,7 +49,8 @@ float2 addGullies(float2 position, float2 tilt) {
 
 // From -1 in full shadow, through 0 on level ground, to 1 facing the light.
 float getRelief(float2 position) {
-  float closeness = smoothstep(2.0, 9.0, scale);
+  // From 0 at the scale of the largest export to 1 at village zoom.
+  float closeness = saturate(log2(scale / 2.0) / 2.0);
   float2 roughness = float2(0.0);
   if (closeness > 0.0) roughness = min(8.0 * closeness, 1.0) * readNoise(position * 3.5).xy;
   float3 texel = slope.eval(position + 0.9 * roughness - 0.5).rgb;
