@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@hooks/useBackHandler';
 import { createThemedStyles } from '@hooks/useTheme';
+import { registerModalSheet } from '@store/sheetStore';
 import { MAX_CONTENT_WIDTH, SPACING, TRANSITION_DURATION_MS } from '@theme/tokens';
 
 import { HANDLE_HEIGHT, SheetBackground, SheetHandle } from './SheetChrome';
@@ -71,6 +72,7 @@ export function SheetPanel({
   const paddingBottom = insets.bottom + SPACING.lg;
   const height = Math.min(contentHeight + HANDLE_HEIGHT, maxHeight);
   useHeightReport(height, onHeightChange);
+  useEffect(() => (hasBackdrop ? registerModalSheet() : undefined), [hasBackdrop]);
 
   function requestClose(): void {
     if (isDismissible) onClose();

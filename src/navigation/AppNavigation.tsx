@@ -1,7 +1,7 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 
+import { SheetHost } from '@components/SheetHost';
 import { useTheme } from '@hooks/useTheme';
 
 import { RootNavigator } from './RootNavigator';
@@ -18,9 +18,9 @@ export function AppNavigation(): ReactElement {
   );
   return (
     <NavigationContainer theme={navigationTheme}>
-      <PortalProvider>
+      <SheetHost>
         <RootNavigator />
-      </PortalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

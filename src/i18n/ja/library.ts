@@ -17,7 +17,7 @@ export const library: Translation<typeof english> = {
   search: {
     label: '地図を検索',
     noResultsTitle: '地図が見つかりません',
-    noResultsMessage: '別の名前、作成方法、シードでお試しください。',
+    noResultsMessage: '名前、作成方法、シードで探せます。',
   },
   options: '並べ替えとバックアップ',
   sort: { title: '並べ替え', updatedAt: '更新日順', createdAt: '作成日順', name: '名前順' },

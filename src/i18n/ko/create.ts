@@ -8,7 +8,7 @@ export const create: Translation<typeof english> = {
   modeDescriptions: {
     random: '판을 충돌시켜 새 대륙을 만들어요.',
     outline: '해안선을 그리거나 찍으면 그 모양대로 땅이 솟아요.',
-    fromMap: '색칠한 지도를 그림 그대로 재현해요.',
+    fromMap: '색칠한 지도의 해안선과 산맥을 그림 그대로 재현해요.',
     planet: '행성 전체를 만든 뒤 원하는 지역을 자세히 그려요.',
   },
   modeTitles: {

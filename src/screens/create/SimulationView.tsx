@@ -1,5 +1,5 @@
 import { Canvas, Image, MitchellCubicSampling } from '@shopify/react-native-skia';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
