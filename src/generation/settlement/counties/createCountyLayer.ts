@@ -1,5 +1,6 @@
-import { clamp, range, uniq } from 'es-toolkit';
+import { clamp, uniq } from 'es-toolkit';
 
+import { POLL_INTERVAL_MASK } from '@generation/polling';
 import type { PhysicalWorld } from '@generation/types';
 import { isWrapped } from '@model/geometry';
 import type { JobContext } from '@model/jobContext';
@@ -8,7 +9,7 @@ import { NO_COUNTY } from '@model/terrain';
 import { getCellCenter } from '../positions';
 import { cutCatchments, type Catchment } from './catchments';
 import { createNearestFinder, mergeSlivers } from './mergeSlivers';
-import { CELLS_PER_POLL, spreadCounties, UNCLAIMED, type CountyLayer } from './spreadCounties';
+import { spreadCounties, UNCLAIMED, type CountyLayer } from './spreadCounties';
 
 /** The area in cells at which a catchment is cut, on a map that is all land. */
 const FULL_LAND_TARGET_AREA = 390;
@@ -34,13 +35,14 @@ function chooseTargetArea({ grid, terrain }: PhysicalWorld): number {
 
 /** Turns the catchment labels of `cells` into county ids or `UNCLAIMED`. Returns the frontier. */
 function relabelCells(
-  { grid: { width }, countyIds: labels }: CountyLayer,
+  { grid: { width }, countyIds: labels, throwIfCancelled }: CountyLayer,
   cells: Int32Array,
   idsByLabel: number[],
 ): number[] {
   const unclaimed = UNCLAIMED;
   const frontier: number[] = [];
   for (let index = cells.length - 1; index >= 0; index--) {
+    if ((index & POLL_INTERVAL_MASK) === 0) throwIfCancelled();
     const cell = cells[index];
     if (labels[cell] >= 0) {
       labels[cell] = idsByLabel[labels[cell]];
@@ -100,12 +102,7 @@ export function createCountyLayer(
   throwIfCancelled();
 
   const layer = { grid: world.grid, countyIds: catchmentMap.labels, provinceIds, throwIfCancelled };
-  const { order } = world.drainage;
-  const frontier = range(0, order.length, CELLS_PER_POLL).flatMap((start) => {
-    throwIfCancelled();
-    return relabelCells(layer, order.subarray(start, start + CELLS_PER_POLL), idsByLabel);
-  });
-  spreadCounties(layer, frontier);
+  spreadCounties(layer, relabelCells(layer, world.drainage.order, idsByLabel));
   claimDetachedCells(layer, counties);
   return layer.countyIds;
 }

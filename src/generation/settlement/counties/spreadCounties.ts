@@ -1,9 +1,9 @@
+import { POLL_INTERVAL_MASK } from '@generation/polling';
 import { isWrapped, type MapGrid } from '@model/geometry';
 
 /** Marks a cell that needs a county and has none yet. */
 export const UNCLAIMED = -2;
 
-export const CELLS_PER_POLL = 65_536;
 /** A large prime. Multiplying a cell index by it scatters the choice of the next cell. */
 const SCATTER_FACTOR = 7919;
 
@@ -35,7 +35,7 @@ export function spreadCounties(
   };
   let cell = 0;
   for (let head = 0; head < cellCount; head++) {
-    if (head % CELLS_PER_POLL === 0) throwIfCancelled();
+    if ((head & POLL_INTERVAL_MASK) === 0) throwIfCancelled();
     const index = head + ((cell * SCATTER_FACTOR) % (((cellCount - head) >> 1) + 1));
     cell = frontier[index];
     frontier[index] = frontier[head];
