@@ -12,6 +12,8 @@ export const MIN_CHANNEL_BASIN_CELL_COUNT = 8;
 /** The least size of a drowned valley, on the doubled grid. */
 const INLET_RADIUS_CELLS = 1.2;
 export const INLET_DEPTH_M = 60;
+/** A meandering bed lies this far below its flood plain, so that the river takes no short cut. */
+const MEANDER_DEPTH_M = 5;
 
 /** The cells of land and of narrow inlets that carry a stream, each after its receiver. */
 export function findChannelIndices(
@@ -56,6 +58,11 @@ export function carveChannels(
       2 * (index % width) + 1 + noiseTable[index % NOISE_TABLE_LENGTH],
       2 * ((index / width) | 0) + 1 + noiseTable[(2 * index + 1) % NOISE_TABLE_LENGTH],
     ];
+  const getBedElevation = (index: number): number =>
+    Math.max(
+      MIN_LAND_ELEVATION_M,
+      elevation[index] - (meanderPoints.has(index) ? MEANDER_DEPTH_M : 0),
+    );
   const floodCell = (fineIndex: number): void => {
     fineElevation[fineIndex] = Math.min(fineElevation[fineIndex], -INLET_DEPTH_M);
   };
@@ -66,16 +73,15 @@ export function carveChannels(
     const deltaX = ((to[0] - from[0] + 3 * width) % (2 * width)) - width;
     const deltaY = to[1] - from[1];
     const isDrowned = elevation[index] <= 0;
-    const drop = isDrowned
-      ? 0
-      : elevation[index] - Math.max(MIN_LAND_ELEVATION_M, elevation[receivers[index]]);
+    const startBed = isDrowned ? elevation[index] : getBedElevation(index);
+    const drop = isDrowned ? 0 : startBed - getBedElevation(receivers[index]);
     const shareStep = 1 / Math.max(deltaX, -deltaX, deltaY, -deltaY);
     for (let share = 0; share < 1; share += shareStep) {
       const x = from[0] + share * deltaX;
       const y = from[1] + share * deltaY;
       if (isDrowned) visitDisc(fineGrid, [x, y], INLET_RADIUS_CELLS, floodCell);
       const fineIndex = 2 * width * (y | 0) + resolveColumn(fineGrid, x | 0);
-      const bed = elevation[index] - share * drop;
+      const bed = startBed - share * drop;
       if (bed < fineElevation[fineIndex]) fineElevation[fineIndex] = bed;
     }
   });

@@ -17,7 +17,7 @@ const MAX_LENGTH_CELLS = 19;
 /** Directions of the lobes, relative to the main channel. */
 const LOBE_ANGLES_RAD = [-1.1, -0.55, 0, 0.55, 1.1];
 /** A lobe's radius at the apex as a share of its length, and the radius that it adds to that. */
-const LOBE_RADIUS_SHARE = 0.45;
+const LOBE_RADIUS_SHARE = 0.36;
 const TIP_RADIUS_CELLS = 1.5;
 const DISC_SPACING_CELLS = 2.5;
 const CHANNEL_TURN_RAD = 0.06;
@@ -25,7 +25,7 @@ const CHANNEL_TURN_RAD = 0.06;
 const MAX_WATER_DEPTH_M = 900;
 const DELTA_HEIGHT_M = 8;
 /** A distributary crosses only land below this elevation. */
-const MAX_PLAIN_ELEVATION_M = 20;
+const MAX_PLAIN_ELEVATION_M = 45;
 /** The river passes within this distance of the apex after the grid has doubled. */
 const APEX_RADIUS_CELLS = 2.5;
 
@@ -101,12 +101,13 @@ export function depositDelta(
       DISC_SPACING_CELLS,
     );
     spine.forEach((point, step) => {
-      const remainingCells = lengthCells * (1 - step / (spine.length - 1));
-      visitDisc(grid, point, TIP_RADIUS_CELLS + LOBE_RADIUS_SHARE * remainingCells, fillCell);
+      const taper = Math.sqrt(1 - step / (spine.length - 1));
+      visitDisc(grid, point, TIP_RADIUS_CELLS + LOBE_RADIUS_SHARE * lengthCells * taper, fillCell);
     });
   }
   const carveCell = (index: number): void => {
     elevation[index] = Math.min(elevation[index], MIN_LAND_ELEVATION_M);
+    steepness[index] = 0;
   };
   visitDisc(grid, apex, APEX_RADIUS_CELLS, carveCell);
   for (const [x, y] of createChannel(apex, headingRad, lengthCells + TIP_RADIUS_CELLS, random)) {

@@ -21,7 +21,7 @@ const MAX_PHASE_STEP_RAD = 1.7;
 /** A meander swings across the direction of this many cells downstream. */
 const DIRECTION_CELL_COUNT = 4;
 const PLAIN_RADIUS_PER_AMPLITUDE = 2.8;
-const BANK_HEIGHT_M = 4;
+
 /** The plain is level, and covered in alluvium, where the falloff of its disc exceeds this. */
 const LEVEL_FALLOFF = 0.6;
 
@@ -31,7 +31,7 @@ export interface Reach {
   valleyPoint: Point;
   meanderPoint: Point;
   amplitudeCells: number;
-  bedElevation: number;
+  floorElevation: number;
 }
 
 /** `channelIndices` lists each cell after its receiver. */
@@ -68,19 +68,21 @@ export function findReaches(
           valleyPoint[1] + normal[1] * offsetCells,
         ],
         amplitudeCells,
-        bedElevation: elevation[index],
+        floorElevation: elevation[index],
       };
     });
 }
 
-/** Levels the land beside each reach just above its bed. Returns the cells that were levelled. */
+/** Levels the land beside each reach to the floor of its valley. Returns the cells that were levelled. */
 export function depositFloodPlains(reaches: Reach[], { grid, elevation }: LevelFields): number[] {
   const alluviumCellIndices: number[] = [];
-  for (const { valleyPoint, amplitudeCells, bedElevation } of reaches) {
+  for (const { valleyPoint, amplitudeCells, floorElevation } of reaches) {
     visitDisc(grid, valleyPoint, PLAIN_RADIUS_PER_AMPLITUDE * amplitudeCells, (index, falloff) => {
       if (elevation[index] <= 0) return;
       const share = falloff < LEVEL_FALLOFF ? falloff / LEVEL_FALLOFF : 1;
-      elevation[index] += share * (bedElevation + BANK_HEIGHT_M - elevation[index]);
+      // Raising low ground would build levees, which turn tributaries to run beside the river.
+      if (elevation[index] > floorElevation)
+        elevation[index] -= share * (elevation[index] - floorElevation);
       if (share === 1) alluviumCellIndices.push(index);
     });
   }

@@ -1,7 +1,6 @@
 import { chunk } from 'es-toolkit';
 
 import { doubleField, scaleGrid } from '@grid/resample';
-import { MIN_SEA_LEVEL } from '@model/limits';
 
 import { NOISE_TABLE_LENGTH } from '../noise';
 import type { Random } from '../random';
@@ -13,6 +12,7 @@ import { createLevel, type Flow, type Level } from './level';
 /** Noise as a share of the local slope: it shifts contours sideways and leaves flats smooth. */
 const ROUGHNESS = 0.18;
 const SHORE_ROUGHNESS = 0.34;
+const MIN_ROUGH_ELEVATION_M = -200;
 /** Stream cells that are shaped between two polls for cancellation. */
 const BATCH_CELL_COUNT = 4000;
 
@@ -28,7 +28,8 @@ export function refineLevel(
   );
   const fields = { grid: scaleGrid(level.grid, 2), elevation, steepness, rainfall };
   const isLastDoubling = level.cellSize === 2;
-  addRoughness(level, elevation, isLastDoubling, context.throwIfCancelled);
+  // Noise in single cells of the full grid would only speckle the slopes and the coast.
+  if (!isLastDoubling) addRoughness(level, elevation, context.throwIfCancelled);
 
   const channelIndices = findChannelIndices(level, flow);
   const reaches = isLastDoubling ? findReaches(level, flow, channelIndices, random) : [];
@@ -44,24 +45,22 @@ export function refineLevel(
   return { level: createLevel(context, fields, random), alluviumCellIndices };
 }
 
-/** With `isShoreKept`, only the land changes, and too little to move the coast by single cells. */
 function addRoughness(
   { grid, elevation, noiseTable }: Level,
   fineElevation: Float32Array,
-  isShoreKept: boolean,
   throwIfCancelled: () => void,
 ): void {
   const { width, height } = grid;
-  const minElevation = isShoreKept ? 0 : MIN_SEA_LEVEL / 2;
+
   for (let row = 1; row < height - 1; row++) {
     for (let column = 1; column < width - 1; column++) {
       const index = row * width + column;
-      if (elevation[index] <= minElevation) continue;
+      if (elevation[index] <= MIN_ROUGH_ELEVATION_M) continue;
       const slopeX = (elevation[index + 1] - elevation[index - 1]) / 2;
       const slopeY = (elevation[index + width] - elevation[index - width]) / 2;
       const slope = Math.sqrt(slopeX * slopeX + slopeY * slopeY);
       const isShore = elevation[index] < slope;
-      if (isShore && isShoreKept) continue;
+
       const amplitude = (isShore ? SHORE_ROUGHNESS : ROUGHNESS) * slope;
       const top = 4 * row * width + 2 * column;
       const bottom = top + 2 * width;

@@ -13,6 +13,7 @@ const GREENSTONE_FACIES = -0.8;
 const MARINE_FACIES = 0.45;
 /** Uplift above which erosion has exposed the deeper rock of a belt. */
 const YOUNG_CORE_UPLIFT_M = 2350;
+const ARC_CORE_UPLIFT_M = 1700;
 const OLD_CORE_UPLIFT_M = 380;
 const INNER_FOLD_UPLIFT_M = 700;
 
@@ -53,7 +54,7 @@ function chooseRock(setting: number, upliftM: number, facies: number): number {
       if (upliftM < YOUNG_CORE_UPLIFT_M) return ROCK_TYPE.schist;
       return facies > PLUTON_FACIES ? ROCK_TYPE.granite : ROCK_TYPE.gneiss;
     case TECTONIC_SETTING.volcanicArc:
-      return facies > PLUTON_FACIES && upliftM > INNER_FOLD_UPLIFT_M
+      return facies > PLUTON_FACIES && upliftM > ARC_CORE_UPLIFT_M
         ? ROCK_TYPE.granite
         : ROCK_TYPE.andesite;
     case TECTONIC_SETTING.rift:
