@@ -89,7 +89,7 @@ test.each([
       [city.x + 20, city.y],
     ],
   },
-  { kind: 'counties', countyIds: [city.countyId], role: 'painted' },
+  { kind: 'counties', countyIds: [city.countyId], role: 'dimmed' },
   {
     kind: 'unit',
     level: 'province',

@@ -9,11 +9,10 @@ import { getBoundaryRings } from '@model/polygons';
 import type { DrawContext } from './drawContext';
 import { type Stroke, withOpacity } from './painter';
 
-type AreaRole = 'selected' | 'target' | 'painted';
+type AreaRole = 'selected' | 'target' | 'dimmed';
 
 export type Highlight =
-  /** `color`, as `#rrggbb`, replaces the tint of the role. */
-  | { kind: 'counties'; countyIds: readonly number[]; role: AreaRole; color?: string }
+  | { kind: 'counties'; countyIds: readonly number[]; role: AreaRole }
   | { kind: 'unit'; level: UnitLevel; id: number; role: AreaRole }
   | { kind: 'point'; x: number; y: number }
   | { kind: 'route'; points: readonly Point[]; isDashed?: boolean };
@@ -21,21 +20,17 @@ export type Highlight =
 /** Every style is light, so highlights keep these colours in the dark theme too. */
 const SELECTION_COLOR = '#1b57e0';
 const TARGET_COLOR = '#15794a';
+const VEIL_COLOR = '#6b7280';
 const CASING_COLOR = '#ffffffe6';
 const CASING_WIDTH = 2.2;
 
-const AREA_STYLES: Record<AreaRole, { outline: Stroke; tint: string; opacity: number }> = {
+const AREA_STYLES: Record<AreaRole, { outline?: Stroke; fill?: string }> = {
   selected: {
     outline: { color: SELECTION_COLOR, width: 2.2 },
-    tint: SELECTION_COLOR,
-    opacity: 0.2,
+    fill: withOpacity(SELECTION_COLOR, 0.08),
   },
-  target: {
-    outline: { color: TARGET_COLOR, width: 1.5, dash: [4, 3.5] },
-    tint: '#ffffff',
-    opacity: 0.4,
-  },
-  painted: { outline: { color: SELECTION_COLOR, width: 1.4 }, tint: SELECTION_COLOR, opacity: 0.7 },
+  target: { outline: { color: TARGET_COLOR, width: 1.5 } },
+  dimmed: { fill: withOpacity(VEIL_COLOR, 0.45) },
 };
 const POINT_RING = { radius: 13, width: 2.2, opacity: 0.16 };
 const ROUTE: Stroke = { color: SELECTION_COLOR, width: 3.2 };
@@ -49,12 +44,12 @@ function drawArea(
   { painter, map, arcProjector }: DrawContext,
   countyIds: readonly number[],
   role: AreaRole,
-  color?: string,
 ): void {
-  const { outline, tint, opacity } = AREA_STYLES[role];
+  const { outline, fill } = AREA_STYLES[role];
   const rings = arcProjector.projectRings(getBoundaryRings(map.topology, uniq(countyIds)));
   const area = painter.createArea(rings);
-  painter.fillPath(area, withOpacity(color ?? tint, opacity));
+  if (fill) painter.fillPath(area, fill);
+  if (!outline) return;
   painter.strokePath(area, getCasing(outline));
   painter.strokePath(area, outline);
 }
@@ -80,7 +75,7 @@ function drawRoute(context: DrawContext, points: readonly Point[], stroke: Strok
 export function drawHighlight(context: DrawContext, highlight: Highlight): void {
   switch (highlight.kind) {
     case 'counties':
-      return drawArea(context, highlight.countyIds, highlight.role, highlight.color);
+      return drawArea(context, highlight.countyIds, highlight.role);
     case 'unit': {
       const countyIds = getUnitCountyIds(context.map.politics, highlight.level, highlight.id);
       return drawArea(context, countyIds, highlight.role);
