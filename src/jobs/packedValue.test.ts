@@ -6,7 +6,7 @@ test.each([
     {
       name: 'a',
       layers: { heights: Float32Array.of(1.5) },
-      masks: [{ id: 1 }, { cells: Uint8Array.of(2) }],
+      masks: [{ width: 1 }, { cells: Uint8Array.of(2) }],
     },
   ],
   ['a bare typed array', Int32Array.of(-1, 2)],

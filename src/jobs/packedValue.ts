@@ -22,9 +22,11 @@ export interface PackedValue {
 type Container = Record<string | number, unknown>;
 type KeyPath = (string | number)[];
 
-/** Lists of numbers and of points are most of a map, and hold no typed array. */
-function isNumericList(value: unknown): boolean {
-  return Array.isArray(value) && (typeof value[0] === 'number' || isNumericList(value[0]));
+/** Lists of numbers, points and entities are most of a map, and hold no typed array. */
+function isJsonList(value: unknown): boolean {
+  if (!Array.isArray(value)) return false;
+  const [first] = value;
+  return typeof first === 'number' || typeof first?.id === 'number' || isJsonList(first);
 }
 
 export function packValue(value: unknown): PackedValue {
@@ -32,7 +34,7 @@ export function packValue(value: unknown): PackedValue {
   const arrayPaths: KeyPath[] = [];
 
   function extractArrays(item: unknown, parentPath: KeyPath, key: string | number): unknown {
-    if (typeof item !== 'object' || item === null || isNumericList(item)) return item;
+    if (typeof item !== 'object' || item === null || isJsonList(item)) return item;
     const path = [...parentPath, key];
     if (ArrayBuffer.isView(item)) {
       arrays.push(item as TypedArray);
