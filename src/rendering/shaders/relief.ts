@@ -84,7 +84,10 @@ uniform float3 levelColor;
 uniform float3 shadowColor;
 
 const float3 LIGHT_COLOR = float3(1.0, 0.995, 0.96);
+// Makes up for the shadows, which would leave a mountainous nation darker than its colour.
+const float AMBIENT_LIGHT = 0.15;
 
 half4 main(float2 screenPoint) {
-  return applyRelief(levelColor, shadowColor, LIGHT_COLOR, getRelief(origin + screenPoint / scale));
+  float3 color = mix(levelColor, LIGHT_COLOR, AMBIENT_LIGHT);
+  return applyRelief(color, shadowColor, LIGHT_COLOR, getRelief(origin + screenPoint / scale));
 }`;

@@ -24,7 +24,7 @@ export const POLITICAL_STYLE: MapStyle = {
     ],
     commandery: [{ color: '#54434f8c', width: 0.6, dash: [0.1, 1.7] }],
   },
-  borderBand: { widths: [11, 7, 3.6], opacity: 0.3, tone: 'band' },
+  borderBand: { widths: [13, 8.5, 4.4], opacity: 0.32, tone: 'band' },
   roads: {
     major: [
       { color: '#fffaf0b3', width: 1.7 },
