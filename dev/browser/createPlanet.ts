@@ -2,9 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { chooseMode, submitParameters } from './createMap';
 import type { ScreenPoint } from './gestures';
+import { waitForCamera } from './viewer';
 
-/** Longer than a move of the Planet Viewer's camera. */
-const CAMERA_MOVE_MS = 900;
 /** The width on screen to which the camera enlarges a new frame, in points. */
 export const NEW_FRAME_WIDTH = 150;
 
@@ -27,10 +26,7 @@ export async function tapPlanet(page: Page, offsetX = 0, offsetY = 0): Promise<v
 /** Presses a control that moves the camera, and waits until the move has been drawn. */
 export async function pressCameraControl(page: Page, testId: string): Promise<void> {
   await page.getByTestId(testId).click();
-  await page.waitForTimeout(CAMERA_MOVE_MS);
-  await page.evaluate(
-    'new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)))',
-  );
+  await waitForCamera(page);
 }
 
 /** Goes from a placed frame to the Map Viewer of its region. */

@@ -8,6 +8,7 @@ import {
   tapPlanet,
 } from '../../browser/createPlanet';
 import { dragFinger, pinchFingers } from '../../browser/gestures';
+import { closeSheet } from '../../browser/viewer';
 import type { Scenario } from '../scenario';
 
 export const PLANET_SCENARIOS: Scenario[] = [
@@ -17,46 +18,43 @@ export const PLANET_SCENARIOS: Scenario[] = [
       await createPlanet(page);
       await capture('globe-terrain');
       await page.getByTestId('hint-dismiss').filter({ visible: true }).click();
+      for (const sheetName of ['regions', 'info', 'export']) {
+        await page.getByTestId(`planet-${sheetName}`).click();
+        await capture(sheetName);
+        await closeSheet(page);
+      }
       await page.getByTestId('planet-look').click();
       await capture('globe-political');
-      await pinchFingers(page, getViewPoint(page), 4);
-      await capture('globe-close');
-      await pressCameraControl(page, 'planet-fit');
-      await page.getByTestId('planet-look').click();
       await page.getByTestId('planet-projection').click();
-      await capture('flat-terrain');
-      await page.getByTestId('planet-regions').click();
-      await capture('no-regions');
-      await page.getByTestId('sheet-close').click();
-      await page.getByTestId('planet-info').click();
-      await capture('info');
-      await page.getByTestId('sheet-close').click();
-      await page.getByTestId('planet-export').click();
-      await capture('export');
-      await pressCameraControl(page, 'sheet-close');
-      await page.touchscreen.tap(getViewPoint(page).x, 95);
+      await capture('flat-political');
+      await pinchFingers(page, getViewPoint(page), 4);
+      await capture('flat-close');
+
+      await pressCameraControl(page, 'planet-fit');
+      await capture('flat-whole');
+      // The whole map is as wide as the screen and half as tall.
+      const nearPoleOffset = -0.45 * getViewPoint(page).x;
+      await tapPlanet(page, 0, nearPoleOffset);
       await capture('frame-near-pole');
     },
   },
   {
-    name: 'planet-regions',
+    name: 'region',
     async run(page, capture) {
       await createPlanet(page);
       await pressCameraControl(page, 'planet-newRegion');
       await capture('frame');
       await submitFrame(page);
-      await capture('region');
+      await capture('map');
       await returnToPlanet(page);
-      await tapPlanet(page, NEW_FRAME_WIDTH * 0.8);
+      await tapPlanet(page, -0.8 * NEW_FRAME_WIDTH);
       await capture('frame-snapped');
-      await dragFinger(
-        page,
-        [1, 0.9, 0.7, 0.5].map((share) => getViewPoint(page, share * NEW_FRAME_WIDTH)),
-      );
+      const path = [1, 0.9, 0.7, 0.5].map((share) => getViewPoint(page, -share * NEW_FRAME_WIDTH));
+      await dragFinger(page, path);
       await capture('frame-overlapping');
       await page.getByTestId('frame-close').click();
       await page.getByTestId('planet-regions').click();
-      await capture('region-list');
+      await capture('list');
     },
   },
 ];

@@ -191,18 +191,20 @@ describe('a region', () => {
   describe.each([
     {
       side: 'east',
+      position: 'across the antimeridian',
       overrides: { seed: 7, massifStrength: 100, inlandRanges: 10 },
       ownEdge: listColumn(grid, grid.width - 1),
       otherEdge: listColumn(grid, 0),
     },
     {
       side: 'south',
+      position: 'to the south',
       overrides: { seed: 8, massifStrength: 0, inlandRanges: 0 },
       ownEdge: listRow(grid, grid.height - 1),
       otherEdge: listRow(grid, 0),
     },
   ])(
-    'and its neighbour to the $side with other parameters (east is across the antimeridian)',
+    'and its neighbour $position, made with other parameters,',
     ({ side, overrides, ownEdge, otherEdge }) => {
       const neighbor = generateTestRegion(getAdjacentFrames(frame)[side], overrides);
       const positions = range(ownEdge.length);
@@ -239,19 +241,25 @@ describe('a region', () => {
         ).toBeGreaterThan(0.97);
       });
 
-      test("continue each other's planet rivers within 3 cells", () => {
-        const listCrossings = (map, edge) =>
-          listInherited(map.terrain.rivers)
-            .flatMap(({ points }) =>
-              [points[0], points.at(-1)].map((point) => getCellIndex(grid, ...point)),
-            )
-            .filter((index) => edge.includes(index) && isLand(map, index))
-            .map((index) => edge.indexOf(index));
-        const crossings = listCrossings(region, ownEdge);
-        const isContinued = (position) =>
-          listCrossings(neighbor, otherEdge).some((other) => Math.abs(other - position) <= 3);
-        expect(crossings).not.toHaveLength(0);
-        expect(crossings.filter(isContinued)).toEqual(crossings);
+      test('agree within 3 cells on where each river passes from one to the other', () => {
+        const listEdgePositions = (map, edge, pointIndex) =>
+          map.terrain.rivers
+            .map(({ points }) => edge.indexOf(getCellIndex(grid, ...points.at(pointIndex))))
+            .filter((position) => position >= 0);
+        const measureGaps = (entries, exits) =>
+          entries.map((entry) => Math.min(...exits.map((exit) => Math.abs(exit - entry))));
+        const gaps = [
+          ...measureGaps(
+            listEdgePositions(region, ownEdge, 0),
+            listEdgePositions(neighbor, otherEdge, -1),
+          ),
+          ...measureGaps(
+            listEdgePositions(neighbor, otherEdge, 0),
+            listEdgePositions(region, ownEdge, -1),
+          ),
+        ];
+        expect(gaps).not.toHaveLength(0);
+        expect(Math.max(...gaps)).toBeLessThanOrEqual(3);
       });
     },
   );

@@ -1,4 +1,4 @@
-import { createRandom } from '@generation/random';
+import { createRandom, hashCoordinates } from '@generation/random';
 import { refineLabels } from '@generation/refineLabels';
 import type { StageContext, UnnamedTerrain } from '@generation/types';
 import { blurRows } from '@grid/blur';
@@ -9,7 +9,9 @@ import { BIOME } from '@model/terrain';
 /** The sea stays frozen where the annual mean is below this, in degrees Celsius. */
 const SEA_ICE_MAX_C = -14;
 /** Loose floes drift in water up to this much warmer. */
-const FLOE_RANGE_C = 3;
+const FLOE_RANGE_C = 3.5;
+/** At the edge of the ice, this many cells together are about as wide as one is tall. */
+const FLOE_WIDTH_CELLS = 4;
 /** The share of the rows at each pole, down to latitude 61, that can be cold enough. */
 const CAP_HEIGHT_SHARE = 0.16;
 
@@ -40,9 +42,13 @@ export function freezePolarSeas(
   const capCellCount = capGrid.width * capGrid.height;
   for (const coarseStart of [0, temperature.length - capCellCount]) {
     throwIfCancelled();
-    const isCoarseFrozen = new Uint16Array(capCellCount).map((_, index) =>
-      Number(temperature[coarseStart + index] < SEA_ICE_MAX_C + FLOE_RANGE_C * random.nextFloat()),
-    );
+    const floeSeed = random.nextSeed();
+    const isCoarseFrozen = new Uint16Array(capCellCount).map((_, index) => {
+      const row = Math.floor(index / capGrid.width);
+      const floeColumn = Math.floor(((index + row * row) % capGrid.width) / FLOE_WIDTH_CELLS);
+      const limitC = SEA_ICE_MAX_C + FLOE_RANGE_C * hashCoordinates(floeSeed, floeColumn, row);
+      return Number(temperature[coarseStart + index] < limitC);
+    });
     const isFrozen = refineLabels(capGrid, isCoarseFrozen, scaleGrid(capGrid, scale), random);
     const start = coarseStart * scale * scale;
     for (let index = isFrozen.length - 1; index >= 0; index--) {

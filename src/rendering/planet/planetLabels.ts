@@ -23,8 +23,8 @@ export interface PlanetLabel {
 /** A country is named once a square of its area is this many points wide. */
 const MIN_COUNTRY_POINTS = 30;
 const MIN_SEA_POINTS = 55;
-const MIN_CAPITAL_RADIUS = 420;
-const MIN_CITY_RADIUS = 750;
+const MIN_CAPITAL_RADIUS = 340;
+const MIN_CITY_RADIUS = 700;
 /** Keeps the sheet of label pictures within one texture. */
 const MAX_SETTLEMENT_COUNT = 240;
 

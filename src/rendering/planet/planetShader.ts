@@ -30,10 +30,11 @@ const float3 SUN = float3(-0.42, 0.46, 0.782);
 const float3 SUN_HALFWAY = float3(-0.222, 0.244, 0.944);
 const float3 AIR = float3(0.42, 0.68, 1.0);
 const float3 DUSK = float3(0.36, 0.42, 0.56);
+const float3 NAVY_EXPONENTS = float3(1.0, 1.45, 1.7);
 const float STAR_SPACING = 26.0;
 
 float getWetness(float3 color) {
-  return smoothstep(0.06, 0.22, color.b - color.r);
+  return smoothstep(0.03, 0.13, min(color.g, color.b) - color.r);
 }
 
 float3 readMap(float2 angles) {
@@ -41,7 +42,7 @@ float3 readMap(float2 angles) {
   float2 share = float2(fract(position.x - detailRect.x), position.y - detailRect.y) / detailRect.zw;
   bool hasDetail = share.x < 1.0 && share.y > 0.0 && share.y < 1.0;
   float3 color = hasDetail ? detail.eval(share * detailSize).rgb : overview.eval(position * overviewSize).rgb;
-  return mix(color, pow(color, float3(seaContrast)), getWetness(color));
+  return mix(color, pow(color, 1.0 + seaContrast * NAVY_EXPONENTS), getWetness(color));
 }
 
 float3 hashCell(float2 cell) {

@@ -13,9 +13,9 @@ export const SPACE_COLORS = {
   dark: ['#0f1c38', '#04070f'],
 };
 
-/** Exponents that deepen the pale seas of a printed map, so that they suit a planet in space. */
-export const SEA_CONTRASTS: Record<PlanetLook, number> = { terrain: 2.1, political: 1.35 };
-const DEEP_SEA_LABEL = { color: '#d5e9fa', haloColor: '#12376699' };
+/** How much the pale seas of a printed map are deepened, from 0 to 1, to suit a planet in space. */
+export const SEA_CONTRASTS: Record<PlanetLook, number> = { terrain: 1, political: 0.45 };
+const DEEP_SEA_LABEL = { color: '#d5e9fa', haloColor: '#123766d9' };
 
 /** Lengths are in screen points. Every outline lies on a dark casing, so it shows on ice too. */
 export const OUTLINE_STYLES = {

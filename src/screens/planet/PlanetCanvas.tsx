@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Canvas, Picture } from '@shopify/react-native-skia';
 import { StatusBar } from 'expo-status-bar';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -29,9 +29,12 @@ export const PlanetCanvas = memo(function PlanetCanvas(props: PlanetCanvasProps)
   const { scene, map, look, regions, label, camera, frame } = props;
   const { colors } = useTheme();
   const isFocused = useIsFocused();
+  // A rename in an open region changes `map`. Redrawing waits until the planet shows again.
+  const [shownMap, setShownMap] = useState(map);
+  if (isFocused && shownMap !== map) setShownMap(map);
   const source = useMemo(
-    () => ({ scene, map, look, pixelRatio: PixelRatio.get() }),
-    [scene, map, look],
+    () => ({ scene, map: shownMap, look, pixelRatio: PixelRatio.get() }),
+    [scene, shownMap, look],
   );
   const { picture, hasDrawn } = usePlanetPicture({ source, regions, view: camera.view, frame });
   const gesture = usePlanetGestures(props);

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge } from '@components/Badge';
 import { Hint } from '@components/Hint';
@@ -46,7 +46,7 @@ export function PlanetControls(props: PlanetControlsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { left, bottom } = useSafeAreaInsets();
-  const hasSidePanel = useSafeAreaFrame().height < MIN_HEIGHT_FOR_BOTTOM_PANEL;
+  const hasSidePanel = useWindowDimensions().height < MIN_HEIGHT_FOR_BOTTOM_PANEL;
   const toolbarItems = TOOLBAR_ITEMS.map(({ action, icon, labelKey }) => ({
     icon,
     label: t(labelKey),

@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import {
   Easing,
   useDerivedValue,
@@ -8,7 +9,6 @@ import {
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useViewerInsets } from '@components/map/ViewerOverlay';
 import { wrapLongitude, type LonLat } from '@model/regionFrame';
@@ -31,7 +31,7 @@ export interface PlanetCamera {
 const MOVE_TIMING = { duration: 480, easing: Easing.inOut(Easing.cubic) };
 
 export function usePlanetCamera(projection: ProjectionName, initialPosition: LonLat): PlanetCamera {
-  const size = useSafeAreaFrame();
+  const size = useWindowDimensions();
   const insets = useViewerInsets();
   const { width, height } = size;
   const centerX = (width + insets.left - insets.right) / 2;

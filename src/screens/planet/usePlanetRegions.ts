@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { sortBy } from 'es-toolkit';
-import { useCallback, useMemo } from 'react';
+import { isEqual, sortBy } from 'es-toolkit';
+import { useCallback, useState } from 'react';
 
 import type { RegionRect } from '@model/geometry';
 import type { MapProject } from '@model/project';
@@ -16,11 +16,13 @@ export function usePlanetRegions(planetId: string): RegionProject[] {
       void refreshLibrary();
     }, []),
   );
-  return useMemo(() => {
-    const isRegion = (project: MapProject): project is RegionProject =>
-      project.parentPlanetId === planetId &&
-      project.status === 'ready' &&
-      project.regionRect !== undefined;
-    return sortBy(projects.filter(isRegion), ['createdAt']);
-  }, [projects, planetId]);
+  const isRegion = (project: MapProject): project is RegionProject =>
+    project.parentPlanetId === planetId &&
+    project.status === 'ready' &&
+    project.regionRect !== undefined;
+  const listedRegions = sortBy(projects.filter(isRegion), ['createdAt']);
+  // A new array redraws every label, so an equal listing keeps the previous one.
+  const [regions, setRegions] = useState(listedRegions);
+  if (!isEqual(regions, listedRegions)) setRegions(listedRegions);
+  return regions;
 }

@@ -12,6 +12,7 @@ import { createPlateLayout, limitCrust, mapFootprints, type Footprints } from '.
 import { MAX_PLATE_SPEED, simulatePlateMotion, type PlateMotion } from './plateMotion';
 import { createPlateProjector, NO_PLATE, type PlateSnapshot } from './projectPlates';
 import { createSphereGrid, findAreaQuantile } from './sphereGrid';
+import { addOctave } from './sphereNoise';
 import {
   getCrossProduct,
   getDirection,
@@ -30,6 +31,7 @@ const MAX_CONTINENT_SHARE = 0.34;
 const RIFTED_MARGIN_CRUST = 0.12;
 const CRUST_THINNING_PER_KM = 1 / 700;
 const NEW_SEA_FLOOR_CRUST = -0.75;
+const COAST_NOISE_AMPLITUDE = 0.075;
 /** Steepens the crust across the coast, which narrows the shelves and keeps the interior dry. */
 const MARGIN_STEEPNESS = 2.2;
 /** A plate is continental when at least this share of its cells is continent. */
@@ -57,6 +59,8 @@ export function driftSpherePlates(context: StageContext): PlateState {
 
   const coarseGrid = createSphereGrid(context.coarseGrid.width);
   const crust = doubleField(grid, snapshot.crust);
+  addOctave(coarseGrid, crust, layout.crustTable, COAST_NOISE_AMPLITUDE);
+  context.throwIfCancelled();
   const continentShare = random.nextInRange(MIN_CONTINENT_SHARE, MAX_CONTINENT_SHARE);
   const coastValue = findAreaQuantile(coarseGrid, crust, continentShare);
   const state = {

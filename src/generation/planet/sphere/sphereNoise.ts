@@ -32,7 +32,7 @@ export function createSphereNoise(
 }
 
 /** Adds to `field` the finest noise that `grid` can hold. */
-function addOctave(
+export function addOctave(
   grid: SphereGrid,
   field: Float32Array,
   table: Float32Array,
