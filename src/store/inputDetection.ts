@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { attemptAsync, isEqual } from 'es-toolkit';
 import { t } from 'i18next';
 
 import { findMissingClass } from '@imaging/colors/legend';
@@ -43,16 +43,21 @@ export async function detectMask(mode: InputMode): Promise<void> {
   detectionControllers[mode]?.abort();
   const controller = new AbortController();
   detectionControllers[mode] = controller;
-  updateDraft(mode, { isDetecting: true });
+  updateDraft(mode, { isDetecting: true, hasDetectionFailed: false });
 
   const draft = getDraft(mode);
-  const mask = await computeMask(draft, controller.signal).catch(showErrorToast);
+  const [error, mask] = await attemptAsync(() => computeMask(draft, controller.signal));
   if (controller.signal.aborted || getDraft(mode).framed !== draft.framed) return;
+  if (error) showErrorToast(error);
   if (mask) {
     if (draft.revisions[0]?.isManual) showToast({ message: t('input.detection.fixesReplaced') });
     addRevision(mode, { mask, isManual: false });
   }
-  updateDraft(mode, { isDetecting: false, previewMask: undefined });
+  updateDraft(mode, {
+    isDetecting: false,
+    hasDetectionFailed: Boolean(error),
+    previewMask: undefined,
+  });
 }
 
 async function analyzeImage(

@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 
+import { createAppError } from '@model/errors';
 import { registerServices } from '@services/registry';
 
 import { drawSampleMap, drawSampleSketch } from '../../dev/sampleImages';
@@ -82,6 +83,12 @@ describe('an outline photo', () => {
     expect(getLandShare()).toBeGreaterThan(0);
     await undoEdit('outline');
     expect(getLandShare()).toBe(0);
+  });
+
+  test('is marked as failed when the detection job rejects', async () => {
+    runJob.mockRejectedValueOnce(createAppError('outOfMemory', 'Allocation failed'));
+    await detectMask('outline');
+    expect(getDraft('outline')).toMatchObject({ isDetecting: false, hasDetectionFailed: true });
   });
 
   test('is released when another draft starts', () => {

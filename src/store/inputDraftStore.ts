@@ -34,6 +34,7 @@ export interface InputDraft {
   colors?: { detectedLegend: ColorLegend; legend: ColorLegend };
   /** Whether the mask lags behind the outline settings or the legend. */
   isDetecting: boolean;
+  hasDetectionFailed?: boolean;
   /** A coarse result that stands in for the mask while a slider moves. */
   previewMask?: InputMask;
   /** Newest first. */

@@ -44,6 +44,7 @@ export const input = {
   detection: {
     fix: 'Touch up',
     reset: 'Restore the automatic result',
+    failed: 'The coast couldn’t be updated.',
     fixesReplaced: 'Your touch-ups were replaced. Undo in Touch up brings them back.',
   },
   threshold: {

@@ -44,6 +44,7 @@ export const input: Translation<typeof english> = {
   detection: {
     fix: '手直し',
     reset: '自動の結果に戻す',
+    failed: '海岸線を更新できませんでした。',
     fixesReplaced: '手直しが置き換えられました。手直し画面の「元に戻す」で復元できます。',
   },
   threshold: {

@@ -49,6 +49,7 @@ export const input: Translation<typeof english> = {
   detection: {
     fix: '다듬기',
     reset: '자동 결과로 되돌리기',
+    failed: '해안선을 갱신하지 못했어요.',
     fixesReplaced: '다듬은 내용이 바뀌었어요. 다듬기에서 실행 취소하면 돌아와요.',
   },
   threshold: {

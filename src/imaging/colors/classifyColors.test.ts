@@ -31,6 +31,14 @@ describe('the detected legend gives the coast of', () => {
       () => drawOverMap(BLACK, (x, y) => Math.abs(y - 150) < 10 && x % 9 < 2),
     ],
     [
+      'a map with white lettering at sea and white snow',
+      () =>
+        drawOverMap(
+          [250, 250, 250],
+          (x, y) => (y < 24 && x % 9 < 4) || Math.hypot(x - 200, y - 150) < 25,
+        ),
+    ],
+    [
       'a map with a border from edge to edge',
       () => drawOverMap([200, 30, 40], (x, y) => Math.abs(x - y - 50) < 2),
     ],

@@ -19,6 +19,7 @@ import {
   findNearestColorIndex,
   getBinColor,
   getColorDistance,
+  MAX_GREY_CHROMA,
   parseColor,
 } from './colorSpace';
 import { LEGEND_CLASSES } from './legend';
@@ -42,7 +43,7 @@ const MIN_LAKE_AREA = 200;
 /** A third value beside the 0 and 1 of a binary grid. */
 const THIN_PART = 2;
 
-/** The class of each pixel. Thin marks in a colour outside the legend take their surroundings'. */
+/** The class of each pixel. Thin marks in a colour that may be ink take the class around them. */
 function classifyPixels(image: RgbaImage, legend: ColorLegend): Int32Array {
   const sampleColors = LEGEND_CLASSES.flatMap((name) => legend[name].map(parseColor));
   const sampleClasses = LEGEND_CLASSES.flatMap((name) => legend[name].map(() => MASK_CLASS[name]));
@@ -52,22 +53,23 @@ function classifyPixels(image: RgbaImage, legend: ColorLegend): Int32Array {
   for (let index = 0; index < pixelCount; index++) isBinUsed[bins[index]] = 1;
 
   const classByBin = new Uint8Array(COLOR_BIN_COUNT);
-  const isBinUnknown = new Uint8Array(COLOR_BIN_COUNT);
+  const isInkBin = new Uint8Array(COLOR_BIN_COUNT);
   isBinUsed.forEach((isUsed, bin) => {
     if (!isUsed) return;
     const color = getBinColor(bin);
     const sampleIndex = findNearestColorIndex(color, sampleColors);
     classByBin[bin] = sampleClasses[sampleIndex];
-    if (getColorDistance(color, sampleColors[sampleIndex]) > MAX_SAMPLE_DISTANCE) {
-      isBinUnknown[bin] = 1;
-    }
+    const isUnknown = getColorDistance(color, sampleColors[sampleIndex]) > MAX_SAMPLE_DISTANCE;
+    // Lettering is mostly black or white, which the legend may also hold for rock or snow.
+    const isGrey = Math.hypot(color.a, color.b) <= MAX_GREY_CHROMA;
+    if (isUnknown || isGrey) isInkBin[bin] = 1;
   });
 
   const classes = new Int32Array(mapLabels(bins, classByBin));
-  const isUnknown = mapLabels(bins, isBinUnknown);
-  const isWideUnknown = removeThinParts(image, isUnknown, 1, LETTERING_RADIUS);
+  const isInk = mapLabels(bins, isInkBin);
+  const isWideInk = removeThinParts(image, isInk, 1, LETTERING_RADIUS);
   for (let index = 0; index < pixelCount; index++) {
-    if (isUnknown[index] !== isWideUnknown[index]) classes[index] = NO_LABEL;
+    if (isInk[index] !== isWideInk[index]) classes[index] = NO_LABEL;
   }
   growLabels(image, classes);
   return classes;

@@ -15,6 +15,9 @@ const DROPPED_BITS = 8 - BITS_PER_CHANNEL;
 const MAX_CHANNEL = (1 << BITS_PER_CHANNEL) - 1;
 export const COLOR_BIN_COUNT = 1 << (3 * BITS_PER_CHANNEL);
 
+/** Oklab chroma up to which a colour is black, grey or white. */
+export const MAX_GREY_CHROMA = 0.02;
+
 /** Hillshade, depth tints and uneven light change lightness within a class, so it counts less. */
 const LIGHTNESS_WEIGHT = 0.5;
 

@@ -5,21 +5,28 @@ import type { RgbaImage } from '@model/generationRequest';
 import type { ColorLegend } from '@model/project';
 
 import { clusterColors, type ColorSamples, sampleColors } from './clusterColors';
-import { findNearestColorIndex, formatColor, getColorDistance, type LabColor } from './colorSpace';
+import {
+  findNearestColorIndex,
+  formatColor,
+  getColorDistance,
+  type LabColor,
+  MAX_GREY_CHROMA,
+} from './colorSpace';
 
 /** Oklab hues in degrees. */
 const WATER_HUES = { min: 185, max: 290 };
 const VEGETATION_HUES = { min: 115, max: 185 };
 const ROCK_HUES = { min: 0, max: 95 };
-/** Oklab chroma below which a colour is grey, and from which it is vivid. */
-const MAX_GREY_CHROMA = 0.02;
+/** Oklab chroma from which a colour is vivid. */
 const MIN_VIVID_CHROMA = 0.075;
+/** Oklab chroma below which a blue beside a vivid sea is shade or haze and not water. */
+const MIN_TINT_CHROMA = 0.04;
 /** Oklab lightness above which a warm colour is sand or plain and not rock. */
 const MAX_ROCK_LIGHTNESS = 0.73;
 /** Neighbouring samples nearer than this belong to a gradient, not to a coast. */
 const MAX_GRADIENT_DISTANCE = 0.04;
 /** Least share of a cluster's gradients that lead into the sea for it to be a depth tint. */
-const MIN_SEA_GRADIENT_SHARE = 0.3;
+const MIN_SEA_GRADIENT_SHARE = 0.2;
 /** How many times more likely than another colour of equal extent blue is to be the sea. */
 const BLUE_SEA_ODDS = 12;
 /** Greatest share of a mountain colour's outline that may be coast. */
@@ -110,7 +117,8 @@ function findSeaClusters(clusters: Cluster[]): Cluster[] {
     if (seaClusters.includes(cluster)) return false;
     const isBlended = getCountShare(cluster.gradientCounts, seaClusters) >= MIN_SEA_GRADIENT_SHARE;
     if (isBlueSea && hasHue(cluster, WATER_HUES)) {
-      return isBlended || cluster.chroma >= MIN_VIVID_CHROMA;
+      const isGreyer = cluster.chroma < MIN_TINT_CHROMA && mainSea.chroma >= MIN_VIVID_CHROMA;
+      return (isBlended && !isGreyer) || cluster.chroma >= MIN_VIVID_CHROMA;
     }
     return isBlended && getColorDistance(cluster.color, mainSea.color) <= MAX_GRADIENT_DISTANCE;
   };

@@ -1,4 +1,4 @@
-import { clamp, uniq, windowed } from 'es-toolkit';
+import { clamp, meanBy, uniq, windowed } from 'es-toolkit';
 
 import type { RgbaImage } from '@model/generationRequest';
 import type { JobContext } from '@model/jobContext';
@@ -37,10 +37,16 @@ const FRAME_THRESHOLD_FACTOR = 0.7;
 const PAPER_QUANTILE = 0.4;
 const TEXTURE_FACTOR = 1.6;
 const MAX_TEXTURE_STRENGTH = 25;
-/** Two thresholds agree when the smaller land share is at least this part of the larger. */
-const MIN_AGREEMENT = 0.9;
-/** A threshold that finds less than this part of the largest stable land share misses a coast. */
-const MIN_COMPLETENESS = 0.6;
+/** Two trials agree when each figure of one is at least this part of the other's. */
+const MIN_AGREEMENT = 0.88;
+/** A trial that finds less than this part of the longest stable coast has missed a coast. */
+const MIN_COMPLETENESS = 0.7;
+
+interface Trial {
+  threshold: number;
+  landShare: number;
+  coastLength: number;
+}
 
 export interface OutlineAnalysis {
   inkMap: InkMap;
@@ -54,33 +60,53 @@ function createInkMap(ink: GreyImage, bounds: PageBounds, cellSize: number): Ink
   return { ...ink, isMargin, edgeCells: listEdgeCells(ink, isMargin), cellSize };
 }
 
+function runTrial(inkMap: InkMap, settings: OutlineSettings): Trial {
+  const { width, isMargin } = inkMap;
+  const { cells } = traceLand(inkMap, settings);
+  const cellCount = cells.length;
+  let coastLength = 0;
+  for (let index = width; index < cellCount; index++) {
+    const isCoast = cells[index] !== cells[index - 1] || cells[index] !== cells[index - width];
+    if (!isCoast || index % width === 0) continue;
+    if (!isMargin[index] && !isMargin[index - 1] && !isMargin[index - width]) coastLength++;
+  }
+  return { threshold: settings.threshold, landShare: measureLandShare(cells), coastLength };
+}
+
+function isStablePair(pair: Trial[]): boolean {
+  const areClose = (values: number[]): boolean =>
+    Math.min(...values) >= Math.max(...values) * MIN_AGREEMENT;
+  return (
+    pair.every(({ landShare }) => !findMaskProblem(landShare)) &&
+    areClose(pair.map(({ landShare }) => landShare)) &&
+    areClose(pair.map(({ coastLength }) => coastLength))
+  );
+}
+
 /**
  * A closed coast encloses the same land over a range of thresholds, whereas a leak or the paper's
- * texture changes it abruptly. Returns the narrowest gap and the highest of the descending
- * `thresholds` that lie in such a range.
+ * texture changes it abruptly. Returns the narrowest gap that has such a range, and the middle of
+ * the highest range among the descending `thresholds`.
  */
 function findStableSettings(
   inkMap: InkMap,
   thresholds: number[],
   context: JobContext,
 ): OutlineSettings | undefined {
-  const stableTrials = CANDIDATE_GAP_WIDTHS.flatMap((gapWidth) => {
+  const ranges = CANDIDATE_GAP_WIDTHS.flatMap((gapWidth) => {
     const trials = thresholds.map((threshold) => {
       context.throwIfCancelled();
-      const { cells } = traceLand(inkMap, { threshold, gapWidth });
-      return { threshold, landShare: measureLandShare(cells) };
+      return runTrial(inkMap, { threshold, gapWidth });
     });
-    return windowed(trials, 2).flatMap(([higher, lower]) => {
-      const landShare = Math.min(higher.landShare, lower.landShare);
-      const isStable = landShare >= Math.max(higher.landShare, lower.landShare) * MIN_AGREEMENT;
-      if (!isStable || findMaskProblem(landShare)) return [];
-      const threshold = Math.round((higher.threshold + lower.threshold) / 2);
-      return [{ settings: { threshold, gapWidth }, landShare }];
-    });
+    return windowed(trials, 2)
+      .filter(isStablePair)
+      .map((pair) => ({
+        settings: { threshold: Math.round(meanBy(pair, ({ threshold }) => threshold)), gapWidth },
+        coastLength: meanBy(pair, ({ coastLength }) => coastLength),
+      }));
   });
-  const maxLandShare = Math.max(...stableTrials.map(({ landShare }) => landShare));
-  return stableTrials.find(({ landShare }) => landShare >= maxLandShare * MIN_COMPLETENESS)
-    ?.settings;
+  const minLength = Math.max(...ranges.map(({ coastLength }) => coastLength)) * MIN_COMPLETENESS;
+  return ranges.find(({ coastLength }) => coastLength >= minLength)?.settings;
 }
 
 /** Does the work that the sliders do not affect, and chooses their starting values. */

@@ -8,6 +8,7 @@ import { Text } from '@components/Text';
 import { useFormatters } from '@hooks/useFormatters';
 import { findMaskProblem } from '@imaging/maskGrid';
 import { MIN_MASK_SHARE } from '@model/limits';
+import { detectMask } from '@store/inputDetection';
 import {
   getCurrentMask,
   getDraft,
@@ -38,6 +39,7 @@ export function ContinueFooter({
     mode,
     (draft) => draft.isDetecting || draft.pendingEdits.length > 0,
   );
+  const hasFailed = useInputDraft(mode, (draft) => draft.hasDetectionFailed);
 
   const landShare = mask?.landShare ?? 0;
   const maskProblem = findMaskProblem(landShare);
@@ -54,6 +56,22 @@ export function ContinueFooter({
     const { width, height, cells } = mask;
     setMaskDraft({ mask: { width, height, cells }, legend: getDraft(mode).colors?.legend });
     navigation.navigate('Parameters', { mode });
+  }
+
+  if (hasFailed) {
+    return (
+      <>
+        <Text role="alert" variant="caption" color="danger" isCentered>
+          {t('input.detection.failed')}
+        </Text>
+        <Button
+          testID="retry"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={() => detectMask(mode)}
+        />
+      </>
+    );
   }
 
   return (

@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Insets } from '@components/map/cameraMath';
-import { STATUS_CARD_HEIGHT, StatusCard } from '@components/map/StatusCard';
+import { StatusCard } from '@components/map/StatusCard';
 import { createThemedStyles } from '@hooks/useTheme';
 import type { GridSize } from '@model/geometry';
 import { returnToPreviousStep, type InputMode } from '@store/inputDraftStore';
@@ -42,11 +42,12 @@ export function StepLayout({
 }: StepLayoutProps): ReactElement {
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const frame = useWindowDimensions();
   const [size, setSize] = useState<GridSize>();
+  const [headerHeight, setHeaderHeight] = useState<number>();
   const isLandscape = frame.width > frame.height;
   const insets = {
-    top: safeArea.top + STATUS_CARD_HEIGHT + 2 * MARGIN,
+    top: safeArea.top + (headerHeight ?? 0) + 2 * MARGIN,
     right: MARGIN,
     bottom: (isLandscape ? safeArea.bottom : 0) + TOUCH_TARGET + 2 * MARGIN,
     left: safeArea.left + MARGIN,
@@ -66,9 +67,12 @@ export function StepLayout({
           if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
         }}
       >
-        {size && renderStage({ size, insets })}
+        {size && headerHeight !== undefined && renderStage({ size, insets })}
         <View
           style={[styles.header, { marginTop: safeArea.top + MARGIN, paddingLeft: insets.left }]}
+          onLayout={({ nativeEvent: { layout } }) => {
+            if (layout.width > 0) setHeaderHeight(layout.height);
+          }}
         >
           <StatusCard title={title} subtitle={subtitle} onBack={() => returnToPreviousStep(mode)} />
           {hint}

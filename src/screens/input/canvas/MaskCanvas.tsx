@@ -21,8 +21,8 @@ import { PhotoLayer } from './PhotoLayer';
 const MAX_SCALE = 8;
 /** In cells. */
 const GRID_OUTLINE = { rect: { x: 0, y: 0, ...MASK_SIZE }, rx: 24, ry: 24 };
-/** The photo shows faintly through the mask. */
-const FILL_OPACITY_OVER_PHOTO = 0.74;
+/** The photo shows through the mask: enough for pencil, but not so much that colours compete. */
+const FILL_OPACITIES: Record<InputMode, number> = { outline: 0.58, fromMap: 0.78 };
 
 /** A camera over the mask grid, fitted anew whenever the stage changes its size. */
 export function useMaskCamera({ size, insets }: Stage): Camera {
@@ -65,7 +65,7 @@ export function MaskCanvas({
   const gesture = useMapGestures(camera, { onTap: noop, stroke, isDoubleTapEnabled: true });
 
   const imageRect = getImageRect(image ?? MASK_SIZE);
-  const opacityOverPhoto = isPhotoShown ? 0 : FILL_OPACITY_OVER_PHOTO;
+  const opacityOverPhoto = isPhotoShown ? 0 : FILL_OPACITIES[mode];
   const layerProps = { fillOpacity: image ? opacityOverPhoto : 1, scale: camera.scale };
   return (
     <>

@@ -38,13 +38,21 @@ export function SourceStep({ mode }: { mode: InputMode }): ReactElement {
       testID={`source-${name}`}
       title={t(`input.source.${name}.title`)}
       description={t(`input.source.${name}.description`)}
-      isDisabled={isOpening}
       onPress={onPress}
     />
   );
 
+  const header = <ScreenHeader title={t(`common.modes.${mode}`)} />;
+  if (isOpening) {
+    return (
+      <Screen header={header}>
+        <LoadingState label={t('input.source.opening')} />
+      </Screen>
+    );
+  }
+
   return (
-    <Screen header={<ScreenHeader title={t(`common.modes.${mode}`)} />}>
+    <Screen header={header}>
       <Text color="textMuted">{t(`input.source.intro.${mode}`)}</Text>
       {failure && (
         <Notice
@@ -67,11 +75,7 @@ export function SourceStep({ mode }: { mode: InputMode }): ReactElement {
       {renderCard(mode === 'outline' ? 'photos' : 'image', () => openPhoto('photos'))}
       {renderCard('camera', () => openPhoto('camera'))}
       {mode === 'outline' && renderCard('draw', openDrawing)}
-      {isOpening ? (
-        <LoadingState label={t('input.source.opening')} />
-      ) : (
-        <Notice icon="lock-closed" message={t('input.source.privacy')} />
-      )}
+      <Notice icon="lock-closed" message={t('input.source.privacy')} />
     </Screen>
   );
 }

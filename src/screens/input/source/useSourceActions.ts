@@ -28,7 +28,7 @@ export function useSourceActions(mode: InputMode): SourceActions {
   const { t } = useTranslation();
   const [isOpening, setIsOpening] = useState(false);
   const [failure, setFailure] = useState<SourceActions['failure']>();
-  // A double tap arrives before the render that disables the cards.
+  // A double tap arrives before the render that removes the cards.
   const isOpeningRef = useRef(false);
 
   async function confirmReplacement(): Promise<boolean> {
