@@ -3,7 +3,7 @@ import type { EditOperation } from '@editing/operations';
 import { listTargetIds } from '@editing/tools';
 import { getDryCountyIds } from '@editing/units';
 import type { Random } from '@generation/random';
-import { getCountyPosition } from '@model/adjacency';
+import { getCountyPosition, getUnitBorders } from '@model/adjacency';
 import { getUnits } from '@model/ownership';
 import type { UnitLevel } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
@@ -27,16 +27,16 @@ export function createRandomOperation(
   unitLevel: UnitLevel,
   random: Random,
 ): EditOperation | undefined {
+  const tool = type === 'rename' ? 'select' : type;
   const acceptedIds =
-    type === 'paint' || type === 'rename'
-      ? getUnits(map.politics, unitLevel).map(({ id }) => id)
-      : listTargetIds(map, { level: unitLevel, tool: type });
+    listTargetIds(map, { level: unitLevel, tool }) ??
+    getUnits(map.politics, unitLevel).map(({ id }) => id);
   const unitIds = acceptedIds.filter((id) => getDryCountyIds(map, unitLevel, id).length > 0);
   if (unitIds.length === 0) return undefined;
   const unitId = random.pickItem(unitIds);
   switch (type) {
     case 'merge': {
-      const neighborIds = listTargetIds(map, { level: unitLevel, tool: type, selectedId: unitId });
+      const neighborIds = Array.from(getUnitBorders(map, unitLevel, unitId).keys());
       return {
         type,
         payload: { unitLevel, sourceId: unitId, targetId: random.pickItem(neighborIds) },

@@ -20,7 +20,7 @@ const PROBE_OFFSETS = [
 ];
 const PROBE_TIMEOUT_MS = 3000;
 
-/** Opens the Sea Level sheet of a map at its original level, and waits until it stands still. */
+/** Opens the Sea Level sheet and waits until it stands still. */
 export async function openSeaLevel(page: Page): Promise<void> {
   await page.getByTestId('toolbar-seaLevel').click();
   await waitForCamera(page);

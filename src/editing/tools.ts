@@ -37,7 +37,7 @@ export function changeLevel({ tool }: ToolState, level: UnitLevel): ToolState {
 }
 
 /** Why the tool cannot start from the unit. */
-function findSelectionRefusal(
+export function findSelectionRefusal(
   map: WorldMap,
   { level, tool }: ToolState,
   unitId: number,
@@ -72,16 +72,16 @@ export function resolveTap(map: WorldMap, state: ToolState, point: Point): TapOu
 }
 
 /**
- * The units to highlight: before a selection those that the tool accepts, and after it those that
- * can receive its land. Select and Paint accept every unit, so they highlight none.
+ * The valid targets: before a selection the units that the tool accepts, and after it those that
+ * can receive its land. Undefined when the tool has no such limit.
  */
-export function listTargetIds(map: WorldMap, state: ToolState): number[] {
+export function listTargetIds(map: WorldMap, state: ToolState): number[] | undefined {
   const { level, tool, selectedId } = state;
-  if (tool === 'select' || tool === 'paint') return [];
+  if (tool === 'select' || tool === 'paint') return undefined;
   if (selectedId === undefined) {
     return getUnits(map.politics, level)
       .map(({ id }) => id)
       .filter((id) => !findSelectionRefusal(map, state, id));
   }
-  return tool === 'split' ? [] : Array.from(getUnitBorders(map, level, selectedId).keys());
+  return tool === 'split' ? undefined : Array.from(getUnitBorders(map, level, selectedId).keys());
 }

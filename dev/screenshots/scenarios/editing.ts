@@ -8,6 +8,7 @@ import {
   tapMap,
 } from '../../browser/editMap';
 import { dragFinger } from '../../browser/gestures';
+import { closeSheet, waitForCamera } from '../../browser/viewer';
 import type { Scenario } from '../scenario';
 
 export const EDITING_SCENARIOS: Scenario[] = [
@@ -16,6 +17,7 @@ export const EDITING_SCENARIOS: Scenario[] = [
     async run(page, capture) {
       await createRandomMap(page);
       await openCountryRename(page);
+      await waitForCamera(page);
       await capture('country');
       await page
         .getByTestId('rename-name')
@@ -28,6 +30,7 @@ export const EDITING_SCENARIOS: Scenario[] = [
       await page.getByTestId('country-color').last().click();
       await page.getByTestId('rename-save').click();
       await page.getByTestId('toast-action').waitFor();
+      await waitForCamera(page);
       await capture('saved');
     },
   },
@@ -44,8 +47,13 @@ export const EDITING_SCENARIOS: Scenario[] = [
       await page.getByTestId('sea-level-apply').click();
       await page.getByTestId('toast-action').waitFor();
       await capture('applied');
+      await page.getByTestId('toast-action').waitFor({ state: 'detached' });
       await page.getByTestId('toolbar-settlements').click();
       await capture('flooded-settlements');
+      await closeSheet(page);
+      await openSeaLevel(page);
+      await dragSeaLevel(page, 0);
+      await capture('returning');
     },
   },
   {
@@ -82,7 +90,7 @@ export const EDITING_SCENARIOS: Scenario[] = [
       const { x, y } = await selectUnit(page, 'country', 'paint');
       await dragFinger(
         page,
-        [0, 1, 2, 3].map((step) => ({ x: x + 40 * step, y: y - 15 * step })),
+        [0, 1, 2, 3].map((step) => ({ x: x - 20 * step, y: y + 30 * step })),
       );
       await capture('paint');
       await page.getByTestId('regions-revert').click();
@@ -90,6 +98,11 @@ export const EDITING_SCENARIOS: Scenario[] = [
       await page.getByTestId('dialog-cancel').click();
       await page.getByTestId('regions-back').click();
       await capture('leave');
+      await page.reload();
+      await page.getByTestId('map-card').click();
+      await page.getByTestId('regions-map').waitFor();
+      await page.getByTestId('regions-hint').waitFor();
+      await capture('restored');
     },
   },
 ];

@@ -7,7 +7,7 @@ import type { Camera } from '@components/map/useCamera';
 import { useMapScene } from '@components/map/useMapScene';
 import { listTargetIds, type ToolState } from '@editing/tools';
 import type { Point } from '@model/geometry';
-import { getCountyOwnerIds, getUnitCountry, getUnitCountyIds } from '@model/ownership';
+import { getCountyOwnerIds, getUnitCountry, getUnitCountyIds, getUnits } from '@model/ownership';
 import { getVisibleMap } from '@model/playerView';
 import { DEFAULT_VIEW_SETTINGS, type ViewSettings } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
@@ -33,15 +33,22 @@ interface RegionsCanvasProps {
   onStroke: (countyIds: number[]) => void;
 }
 
+/** Dims what the tool cannot use, and outlines the selection and the units that can take its land. */
 function listHighlights(map: WorldMap, toolState: ToolState): Highlight[] {
   const { level, selectedId } = toolState;
-  const countyIds = listTargetIds(map, toolState).flatMap((id) =>
-    getUnitCountyIds(map.politics, level, id),
-  );
+  const targetIds = listTargetIds(map, toolState);
   const highlights: Highlight[] = [];
-  if (countyIds.length > 0) highlights.push({ kind: 'counties', role: 'target', countyIds });
-  if (selectedId !== undefined)
+  if (targetIds) {
+    const usableIds = new Set([...targetIds, selectedId]);
+    const countyIds = getUnits(map.politics, level)
+      .filter(({ id }) => !usableIds.has(id))
+      .flatMap(({ id }) => getUnitCountyIds(map.politics, level, id));
+    highlights.push({ kind: 'counties', role: 'dimmed', countyIds });
+  }
+  if (selectedId !== undefined) {
+    targetIds?.forEach((id) => highlights.push({ kind: 'unit', role: 'target', level, id }));
     highlights.push({ kind: 'unit', role: 'selected', level, id: selectedId });
+  }
   return highlights;
 }
 

@@ -5,6 +5,7 @@ import { getRefusal, type Refusal } from '@editing/refusal';
 import {
   changeLevel,
   changeTool,
+  findSelectionRefusal,
   resolveTap,
   type RegionTool,
   type ToolState,
@@ -53,6 +54,14 @@ export function useRegionEditor(map: WorldMap): RegionEditor {
     setReport({ map, feedback: { message: getRefusalMessage(refusal), tone: 'danger' } });
   }
 
+  function chooseTool(nextTool: RegionTool): void {
+    const state = changeTool(toolState, nextTool);
+    const refusal =
+      state.selectedId !== undefined && findSelectionRefusal(map, state, state.selectedId);
+    updateToolState(refusal ? { ...state, selectedId: undefined } : state);
+    if (refusal) reportRefusal(refusal);
+  }
+
   function applyEdit(operation: RegionOperation): void {
     const before = getDraftMap();
     try {
@@ -85,7 +94,7 @@ export function useRegionEditor(map: WorldMap): RegionEditor {
     toolState,
     feedback: report?.map === map ? report.feedback : undefined,
     chooseLevel: (nextLevel) => updateToolState(changeLevel(toolState, nextLevel)),
-    chooseTool: (nextTool) => updateToolState(changeTool(toolState, nextTool)),
+    chooseTool,
     clearSelection: () => updateToolState({ level, tool }),
     handleTap,
     handleStroke,
