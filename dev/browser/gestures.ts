@@ -21,7 +21,9 @@ async function playTouches(page: Page, frames: ScreenPoint[][], holdMs = 0): Pro
     });
   }
   await page.waitForTimeout(holdMs);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // Chromium would follow the end of a long press with a click on whatever the press has opened.
+  const type = holdMs >= LONG_PRESS_MS ? 'touchCancel' : 'touchEnd';
+  await session.send('Input.dispatchTouchEvent', { type, touchPoints: [] });
   await session.detach();
 }
 

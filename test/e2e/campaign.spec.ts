@@ -35,8 +35,6 @@ test('a journey between two capitals states its road distance and days', async (
   await page.getByTestId('open-travel').click();
   await chooseJourneyEnd(page, 'from', 0);
   await chooseJourneyEnd(page, 'to', 1);
-  await expect(page.getByTestId('journey-facts')).toContainText(
-    /km by road.*km in a straight line/,
-  );
+  await expect(page.getByTestId('journey-facts')).toContainText(/km by road.*km direct/);
   await expect(page.getByLabel(/On horseback, [\d.]+ day/)).toBeVisible();
 });

@@ -5,7 +5,7 @@ import {
   writeNote,
 } from '../../browser/campaign';
 import { createRandomMap } from '../../browser/createMap';
-import { closeSheet, waitForCamera } from '../../browser/viewer';
+import { waitForCamera } from '../../browser/viewer';
 import type { Scenario } from '../scenario';
 
 const placesScenario: Scenario = {
