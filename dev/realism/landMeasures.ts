@@ -56,10 +56,8 @@ function computeHackExponent({ grid, terrain, drainage }: PhysicalWorld): number
 }
 
 /** Mean rainfall on the flanks of ranges that face the wind, over that on the flanks behind. */
-export function computeRainShadowRatio(
-  { grid, terrain }: PhysicalWorld,
-  windDirDeg: number,
-): number {
+function computeRainShadowRatio({ grid, terrain }: PhysicalWorld): number {
+  const { windDirDeg } = DEFAULT_PARAMS;
   const { elevation, rainfall } = terrain.layers;
   const relief = blurField(
     grid,
@@ -117,6 +115,6 @@ export const LAND_MEASURES: Measure<PhysicalWorld>[] = [
     name: 'Windward over leeward rain',
     min: 2,
     max: Infinity,
-    compute: (world) => computeRainShadowRatio(world, DEFAULT_PARAMS.windDirDeg),
+    compute: computeRainShadowRatio,
   },
 ];

@@ -9,7 +9,7 @@ import type { ModeSetup } from './types';
 /** Share of its curvature that a curve keeps from one step to the next. */
 const CURVATURE_MEMORY = 0.8;
 
-export interface CurveOptions {
+interface CurveOptions {
   start: Point;
   headingRad: number;
   stepCount: number;

@@ -6,7 +6,7 @@ const END_TAPER = 0.35;
 /** Limits the stretching of strokes near the poles. */
 const MIN_CELL_ASPECT = 0.25;
 
-export interface StrokeNode {
+interface StrokeNode {
   point: Point;
   radiusCells: number;
   height: number;

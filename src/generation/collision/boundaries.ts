@@ -2,7 +2,7 @@ import { isEqual, meanBy, range } from 'es-toolkit';
 
 import { sampleField } from '@grid/resample';
 import { traceArcs, type LabelArc } from '@grid/topology/traceArcs';
-import type { MapGrid, Point } from '@model/geometry';
+import type { Point } from '@model/geometry';
 import type { PlateBoundary } from '@model/terrain';
 
 import { getLeftNormal, relaxCurve, resampleCurve, scalePoint } from '../curves';

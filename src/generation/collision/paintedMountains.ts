@@ -3,8 +3,8 @@ import { blurField } from '@grid/blur';
 import type { Landforms } from './landforms';
 
 /** Heights that a narrow stroke reaches, that a wide area adds, and of the hills around both. */
-const RIDGE_HEIGHT_M = 2700;
-const CORE_HEIGHT_M = 1100;
+const RIDGE_HEIGHT_M = 4000;
+const CORE_HEIGHT_M = 500;
 const FOOTHILL_HEIGHT_M = 500;
 const CORE_RADIUS_CELLS = 4;
 /** The share of a painted mountain's height that does not depend on the massif strength. */
@@ -38,6 +38,9 @@ export function addPaintedMountains(
       (RIDGE_HEIGHT_M * (share + ridgeShares[index])) / 2 +
       CORE_HEIGHT_M * coreShares[index] * ridgeShares[index];
     foldBelt[index] = Math.max(foldBelt[index], heightFactor * heightM);
-    foothills[index] = Math.max(foothills[index], FOOTHILL_HEIGHT_M * coreShares[index]);
+    foothills[index] = Math.max(
+      foothills[index],
+      FOOTHILL_HEIGHT_M * Math.sqrt(Math.max(0, coreShares[index])),
+    );
   });
 }

@@ -16,7 +16,7 @@ const STRETCH_PER_STEP = 0.117;
 const YOUNG_OCEAN_CRUST = -0.25;
 
 /** By plate id, a displacement in whole cells of the coarse grid. */
-export interface PlateShifts {
+interface PlateShifts {
   columns: Int32Array;
   rows: Int32Array;
 }
