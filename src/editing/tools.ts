@@ -36,6 +36,12 @@ export function changeLevel({ tool }: ToolState, level: UnitLevel): ToolState {
   return { level, tool: tool === 'split' && level === 'country' ? 'select' : tool };
 }
 
+/** Paint keeps its target. Split gives way to Select, or it would dim the unit that it has made. */
+export function getStateAfterOperation(state: ToolState): ToolState {
+  const { level, tool } = state;
+  return tool === 'paint' ? state : { level, tool: tool === 'split' ? 'select' : tool };
+}
+
 /** Why the tool cannot start from the unit. */
 export function findSelectionRefusal(
   map: WorldMap,

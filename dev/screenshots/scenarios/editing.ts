@@ -83,6 +83,7 @@ export const EDITING_SCENARIOS: Scenario[] = [
       const splitPoint = await selectUnit(page, 'province', 'split');
       await tapMap(page, splitPoint);
       await capture('split');
+      await page.getByTestId('regions-tool-split').click();
       await tapMap(page, splitPoint);
       await capture('refused');
       await selectUnit(page, 'province', 'remove');

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const editing: Translation<typeof english> = {
   regionOnly: '境界と海面の変更はこの地域だけに反映されます。',
   undo: {
-    action: '直前の変更を取り消す',
+    action: '変更を取り消す',
     done: '変更を取り消しました。',
     changes: {
       seaLevel: '海面',
@@ -93,7 +93,7 @@ export const editing: Translation<typeof english> = {
     levels: { country: '国', province: '州', commandery: '郡' },
     toolbar: 'ツール',
     tools: { select: '選択', merge: '併合', remove: '削除', paint: '塗る', split: '分離' },
-    revert: 'すべて戻す',
+    revert: 'リセット',
     clearSelection: '選択を解除',
     paintTip: '1本指で塗り、2本指で地図の移動と拡大ができます。',
     restored_other: '未完了の編集を{{count, number}}件復元しました。',
@@ -126,7 +126,7 @@ export const editing: Translation<typeof english> = {
       noteTransferred: '{{names}}のメモを{{otherName}}に移しました。',
       capitalChanged: '{{otherName}}が{{names}}の首都になりました。',
     },
-    revertTitle: 'すべての編集を戻しますか？',
+    revertTitle: '編集をリセットしますか？',
     revertMessage: '編集を始める前の状態に戻ります。',
     leaveTitle: '編集を完了しますか？',
     leaveMessage_other: 'まだ地図に反映していない編集が{{count, number}}件あります。',

@@ -28,7 +28,7 @@ export function FloatingNote({
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
   return (
-    <View style={[styles.note, Boolean(trailing) && styles.noteWithButtons]}>
+    <View style={[styles.note, trailing ? styles.noteWithButtons : styles.noteWithoutButtons]}>
       {leading}
       <View style={styles.text}>
         <Text testID={testID} variant="label" maxFontSizeMultiplier={FLOATING_FONT_SCALE}>
@@ -58,6 +58,7 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     boxShadow: floatingShadow,
   },
   noteWithButtons: { paddingRight: 0 },
+  noteWithoutButtons: { pointerEvents: 'none' },
   text: { flexShrink: 1, paddingVertical: SPACING.sm },
   buttons: { flexDirection: 'row' },
 }));

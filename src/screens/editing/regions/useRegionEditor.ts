@@ -6,6 +6,7 @@ import {
   changeLevel,
   changeTool,
   findSelectionRefusal,
+  getStateAfterOperation,
   resolveTap,
   type RegionTool,
   type ToolState,
@@ -72,7 +73,7 @@ export function useRegionEditor(map: WorldMap): RegionEditor {
     }
     const after = getDraftMap();
     playHaptic('success');
-    if (operation.type !== 'paint') setChosenState({ level, tool });
+    setChosenState(getStateAfterOperation(toolState));
     setReport({ map: after, feedback: describeEdit(before, after, operation) });
   }
 
