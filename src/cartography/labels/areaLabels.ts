@@ -19,8 +19,8 @@ import type { Box, FontFace, TextShape } from './types';
 
 interface AreaFont {
   face: FontFace;
-  /** The preferred font size as a share of the area's size. */
-  sizeShare: number;
+  /** The preferred font size is this times the square root of the area's size on screen. */
+  sizeCoefficient: number;
   /** In screen points. */
   minSize: number;
   maxSize: number;
@@ -29,9 +29,21 @@ interface AreaFont {
 }
 
 const AREA_FONTS: Record<UnitLevel, AreaFont> = {
-  country: { face: 'bold', sizeShare: 0.125, minSize: 7, maxSize: 19, maxTracking: 0.42 },
-  province: { face: 'regular', sizeShare: 0.07, minSize: 9.5, maxSize: 15, maxTracking: 0.36 },
-  commandery: { face: 'italic', sizeShare: 0.05, minSize: 9.5, maxSize: 12, maxTracking: 0.22 },
+  country: { face: 'bold', sizeCoefficient: 1.25, minSize: 7, maxSize: 28, maxTracking: 0.42 },
+  province: {
+    face: 'regular',
+    sizeCoefficient: 0.76,
+    minSize: 9.5,
+    maxSize: 15,
+    maxTracking: 0.36,
+  },
+  commandery: {
+    face: 'italic',
+    sizeCoefficient: 0.64,
+    minSize: 9.5,
+    maxSize: 12,
+    maxTracking: 0.22,
+  },
 };
 
 /** In ems. */
@@ -88,7 +100,8 @@ function fitOnChord(
   const spreadTracking = getTrackingForWidth(widestLine, (chord.length * SPREAD_SHARE) / fontSize);
   const tracking = clamp(spreadTracking, MIN_TRACKING, maxTracking / lines.length);
   const freeLength = chord.length - getTrackedWidth(widestLine, tracking) * fontSize;
-  if (freeLength < 0) return undefined;
+  // A chord is traced coarsely, so a name that is slightly longer may still lie inside.
+  if (freeLength < -fontSize) return undefined;
 
   for (const slideShare of freeLength > 2 * fontSize ? SLIDE_SHARES : [0]) {
     const arc = advanceArc(chord.arc, slideShare * freeLength);
@@ -113,8 +126,8 @@ export function fitAreaLabel(
   { scale, measureText }: LayoutContext,
   isFree: IsFree,
 ): TextShape | undefined {
-  const { face, sizeShare, minSize, maxSize, maxTracking } = AREA_FONTS[level];
-  const preferredSize = Math.min(area.size * scale * sizeShare, maxSize);
+  const { face, sizeCoefficient, minSize, maxSize, maxTracking } = AREA_FONTS[level];
+  const preferredSize = Math.min(Math.sqrt(area.size * scale) * sizeCoefficient, maxSize);
   const scriptFactor = hasEastAsianScript(name) ? EAST_ASIAN_SIZE_FACTOR : 1;
   const sizes = uniq(SIZE_FACTORS.map((factor) => Math.max(preferredSize * factor, minSize)));
   const lineBreakings = listLineBreakings(name.toUpperCase()).map((texts) =>

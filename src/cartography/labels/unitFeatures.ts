@@ -18,7 +18,7 @@ import type { Box, PlacedLabel } from './types';
  * crowd out the settlements; above it the unit is much larger than the screen.
  */
 const NAMED_SIZES: Record<UnitLevel, { min: number; max: number }> = {
-  country: { min: 14, max: 1100 },
+  country: { min: 14, max: 1200 },
   province: { min: 105, max: 1100 },
   commandery: { min: 0, max: Infinity },
 };

@@ -17,6 +17,8 @@ interface ViewerOverlayProps {
   header: ReactNode;
   /** Round buttons, in a column on the right. */
   controls?: ReactNode;
+  /** At the left edge, above the footer. */
+  scaleBar?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -32,12 +34,20 @@ export function useViewerInsets(): Insets {
 }
 
 /** Floats a viewer's parts over its canvas. Touches between them reach the canvas. */
-export function ViewerOverlay({ header, controls, footer }: ViewerOverlayProps): ReactElement {
+export function ViewerOverlay({
+  header,
+  controls,
+  scaleBar,
+  footer,
+}: ViewerOverlayProps): ReactElement {
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <View style={[styles.overlay, { top, right, bottom, left }]}>
       <View style={styles.bar}>{header}</View>
-      <View style={styles.controls}>{controls}</View>
+      <View style={styles.middle}>
+        <View style={styles.scaleBar}>{scaleBar}</View>
+        <View style={styles.controls}>{controls}</View>
+      </View>
       <View style={styles.bar}>{footer}</View>
     </View>
   );
@@ -52,5 +62,12 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     pointerEvents: 'box-none',
   },
-  controls: { flex: 1, alignSelf: 'flex-end', gap: SPACING.sm, pointerEvents: 'box-none' },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  scaleBar: { alignSelf: 'flex-end', pointerEvents: 'none' },
+  controls: { gap: SPACING.sm, pointerEvents: 'box-none' },
 });

@@ -63,7 +63,6 @@ export const viewer = {
     length: 'Length',
     discharge: 'Flow at the mouth',
     dischargeValue: '{{value, number}} m³/s',
-    settlements: 'Settlements',
     richness: 'Richness',
     richnessGrades: {
       poor: 'Poor',

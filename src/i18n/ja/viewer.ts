@@ -66,7 +66,6 @@ export const viewer: Translation<typeof english> = {
     length: '長さ',
     discharge: '河口の流量',
     dischargeValue: '{{value, number}} m³/s',
-    settlements: '集落',
     richness: '埋蔵量',
     richnessGrades: {
       poor: '少ない',

@@ -66,7 +66,6 @@ export const viewer: Translation<typeof english> = {
     length: '길이',
     discharge: '하구 유량',
     dischargeValue: '{{value, number}}m³/s',
-    settlements: '정착지',
     richness: '매장량',
     richnessGrades: {
       poor: '적음',

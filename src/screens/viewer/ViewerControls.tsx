@@ -107,9 +107,9 @@ export function ViewerControls({
           />
         </>
       }
+      scaleBar={<ScaleBar camera={camera} grid={grid} />}
       footer={
         <>
-          <ScaleBar camera={camera} grid={grid} />
           <Hint id={TAP_HINT_ID} message={t('viewer.hint')} />
           {hadSeenTapHint && <Hint id="addPlace" message={t('campaign.hint')} />}
           <Toolbar items={toolbarItems} />
