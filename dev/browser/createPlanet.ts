@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { chooseMode, submitParameters } from './createMap';
-import type { ScreenPoint } from './gestures';
+import { dragFinger, type ScreenPoint } from './gestures';
 import { waitForCamera } from './viewer';
 
 /** The width on screen to which the camera enlarges a new frame, in points. */
@@ -21,6 +21,15 @@ export function getViewPoint(page: Page, offsetX = 0, offsetY = 0): ScreenPoint 
 export async function tapPlanet(page: Page, offsetX = 0, offsetY = 0): Promise<void> {
   const { x, y } = getViewPoint(page, offsetX, offsetY);
   await page.touchscreen.tap(x, y);
+  await waitForCamera(page);
+}
+
+/** Drags one finger between two offsets from the middle of the screen. */
+export async function dragOnPlanet(page: Page, from: ScreenPoint, to: ScreenPoint): Promise<void> {
+  const path = [0, 0.25, 0.5, 0.75, 1].map((share) =>
+    getViewPoint(page, from.x + share * (to.x - from.x), from.y + share * (to.y - from.y)),
+  );
+  await dragFinger(page, path);
 }
 
 /** Presses a control that moves the camera, and waits until the move has been drawn. */

@@ -31,7 +31,7 @@ import { drawNeatline, hasNeatline } from './neatline';
 import { type Painter, withPainter } from './painter';
 import type { Scene } from './scene';
 import { ClipOp } from './skiaApi';
-import { MAP_STYLES } from './styles/mapStyles';
+import { getMapStyle } from './styles/mapStyles';
 
 export interface DrawOptions extends MarginaliaOptions {
   map: WorldMap;
@@ -56,7 +56,7 @@ const SHORE_VERTEX_SPACING = 2.6;
 function createContext(painter: Painter, scene: Scene, options: DrawOptions): DrawContext {
   const { map, viewSettings, viewport, pixelRatio } = options;
   const { scale } = viewport;
-  const style = MAP_STYLES[viewSettings.style];
+  const style = getMapStyle(map.grid, viewSettings.style);
   const arcProjector = createArcProjector(map.topology, viewport);
   const [x, y] = projectPoint(viewport, 0, 0);
   return {

@@ -1,5 +1,6 @@
 import {
   createPlanet,
+  dragOnPlanet,
   getViewPoint,
   NEW_FRAME_WIDTH,
   pressCameraControl,
@@ -7,7 +8,7 @@ import {
   submitFrame,
   tapPlanet,
 } from '../../browser/createPlanet';
-import { dragFinger, pinchFingers } from '../../browser/gestures';
+import { pinchFingers } from '../../browser/gestures';
 import { closeSheet } from '../../browser/viewer';
 import type { Scenario } from '../scenario';
 
@@ -49,8 +50,7 @@ export const PLANET_SCENARIOS: Scenario[] = [
       await returnToPlanet(page);
       await tapPlanet(page, -0.8 * NEW_FRAME_WIDTH);
       await capture('frame-snapped');
-      const path = [1, 0.9, 0.7, 0.5].map((share) => getViewPoint(page, -share * NEW_FRAME_WIDTH));
-      await dragFinger(page, path);
+      await dragOnPlanet(page, { x: 0, y: 0 }, { x: NEW_FRAME_WIDTH / 2, y: 0 });
       await capture('frame-overlapping');
       await page.getByTestId('frame-close').click();
       await page.getByTestId('planet-regions').click();

@@ -50,6 +50,7 @@ export function freezePolarSeas(
       return Number(temperature[coarseStart + index] < limitC);
     });
     const isFrozen = refineLabels(capGrid, isCoarseFrozen, scaleGrid(capGrid, scale), random);
+    throwIfCancelled();
     const start = coarseStart * scale * scale;
     for (let index = isFrozen.length - 1; index >= 0; index--) {
       if (isFrozen[index] && elevation[start + index] <= 0) biome[start + index] = BIOME.ice;

@@ -14,6 +14,8 @@ export interface LabelPalette {
   province: string;
   settlement: string;
   water: string;
+  /** Defaults to `water`. */
+  sea?: string;
   relief: string;
   halo: string;
   seaHalo: string;
@@ -51,7 +53,7 @@ const LABEL_COLORS: Record<LabelClass, keyof LabelPalette> = {
   landmark: 'settlement',
   river: 'water',
   lake: 'water',
-  sea: 'water',
+  sea: 'sea',
   range: 'relief',
 };
 
@@ -73,7 +75,7 @@ export function createLabelLayer(skia: SkiaApi, fonts: MapFonts): LabelLayer {
         drawRuns(canvas, screenRuns, {
           face,
           fontSize: fontSize * viewport.scale,
-          color: palette[LABEL_COLORS[labelClass]],
+          color: palette[LABEL_COLORS[labelClass]] ?? palette.water,
           haloColor: labelClass === 'sea' ? palette.seaHalo : palette.halo,
         });
       }

@@ -32,7 +32,7 @@ export function createScaleBar(context: DrawContext, unit: DistanceUnit, unitCel
     face: 'regular',
     fontSize: FONT_SIZE,
     color: ink,
-    haloColor: style.labels.seaHalo,
+    haloColor: style.labels.sea ? style.labels.halo : style.labels.seaHalo,
   } as const;
 
   function draw(): void {

@@ -41,7 +41,7 @@ function drawSurface(
   const sizes = [overview.width, overview.height, detail.width, detail.height];
   const colors = spaceColors.flatMap((color) => Array.from(skia.Color(color)));
   const shader = effect.makeShaderWithChildren(
-    [...getViewUniforms(view), ...sizes, x, y, width, height, overview.seaContrast, ...colors],
+    [...getViewUniforms(view), ...sizes, x, y, width, height, ...colors],
     [overview.pixels, detail.pixels],
   );
   const paint = skia.Paint();

@@ -6,6 +6,7 @@ import { withDisposables } from '../disposables';
 import type { TextStyle } from '../labels/textPainter';
 import { withPainter } from '../painter';
 import type { Scene } from '../scene';
+import { getMapStyle } from '../styles/mapStyles';
 import { createTargetSurface } from '../tileRenderer';
 import type { PlanetLabel } from './planetLabels';
 import { getLabelStyles, REGION_TAG_COLOR, SETTLEMENT_DOTS } from './planetStyle';
@@ -35,7 +36,7 @@ const DOT_WIDTH = 10;
 
 export function renderLabelSheet(source: TextureSource, labels: PlanetLabel[]): LabelSheet {
   const { scene, pixelRatio } = source;
-  const styles = getLabelStyles(source.look);
+  const styles = getLabelStyles(getMapStyle(source.map.grid, source.look).labels);
   const cursor = { x: 0, y: 0, bottom: 1 };
   const sprites = labels.map((label): LabelSprite => {
     const size = measureLabel(scene, label, styles[label.kind]);

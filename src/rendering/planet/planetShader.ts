@@ -21,7 +21,6 @@ uniform float isFlat;
 uniform float2 overviewSize;
 uniform float2 detailSize;
 uniform float4 detailRect;
-uniform float seaContrast;
 uniform float4 nearSpace;
 uniform float4 farSpace;
 
@@ -30,19 +29,13 @@ const float3 SUN = float3(-0.42, 0.46, 0.782);
 const float3 SUN_HALFWAY = float3(-0.222, 0.244, 0.944);
 const float3 AIR = float3(0.42, 0.68, 1.0);
 const float3 DUSK = float3(0.36, 0.42, 0.56);
-const float3 NAVY_EXPONENTS = float3(1.0, 1.45, 1.7);
 const float STAR_SPACING = 26.0;
-
-float getWetness(float3 color) {
-  return smoothstep(0.03, 0.13, min(color.g, color.b) - color.r);
-}
 
 float3 readMap(float2 angles) {
   float2 position = float2(fract(angles.x / (2.0 * PI) + 0.5), 0.5 - angles.y / PI);
   float2 share = float2(fract(position.x - detailRect.x), position.y - detailRect.y) / detailRect.zw;
   bool hasDetail = share.x < 1.0 && share.y > 0.0 && share.y < 1.0;
-  float3 color = hasDetail ? detail.eval(share * detailSize).rgb : overview.eval(position * overviewSize).rgb;
-  return mix(color, pow(color, 1.0 + seaContrast * NAVY_EXPONENTS), getWetness(color));
+  return hasDetail ? detail.eval(share * detailSize).rgb : overview.eval(position * overviewSize).rgb;
 }
 
 float3 hashCell(float2 cell) {
@@ -67,7 +60,8 @@ float3 getGlobeColor(float3 normal) {
   float3 ground = readMap(float2(
     lonLat.x + atan(normal.x, forward), atan(north, length(float2(normal.x, forward)))));
   float daylight = smoothstep(-0.35, 0.85, dot(normal, SUN));
-  float glint = 0.13 * getWetness(ground) * pow(saturate(dot(normal, SUN_HALFWAY)), 36.0);
+  float wetness = smoothstep(0.1, 0.3, ground.b - ground.r);
+  float glint = 0.13 * wetness * pow(saturate(dot(normal, SUN_HALFWAY)), 36.0);
   float haze = pow(1.0 - normal.z, 2.6) * (0.3 + 0.55 * daylight);
   return mix(ground * mix(DUSK, float3(1.03, 1.02, 1.0), daylight) + glint, AIR, haze);
 }

@@ -1,7 +1,7 @@
 import type { MapStyleName } from '@model/viewSettings';
 
+import type { LabelPalette } from '../labels/labelLayer';
 import type { TextStyle } from '../labels/textPainter';
-import { MAP_STYLES } from '../styles/mapStyles';
 import type { PlanetLabel } from './planetLabels';
 
 /** The map styles that the Planet Viewer offers. */
@@ -12,10 +12,6 @@ export const SPACE_COLORS = {
   light: ['#1d3566', '#0c1633'],
   dark: ['#0f1c38', '#04070f'],
 };
-
-/** How much the pale seas of a printed map are deepened, from 0 to 1, to suit a planet in space. */
-export const SEA_CONTRASTS: Record<PlanetLook, number> = { terrain: 1, political: 0.45 };
-const DEEP_SEA_LABEL = { color: '#d5e9fa', haloColor: '#123766d9' };
 
 /** Lengths are in screen points. Every outline lies on a dark casing, so it shows on ice too. */
 export const OUTLINE_STYLES = {
@@ -41,16 +37,12 @@ export const SETTLEMENT_DOTS: Partial<
   ],
 };
 
-export function getLabelStyles(look: PlanetLook): Record<PlanetLabel['kind'], TextStyle> {
-  const { country, settlement, water, halo, seaHalo } = MAP_STYLES[look].labels;
+export function getLabelStyles(palette: LabelPalette): Record<PlanetLabel['kind'], TextStyle> {
+  const { country, settlement, water, sea = water, halo, seaHalo } = palette;
   return {
     region: { face: 'bold', fontSize: 12, color: OUTLINE_STYLES.region.color },
     country: { face: 'bold', fontSize: 10.5, color: country, haloColor: halo },
-    sea: {
-      face: 'italic',
-      fontSize: 12,
-      ...(look === 'terrain' ? DEEP_SEA_LABEL : { color: water, haloColor: seaHalo }),
-    },
+    sea: { face: 'italic', fontSize: 12, color: sea, haloColor: seaHalo },
     capital: { face: 'bold', fontSize: 11, color: settlement, haloColor: halo },
     city: { face: 'regular', fontSize: 11, color: settlement, haloColor: halo },
   };

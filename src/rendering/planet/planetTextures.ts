@@ -10,7 +10,7 @@ import { renderImage } from '../renderImage';
 import type { Scene } from '../scene';
 import { FilterMode, MipmapMode, TileMode } from '../skiaApi';
 import { createTargetSurface } from '../tileRenderer';
-import { SEA_CONTRASTS, type PlanetLook } from './planetStyle';
+import type { PlanetLook } from './planetStyle';
 import { getVisibleBounds, type PlanetView } from './projection';
 
 /** An equirectangular picture of all or part of a planet. Its owner disposes `pixels`. */
@@ -18,7 +18,6 @@ export interface PlanetTexture extends GridSize {
   pixels: SkShader;
   /** The part that it shows, as shares of the whole map. It may run past the antimeridian. */
   rect: Rect;
-  seaContrast: number;
 }
 
 export interface TextureSource {
@@ -117,5 +116,5 @@ function renderTexture(
     width: width / equatorPixels,
     height: (2 * height) / equatorPixels,
   };
-  return { pixels, rect, width, height, seaContrast: SEA_CONTRASTS[look] };
+  return { pixels, rect, width, height };
 }

@@ -50,3 +50,20 @@ export const TERRAIN_STYLE: MapStyle = {
   },
   hexGrid: { color: '#1d1a1666', width: 0.6 },
 };
+
+const PLANET_OCEAN_COLOR = '#1c4b8a';
+
+/** Oceans cover most of a planet. Deep blues make its continents, shelves and ridges stand out. */
+export const PLANET_TERRAIN_STYLE: MapStyle = {
+  ...TERRAIN_STYLE,
+  backgroundColor: PLANET_OCEAN_COLOR,
+  sea: {
+    shader: 'seaFloor',
+    depthColors: ['#86cfdc', '#54a6d0', '#3379b8', PLANET_OCEAN_COLOR, '#0c2555'],
+  },
+  shoreStrokes: [{ color: '#bdeef033', width: 2 }],
+  coast: { color: '#2b5a75a6', width: 0.45 },
+  lakeColor: '#6db7dc',
+  river: { color: '#3f8ccb', weight: 0.9 },
+  labels: { ...TERRAIN_STYLE.labels, sea: '#d5e9fa', seaHalo: '#173f78cc' },
+};

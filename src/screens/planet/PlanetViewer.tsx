@@ -63,9 +63,7 @@ export function PlanetViewer({ openMap, scene }: { openMap: OpenMap; scene: Scen
 
   function addRegion(): void {
     setSheetName(undefined);
-    const site = findFreeSite(map, regions, [camera.lon.get(), camera.lat.get()]);
-    camera.moveTo(site, camera.radius.get());
-    placeAt(site);
+    placeAt(findFreeSite(map, regions, [camera.lon.get(), camera.lat.get()]));
   }
 
   function showCountry(countryId: number): void {

@@ -1,8 +1,9 @@
+import { clamp } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { findFrameProblem, type FrameProblem } from '@model/frameProblems';
-import { PLANET_RADIUS_KM } from '@model/geometry';
+import { PLANET_RADIUS_KM, type RegionRect } from '@model/geometry';
 import {
   areFramesOverlapping,
   DEFAULT_FRAME_WIDTH_KM,
@@ -30,9 +31,19 @@ interface FrameActions {
   clearFrame: () => void;
 }
 
-/** A frame narrower than this on screen is hard to hold, so placing one moves the camera closer. */
-const MIN_PLACED_WIDTH_POINTS = 110;
-const ZOOMED_WIDTH_POINTS = 150;
+/** On screen, a newly placed frame is wide enough to hold and leaves room for its neighbours. */
+const MIN_PLACED_WIDTH_POINTS = 150;
+const MAX_PLACED_WIDTH_POINTS = 280;
+
+function showFrame(camera: PlanetCamera, rect: RegionRect): void {
+  const widthRad = getFrameSizeKm(rect).widthKm / PLANET_RADIUS_KM;
+  const widthPoints = clamp(
+    widthRad * camera.radius.get(),
+    MIN_PLACED_WIDTH_POINTS,
+    MAX_PLACED_WIDTH_POINTS,
+  );
+  camera.moveTo(getFrameCenter(rect), widthPoints / widthRad);
+}
 
 /** The frame of the region that the user is choosing. The actions keep their identity. */
 export function useFrameDraft(
@@ -57,10 +68,7 @@ export function useFrameDraft(
         const widthKm = current ? getFrameSizeKm(current.rect).widthKm : DEFAULT_FRAME_WIDTH_KM;
         const placed = placeFrame(position, widthKm, regionRects);
         showDraft(placed);
-        const widthRad = getFrameSizeKm(placed.rect).widthKm / PLANET_RADIUS_KM;
-        if (widthRad * camera.radius.get() < MIN_PLACED_WIDTH_POINTS) {
-          camera.moveTo(getFrameCenter(placed.rect), ZOOMED_WIDTH_POINTS / widthRad);
-        }
+        showFrame(camera, placed.rect);
       },
       dragTo: (grab, position) => showDraft(dragFrame(grab, position, regionRects)),
       scaleBy: (factor) => {

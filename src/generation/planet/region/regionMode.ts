@@ -101,9 +101,11 @@ function settleRegion(
   { excerpt, channels }: Inheritance,
 ): GeneratedMap {
   const { inherited, own } = inheritFeatures(excerpt, world.terrain.features);
+  const politics = inheritPolitics(excerpt, world.terrain, channels);
+  context.throwIfCancelled();
   return settleWorld(
     context,
     { ...world, terrain: { ...world.terrain, features: own } },
-    { ...inheritPolitics(excerpt, world.terrain, channels), features: inherited },
+    { ...politics, features: inherited },
   );
 }

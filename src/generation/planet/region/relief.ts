@@ -52,6 +52,7 @@ export function shapeInterior(
   const [elevation, uplift] = [planetRelief.elevation, planetRelief.uplift].map((field) =>
     resampleField(excerpt.grid, field, excerpt.regionRect, coarseGrid),
   );
+  context.throwIfCancelled();
   const random = createRandom(seed, 'collision');
   const landforms = createLandforms(context, random);
   addInlandRanges(landforms, elevation.map(Math.sign), inlandRanges);
