@@ -27,6 +27,10 @@
       textarea {
         outline: none;
       }
+      /* A browser scrolls a clipping view to reveal a focused field, which displaces a sliding sheet. */
+      #root div[style*='overflow: hidden'] {
+        overflow: clip !important;
+      }
     </style>
   </head>
   <body>
