@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +21,30 @@ interface ExportFooterProps {
   onReduceScale?: () => void;
 }
 
+function ExportProgress({
+  progress,
+  onCancel,
+}: {
+  progress: number;
+  onCancel: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <>
+      <Text variant="label">{`${t('exporting.preparing')} · ${formatPercent(progress)}`}</Text>
+      <ProgressBar fraction={progress} label={t('exporting.preparing')} />
+      <Button
+        testID="export-cancel"
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={onCancel}
+      />
+    </>
+  );
+}
+
 /** Share and Save to Files, or the progress of the running export, or why it failed. */
 export function ExportFooter({
   task,
@@ -28,23 +53,9 @@ export function ExportFooter({
   onReduceScale,
 }: ExportFooterProps): ReactElement {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatters();
   const { progress, error } = task;
 
-  if (progress !== undefined) {
-    return (
-      <>
-        <Text variant="label">{`${t('exporting.preparing')} · ${formatPercent(progress)}`}</Text>
-        <ProgressBar fraction={progress} label={t('exporting.preparing')} />
-        <Button
-          testID="export-cancel"
-          variant="secondary"
-          label={t('common.cancel')}
-          onPress={task.cancel}
-        />
-      </>
-    );
-  }
+  if (progress !== undefined) return <ExportProgress progress={progress} onCancel={task.cancel} />;
 
   const isOutOfMemory = getErrorCode(error) === 'outOfMemory';
   return (
