@@ -7,7 +7,7 @@ import { throwIfAborted } from '@model/errors';
 import type { WorldMap } from '@model/worldMap';
 import { getServices } from '@services/registry';
 
-import { commitChange } from './mapStore';
+import { commitChange, getLatestMap } from './mapStore';
 import { showErrorToast } from './toastStore';
 
 interface ActiveSession {
@@ -47,12 +47,9 @@ async function restoreHistory(
   return { map: { ...map, politics }, entries };
 }
 
-/** Starts editing `baseMap`, with the operations that were pending when the app last closed. */
-export async function openEditSession(
-  projectId: string,
-  baseMap: WorldMap,
-  signal: AbortSignal,
-): Promise<void> {
+/** Starts editing an open map, with the operations that were pending when the app last closed. */
+export async function openEditSession(projectId: string, signal: AbortSignal): Promise<void> {
+  const baseMap = await getLatestMap(projectId);
   const history = await restoreHistory(projectId, baseMap, signal);
   throwIfAborted(signal);
   useEditSessionStore.setState({ session: { projectId, baseMap, history } });

@@ -36,11 +36,12 @@ export function EditRegionsScreen({ route }: RootScreenProps<'EditRegions'>): Re
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
   const openMap = useOpenMap();
-  const { history, isSaving, confirmRevert, finishEditing } = useEditSession(openMap);
+  const { history, isSaving, confirmRevert, finishEditing } = useEditSession(openMap.project.id);
   const map = history?.map ?? openMap.map;
   const { toolState, feedback, ...editor } = useRegionEditor(map);
   const [isRenaming, setIsRenaming] = useState(false);
   const camera = useMapCamera(map.grid, route.params.pose);
+  const isLandscape = camera.viewSize.width > camera.viewSize.height;
   const hasEdits = Boolean(history?.entries.length);
 
   return (
@@ -65,27 +66,29 @@ export function EditRegionsScreen({ route }: RootScreenProps<'EditRegions'>): Re
         }
       />
       <View style={[styles.footer, { left, right }]}>
-        {feedback && (
-          <FloatingNote
-            testID="regions-feedback"
-            leading={<Icon name={FEEDBACK_ICONS[feedback.tone]} color={feedback.tone} />}
-            message={feedback.message}
-          />
-        )}
-        {history ? (
-          <ToolHint
-            map={map}
-            toolState={toolState}
-            onRename={() => setIsRenaming(true)}
-            onClearSelection={editor.clearSelection}
-          />
-        ) : (
-          <FloatingNote
-            testID="regions-loading"
-            leading={<ActivityIndicator />}
-            message={t('common.loading')}
-          />
-        )}
+        <View style={[styles.notes, isLandscape && styles.sideNotes]}>
+          {feedback && (
+            <FloatingNote
+              testID="regions-feedback"
+              leading={<Icon name={FEEDBACK_ICONS[feedback.tone]} color={feedback.tone} />}
+              message={feedback.message}
+            />
+          )}
+          {history ? (
+            <ToolHint
+              map={map}
+              toolState={toolState}
+              onRename={() => setIsRenaming(true)}
+              onClearSelection={editor.clearSelection}
+            />
+          ) : (
+            <FloatingNote
+              testID="regions-loading"
+              leading={<ActivityIndicator />}
+              message={t('common.loading')}
+            />
+          )}
+        </View>
         <ToolPanel tool={toolState.tool} onChange={editor.chooseTool}>
           <ButtonRow>
             <Button
@@ -126,6 +129,9 @@ export function EditRegionsScreen({ route }: RootScreenProps<'EditRegions'>): Re
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   lockedScreen: { pointerEvents: 'none' },
+  notes: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
+  // In landscape, centred notes would cover most of the map's height.
+  sideNotes: { width: '34%', alignItems: 'flex-start' },
   footer: {
     position: 'absolute',
     bottom: 0,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { renameEntity, type RenamePayload } from '@editing/rename';
 import { findEntity } from '@model/entities';
 import type { EntityRef } from '@model/worldMap';
-import { commitChange, useOpenMap } from '@store/mapStore';
+import { commitChange, getLatestMap, useOpenMap } from '@store/mapStore';
 
 import { showChangeToast } from './changeToasts';
 import { RenameForm } from './rename/RenameForm';
@@ -23,7 +23,8 @@ export function RenameSheet({ entity, ...sheetProps }: RenameSheetProps): ReactE
   if (!entity || entity.kind === 'deposit' || !findEntity(map, entity)) return null;
 
   async function saveName(payload: RenamePayload): Promise<void> {
-    await commitChange(project.id, renameEntity(map, payload), 'rename');
+    const latestMap = await getLatestMap(project.id);
+    await commitChange(project.id, renameEntity(latestMap, payload), 'rename');
     showChangeToast(project.id, t('editing.rename.saved', { name: payload.name }));
   }
 

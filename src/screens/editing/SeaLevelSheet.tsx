@@ -44,8 +44,7 @@ function OpenSeaLevelSheet({
   onHeightChange,
 }: SeaLevelSheetProps): ReactElement {
   const { t } = useTranslation();
-  const openMap = useOpenMap();
-  const { project, map } = openMap;
+  const { project, map } = useOpenMap();
   const { profile, error } = useSeaLevelProfile(map);
   const { runningTask, runTask } = useExclusiveTask<'apply'>();
   const [seaLevel, setSeaLevel] = useState(map.seaLevel);
@@ -59,7 +58,7 @@ function OpenSeaLevelSheet({
 
   async function handleApply(): Promise<void> {
     if (!profile || !(await confirmSeaLevelChange(map, profile, change))) return;
-    await runTask('apply', (signal) => applySeaLevel(openMap, change, signal).then(onClose));
+    await runTask('apply', (signal) => applySeaLevel(project.id, change, signal).then(onClose));
   }
 
   return (

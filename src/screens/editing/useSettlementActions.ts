@@ -5,7 +5,7 @@ import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import { hasDryLand } from '@model/adjacency';
 import type { VillageDensity } from '@model/politics';
 import { getServices } from '@services/registry';
-import { commitChange, useOpenMap } from '@store/mapStore';
+import { commitChange, getLatestMap, useOpenMap } from '@store/mapStore';
 import { showToast } from '@store/toastStore';
 
 import { showChangeToast } from './changeToasts';
@@ -21,12 +21,13 @@ interface SettlementActions {
 
 /** The two actions of the Settlements sheet, on the open map. */
 export function useSettlementActions(onSaved: () => void): SettlementActions {
-  const { project, map } = useOpenMap();
+  const { project, map: shownMap } = useOpenMap();
   const { runningTask, runTask } = useExclusiveTask<TaskName>();
   const { jobRunner } = getServices();
 
   function fillVillages(density: VillageDensity): Promise<void> {
     return runTask('villages', async (signal) => {
+      const map = await getLatestMap(project.id);
       const politics = await jobRunner.run('setVillageDensity', { map, density }, { signal });
       const addedCount = politics.settlements.length - map.politics.settlements.length;
       if (addedCount === 0) {
@@ -45,9 +46,10 @@ export function useSettlementActions(onSaved: () => void): SettlementActions {
   }
 
   async function regeneratePolitics(): Promise<void> {
-    const forecast = forecastRegeneration(map, (countyId) => hasDryLand(map.topology, countyId));
+    const forecast = forecastRegeneration(shownMap, (id) => hasDryLand(shownMap.topology, id));
     if (!(await confirmRegeneration(forecast))) return;
     await runTask('politics', async (signal) => {
+      const map = await getLatestMap(project.id);
       const politics = await jobRunner.run('regeneratePolitics', map, { signal });
       await commitChange(project.id, { ...map, politics }, 'politics');
       showChangeToast(project.id, t('editing.regenerate.done'));

@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { FLOATING_FONT_SCALE } from '@components/map/StatusCard';
 import { Text } from '@components/Text';
@@ -24,14 +24,16 @@ export function FloatingNote({
   testID,
 }: FloatingNoteProps): ReactElement {
   const styles = useStyles();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
   return (
     <View style={[styles.note, trailing ? styles.noteWithButtons : styles.noteWithoutButtons]}>
       {leading}
       <View style={styles.text}>
-        <Text testID={testID} variant="label" maxFontSizeMultiplier={FLOATING_FONT_SCALE}>
+        <Text
+          testID={testID}
+          aria-live="polite"
+          variant="label"
+          maxFontSizeMultiplier={FLOATING_FONT_SCALE}
+        >
           {message}
         </Text>
         {detail ? (

@@ -16,7 +16,6 @@ import {
   revertPendingEdits,
   useEditSessionStore,
 } from '@store/editSessionStore';
-import type { OpenMap } from '@store/mapStore';
 import { hideToast, showErrorToast, showToast } from '@store/toastStore';
 
 import { showChangeToast } from '../changeToasts';
@@ -60,7 +59,7 @@ async function confirmRevert(): Promise<void> {
 }
 
 /** Holds the edit session while the calling screen is mounted, and guards every way to leave it. */
-export function useEditSession({ project, map }: OpenMap): EditSessionControls {
+export function useEditSession(projectId: string): EditSessionControls {
   const navigation = useNavigation();
   const history = useEditSessionStore(({ session }) => session?.history);
   const { runningTask, runTask } = useExclusiveTask<'save'>();
@@ -70,7 +69,7 @@ export function useEditSession({ project, map }: OpenMap): EditSessionControls {
   async function handleRestoreFailure(error: unknown): Promise<void> {
     recordUnexpectedError(error);
     if (await confirmDiscardOfStoredEdits(error)) {
-      await getServices().projectStore.saveEditSession(project.id, []).catch(showErrorToast);
+      await getServices().projectStore.saveEditSession(projectId, []).catch(showErrorToast);
       navigation.goBack();
     } else {
       navigation.dispatch(StackActions.popToTop());
@@ -78,10 +77,10 @@ export function useEditSession({ project, map }: OpenMap): EditSessionControls {
   }
 
   const openSession = useEffectEvent(async (signal: AbortSignal) => {
-    // The Undo of an earlier toast would change the map under the session.
-    hideToast();
     try {
-      await openEditSession(project.id, map, signal);
+      await openEditSession(projectId, signal);
+      // The Undo of an earlier toast would change the map under the session.
+      hideToast();
       const count = countPendingEdits();
       if (count > 0) showToast({ message: t('editing.regions.restored', { count }) });
     } catch (error) {
@@ -100,7 +99,7 @@ export function useEditSession({ project, map }: OpenMap): EditSessionControls {
   function saveEdits(): Promise<void> {
     return runTask('save', async () => {
       await commitPendingEdits();
-      showChangeToast(project.id, t('editing.regions.saved'));
+      showChangeToast(projectId, t('editing.regions.saved'));
     });
   }
 

@@ -5,7 +5,7 @@ import type { SeaLevelChange } from '@editing/seaLevel';
 import type { SeaLevelProfile } from '@editing/seaLevelProfile';
 import type { WorldMap } from '@model/worldMap';
 import { getServices } from '@services/registry';
-import { commitChange, type OpenMap } from '@store/mapStore';
+import { commitChange, getLatestMap } from '@store/mapStore';
 
 import { showChangeToast } from '../changeToasts';
 import { confirmRegeneration } from '../confirmRegeneration';
@@ -28,10 +28,11 @@ function getResultMessage(levelChange: number): string {
 }
 
 export async function applySeaLevel(
-  { project, map }: OpenMap,
+  projectId: string,
   change: SeaLevelChange,
   signal: AbortSignal,
 ): Promise<void> {
+  const map = await getLatestMap(projectId);
   const changedParts = await getServices().jobRunner.run(
     'changeSeaLevel',
     { map, change },
@@ -39,9 +40,9 @@ export async function applySeaLevel(
   );
   const levelChange = change.seaLevel - map.seaLevel;
   await commitChange(
-    project.id,
+    projectId,
     { ...map, ...changedParts },
     levelChange === 0 ? 'politics' : 'seaLevel',
   );
-  showChangeToast(project.id, getResultMessage(levelChange));
+  showChangeToast(projectId, getResultMessage(levelChange));
 }
