@@ -54,6 +54,8 @@ export const EDITING_SCENARIOS: Scenario[] = [
       await openSeaLevel(page);
       await dragSeaLevel(page, 0);
       await capture('returning');
+      await dragSeaLevel(page, 350);
+      await capture('highest');
     },
   },
   {
@@ -78,6 +80,10 @@ export const EDITING_SCENARIOS: Scenario[] = [
       await capture('start');
       await selectUnit(page, 'country', 'select');
       await capture('select');
+      await page.getByTestId('regions-rename').click();
+      await page.getByTestId('rename-suggestion').first().click();
+      await capture('rename');
+      await page.getByTestId('rename-save').click();
       await selectUnit(page, 'commandery', 'merge');
       await capture('merge');
       const splitPoint = await selectUnit(page, 'province', 'split');

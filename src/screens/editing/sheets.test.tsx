@@ -123,7 +123,7 @@ describe('sea level', () => {
   test('the toast’s Undo restores the earlier level', async () => {
     await raiseBy60Meters(createBlockMap(['Aa1* Aa1*_']));
     await fireEventAsync.press(screen.getByText('Apply'));
-    await waitForToast('The sea rose 60 m.');
+    await waitForToast(/The sea rose 60\sm/);
     await act(async () => useToastStore.getState().toast.action.onPress());
     expect((await store.get('blocks')).map.seaLevel).toBe(0);
   });
