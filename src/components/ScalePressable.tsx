@@ -18,6 +18,8 @@ interface ScalePressableProps extends Omit<PressableProps, 'style' | 'onPressIn'
 export function ScalePressable({
   style,
   onPress,
+  // Android enables a disabled view again only for an explicit false.
+  disabled = false,
   ...pressableProps
 }: ScalePressableProps): ReactElement {
   const scale = useSharedValue(1);
@@ -26,7 +28,8 @@ export function ScalePressable({
     <AnimatedPressable
       role="button"
       {...pressableProps}
-      style={[style, pressableProps.disabled && { opacity: DISABLED_OPACITY }, scaleStyle]}
+      disabled={disabled}
+      style={[style, disabled && { opacity: DISABLED_OPACITY }, scaleStyle]}
       onPressIn={() => scale.set(withTiming(PRESSED_SCALE, PRESS_TIMING))}
       onPressOut={() => scale.set(withTiming(1, PRESS_TIMING))}
       onPress={(event) => {

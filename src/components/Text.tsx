@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
+import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useTheme } from '@hooks/useTheme';
 import { TYPOGRAPHY, type ColorName, type TextVariant } from '@theme/tokens';
 
@@ -23,6 +24,9 @@ export function Text({
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   const typography = TYPOGRAPHY[variant];
+  const { 'aria-live': ariaLive, children } = textProps;
+  // The native Text ignores aria-live, and iOS has no live regions at all.
+  useAnnouncement(ariaLive === 'polite' && typeof children === 'string' ? children : undefined);
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography.fontSize)}

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@components/Icon';
 import { ScalePressable } from '@components/ScalePressable';
@@ -19,6 +19,8 @@ const TABS = [
 const ICON_SIZE = 24;
 const RAISED_BUTTON_SIZE = 60;
 const MAX_LABEL_SCALE = 1.4;
+/** iOS has no trait for the tab role: VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           <ScalePressable
             key={name}
             testID={`tab-${name}`}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(titleKey)}
             aria-selected={isSelected}
             onPress={() => selectTab(index)}
