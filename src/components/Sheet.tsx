@@ -1,6 +1,7 @@
 import { usePortal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { useId, useLayoutEffect, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -20,7 +21,10 @@ export function Sheet({
 function SheetPortal(panelProps: SheetPanelProps): null {
   const { updatePortal, removePortal } = usePortal();
   const name = useId();
-  useLayoutEffect(() => updatePortal(name, <SheetPanel key={name} {...panelProps} />));
+  const { width, height } = useWindowDimensions();
+  // BottomSheet locates the keyboard by the screen height at its mount, so a rotation remounts it.
+  const key = `${name}-${width > height ? 'landscape' : 'portrait'}`;
+  useLayoutEffect(() => updatePortal(name, <SheetPanel key={key} {...panelProps} />));
   useLayoutEffect(() => () => removePortal(name), [name, removePortal]);
   return null;
 }

@@ -1,4 +1,4 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import {
   useEffect,
   useEffectEvent,
@@ -14,8 +14,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@hooks/useBackHandler';
 import { createThemedStyles } from '@hooks/useTheme';
 import { registerModalSheet } from '@store/sheetStore';
-import { MAX_CONTENT_WIDTH, SPACING, TRANSITION_DURATION_MS } from '@theme/tokens';
+import { MAX_CONTENT_WIDTH, TRANSITION_DURATION_MS } from '@theme/tokens';
 
+import { SheetBody } from './SheetBody';
 import { HANDLE_HEIGHT, SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetHeader } from './SheetHeader';
 import { SheetPhaseContext } from './SheetPhaseContext';
@@ -69,10 +70,11 @@ export function SheetPanel({
     insets.left,
     insets.right,
   );
-  const paddingBottom = insets.bottom + SPACING.lg;
-  const height = Math.min(contentHeight + HANDLE_HEIGHT, maxHeight);
+  const height = Math.min(HANDLE_HEIGHT + contentHeight + (footer ? footerHeight : 0), maxHeight);
   useHeightReport(height, onHeightChange);
   useEffect(() => (hasBackdrop ? registerModalSheet() : undefined), [hasBackdrop]);
+  // The keyboard of a field behind the sheet would cover it.
+  useEffect(() => Keyboard.dismiss(), []);
 
   function requestClose(): void {
     if (isDismissible) onClose();
@@ -80,6 +82,8 @@ export function SheetPanel({
   useBackHandler(true, requestClose);
 
   function handleBackdropPress(): void {
+    // The second tap of a double tap on the button that opens the sheet lands here.
+    if (!hasOpened) return;
     if (Keyboard.isVisible()) Keyboard.dismiss();
     else requestClose();
   }
@@ -89,6 +93,15 @@ export function SheetPanel({
     // The owner may keep the sheet open, for example to ask about unsaved text.
     setTimeout(() => sheetRef.current?.expand(), TRANSITION_DURATION_MS);
   }
+
+  const header = title ? (
+    <SheetHeader
+      title={title}
+      subtitle={subtitle}
+      accessory={headerAccessory}
+      onClose={isDismissible ? onClose : undefined}
+    />
+  ) : undefined;
 
   return (
     <>
@@ -123,37 +136,16 @@ export function SheetPanel({
           style={{ marginHorizontal }}
         >
           <View role="dialog" aria-label={title} style={styles.fill}>
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              stickyHeaderIndices={title ? [0] : undefined}
-              onContentSizeChange={(_width: number, nextHeight: number) =>
-                setContentHeight(nextHeight)
-              }
+            <SheetBody
+              header={header}
+              footer={footer}
+              onContentHeightChange={setContentHeight}
+              onFooterHeightChange={setFooterHeight}
             >
-              {title ? (
-                <SheetHeader
-                  title={title}
-                  subtitle={subtitle}
-                  accessory={headerAccessory}
-                  onClose={isDismissible ? onClose : undefined}
-                />
-              ) : null}
-              <View
-                style={[styles.content, { paddingBottom: footer ? footerHeight : paddingBottom }]}
-              >
-                <SheetPhaseContext value={hasOpened && contentHeight > 0 ? 'open' : 'opening'}>
-                  {children}
-                </SheetPhaseContext>
-              </View>
-            </BottomSheetScrollView>
-            {footer ? (
-              <View
-                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-                style={[styles.footer, { paddingBottom }]}
-              >
-                {footer}
-              </View>
-            ) : null}
+              <SheetPhaseContext value={hasOpened && contentHeight > 0 ? 'open' : 'opening'}>
+                {children}
+              </SheetPhaseContext>
+            </SheetBody>
           </View>
         </BottomSheet>
       </Animated.View>
@@ -172,15 +164,4 @@ function useHeightReport(height: number, onHeightChange?: (height: number) => vo
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter },
-  footer: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.lg,
-    backgroundColor: colors.surface,
-  },
 }));

@@ -1,0 +1,83 @@
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING } from '@theme/tokens';
+
+/** In a shorter window, a sticky header, the footer and the keyboard leave no room for a field. */
+const MIN_WINDOW_HEIGHT_FOR_STICKY_HEADER = 500;
+/** Keeps the error message under a focused field in view, in points. */
+const FIELD_CLEARANCE = 32;
+
+interface SheetBodyProps {
+  header?: ReactElement;
+  footer?: ReactNode;
+  onContentHeightChange: (height: number) => void;
+  onFooterHeightChange: (height: number) => void;
+  children: ReactNode;
+}
+
+/** The header, scrolling content and footer of a sheet. */
+export function SheetBody({
+  header,
+  footer,
+  onContentHeightChange,
+  onFooterHeightChange,
+  children,
+}: SheetBodyProps): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
+  const isHeaderSticky = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_STICKY_HEADER;
+  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  const headerHeightRef = useRef(0);
+
+  /** The keyboard shrinks a tall sheet, and iOS does not scroll to the focused field by itself. */
+  function revealFocusedInput(viewportHeight: number): void {
+    if (!contentRef.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      contentRef.current,
+      (_left, top, _width, height) => {
+        const offset = Math.min(top, top + height + FIELD_CLEARANCE - viewportHeight);
+        const y = headerHeightRef.current + offset;
+        if (y > 0) scrollViewRef.current?.scrollTo({ y, animated: false });
+      },
+    );
+  }
+
+  return (
+    <>
+      <BottomSheetScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={isHeaderSticky ? [0] : undefined}
+        onLayout={({ nativeEvent }) => revealFocusedInput(nativeEvent.layout.height)}
+        onContentSizeChange={(_width: number, height: number) => onContentHeightChange(height)}
+      >
+        <View
+          onLayout={({ nativeEvent }) => {
+            headerHeightRef.current = nativeEvent.layout.height;
+          }}
+        >
+          {header}
+        </View>
+        <View ref={contentRef} style={[styles.content, !footer && { paddingBottom }]}>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      {footer ? (
+        <View
+          onLayout={({ nativeEvent }) => onFooterHeightChange(nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom }]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter },
+  footer: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.lg },
+});
