@@ -4,6 +4,6 @@ import { Directory, Paths } from 'expo-file-system';
 export function resetCacheDirectory(name: string): Directory {
   const directory = new Directory(Paths.cache, name);
   if (directory.exists) directory.delete();
-  directory.create();
+  directory.create({ intermediates: true });
   return directory;
 }

@@ -48,6 +48,14 @@ test('saving twice replaces no file', async () => {
   ).toEqual(['Tiny Isle (2).json', 'Tiny Isle.json']);
 });
 
+test('a name that only the copy finds in use is numbered too', async () => {
+  jest
+    .spyOn(File.prototype, 'copy')
+    .mockRejectedValueOnce({ code: 'ERR_DESTINATION_ALREADY_EXISTS' });
+  await deviceExporter.saveToFiles(exportFile);
+  expect(pickedDirectory.list().map(({ name }) => name)).toEqual(['Tiny Isle (2).json']);
+});
+
 test.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])(
   'a picker that rejects with %s cancels the save and writes nothing',
   async (code) => {

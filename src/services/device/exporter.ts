@@ -10,6 +10,8 @@ import { writeFile } from './fileWriter';
 const CACHE_DIRECTORY_NAME = 'exports';
 /** The codes with which `pickDirectoryAsync` rejects on a cancel, on Android and on iOS. */
 const PICKER_CANCEL_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
+/** Android's Downloads and cloud providers list files by id, so only a copy finds a name in use. */
+const TARGET_EXISTS_CODE = 'ERR_DESTINATION_ALREADY_EXISTS';
 
 async function writeCacheFile({ name, writeContent }: ExportFile): Promise<File> {
   const file = new File(resetCacheDirectory(CACHE_DIRECTORY_NAME), name);
@@ -29,16 +31,28 @@ function pickDirectory(): Promise<Directory | undefined> {
   });
 }
 
-/** Numbers the name, as in "Map (2).png", so that saving replaces none of the user's files. */
-function findUnusedName(directory: Directory, fileName: string): string {
-  const getKey = (name: string): string => name.normalize().toLowerCase();
-  const usedKeys = new Set(directory.list().map((entry) => getKey(entry.name)));
-  const { name: stem, ext: extension } = Paths.parse(fileName);
-  let candidate = fileName;
-  for (let copyNumber = 2; usedKeys.has(getKey(candidate)); copyNumber++) {
-    candidate = `${stem} (${copyNumber})${extension}`;
+/** Resolves with false, having written nothing, if the directory has an entry of that name. */
+async function copyUnlessExists(file: File, directory: Directory): Promise<boolean> {
+  const getKey = ({ name }: File | Directory): string => name.normalize().toLowerCase();
+  const findTarget = (): File | Directory | undefined =>
+    directory.list().find((entry) => getKey(entry) === getKey(file));
+  if (findTarget()) return false;
+  try {
+    await file.copy(directory);
+    return true;
+  } catch (error) {
+    if ((error as { code?: string }).code === TARGET_EXISTS_CODE) return false;
+    findTarget()?.delete();
+    throw createAppError('storageFull', 'The copy to the picked directory failed', error);
   }
-  return candidate;
+}
+
+/** Numbers the name, as in "Map (2).png", so that saving replaces none of the user's files. */
+async function copyUnderUnusedName(file: File, directory: Directory): Promise<void> {
+  const { name: stem, ext: extension } = Paths.parse(file);
+  for (let copyNumber = 2; !(await copyUnlessExists(file, directory)); copyNumber++) {
+    await file.move(new File(file.parentDirectory, `${stem} (${copyNumber})${extension}`));
+  }
 }
 
 export const deviceExporter: Exporter = {
@@ -51,19 +65,9 @@ export const deviceExporter: Exporter = {
   async saveToFiles(exportFile) {
     const directory = await pickDirectory();
     if (!directory) return 'cancelled';
-    const file = await writeCacheFile({
-      ...exportFile,
-      name: findUnusedName(directory, exportFile.name),
-    });
     try {
-      await file.copy(directory);
+      await copyUnderUnusedName(await writeCacheFile(exportFile), directory);
       return 'saved';
-    } catch (error) {
-      directory
-        .list()
-        .find((entry) => entry.name === file.name)
-        ?.delete();
-      throw createAppError('storageFull', 'The copy to the picked directory failed', error);
     } finally {
       resetCacheDirectory(CACHE_DIRECTORY_NAME);
     }

@@ -16,3 +16,11 @@ test('the reader returns the requested range of the picked file', async () => {
   const reader = await deviceFilePicker.pickFile();
   expect([...(await reader.read(1, 2))]).toEqual([11, 12]);
 });
+
+test('closing the reader deletes the temporary copy', async () => {
+  const file = new File(Paths.cache, 'copy.landfold');
+  file.write(Uint8Array.of(1));
+  pickFile.mockResolvedValue({ canceled: false, result: file });
+  (await deviceFilePicker.pickFile()).close();
+  expect(file.exists).toBe(false);
+});

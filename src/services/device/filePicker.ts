@@ -37,7 +37,7 @@ export const deviceFilePicker: FilePicker = {
       },
       close() {
         handle.close();
-        resetCacheDirectory(CACHE_DIRECTORY_NAME);
+        file.delete();
       },
     };
   },

@@ -1,4 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
+import { AppState } from 'react-native';
 
 import { createTinyMap } from '../../../test/fakes/tinyMap';
 import { createTestProject } from '../../../test/fixtures/generateTestMap';
@@ -12,7 +13,11 @@ import { createDeviceFileSystem } from './fileSystem';
 // These tests run on the in-memory native module that expo-file-system ships for Jest.
 const fileSystem = createDeviceFileSystem('library');
 
-afterEach(() => fileSystem.delete(''));
+afterEach(() => {
+  jest.useRealTimers();
+  AppState.currentState = 'active';
+  return fileSystem.delete('');
+});
 
 test('a missing directory has no entries', async () => {
   expect(await fileSystem.list('records')).toEqual([]);
@@ -22,6 +27,13 @@ test('content of several chunks is written whole', async () => {
   const bytes = new Uint8Array(9_000_000).fill(1, 5_000_000);
   await fileSystem.write('maps/large.bin', bytes);
   expect(Buffer.compare(await fileSystem.read('maps/large.bin'), bytes)).toBe(0);
+});
+
+test('a large write finishes in the background, where Android runs no timers', async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick'] });
+  AppState.currentState = 'background';
+  await fileSystem.write('maps/large.bin', new Uint8Array(9_000_000));
+  expect(await fileSystem.getUsedBytes()).toBe(9_000_000);
 });
 
 test('a map that is saved, edited and duplicated reads back', async () => {

@@ -6,8 +6,9 @@ import { writeFile } from './fileWriter';
 
 /** The files under `rootName` in the app's document directory. */
 export function createDeviceFileSystem(rootName: string): FileSystem {
-  const getFile = (path: string): File => new File(Paths.document, rootName, path);
-  const getDirectory = (path: string): Directory => new Directory(Paths.document, rootName, path);
+  const rootUri = Paths.join(Paths.document, rootName);
+  const getFile = (path: string): File => new File(rootUri, path);
+  const getDirectory = (path: string): Directory => new Directory(rootUri, path);
 
   function prepareTarget(path: string): File {
     const file = getFile(path);
@@ -33,7 +34,7 @@ export function createDeviceFileSystem(rootName: string): FileSystem {
     move: async (sourcePath, targetPath) => getFile(sourcePath).move(prepareTarget(targetPath)),
     copy: async (sourcePath, targetPath) => getFile(sourcePath).copy(prepareTarget(targetPath)),
     async delete(path) {
-      const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, rootName, path));
+      const { exists, isDirectory } = Paths.info(Paths.join(rootUri, path));
       if (exists) (isDirectory ? getDirectory(path) : getFile(path)).delete();
     },
     async describe(path) {
