@@ -37,3 +37,9 @@ test('a quoted value is removed', () => {
     'Error: Unexpected token in [removed]',
   );
 });
+
+test('a file name in a Korean system message is removed', () => {
+  expect(getHeadline('‘비밀 지도.png’ 파일을 저장할 수 없습니다.')).toBe(
+    'Error: [removed] 파일을 저장할 수 없습니다.',
+  );
+});

@@ -5,8 +5,8 @@ const MAX_MESSAGE_LENGTH = 500;
 const MAX_STACK_FRAME_COUNT = 30;
 /** A file or image address. It may contain spaces, so the match extends to the end of the line. */
 const FILE_ADDRESS = /(\b(file|content|data|blob|ph):\S|\/(private|var|data|storage)\/).*/g;
-/** Libraries put the value that they refused in double quotes. */
-const QUOTED_VALUE = /["“].*["”]/g;
+/** Libraries put the value that they refused in quotes, and iOS a file's name in those of its language. */
+const QUOTED_VALUE = /["“].*["”]|‘.*’|「.*」/g;
 
 function redactMessage(message: string, privateTexts: string[]): string {
   return privateTexts
