@@ -91,3 +91,9 @@ describe.each(Object.entries(FAULT_MODELS))(
     );
   },
 );
+
+test('a plan that a power cut left empty is discarded', async () => {
+  const files = new Map([...initialFiles, ['staging/0', ''], ['staging/plan.json', '']]);
+  await openStore(createKeyValueFileSystem(files)).list();
+  expect(files).toEqual(initialFiles);
+});

@@ -25,6 +25,13 @@ test('undoing a rename in a region restores the name on the planet', async () =>
   expect(await getFirstCountryName(store, 'planet')).toBe('Westmark');
 });
 
+test('undoing a rename in a region keeps a later rename of the same country', async () => {
+  await renameFirstCountry(store, 'north', 'Arden');
+  await renameFirstCountry(store, 'planet', 'Brenn');
+  await store.undoLastChange('north');
+  expect(await getFirstCountryName(store, 'planet')).toBe('Brenn');
+});
+
 test('undoing another change keeps a rename made in a neighbouring region', async () => {
   await renameFirstCountry(store, 'south', 'Arden');
   const { map } = await store.get('north');

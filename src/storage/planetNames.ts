@@ -1,3 +1,5 @@
+import { differenceBy } from 'es-toolkit';
+
 import { isPlanetId } from '@model/ids';
 import {
   applyNames,
@@ -10,7 +12,7 @@ import type { EntityRef } from '@model/worldMap';
 
 import type { FileSystem } from './fileSystem';
 import { encodeTerrain, encodeWorld, readMapDocuments, type MapDocuments } from './mapFiles';
-import { readRecord, readRegionRecords, stageRecord } from './records';
+import { readRecord, readRegionRecords, stageRecord, throwDamagedMap } from './records';
 import { stageParts, type WriteContext } from './revisions';
 import type { ProjectRecord } from './schemas/recordSchema';
 
@@ -69,6 +71,20 @@ export async function stagePlanetRename(
   if (!planet || names.length === 0) return [];
   await stageRecord(context.transaction, await stageNames(context, planet, names), planet.record);
   return findDifferingNames(planet.documents, applyNames(planet.documents, names));
+}
+
+/** Restores the planet's names that a region's last change replaced, except those changed again since. */
+export async function stagePlanetUndo(context: WriteContext, record: ProjectRecord): Promise<void> {
+  const replacedNames = record.previous?.planetNames ?? [];
+  if (replacedNames.length === 0) return;
+  const region = await readMapDocuments(context.fileSystem, record).catch(throwDamagedMap);
+  await stagePlanetRename(context, record, (planet) =>
+    differenceBy(
+      replacedNames,
+      findDifferingNames(planet, region),
+      ({ kind, id }) => `${kind}:${id}`,
+    ),
+  );
 }
 
 /** Copies the planet's current names into a region, which then stands alone. */

@@ -4,7 +4,8 @@ import { applyNames } from '@model/inheritedNames';
 
 import { encodeOperations, readMask, readOperations, readRenderData } from './auxiliaryFiles';
 import { writeBackup } from './backup/exportBackup';
-import { stageImport, type MapValidator } from './backup/importBackup';
+import { stageImport } from './backup/importBackup';
+import type { MapValidator } from './backup/validation';
 import type { FileSystem } from './fileSystem';
 import { readMap } from './mapFiles';
 import { readNewerPlanetNames, readRelatedNames } from './planetNames';
@@ -28,7 +29,7 @@ export interface ProjectStoreDependencies {
   fileSystem: FileSystem;
   /** Returns a unique string of letters, digits and hyphens. */
   createId: () => string;
-  /** Checks every cell of an imported map, off the JavaScript thread. */
+  /** Checks every cell of a map in a backup, off the JavaScript thread. */
   findMapDefects: MapValidator;
 }
 
@@ -129,7 +130,7 @@ export function createProjectStore({
       readProject(id, (source, record) => readRelatedNames(source, record, entity)),
     getUsedBytes: () => runRead(() => fileSystem.getUsedBytes()),
     exportBackup: (ids, writer, options = {}) =>
-      runRead(() => writeBackup(fileSystem, ids, writer, options)),
+      runRead(() => writeBackup({ ...options, fileSystem, writer, findMapDefects }, ids)),
     async importBackup(reader, options = {}) {
       const records = await runWrite((context) =>
         stageImport({ ...context, ...options, reader, findMapDefects }),

@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit';
 
 import { findDifferingNames } from '@model/inheritedNames';
 
-import { stageDetachment, stagePlanetRename } from './planetNames';
+import { stageDetachment, stagePlanetRename, stagePlanetUndo } from './planetNames';
 import {
   getPartDirectory,
   readAllRecords,
@@ -38,7 +38,7 @@ export async function stageUndo(
 ): Promise<ProjectRecord> {
   const { formatVersion, project, revisions, previous } = oldRecord;
   if (!previous) return oldRecord;
-  await stagePlanetRename(context, oldRecord, () => previous.planetNames);
+  await stagePlanetUndo(context, oldRecord);
   const record = {
     formatVersion,
     project: { ...project, seaLevel: previous.seaLevel, updatedAt: new Date().toISOString() },

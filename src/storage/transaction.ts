@@ -32,12 +32,21 @@ function getStagedPath(index: number): string {
   return `${STAGING_DIRECTORY}/${index}`;
 }
 
+/** Writes are not synced, so a power cut can truncate a plan. That must not block the whole library. */
+function parsePlan(text: string): Plan {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return { targetPaths: [], deletedPaths: [] };
+  }
+}
+
 /** Completes a committed transaction and discards any other. It is safe to repeat. */
 export async function recoverTransaction(fileSystem: FileSystem): Promise<void> {
   const entries = await fileSystem.list(STAGING_DIRECTORY);
   const stagedPaths = new Set(entries.map(({ name }) => `${STAGING_DIRECTORY}/${name}`));
   if (stagedPaths.has(PLAN_PATH)) {
-    const plan: Plan = JSON.parse(await fileSystem.readText(PLAN_PATH));
+    const plan = parsePlan(await fileSystem.readText(PLAN_PATH));
     for (const [index, targetPath] of plan.targetPaths.entries()) {
       if (!stagedPaths.has(getStagedPath(index))) continue;
       await fileSystem.delete(targetPath);

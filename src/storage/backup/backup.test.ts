@@ -56,6 +56,18 @@ test('an export names the damaged maps that it leaves out', async () => {
   expect(summary.damagedMapNames).toEqual(['island']);
 });
 
+test.each([
+  ['mask.bin', (content) => content.slice(1)],
+  ['elevation.bin', (content) => content.slice().fill(0xff)],
+])(
+  'a damaged %s does not keep the rest of a backup from being imported',
+  async (fileName, corruptContent) => {
+    const path = findFilePath(files, 'island', fileName);
+    files.set(path, corruptContent(files.get(path)));
+    expect(await importBackupOf(['island', 'planet'])).toHaveLength(3);
+  },
+);
+
 test('a cancelled import changes nothing', async () => {
   const reader = createMemoryReader(await createBackup(store, ['planet']));
   const filesBefore = new Map(files);

@@ -1,20 +1,24 @@
 import { strToU8 } from 'fflate';
 
-import { createAppError, throwIfAborted } from '@model/errors';
+import { createAppError, getErrorCode, throwIfAborted } from '@model/errors';
 
 import type { FileSystem, FileWriter } from '../fileSystem';
-import { readMap } from '../mapFiles';
 import { readNewerPlanetNames } from '../planetNames';
 import { getPartDirectory, readAllRecords } from '../records';
 import { FORMAT_VERSION, type ProjectRecord } from '../schemas/recordSchema';
 import type { BackupSummary, TransferOptions } from '../types';
 import { BACKUP_PARTS, encodeMarker, type ArchivedMap, type ArchiveEntry } from './archive';
+import { readValidatedMap, type MapValidator } from './validation';
+
+interface ExportContext extends TransferOptions {
+  fileSystem: FileSystem;
+  writer: FileWriter;
+  findMapDefects: MapValidator;
+}
 
 async function writeEntries(
-  fileSystem: FileSystem,
+  { fileSystem, writer, signal }: ExportContext,
   record: ProjectRecord,
-  writer: FileWriter,
-  signal?: AbortSignal,
 ): Promise<ArchiveEntry[]> {
   const entries: ArchiveEntry[] = [];
   for (const part of BACKUP_PARTS.filter((candidate) => record.revisions[candidate])) {
@@ -30,21 +34,21 @@ async function writeEntries(
 
 /** Undefined for a damaged map, which would make the import refuse the whole backup. */
 async function findPlanetNames(
-  fileSystem: FileSystem,
+  { fileSystem, findMapDefects }: ExportContext,
   record: ProjectRecord,
 ): Promise<ArchivedMap['planetNames'] | undefined> {
-  if (record.project.status !== 'ready') return [];
-  const map = await readMap(fileSystem, record).catch(() => undefined);
-  return map && readNewerPlanetNames(fileSystem, record, map);
+  try {
+    const map = await readValidatedMap(fileSystem, record, findMapDefects);
+    return map ? await readNewerPlanetNames(fileSystem, record, map) : [];
+  } catch (error) {
+    if (getErrorCode(error) === 'outOfMemory') throw error;
+    return undefined;
+  }
 }
 
 /** Writes one entry at a time, so that memory does not grow with the library. */
-export async function writeBackup(
-  fileSystem: FileSystem,
-  ids: string[],
-  writer: FileWriter,
-  { onProgress, signal }: TransferOptions,
-): Promise<BackupSummary> {
+export async function writeBackup(context: ExportContext, ids: string[]): Promise<BackupSummary> {
+  const { fileSystem, writer, onProgress } = context;
   const selectedIds = new Set<string | undefined>(ids);
   const records = (await readAllRecords(fileSystem)).records.filter(
     ({ project }) => selectedIds.has(project.id) || selectedIds.has(project.parentPlanetId),
@@ -54,12 +58,12 @@ export async function writeBackup(
 
   await writer.write(encodeMarker(FORMAT_VERSION));
   for (const [index, record] of records.entries()) {
-    const planetNames = await findPlanetNames(fileSystem, record);
+    const planetNames = await findPlanetNames(context, record);
     if (planetNames) {
       maps.push({
         project: record.project,
         planetNames,
-        entries: await writeEntries(fileSystem, record, writer, signal),
+        entries: await writeEntries(context, record),
       });
     } else {
       damagedMapNames.push(record.project.name);

@@ -1,19 +1,16 @@
 import { sumBy } from 'es-toolkit';
 
 import { createAppError, getErrorCode, throwIfAborted } from '@model/errors';
-import type { WorldMap } from '@model/worldMap';
 
-import { readMask } from '../auxiliaryFiles';
 import type { FileReader } from '../fileSystem';
-import { readMap, type FileSource } from '../mapFiles';
+import type { FileSource } from '../mapFiles';
 import { stageNames } from '../planetNames';
 import { getPartDirectory, stageRecord } from '../records';
 import type { WriteContext } from '../revisions';
 import { FORMAT_VERSION, type ProjectRecord } from '../schemas/recordSchema';
 import type { TransferOptions } from '../types';
 import { MARKER_SIZE, readManifest, type ArchivedMap, type ArchiveEntry } from './archive';
-
-export type MapValidator = (map: WorldMap) => Promise<string[]>;
+import { readValidatedMap, type MapValidator } from './validation';
 
 interface ImportContext extends WriteContext, TransferOptions {
   reader: FileReader;
@@ -72,12 +69,8 @@ async function stageArchivedMap(
   firstOffset: number,
 ): Promise<ProjectRecord> {
   const stagedFiles = await stageEntries(context, record, entries, firstOffset);
-  if (record.revisions.mask) await readMask(stagedFiles, record);
-  if (record.project.status !== 'ready') return stageRecord(context.transaction, record);
-
-  const map = await readMap(stagedFiles, record);
-  const [defect] = await context.findMapDefects(map);
-  if (defect) throw new Error(defect);
+  const map = await readValidatedMap(stagedFiles, record, context.findMapDefects);
+  if (!map) return stageRecord(context.transaction, record);
   return stageRecord(
     context.transaction,
     await stageNames(context, { record, documents: map }, planetNames),

@@ -1,0 +1,24 @@
+import type { WorldMap } from '@model/worldMap';
+
+import { readMask } from '../auxiliaryFiles';
+import { readMap, type FileSource } from '../mapFiles';
+import type { ProjectRecord } from '../schemas/recordSchema';
+
+export type MapValidator = (map: WorldMap) => Promise<string[]>;
+
+/**
+ * Rejects unless the project's files are sound, and resolves with its map if it has been generated.
+ * Export and import share this check, so that every backup that is written can be imported.
+ */
+export async function readValidatedMap(
+  source: FileSource,
+  record: ProjectRecord,
+  findMapDefects: MapValidator,
+): Promise<WorldMap | undefined> {
+  if (record.revisions.mask) await readMask(source, record);
+  if (record.project.status !== 'ready') return undefined;
+  const map = await readMap(source, record);
+  const [defect] = await findMapDefects(map);
+  if (defect) throw new Error(defect);
+  return map;
+}
