@@ -3,7 +3,15 @@ import { registerServices } from '@services/registry';
 
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { createTestLibrary } from '../../test/fixtures/testLibrary';
-import { addOpenMap, commitChange, loadMap, updateViewSettings, useMapStore } from './mapStore';
+import {
+  addOpenMap,
+  commitChange,
+  getLatestMap,
+  loadMap,
+  undoLastChange,
+  updateViewSettings,
+  useMapStore,
+} from './mapStore';
 
 let fileSystem, store;
 
@@ -45,6 +53,19 @@ test('a rename in a region shows on the planet that is open under it', async () 
   addOpenMap(await loadMap('planet'));
   await commitChange('north', await openAndRenameCountry('north'), 'rename');
   expect(listShownCountryNames()).toEqual(['Arden', 'Arden']);
+});
+
+test('an undo on a planet shows in the region that is open above it', async () => {
+  await commitChange('planet', await openAndRenameCountry('planet'), 'rename');
+  addOpenMap(await loadMap('north'));
+  await undoLastChange('planet');
+  expect(listShownCountryNames()).toEqual(['Westmark', 'Westmark']);
+});
+
+test('a change that starts during an undo is based on the restored map', async () => {
+  await commitChange('island', await openAndRenameCountry('island'), 'rename');
+  const [, map] = await Promise.all([undoLastChange('island'), getLatestMap('island')]);
+  expect(map.politics.countries[0].name).toBe('Westmark');
 });
 
 test('a map remembers its style', async () => {

@@ -2,11 +2,13 @@ import { debounce, last } from 'es-toolkit';
 import { create } from 'zustand';
 
 import type { RenderData } from '@cartography/renderData';
+import { createAppError } from '@model/errors';
 import { applyNames, findDifferingNames } from '@model/inheritedNames';
 import type { ChangeKind, MapProject } from '@model/project';
 import type { ViewSettings } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 import { getServices } from '@services/registry';
+import { createSerialQueue } from '@storage/serialQueue';
 
 import { recordUnexpectedError } from './crashReportStore';
 import { refreshLibrary } from './libraryStore';
@@ -75,24 +77,42 @@ export function removeOpenMap({ renderData }: OpenMap): void {
   }));
 }
 
+/** A planet and its regions share names, and a save would write an outdated one back. */
+function publishSharedNames(source: MapProject, sourceMap: WorldMap): void {
+  for (const { project, map } of useMapStore.getState().openMaps) {
+    const isPlanet = project.id === source.parentPlanetId;
+    if (!isPlanet && project.parentPlanetId !== source.id) continue;
+    const names = findDifferingNames(sourceMap, map);
+    if (names.length === 0) continue;
+    // The project store drops a planet's previous revision when one of its regions renames it.
+    const undoableChange = isPlanet ? undefined : project.undoableChange;
+    updateOpenMap(project.id, {
+      project: { ...project, undoableChange },
+      map: applyNames(map, names),
+    });
+  }
+}
+
 function publishSavedMap(project: MapProject, map: WorldMap): void {
   // View settings that changed during the save are newer than the record.
   const { viewSettings } = findOpenMap(project.id)?.project ?? project;
   updateOpenMap(project.id, { project: { ...project, viewSettings }, map });
-  const planet = findOpenMap(project.parentPlanetId);
-  if (planet)
-    updateOpenMap(planet.project.id, {
-      map: applyNames(planet.map, findDifferingNames(map, planet.map)),
-    });
+  publishSharedNames(project, map);
   scheduleThumbnail(project.id);
 }
 
-/** Saves `map` as an undoable change, then shows it. If the save fails, nothing changes. */
-export async function commitChange(
-  projectId: string,
-  map: WorldMap,
-  change: ChangeKind,
-): Promise<void> {
+const enqueueChange = createSerialQueue();
+
+/** The map to base a change on: the open map, once every change or undo in progress is saved. */
+export function getLatestMap(projectId: string): Promise<WorldMap> {
+  return enqueueChange(async () => {
+    const openMap = findOpenMap(projectId);
+    if (!openMap) throw createAppError('cancelled', `Map ${projectId} has been closed`);
+    return openMap.map;
+  });
+}
+
+async function saveChange(projectId: string, map: WorldMap, change: ChangeKind): Promise<void> {
   const updatedAt = new Date().toISOString();
   publishSavedMap(
     await getServices().projectStore.update(projectId, { updatedAt }, { map, change }),
@@ -100,9 +120,16 @@ export async function commitChange(
   );
 }
 
-export async function undoLastChange(projectId: string): Promise<void> {
-  const { project, map } = await getServices().projectStore.undoLastChange(projectId);
-  publishSavedMap(project, map);
+/** Saves `map` as an undoable change, then shows it. If the save fails, nothing changes. */
+export function commitChange(projectId: string, map: WorldMap, change: ChangeKind): Promise<void> {
+  return enqueueChange(() => saveChange(projectId, map, change));
+}
+
+export function undoLastChange(projectId: string): Promise<void> {
+  return enqueueChange(async () => {
+    const { project, map } = await getServices().projectStore.undoLastChange(projectId);
+    publishSavedMap(project, map);
+  });
 }
 
 /** Shows the change at once, then saves it. */

@@ -67,7 +67,7 @@ export function AddPlaceSheet({ point, onAdded, onClose }: AddPlaceSheetProps): 
       onClose={onClose}
       onSubmit={() =>
         saveChange(
-          () => addPlace(map, { kind, name, point, isSecret }),
+          (latestMap) => addPlace(latestMap, { kind, name, point, isSecret }),
           t('campaign.add.done', { name }),
           () => onAdded(place),
         )

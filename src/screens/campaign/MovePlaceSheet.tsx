@@ -31,7 +31,11 @@ export function MovePlaceSheet({ entity, point, onClose }: MovePlaceSheetProps):
       onClose={onClose}
       onSubmit={() =>
         point &&
-        saveChange(() => movePlace(map, entity, point), t('campaign.move.done', { name }), onClose)
+        saveChange(
+          (latestMap) => movePlace(latestMap, entity, point),
+          t('campaign.move.done', { name }),
+          onClose,
+        )
       }
     >
       {problem ? (

@@ -35,7 +35,7 @@ export function NoteSheet({
       onClose={onClose}
       onSubmit={() =>
         saveChange(
-          () => setNote(map, entity, note),
+          (latestMap) => setNote(latestMap, entity, note),
           t(note ? 'campaign.note.saved' : 'campaign.note.removed'),
           onClose,
         )

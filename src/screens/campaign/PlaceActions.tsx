@@ -56,7 +56,10 @@ export function PlaceActions({ entity, onOpenTool }: PlaceActionsProps): ReactEl
       isDestructive: true,
     });
     if (isConfirmed)
-      await saveChange(() => deletePlace(map, place), t('campaign.delete.done', { name }));
+      await saveChange(
+        (latestMap) => deletePlace(latestMap, place),
+        t('campaign.delete.done', { name }),
+      );
   }
 
   const actions: Action[] = [
@@ -84,7 +87,8 @@ export function PlaceActions({ entity, onOpenTool }: PlaceActionsProps): ReactEl
   ) {
     actions.push({
       name: 'capital',
-      onPress: () => saveChange(() => makeCapital(map, id), t('campaign.capitalDone', { name })),
+      onPress: () =>
+        saveChange((latestMap) => makeCapital(latestMap, id), t('campaign.capitalDone', { name })),
     });
   }
   if (kind === 'settlement' || kind === 'landmark') {

@@ -37,7 +37,7 @@ export function PlaceAnnotations({ entity }: { entity: EntityRef }): ReactElemen
           value={findEntity(map, { kind, id })?.isSecret ?? false}
           onChange={(isSecret) =>
             saveChange(
-              () => setSecret(map, { kind, id }, isSecret),
+              (latestMap) => setSecret(latestMap, { kind, id }, isSecret),
               t(isSecret ? 'campaign.secret.hidden' : 'campaign.secret.revealed'),
             )
           }

@@ -42,7 +42,7 @@ export function ResizeSheet({
       onClose={onClose}
       onSubmit={() =>
         saveChange(
-          () => resizeSettlement(map, entity.id, { kind, population }),
+          (latestMap) => resizeSettlement(latestMap, entity.id, { kind, population }),
           t('campaign.resize.done', { name: settlement.name }),
           onClose,
         )

@@ -1,14 +1,18 @@
 import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import type { WorldMap } from '@model/worldMap';
 import { showChangeToast } from '@screens/editing/changeToasts';
-import { commitChange, useOpenMap } from '@store/mapStore';
+import { commitChange, getLatestMap, useOpenMap } from '@store/mapStore';
 
 interface PlaceChange {
   /** With its secrets and notes, whichever view is shown. */
   map: WorldMap;
   isSaving: boolean;
   /** Saves what `edit` returns as an undoable change. `onSaved` runs only if that succeeds. */
-  saveChange: (edit: () => WorldMap, message: string, onSaved?: () => void) => Promise<void>;
+  saveChange: (
+    edit: (latestMap: WorldMap) => WorldMap,
+    message: string,
+    onSaved?: () => void,
+  ) => Promise<void>;
 }
 
 export function usePlaceChange(): PlaceChange {
@@ -19,7 +23,7 @@ export function usePlaceChange(): PlaceChange {
     isSaving: runningTask === 'save',
     saveChange: (edit, message, onSaved) =>
       runTask('save', async () => {
-        await commitChange(project.id, edit(), 'place');
+        await commitChange(project.id, edit(await getLatestMap(project.id)), 'place');
         showChangeToast(project.id, message);
         onSaved?.();
       }),
