@@ -1,5 +1,4 @@
-import type { Page } from '@playwright/test';
-import { intersectionBy } from 'es-toolkit';
+import { intersectionBy, meanBy } from 'es-toolkit';
 
 import {
   createPlanet,
@@ -10,16 +9,8 @@ import {
   submitFrame,
   tapPlanet,
 } from '../../dev/browser/createPlanet';
-import { closeSheet } from '../../dev/browser/viewer';
-import { downloadExport, expect, test } from './fixtures';
-
-async function exportJson(page: Page) {
-  await page.getByTestId('toolbar-export').click();
-  await page.getByTestId('export-format-json').click();
-  const { bytes } = await downloadExport(page.getByTestId('export-share'));
-  await closeSheet(page);
-  return JSON.parse(bytes.toString());
-}
+import { exportJson } from './exportJson';
+import { expect, test } from './fixtures';
 
 test('two adjacent regions of a planet share their nations', async ({ page }) => {
   test.slow();
@@ -30,22 +21,24 @@ test('two adjacent regions of a planet share their nations', async ({ page }) =>
   await submitFrame(page);
   const first = await exportJson(page);
   await returnToPlanet(page);
+  // The second region goes on the side, west or east, where the first one has most of its towns.
+  const side = Math.sign(meanBy(first.cities, ({ x }) => x) - first.map.gridWidth / 2);
 
   await test.step('a tap beside the region snaps the frame to its edge', async () => {
-    await tapPlanet(page, -0.8 * NEW_FRAME_WIDTH);
+    await tapPlanet(page, 0.8 * side * NEW_FRAME_WIDTH);
     await expect(page.getByTestId('frame-status-snapped')).toBeVisible();
   });
 
   await test.step('a corner pulled over the region makes a larger frame that overlaps', async () => {
-    const corner = { x: NEW_FRAME_WIDTH / 2, y: (3 * NEW_FRAME_WIDTH) / 8 };
-    await dragOnPlanet(page, corner, { x: corner.x + 40, y: corner.y + 30 });
+    const corner = { x: (side * NEW_FRAME_WIDTH) / 2, y: (3 * NEW_FRAME_WIDTH) / 8 };
+    await dragOnPlanet(page, corner, { x: corner.x + 40 * side, y: corner.y + 30 });
     await expect(page.getByTestId('frame-size')).toHaveText(/^(2,9|3,[01])\d\d × /);
     await expect(page.getByTestId('frame-status-overlapping')).toContainText(first.map.name);
   });
 
   await test.step("on the flat map, a dragged frame snaps back to the region's size", async () => {
     await pressCameraControl(page, 'planet-projection');
-    await dragOnPlanet(page, { x: 20, y: 15 }, { x: -20, y: 0 });
+    await dragOnPlanet(page, { x: 20 * side, y: 15 }, { x: -20 * side, y: 0 });
     await expect(page.getByTestId('frame-size')).toHaveText('2,400 × 1,800 km');
   });
 
@@ -67,7 +60,7 @@ test('two adjacent regions of a planet share their nations', async ({ page }) =>
     await returnToPlanet(page);
     await expect(page.getByText('2 regions')).toBeVisible();
 
-    await tapPlanet(page);
+    await tapPlanet(page, 0.8 * side * NEW_FRAME_WIDTH);
     const reopened = await exportJson(page);
     expect(reopened.map.name).toBe(first.map.name);
     expect(reopened.nations).toContainEqual(

@@ -62,7 +62,7 @@ float3 getGlobeColor(float3 normal) {
   float daylight = smoothstep(-0.35, 0.85, dot(normal, SUN));
   float wetness = smoothstep(0.1, 0.3, ground.b - ground.r);
   float glint = 0.13 * wetness * pow(saturate(dot(normal, SUN_HALFWAY)), 36.0);
-  float haze = pow(1.0 - normal.z, 2.6) * (0.3 + 0.55 * daylight);
+  float haze = pow(saturate(1.0 - normal.z), 2.6) * (0.3 + 0.55 * daylight);
   return mix(ground * mix(DUSK, float3(1.03, 1.02, 1.0), daylight) + glint, AIR, haze);
 }
 

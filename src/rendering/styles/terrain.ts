@@ -61,6 +61,7 @@ export const PLANET_TERRAIN_STYLE: MapStyle = {
     shader: 'seaFloor',
     depthColors: ['#86cfdc', '#54a6d0', '#3379b8', PLANET_OCEAN_COLOR, '#0c2555'],
   },
+  land: { kind: 'landCover', reliefStrength: 1.45 },
   shoreStrokes: [{ color: '#bdeef033', width: 2 }],
   coast: { color: '#2b5a75a6', width: 0.45 },
   lakeColor: '#6db7dc',
