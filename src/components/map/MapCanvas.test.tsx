@@ -1,5 +1,9 @@
+import { Canvas } from '@shopify/react-native-skia';
 import { act, render } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { AppState } from 'react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { DEFAULT_VIEW_SETTINGS } from '@model/viewSettings';
@@ -18,6 +22,13 @@ const mockRenderer = {
   renderBackdrop: jest.fn(mockRenderFrame),
 };
 jest.mock('./frameRenderer', () => ({ FRAME_MARGIN: 96, createFrameRenderer: () => mockRenderer }));
+jest.mock('@shopify/react-native-skia', () => ({
+  Canvas: jest.fn(),
+  Group: jest.fn(),
+  Image: jest.fn(),
+  FilterMode: {},
+  MipmapMode: {},
+}));
 jest.mock('@rendering/neatline', () => ({ getBackgroundColor: () => '#ffffff' }));
 jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
 
@@ -26,6 +37,7 @@ const drawing = { map: {}, viewSettings: DEFAULT_VIEW_SETTINGS };
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  AppState.currentState = 'active';
 });
 
 function waitUntilSettled() {
@@ -48,14 +60,17 @@ function TestCanvas({ onCamera, ...canvasProps }) {
 async function renderCanvas(canvasProps = {}) {
   const onRender = jest.fn();
   const onCamera = jest.fn();
+  const onError = jest.fn();
   const { unmount } = render(
     <Profiler id="map" onRender={onRender}>
-      <TestCanvas onCamera={onCamera} {...canvasProps} />
+      <ErrorBoundary fallback={null} onError={onError}>
+        <TestCanvas onCamera={onCamera} {...canvasProps} />
+      </ErrorBoundary>
     </Profiler>,
   );
   await waitUntilSettled();
   onRender.mockClear();
-  return { camera: onCamera.mock.lastCall[0], onRender, unmount };
+  return { camera: onCamera.mock.lastCall[0], onRender, onError, unmount };
 }
 
 async function performGesture(testId: string, events: object[]) {
@@ -142,4 +157,50 @@ test('every image is disposed once after the canvas unmounts', async () => {
   const frames = Object.values(mockRenderer).flatMap(({ mock }) => mock.results);
   expect(frames.length).toBeGreaterThan(2);
   frames.forEach(({ value }) => expect(value.image.dispose).toHaveBeenCalledTimes(1));
+});
+
+test('the canvas of the frames renders only once', async () => {
+  await renderCanvas();
+  expect(Canvas).toHaveBeenCalledTimes(1);
+});
+
+test('a frame that fails reaches the error boundary', async () => {
+  const error = new Error('No surface');
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  mockRenderer.renderView.mockImplementationOnce(() => {
+    throw error;
+  });
+  const { onError } = await renderCanvas();
+  expect(onError).toHaveBeenCalledWith(error, expect.anything());
+});
+
+test('nothing is drawn in the background', async () => {
+  AppState.currentState = 'background';
+  await renderCanvas();
+  expect(mockRenderer.renderView).not.toHaveBeenCalled();
+  expect(mockRenderer.renderBackdrop).not.toHaveBeenCalled();
+});
+
+test('the view and the backdrop are drawn on the return to the foreground', async () => {
+  AppState.currentState = 'background';
+  await renderCanvas();
+  AppState.currentState = 'active';
+  const [, handleStateChange] = AppState.addEventListener.mock.lastCall;
+  act(() => handleStateChange('active'));
+  expect(mockRenderer.renderView).toHaveBeenCalledTimes(1);
+  expect(mockRenderer.renderBackdrop).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['END', 'onEnd'],
+  ['CANCELLED', 'onCancel'],
+])('a stroke that finishes as %s calls %s', async (stateName, handlerName) => {
+  const stroke = { onStart: jest.fn(), onMove: jest.fn(), [handlerName]: jest.fn() };
+  await renderCanvas({ stroke });
+  const states = [State.BEGAN, State.ACTIVE, State[stateName]];
+  await performGesture(
+    'map-stroke',
+    states.map((state) => ({ state })),
+  );
+  expect(stroke[handlerName]).toHaveBeenCalledTimes(1);
 });

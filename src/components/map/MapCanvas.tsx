@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Canvas, Fill, FilterMode, Group, Image, MipmapMode } from '@shopify/react-native-skia';
+import { Canvas, Group } from '@shopify/react-native-skia';
 import { wcagLuminance } from 'culori';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
@@ -13,6 +13,7 @@ import { getBackgroundColor } from '@rendering/neatline';
 import type { Scene } from '@rendering/scene';
 
 import { LoadingState } from '../LoadingState';
+import { FrameCanvas } from './FrameCanvas';
 import type { MapDrawing } from './frameRenderer';
 import type { Camera } from './useCamera';
 import { useMapFrames } from './useMapFrames';
@@ -43,7 +44,6 @@ interface MapCanvasProps {
   children?: ReactNode;
 }
 
-const FRAME_SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.None };
 /** Above this luminance, black has more contrast than white. */
 const MIN_LIGHT_LUMINANCE = 0.18;
 
@@ -82,19 +82,12 @@ export function MapCanvas({
           testID={hasDrawn ? testID : undefined}
           style={[StyleSheet.absoluteFill, { backgroundColor }]}
         >
-          <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
-            <Fill color={backgroundColor} />
-            <Group transform={camera.transform}>
-              <Image
-                image={backdrop.image}
-                rect={backdrop.rect}
-                fit="fill"
-                sampling={FRAME_SAMPLING}
-              />
-              <Image image={view.image} rect={view.rect} fit="fill" sampling={FRAME_SAMPLING} />
-              {children}
-            </Group>
-          </Canvas>
+          <FrameCanvas view={view} backdrop={backdrop} transform={camera.transform} />
+          {children && (
+            <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
+              <Group transform={camera.transform}>{children}</Group>
+            </Canvas>
+          )}
         </View>
       </GestureDetector>
       {hasDrawn && isFocused && <StatusBar style={isLight ? 'dark' : 'light'} />}

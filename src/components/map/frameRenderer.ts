@@ -29,8 +29,13 @@ export interface FrameRenderer {
 export const FRAME_MARGIN = 96;
 /** The texture size that every supported GPU offers, in pixels. */
 const MAX_SURFACE_SIZE = 4096;
+/** Bounds a frame to 32 MB. The GPU surface, its readback and the uploaded texture each hold one. */
+const MAX_FRAME_PIXELS = 8_000_000;
+/** In pixels. */
+const MAX_BACKDROP_WIDTH = 1536;
 /** The backdrop's margin, which holds a style's frame, as a share of the grid's width. */
 const BACKDROP_MARGIN_SHARE = 0.05;
+const INITIAL_SAVE_COUNT = 1;
 
 let sharedSurface: SkSurface | null = null;
 
@@ -45,6 +50,17 @@ function getSurface(width: number, height: number): SkSurface {
   return sharedSurface;
 }
 
+/** The screen's pixel ratio, reduced where a frame would exceed the texture or memory limit. */
+export function getFramePixelRatio(viewSize: GridSize, screenPixelRatio: number): number {
+  const width = viewSize.width + 2 * FRAME_MARGIN;
+  const height = viewSize.height + 2 * FRAME_MARGIN;
+  return Math.min(
+    screenPixelRatio,
+    MAX_SURFACE_SIZE / Math.max(width, height),
+    Math.sqrt(MAX_FRAME_PIXELS / (width * height)),
+  );
+}
+
 /**
  * Draws frames on a GPU surface of the JavaScript thread and reads them back. The UI thread then
  * only moves an image: it runs no shader, and never touches an object of the scene.
@@ -54,8 +70,7 @@ export function createFrameRenderer(
   viewSize: GridSize,
   screenPixelRatio: number,
 ): FrameRenderer {
-  const longSide = Math.max(viewSize.width, viewSize.height) + 2 * FRAME_MARGIN;
-  const pixelRatio = Math.min(screenPixelRatio, MAX_SURFACE_SIZE / longSide);
+  const pixelRatio = getFramePixelRatio(viewSize, screenPixelRatio);
   // Whole pixels, so that a frame at rest is not resampled.
   const margin = Math.floor(FRAME_MARGIN * pixelRatio) / pixelRatio;
   const surfaceWidth = Math.floor((viewSize.width + 2 * margin) * pixelRatio);
@@ -68,6 +83,8 @@ export function createFrameRenderer(
     const viewport = { ...area, scale, width: width / pixelRatio, height: height / pixelRatio };
     const surface = getSurface(surfaceWidth, surfaceHeight);
     const canvas = surface.getCanvas();
+    // The canvas is shared, so a frame that threw has left its clip and transform on it.
+    canvas.restoreToCount(INITIAL_SAVE_COUNT);
     canvas.save();
     canvas.clipRect(pixelRect, ClipOp.Intersect, false);
     canvas.scale(pixelRatio, pixelRatio);
@@ -87,7 +104,8 @@ export function createFrameRenderer(
     renderBackdrop: ({ map, viewSettings }) => {
       const wholeGrid = { x: 0, y: 0, scale: 1, width: map.grid.width, height: map.grid.height };
       const area = getVisibleRect(wholeGrid, map.grid.width * BACKDROP_MARGIN_SHARE);
-      const scale = Math.min(surfaceWidth / area.width, surfaceHeight / area.height) / pixelRatio;
+      const maxWidth = Math.min(surfaceWidth, MAX_BACKDROP_WIDTH);
+      const scale = Math.min(maxWidth / area.width, surfaceHeight / area.height) / pixelRatio;
       const hexGrid = { ...viewSettings.hexGrid, isVisible: false };
       return renderFrame(
         { map, viewSettings: { ...viewSettings, hexGrid }, isUnannotated: true },

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { AppState, PixelRatio } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -6,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { LabelLayout } from '@cartography/labels/types';
 import type { Viewport } from '@cartography/viewport';
 import type { Scene } from '@rendering/scene';
+import { isInBackground } from '@utils/foreground';
 
 import { createFrameRenderer, FRAME_MARGIN, type MapDrawing } from './frameRenderer';
 import { createRedrawScheduler, type RedrawScheduler } from './redrawScheduler';
@@ -28,6 +30,7 @@ export function useMapFrames(scene: Scene, drawing: MapDrawing, camera: Camera):
   const { viewport } = camera;
   const { width, height } = camera.viewSize;
   const { map, viewSettings } = drawing;
+  const { showBoundary } = useErrorBoundary();
   const view = useFrameSlot();
   const backdrop = useFrameSlot();
   const [hasDrawn, setHasDrawn] = useState(false);
@@ -38,12 +41,29 @@ export function useMapFrames(scene: Scene, drawing: MapDrawing, camera: Camera):
     [scene, width, height],
   );
 
-  const drawView = useEffectEvent((currentViewport: Viewport) => {
-    const { image, rect, layout } = renderer.renderView(drawing, currentViewport);
-    layoutRef.current = layout;
-    view.showImage(image, rect);
-    if (!hasDrawn) setHasDrawn(true);
-  });
+  // Frames are drawn from timers, where an uncaught error would terminate the app.
+  const runDraw = (draw: () => void): void => {
+    if (isInBackground()) return;
+    try {
+      draw();
+    } catch (error) {
+      showBoundary(error);
+    }
+  };
+  const drawView = useEffectEvent((currentViewport: Viewport) =>
+    runDraw(() => {
+      const { image, rect, layout } = renderer.renderView(drawing, currentViewport);
+      layoutRef.current = layout;
+      view.showImage(image, rect);
+      if (!hasDrawn) setHasDrawn(true);
+    }),
+  );
+  const drawBackdrop = useEffectEvent(() =>
+    runDraw(() => {
+      const { image, rect } = renderer.renderBackdrop({ map, viewSettings });
+      backdrop.showImage(image, rect);
+    }),
+  );
 
   useEffect(() => {
     const scheduler = createRedrawScheduler((next) => drawView(next), FRAME_MARGIN);
@@ -55,26 +75,24 @@ export function useMapFrames(scene: Scene, drawing: MapDrawing, camera: Camera):
   }, []);
 
   useEffect(() => {
-    const redraw = (): void => schedulerRef.current?.redrawNow(viewport.get());
     // Deferred, so that the control which caused the change responds first.
-    const timer = setTimeout(redraw);
-    // iOS drops GPU work in the background, so a frame that was drawn there is blank.
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') redraw();
-    });
-    return () => {
-      clearTimeout(timer);
-      subscription.remove();
-    };
+    const timer = setTimeout(() => schedulerRef.current?.redrawNow(viewport.get()));
+    return () => clearTimeout(timer);
   }, [renderer, drawing, viewport]);
 
   useEffect(() => {
-    const timer = setTimeout(() => {
-      const { image, rect } = renderer.renderBackdrop({ map, viewSettings });
-      backdrop.showImage(image, rect);
-    }, BACKDROP_DELAY_MS);
+    const timer = setTimeout(() => drawBackdrop(), BACKDROP_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [renderer, map, viewSettings, backdrop]);
+  }, [renderer, map, viewSettings]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      schedulerRef.current?.redrawNow(viewport.get());
+      drawBackdrop();
+    });
+    return () => subscription.remove();
+  }, [viewport]);
 
   const handleCameraMove = useCallback((next: Viewport) => {
     schedulerRef.current?.handleCameraMove(next);

@@ -1,5 +1,10 @@
 import { clamp } from 'es-toolkit';
-import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  Gesture,
+  State,
+  type ComposedGesture,
+  type PanGesture,
+} from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -9,7 +14,7 @@ import { toContentPoint } from './cameraMath';
 import type { Camera } from './useCamera';
 import { useCameraGestures } from './useCameraGestures';
 
-/** A one-finger drag or tap, in content units. A second finger cancels it. */
+/** A one-finger drag or tap, in content units. A second finger or the system cancels it. */
 export interface StrokeHandlers {
   onStart: (point: Point) => void;
   onMove: (point: Point) => void;
@@ -51,6 +56,7 @@ function useStrokeGesture({ viewport }: Camera, stroke: StrokeHandlers | undefin
     scheduleOnRN(notifyStroke, name, toContentPoint(viewport.get(), touch.x, touch.y));
   };
   return Gesture.Pan()
+    .withTestId('map-stroke')
     .minDistance(1)
     .onBegin((event) => {
       isStroking.set(event.numberOfPointers <= 1);
@@ -63,7 +69,8 @@ function useStrokeGesture({ viewport }: Camera, stroke: StrokeHandlers | undefin
       isStroking.set(false);
     })
     .onFinalize((event) => {
-      reportTouch('onEnd', event);
+      // A tap ends as FAILED, so only CANCELLED means that the system took the touch.
+      reportTouch(event.state === State.CANCELLED ? 'onCancel' : 'onEnd', event);
       isStroking.set(false);
     });
 }

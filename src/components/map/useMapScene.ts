@@ -1,11 +1,10 @@
-import { Skia } from '@shopify/react-native-skia';
 import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import type { RenderData } from '@cartography/renderData';
-import { loadMapFonts } from '@rendering/labels/loadMapFonts';
-import { createScene, type Scene } from '@rendering/scene';
+import type { Scene } from '@rendering/scene';
+import { loadScene } from '@store/loadScene';
 
 interface SharedScene {
   scenePromise: Promise<Scene>;
@@ -19,7 +18,7 @@ const sharedScenes = new Map<RenderData, SharedScene>();
 
 function acquireScene(renderData: RenderData): SharedScene {
   const shared = sharedScenes.get(renderData) ?? {
-    scenePromise: loadMapFonts().then((fonts) => createScene(Skia, fonts, renderData)),
+    scenePromise: loadScene(renderData),
     userCount: 0,
   };
   sharedScenes.set(renderData, shared);
