@@ -3,6 +3,7 @@ import { createImageSource } from '@services/device/imageSource';
 import type { Services } from '@services/types';
 
 import { createFixedPermissions } from '../fixedPermissions';
+import { inlinePngEncoder } from '../inlinePngEncoder';
 import { createRecordingMail } from '../recordingMail';
 import { browserFilePicker, createBrowserExporter, createBrowserFileSystem } from './browserFiles';
 import { previewErrorMonitor } from './previewErrorMonitor';
@@ -17,7 +18,7 @@ export function createPreviewServices(query: URLSearchParams): Services {
   return {
     ...core,
     generator: createPreviewGenerator(core.generator, query),
-    pngEncoder: { encode: async (image) => image.encodeToBytes() },
+    pngEncoder: inlinePngEncoder,
     exporter: createBrowserExporter(query),
     filePicker: browserFilePicker,
     mail: createRecordingMail({ hasAccount: query.get('mail') !== 'noAccount' }),

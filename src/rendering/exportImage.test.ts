@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { decode } from 'fast-png';
 
 import { DEFAULT_VIEW_SETTINGS, MAP_STYLE_NAMES } from '@model/viewSettings';
@@ -63,6 +64,17 @@ test('cancelling stops an export before its next tile', async () => {
     code: 'cancelled',
   });
   expect(onProgress).toHaveBeenCalledTimes(1);
+});
+
+test('an export waits for the GPU before it draws', async () => {
+  const events = [];
+  await renderExportImage(await loadTestScene(), {
+    ...exportOptions,
+    scale: 1,
+    waitForGpu: () => delay(0).then(() => events.push('ready')),
+    onProgress: () => events.push('drawn'),
+  });
+  expect(events).toEqual(['ready', 'drawn']);
 });
 
 test('an image that does not fit in memory rejects with outOfMemory', async () => {

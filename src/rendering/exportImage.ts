@@ -28,6 +28,8 @@ export interface ExportOptions {
 interface ExportControls {
   onProgress?: (fraction: number) => void;
   signal?: AbortSignal;
+  /** Awaited before each tile. */
+  waitForGpu?: () => Promise<void>;
 }
 
 export function getExportSize(grid: GridSize, scale: number): GridSize {
@@ -53,7 +55,7 @@ function getDrawOptions(options: ExportOptions): DrawOptions {
 /** The whole map as a raster image, which the caller disposes. Other work runs between tiles. */
 export async function renderExportImage(
   scene: Scene,
-  { onProgress, signal, ...options }: ExportOptions & ExportControls,
+  { onProgress, signal, waitForGpu, ...options }: ExportOptions & ExportControls,
 ): Promise<SkImage> {
   const drawOptions = getDrawOptions(options);
   const size = getExportSize(options.map.grid, options.scale);
@@ -62,6 +64,7 @@ export async function renderExportImage(
   try {
     for (const [index, tile] of tiles.entries()) {
       await delay(0);
+      await waitForGpu?.();
       throwIfAborted(signal);
       drawTile(target, scene, drawOptions, tile);
       onProgress?.((index + 1) / tiles.length);

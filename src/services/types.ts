@@ -63,7 +63,7 @@ export interface FilePicker {
 }
 
 export interface PngEncoder {
-  /** Encodes a raster (non-texture) image off the JavaScript thread. */
+  /** Encodes a raster (non-texture) image off the JavaScript thread, and disposes it. */
   encode(image: SkImage): Promise<Uint8Array>;
 }
 

@@ -8,6 +8,7 @@ import type { Services } from '@services/types';
 
 import { createFixedPermissions } from '../../dev/fixedPermissions';
 import { createInlineJobChannel } from '../../dev/inlineJobChannel';
+import { inlinePngEncoder } from '../../dev/inlinePngEncoder';
 import { createKeyValueFileSystem } from '../../dev/keyValueFileSystem';
 import { createRecordingMail } from '../../dev/recordingMail';
 import { createFakeExporter } from './fakeExporter';
@@ -23,7 +24,7 @@ export function createFakeServices() {
       randomUUID,
     ),
     generator: createFakeGenerator(),
-    pngEncoder: { encode: async (image) => image.encodeToBytes() },
+    pngEncoder: inlinePngEncoder,
     exporter: createFakeExporter(),
     mail: createRecordingMail(),
     permissions: createFixedPermissions(),

@@ -53,8 +53,18 @@ test('aborting sets the flag that the job polls', async () => {
   );
 });
 
+function createImage(bytes) {
+  return { encodeToBytes: () => bytes, width: () => 8192, height: () => 6144, dispose: jest.fn() };
+}
+
+test('the image is disposed before its PNG bytes leave the runtime', () => {
+  const image = createImage(Uint8Array.of(1));
+  createWorkletPngEncoder({}).encode(image);
+  expect(image.dispose).toHaveBeenCalledTimes(1);
+});
+
 test('a failed PNG encoding is reported as exportFailed', async () => {
-  const image = { encodeToBytes: () => null, width: () => 8192, height: () => 6144 };
+  const image = createImage(null);
   await expect(createWorkletPngEncoder({}).encode(image)).rejects.toMatchObject({
     code: 'exportFailed',
   });

@@ -40,7 +40,12 @@ function runJob(
 
 function encodePng(image: SkImage): Uint8Array | null {
   'worklet';
-  return image.encodeToBytes();
+  try {
+    return image.encodeToBytes();
+  } finally {
+    // The bytes are copied twice on their way back, so the pixels are freed first.
+    image.dispose();
+  }
 }
 
 export function createWorkletJobChannel(runtime: WorkletRuntime): JobChannel {
@@ -64,9 +69,9 @@ export function createWorkletJobChannel(runtime: WorkletRuntime): JobChannel {
 export function createWorkletPngEncoder(runtime: WorkletRuntime): PngEncoder {
   return {
     async encode(image) {
+      const size = `${image.width()}x${image.height()}`;
       const bytes = await runOnRuntimeAsync(runtime, encodePng, image);
       if (bytes) return bytes;
-      const size = `${image.width()}x${image.height()}`;
       throw createAppError('exportFailed', `encodeToBytes returned null for a ${size} image`);
     },
   };

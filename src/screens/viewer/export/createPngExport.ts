@@ -11,6 +11,7 @@ import { getServices } from '@services/registry';
 import type { ExportFile } from '@services/types';
 import type { TransferOptions } from '@storage/types';
 import type { OpenMap } from '@store/mapStore';
+import { waitForForeground } from '@utils/foreground';
 
 /** The picture that the screen shows, for the whole map. */
 export function getPngOptions(
@@ -34,10 +35,13 @@ export async function createPngExport(
   options: ExportOptions,
   { onProgress, signal }: TransferOptions,
 ): Promise<ExportFile> {
-  const image = await renderExportImage(scene, { ...options, onProgress, signal });
-  const bytes = await getServices()
-    .pngEncoder.encode(image)
-    .finally(() => image.dispose());
+  const image = await renderExportImage(scene, {
+    ...options,
+    onProgress,
+    signal,
+    waitForGpu: waitForForeground,
+  });
+  const bytes = await getServices().pngEncoder.encode(image);
   throwIfAborted(signal);
   const suffix = `-${options.viewSettings.style}-${options.scale}x.png`;
   return createExportFile(getSafeFileName(options.title, suffix), 'image/png', bytes);
