@@ -5,31 +5,9 @@ import { DEFAULT_VIEW_SETTINGS, MAP_STYLE_NAMES } from '@model/viewSettings';
 import { loadNodeFonts, loadNodeSkia } from '../../dev/nodeSkia';
 import { generateTestMap } from '../../test/fixtures/generateTestMap';
 import { createViewportAt, getTestRenderData } from '../../test/fixtures/renderTestMap';
+import { trackAllocations } from '../../test/fixtures/trackAllocations';
 import { renderImage } from './renderImage';
 import { createScene } from './scene';
-
-/** A surface owns its canvas, and the others are plain numbers. */
-const UNOWNED_TYPES = ['Canvas', 'RSXform', 'Rect'];
-
-/** Wraps a Skia API so that `liveObjects` holds what it has made and nobody has disposed. */
-function trackAllocations(target, liveObjects) {
-  return new Proxy(target, {
-    get(_target, name) {
-      const member = target[name];
-      if (typeof member !== 'function') {
-        const isFactory = !target.__typename__ && typeof member === 'object';
-        return isFactory ? trackAllocations(member, liveObjects) : member;
-      }
-      return (...parameters) => {
-        if (name === 'dispose') liveObjects.delete(target);
-        const result = member.apply(target, parameters);
-        if (!result?.__typename__ || UNOWNED_TYPES.includes(result.__typename__)) return result;
-        liveObjects.add(result);
-        return trackAllocations(result, liveObjects);
-      };
-    },
-  });
-}
 
 function drawScene(scene, style, scale) {
   const map = generateTestMap();

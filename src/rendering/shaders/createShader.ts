@@ -2,9 +2,9 @@ import type { SkShader } from '@shopify/react-native-skia';
 import { range } from 'es-toolkit';
 
 import type { DrawContext } from '../drawContext';
-import { FilterMode, MipmapMode, TileMode } from '../skiaApi';
+import { FilterMode } from '../skiaApi';
 import { type ShaderName, SHADERS, type TextureName } from './shaderList';
-import { createImage, createPaletteTexture } from './textures';
+import { createImage, createPaletteTexture, createSampler } from './textures';
 
 type UniformValues = Record<string, number | number[]>;
 type ChildName = TextureName | 'palette';
@@ -30,7 +30,7 @@ export function createShader(
   name: ShaderName,
   { uniforms, palette = [] }: { uniforms?: UniformValues; palette?: readonly string[] } = {},
 ): SkShader {
-  const { skia, images, getEffect } = context.scene;
+  const { skia, samplers, getEffect } = context.scene;
   const { track } = context.painter;
   const effect = getEffect(name);
   const valuesByName = { ...getViewUniforms(context), ...uniforms };
@@ -38,12 +38,9 @@ export function createShader(
     (index) => valuesByName[effect.getUniformName(index)],
   );
   const children = getChildNames(SHADERS[name].source).map((childName) => {
-    const image =
-      childName === 'palette'
-        ? track(createImage(skia, createPaletteTexture(skia, palette)))
-        : images[childName];
-    const filter = childName === 'terrain' ? FilterMode.Nearest : FilterMode.Linear;
-    return track(image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filter, MipmapMode.None));
+    if (childName !== 'palette') return samplers[childName];
+    const image = track(createImage(skia, createPaletteTexture(skia, palette)));
+    return track(createSampler(image, FilterMode.Linear));
   });
   return track(effect.makeShaderWithChildren(values, children));
 }

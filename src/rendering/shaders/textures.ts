@@ -1,12 +1,12 @@
-import type { SkImage } from '@shopify/react-native-skia';
+import type { FilterMode, SkImage, SkShader } from '@shopify/react-native-skia';
 import { once } from 'es-toolkit';
 
 import { createFractalNoise } from '@generation/noise';
 import { createRandom } from '@generation/random';
 import type { RgbaImage } from '@model/generationRequest';
 
-import { withDisposables } from '../disposables';
-import { AlphaType, ColorType, type SkiaApi } from '../skiaApi';
+import { createRasterImage } from '../rasterImage';
+import { AlphaType, ColorType, MipmapMode, type SkiaApi, TileMode } from '../skiaApi';
 import { NOISE_TEXTURE_SIDE } from './common';
 
 const CHANNEL_MAX = 255;
@@ -37,9 +37,9 @@ export function createPaletteTexture(skia: SkiaApi, colors: readonly string[]): 
 
 export function createImage(skia: SkiaApi, { width, height, pixels }: RgbaImage): SkImage | null {
   const info = { width, height, alphaType: AlphaType.Opaque, colorType: ColorType.RGBA_8888 };
-  // The native `fromBytes` reads the whole buffer of a view.
-  const bytes = pixels.byteLength === pixels.buffer.byteLength ? pixels : pixels.slice();
-  return withDisposables((track) =>
-    skia.Image.MakeImage(info, track(skia.Data.fromBytes(bytes)), width * 4),
-  );
+  return createRasterImage(skia, info, pixels);
+}
+
+export function createSampler(image: SkImage, filter: FilterMode): SkShader {
+  return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filter, MipmapMode.None);
 }

@@ -37,6 +37,8 @@ export const PlanetCanvas = memo(function PlanetCanvas(props: PlanetCanvasProps)
     [scene, shownMap, look],
   );
   const { picture, hasDrawn } = usePlanetPicture({ source, regions, view: camera.view, frame });
+  // On a phone, new children make a new recorder, and the old one retains the picture's textures.
+  const pictureElement = useMemo(() => <Picture picture={picture} />, [picture]);
   const gesture = usePlanetGestures(props);
   return (
     <>
@@ -49,7 +51,7 @@ export const PlanetCanvas = memo(function PlanetCanvas(props: PlanetCanvasProps)
           style={StyleSheet.absoluteFill}
         >
           <Canvas colorSpace="srgb" style={StyleSheet.absoluteFill}>
-            <Picture picture={picture} />
+            {pictureElement}
           </Canvas>
         </View>
       </GestureDetector>

@@ -2,12 +2,7 @@ import { Skia, type SkPicture } from '@shopify/react-native-skia';
 import { debounce } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import {
-  useAnimatedReaction,
-  useDerivedValue,
-  type DerivedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useAnimatedReaction, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SETTLE_DELAY_MS } from '@components/map/redrawScheduler';
@@ -24,9 +19,9 @@ import {
   type TextureSource,
 } from '@rendering/planet/planetTextures';
 import type { PlanetView } from '@rendering/planet/projection';
-import { disposeAfterDrawing } from '@utils/disposeAfterDrawing';
 
 import { useOwnedValue } from './useOwnedValue';
+import { recordPicture, replacePicture, usePictureSlot } from './usePictureSlot';
 
 interface PictureOptions {
   /** Each new value redraws the textures, so memoize it. */
@@ -68,7 +63,7 @@ function useDetailTexture({
 
 /** Records the planet on the UI thread whenever the view, the frame or a texture changes. */
 export function usePlanetPicture(options: PictureOptions): {
-  picture: DerivedValue<SkPicture>;
+  picture: SharedValue<SkPicture>;
   hasDrawn: boolean;
 } {
   const { source, regions, view, frame } = options;
@@ -91,34 +86,20 @@ export function usePlanetPicture(options: PictureOptions): {
     }),
     [isDark, regions],
   );
-  const picture = useDerivedValue(() => {
-    const currentView = view.get();
-    const currentOverview = overview.get();
-    const recorder = Skia.PictureRecorder();
-    const canvas = recorder.beginRecording({
-      x: 0,
-      y: 0,
-      width: currentView.width,
-      height: currentView.height,
-    });
-    if (currentOverview) {
-      drawPlanet(canvas, Skia, currentView, {
-        ...constants,
-        overview: currentOverview,
-        detail: detail.get(),
-        labelSheet: labelSheet.get(),
-        frame: frame.get(),
-      });
-    }
-    const recorded = recorder.finishRecordingAsPicture();
-    recorder.dispose();
-    return recorded;
-  });
-  // A picture holds its textures, which the garbage collector would free much too late.
+  const picture = usePictureSlot();
   useAnimatedReaction(
-    () => picture.get(),
-    (current, previous) => {
-      if (previous && previous !== current) disposeAfterDrawing(previous);
+    () => ({
+      view: view.get(),
+      overview: overview.get(),
+      overlays: { detail: detail.get(), labelSheet: labelSheet.get(), frame: frame.get() },
+    }),
+    (current) => {
+      if (!current.overview) return;
+      const drawing = { ...constants, ...current.overlays, overview: current.overview };
+      replacePicture(
+        picture,
+        recordPicture(Skia, (canvas) => drawPlanet(canvas, Skia, current.view, drawing)),
+      );
     },
   );
   useAnimatedReaction(
