@@ -19,13 +19,18 @@ const SEARCHED_KINDS: NamedEntityKind[] = [
   'commandery',
 ];
 
+/** Letters such as ø and æ, which have no decomposition. */
+const UNDECOMPOSED_LETTERS = /[\u00df-\u017f]/g;
 const IGNORED_CHARACTERS = /[\u0300-\u036f '’.\-\u30fb]/g;
 const HIRAGANA = /[\u3041-\u3096]/g;
 const HIRAGANA_TO_KATAKANA = 0x60;
 
 /** Removes what a search ignores: case, accents, width, kana script, spaces and apostrophes. */
 function foldText(text: string): string {
-  return deburr(text.normalize('NFKD').toLowerCase())
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(UNDECOMPOSED_LETTERS, deburr)
     .replace(IGNORED_CHARACTERS, '')
     .replace(HIRAGANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA));
 }

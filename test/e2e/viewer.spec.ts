@@ -10,20 +10,13 @@ import {
   goToSettlement,
   waitForCamera,
 } from '../../dev/browser/viewer';
-import { downloadExport, expect, test } from './fixtures';
+import { exportJson } from './exportJson';
+import { expect, test } from './fixtures';
 
 /** Lands on a settlement's name, beyond the reach of its symbol. In points. */
 const LABEL_OFFSET = 26;
 /** Less than the span of any zoom level, so that none is skipped. */
 const ZOOM_OUT_FACTOR = 0.4;
-
-async function exportJson(page: Page) {
-  await page.getByTestId('toolbar-export').click();
-  await page.getByTestId('export-format-json').click();
-  const { bytes } = await downloadExport(page.getByTestId('export-share'));
-  await closeSheet(page);
-  return JSON.parse(bytes.toString());
-}
 
 async function tapMap(page: Page, { x, y }: ScreenPoint) {
   await page.touchscreen.tap(x, y);

@@ -82,7 +82,7 @@ export const VIEWER_SCENARIOS: Scenario[] = [
   {
     name: 'viewer-export',
     run: async (page, capture) => {
-      await createRandomMap(page);
+      await createRandomMap(page, { size: 'medium' });
       await page.getByTestId('toolbar-export').click();
       await page.getByTestId('export-preview').waitFor();
       await capture('png');
