@@ -19,9 +19,10 @@ const LATITUDE_EXAGGERATION = 1.7;
 
 /** Random mode: a continent with open sea on every side. */
 export function createRandomMode(params: GenParams): ModeSetup {
+  const setup = createContinentSetup(getGridSize('random', params.size), params);
   return {
-    ...createContinentSetup(getGridSize('random', params.size), params),
-    constrainCrust: (coarseGrid, crust) => sinkOceanMargin(coarseGrid, crust, params.seed),
+    ...setup,
+    constrainCrust: (coarseGrid, crust) => sinkOceanMargin(setup, coarseGrid, crust, params.seed),
   };
 }
 

@@ -1,4 +1,5 @@
 import { blurField } from '@grid/blur';
+import { doubleField, halveField, scaleGrid } from '@grid/resample';
 import { DEFAULT_PARAMS } from '@model/project';
 
 import { scalePoint } from '../curves';
@@ -15,7 +16,6 @@ import { composeSurface } from './surface';
 
 /** Uplift of a massif for one overlapping footprint at the default massif strength. */
 const BASE_MASSIF_UPLIFT_M = 1100;
-const MASSIF_BLUR_RADIUS_CELLS = 2;
 
 /** The Collision stage: turns overlaps and plate boundaries into the surface before erosion. */
 export function collidePlates(
@@ -27,11 +27,12 @@ export function collidePlates(
   const { seed, massifStrength, inlandRanges } = context.request.params;
   const massifFactor = massifStrength / DEFAULT_PARAMS.massifStrength;
   const landforms = createLandforms(context, createRandom(seed, 'collision'));
-  landforms.fields.massif = blurField(
-    coarseGrid,
-    plateState.overlapCount,
-    MASSIF_BLUR_RADIUS_CELLS,
-  ).map((overlapCount) => BASE_MASSIF_UPLIFT_M * massifFactor * overlapCount);
+  const halfGrid = scaleGrid(coarseGrid, 1 / 2);
+  const overlapCounts = blurField(halfGrid, halveField(coarseGrid, plateState.overlapCount), 1);
+  landforms.fields.massif = doubleField(
+    halfGrid,
+    overlapCounts.map((overlapCount) => BASE_MASSIF_UPLIFT_M * massifFactor * overlapCount),
+  );
   const segments = findBoundarySegments(context, plateState);
   for (const segment of segments) {
     addBoundaryLandforms(landforms, segment, massifFactor);

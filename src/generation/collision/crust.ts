@@ -5,6 +5,8 @@ import { smoothStep } from '../interpolation';
 
 /** Buoyancy just behind the coast, where landforms reach their full height. */
 export const INLAND_CRUST = 0.08;
+/** Buoyancy at the foot of the continental slope. */
+export const ABYSS_CRUST = -0.45;
 /** The root of a range of this height lifts even the deep sea floor above the surface. */
 const EMERGENT_RANGE_HEIGHT_M = 1300;
 /** Added noise makes bays in gentle coasts, and displacement makes them in steep ones. */
@@ -27,6 +29,7 @@ export function shapeCrust(
       : buoyancy,
   );
   return noise.map((deviation, index) => {
+    if (thickened[index] < ABYSS_CRUST) return thickened[index] + CRUST_DEVIATION * deviation;
     const column = index % width;
     // The same noise, read backward, is independent enough for the second axis.
     const x = column + 0.5 + DISPLACEMENT_CELLS * deviation;

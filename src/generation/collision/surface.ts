@@ -2,7 +2,7 @@ import { evaluateCurve, limitSoftly, smoothStep, type Curve } from '../interpola
 import { createFractalNoise } from '../noise';
 import { createRandom } from '../random';
 import { TECTONIC_SETTING, type StageContext, type Tectonics } from '../types';
-import { INLAND_CRUST, shapeCrust } from './crust';
+import { ABYSS_CRUST, INLAND_CRUST, shapeCrust } from './crust';
 import type { Landforms } from './landforms';
 import { classifySetting } from './setting';
 
@@ -17,8 +17,7 @@ const ELEVATION_BY_CRUST: Curve = [
   [0.3, 260],
   [1, 380],
 ];
-/** Buoyancy at the foot of the continental slope, and at the edge of the shelf. */
-const ABYSS_CRUST = -0.45;
+
 const SHELF_EDGE_CRUST = -0.19;
 
 /** Local noise shapes bays and single summits; regional noise shapes uplands and cratons. */

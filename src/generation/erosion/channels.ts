@@ -9,6 +9,8 @@ import { MIN_LAND_ELEVATION_M, type Flow, type Level, type LevelFields } from '.
 
 /** A valley keeps its course through a doubling when it drains this many cells. */
 export const MIN_CHANNEL_BASIN_CELL_COUNT = 8;
+/** The last doubling keeps only the valleys that the one before it kept. */
+const MIN_LAST_BASIN_CELL_COUNT = 24;
 /** The least size of a drowned valley, on the doubled grid. */
 const INLET_RADIUS_CELLS = 1.2;
 export const INLET_DEPTH_M = 60;
@@ -17,10 +19,13 @@ const MEANDER_DEPTH_M = 5;
 
 /** The cells of land and of narrow inlets that carry a stream, each after its receiver. */
 export function findChannelIndices(
-  { grid, elevation }: Level,
+  { grid, elevation, cellSize }: Level,
   { receivers, order, discharge }: Flow,
 ): number[] {
-  const minDischarge = getTypicalDischarge(grid, MIN_CHANNEL_BASIN_CELL_COUNT);
+  const minDischarge = getTypicalDischarge(
+    grid,
+    cellSize > 2 ? MIN_CHANNEL_BASIN_CELL_COUNT : MIN_LAST_BASIN_CELL_COUNT,
+  );
   const channelIndices: number[] = [];
   const { width } = grid;
   const isConfined = (index: number): boolean =>

@@ -7,7 +7,7 @@ import { runIteration } from './iteration';
 import { createLevel, type Level } from './level';
 import { applyRebound } from './rebound';
 
-const ITERATION_COUNT = 4;
+const ITERATION_COUNT = 3;
 /** Long enough for the whole river network to approach its steady state. */
 const LONG_TIME_STEP = 5;
 /** The share of the stage's time that these iterations take. */
@@ -47,8 +47,8 @@ export function cutMainValleys(
   );
   for (let iteration = 1; iteration <= ITERATION_COUNT; iteration++) {
     runIteration(context, level, LONG_TIME_STEP);
-    const frame = iteration === 1 ? drawReliefFrame(grid, elevation) : undefined;
-    context.reportProgress((MAIN_VALLEY_PROGRESS * iteration) / ITERATION_COUNT, frame);
+
+    context.reportProgress((MAIN_VALLEY_PROGRESS * iteration) / ITERATION_COUNT);
   }
   // Height that the uplift does not explain is that of plateaus and high plains, which rise whole.
   tectonics.elevation.forEach((height, index) => {

@@ -36,8 +36,8 @@ const BASIN_TURN_RAD = 0.35;
 const QUANTILE_STRIDE = 11;
 
 /** The continents of Random mode before the plates carry them into each other. */
-export function createRandomCrust({ coarseGrid }: ModeSetup, random: Random): Float32Array {
-  const grid = scaleGrid(coarseGrid, 1 / 2);
+export function createRandomCrust(setup: ModeSetup, random: Random): Float32Array {
+  const grid = scaleGrid(setup.coarseGrid, 1 / 2);
   const { width, height } = grid;
   const wavelengthCells = width / LATTICE_COLUMN_COUNT;
   const warpCells = WARP_PER_WAVELENGTH * wavelengthCells;
@@ -64,7 +64,7 @@ export function createRandomCrust({ coarseGrid }: ModeSetup, random: Random): Fl
   });
   const landShare = random.nextInRange(MIN_LAND_SHARE, MAX_LAND_SHARE);
   const levelledCrust = setLandShare(crust, landShare);
-  sinkOceanMargin(grid, levelledCrust, random.nextSeed());
+  sinkOceanMargin(setup, grid, levelledCrust, random.nextSeed());
   return doubleField(grid, setLandShare(levelledCrust, landShare));
 }
 
