@@ -16,7 +16,7 @@ import {
 } from './inputDraftStore';
 import { editMask, undoEdit } from './inputEditing';
 
-const IMAGE_SIZE = { width: 320, height: 240 };
+const IMAGE_SIZE = { width: 160, height: 120 };
 
 const createDot = (x) => ({
   type: 'stroke',

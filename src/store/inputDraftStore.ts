@@ -52,7 +52,7 @@ const EMPTY_DRAFT: InputDraft = {
   pendingEdits: [],
 };
 
-export const useInputDraftStore = create<Record<InputMode, InputDraft>>(() => ({
+const useInputDraftStore = create<Record<InputMode, InputDraft>>(() => ({
   outline: EMPTY_DRAFT,
   fromMap: EMPTY_DRAFT,
 }));

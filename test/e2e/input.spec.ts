@@ -15,6 +15,7 @@ import {
   pickImageFile,
   waitForUsableMask,
 } from '../../dev/browser/input';
+import { waitForCamera } from '../../dev/browser/viewer';
 import { createKeyValueFileSystem } from '../../dev/keyValueFileSystem';
 import { drawSampleMap, drawSampleSketch } from '../../dev/sampleImages';
 import { createMemoryReader } from '../fakes/memoryFiles';
@@ -123,6 +124,8 @@ test('a sampled colour changes the class of its area', async ({ page }) => {
   await waitForUsableMask(page);
   await expect(page.getByTestId('mask-status')).toHaveText('28% land · 72% sea');
 
+  await page.getByTestId('hint-dismiss').click();
+  await waitForCamera(page);
   // The mountain in the middle covers 4% of the map.
   await page.getByRole('radio', { name: 'Sea' }).click();
   await dragFinger(page, [await getCenter(page, 'mask-canvas')]);

@@ -1,7 +1,6 @@
 import { groupBy, maxBy, range } from 'es-toolkit';
 
 import { labelComponents } from '@grid/components';
-import { createNeighborOffsets, ORTHOGONAL_NEIGHBOR_COUNT } from '@grid/neighbors';
 import { getCellIndex, type Point } from '@model/geometry';
 import { MASK_CLASS } from '@model/project';
 
