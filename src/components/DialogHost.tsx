@@ -1,71 +1,76 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useBackHandler } from '@hooks/useBackHandler';
 import { createThemedStyles } from '@hooks/useTheme';
-import { answerDialog, useDialogStore } from '@store/dialogStore';
-import { RADIUS, SPACING } from '@theme/tokens';
+import { answerDialog, useDialogStore, type Dialog } from '@store/dialogStore';
+import { RADIUS, SPACING, TRANSITION_DURATION_MS } from '@theme/tokens';
 
 import { Button } from './Button';
 import { Card } from './Card';
 import { Text } from './Text';
 
-/** Shows the dialog of the dialog store. The app mounts it once. */
+/**
+ * Shows the dialog of the dialog store. The app mounts it once. It is not a `Modal`, because iOS
+ * never presents one that is requested while a system picker is still closing.
+ */
 export function DialogHost(): ReactElement | null {
+  const dialog = useDialogStore((state) => state.dialog);
+  return dialog ? <DialogPanel dialog={dialog} /> : null;
+}
+
+function DialogPanel({ dialog }: { dialog: Dialog }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const dialog = useDialogStore((state) => state.dialog);
-  if (!dialog) return null;
   const cancelDialog = (): void => answerDialog();
+  useBackHandler(true, cancelDialog);
+  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onShow={() => Keyboard.dismiss()}
-      onRequestClose={cancelDialog}
+    <Animated.View
+      entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+      accessibilityViewIsModal
+      onAccessibilityEscape={cancelDialog}
+      style={styles.backdrop}
     >
-      <View style={styles.backdrop}>
-        <Pressable aria-hidden onPress={cancelDialog} style={StyleSheet.absoluteFill} />
-        <Card role="alertdialog" aria-label={dialog.title} isPadded={false} style={styles.dialog}>
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            <Text role="heading" variant="heading">
-              {dialog.title}
-            </Text>
-            <Text color="textMuted" style={styles.message}>
-              {dialog.message}
-            </Text>
-            {dialog.choices.map(({ label, variant }, index) => (
-              <Button
-                key={label}
-                testID={`dialog-choice-${index}`}
-                label={label}
-                variant={variant}
-                onPress={() => answerDialog(index)}
-              />
-            ))}
+      <Pressable aria-hidden onPress={cancelDialog} style={StyleSheet.absoluteFill} />
+      <Card role="alertdialog" aria-label={dialog.title} isPadded={false} style={styles.dialog}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <Text role="heading" aria-live="polite" variant="heading">
+            {dialog.title}
+          </Text>
+          <Text color="textMuted" style={styles.message}>
+            {dialog.message}
+          </Text>
+          {dialog.choices.map(({ label, variant }, index) => (
             <Button
-              testID="dialog-cancel"
-              variant="secondary"
-              label={t(dialog.choices.length > 0 ? 'common.cancel' : 'common.ok')}
-              onPress={cancelDialog}
+              key={label}
+              testID={`dialog-choice-${index}`}
+              label={label}
+              variant={variant}
+              onPress={() => answerDialog(index)}
             />
-          </ScrollView>
-        </Card>
-      </View>
-    </Modal>
+          ))}
+          <Button
+            testID="dialog-cancel"
+            variant="secondary"
+            label={t(dialog.choices.length > 0 ? 'common.cancel' : 'common.ok')}
+            onPress={cancelDialog}
+          />
+        </ScrollView>
+      </Card>
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   backdrop: {
-    flex: 1,
+    ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACING.xl,

@@ -2,22 +2,37 @@ import { PortalProvider } from '@gorhom/portal';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useDialogStore } from '@store/dialogStore';
 import { useSheetStore } from '@store/sheetStore';
 
-/** Shows every `Sheet` above `children`, and keeps TalkBack out of whatever a sheet blocks. */
-export function SheetHost({ children }: PropsWithChildren): ReactElement {
-  const isBlocked = useSheetStore((state) => state.modalSheetCount > 0);
+/** Keeps screen readers out of `children` while a sheet or a dialog blocks them. */
+function BlockableLayer({
+  isBlocked,
+  children,
+}: PropsWithChildren<{ isBlocked: boolean }>): ReactElement {
   return (
-    <PortalProvider>
-      <View
-        collapsable={false}
-        importantForAccessibility={isBlocked ? 'no-hide-descendants' : 'auto'}
-        style={styles.screens}
-      >
-        {children}
-      </View>
-    </PortalProvider>
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={isBlocked}
+      importantForAccessibility={isBlocked ? 'no-hide-descendants' : 'auto'}
+      style={styles.layer}
+    >
+      {children}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ screens: { flex: 1 } });
+/** Shows every `Sheet` above `children`. */
+export function SheetHost({ children }: PropsWithChildren): ReactElement {
+  const hasDialog = useDialogStore((state) => state.dialog !== undefined);
+  const hasModalSheet = useSheetStore((state) => state.modalSheetCount > 0);
+  return (
+    <BlockableLayer isBlocked={hasDialog}>
+      <PortalProvider>
+        <BlockableLayer isBlocked={hasModalSheet}>{children}</BlockableLayer>
+      </PortalProvider>
+    </BlockableLayer>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { flex: 1 } });

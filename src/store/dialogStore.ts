@@ -14,7 +14,7 @@ interface DialogChoice<Value> {
   variant?: 'primary' | 'secondary' | 'danger';
 }
 
-interface Dialog extends DialogText {
+export interface Dialog extends DialogText {
   choices: DialogChoice<unknown>[];
   onAnswer: (choiceIndex?: number) => void;
 }
