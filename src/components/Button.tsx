@@ -5,6 +5,7 @@ import { createThemedStyles, useTheme } from '@hooks/useTheme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
 
 import { Icon, type IconName } from './Icon';
+import { getLabelFitProps } from './labelFit';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
 
@@ -51,7 +52,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[labelColor]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} color={labelColor} />}
-      <Text variant="row" color={labelColor} isCentered style={styles.label}>
+      <Text
+        variant="row"
+        color={labelColor}
+        isCentered
+        style={styles.label}
+        {...getLabelFitProps(label)}
+      >
         {label}
       </Text>
     </ScalePressable>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '@hooks/useTheme';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
 
+import { getLabelFitProps } from './labelFit';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
 
@@ -43,7 +44,12 @@ export function SegmentedControl<Value extends string | number>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text variant="label" color={isSelected ? 'primary' : 'textMuted'} isCentered>
+              <Text
+                variant="label"
+                color={isSelected ? 'primary' : 'textMuted'}
+                isCentered
+                {...getLabelFitProps(option.label)}
+              >
                 {option.label}
               </Text>
             </View>

@@ -7,7 +7,7 @@ import { TYPOGRAPHY, type ColorName, type TextVariant } from '@theme/tokens';
 
 /** System text scaling stops at 200%, and sooner for text that would exceed this size in points. */
 const MAX_SCALED_FONT_SIZE = 36;
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -8,7 +8,7 @@ import { RADIUS, SPACING, TYPOGRAPHY } from '@theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { SheetPhaseContext } from './SheetPhaseContext';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -60,6 +60,7 @@ export function TextField({
         <Input
           aria-label={label}
           placeholderTextColor={colors.textMuted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           cursorColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           {...inputProps}
