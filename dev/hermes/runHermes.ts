@@ -9,24 +9,35 @@ const EXECUTABLE_PATHS: Record<string, string> = {
   win32: 'win64-bin/hermes.exe',
 };
 
-/** Runs a script on the Hermes command-line engine. Throws if the script does. */
-export function runHermes(
-  script: string,
-  flags: string[] = [],
-): { stdout: string; stderr: string } {
+interface HermesOutput {
+  stdout: string;
+  stderr: string;
+}
+
+function spawnHermes(hermesArguments: string[]): HermesOutput {
   const executablePath = require.resolve(`hermes-engine-cli/${EXECUTABLE_PATHS[process.platform]}`);
-  const directory = mkdtempSync(join(tmpdir(), 'landfold-'));
-  const scriptPath = join(directory, 'script.js');
-  writeFileSync(scriptPath, script);
-  const { status, stdout, stderr, error } = spawnSync(
-    executablePath,
-    ['-O', '-w', ...flags, scriptPath],
-    {
-      encoding: 'utf8',
-      maxBuffer: Infinity,
-    },
-  );
-  rmSync(directory, { recursive: true });
+  const { status, stdout, stderr, error } = spawnSync(executablePath, hermesArguments, {
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  });
   if (status !== 0) throw new Error(`Hermes exited with status ${status}: ${error ?? stderr}`);
   return { stdout, stderr };
+}
+
+/**
+ * Runs a script on the Hermes command-line engine, and throws if the script does. As in a phone
+ * build, it is compiled beforehand, so that the compiler's memory does not count as the script's.
+ */
+export function runHermes(script: string, flags: string[] = []): HermesOutput {
+  const directory = mkdtempSync(join(tmpdir(), 'landfold-'));
+  const [scriptPath, bytecodePath] = ['script.js', 'script.hbc'].map((name) =>
+    join(directory, name),
+  );
+  try {
+    writeFileSync(scriptPath, script);
+    spawnHermes(['-O', '-w', '-emit-binary', '-out', bytecodePath, scriptPath]);
+    return spawnHermes([...flags, bytecodePath]);
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
 }
