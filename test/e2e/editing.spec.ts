@@ -16,15 +16,8 @@ import {
 } from '../../dev/browser/editMap';
 import { dragFinger, pinchFingers, type ScreenPoint } from '../../dev/browser/gestures';
 import { closeSheet } from '../../dev/browser/viewer';
-import { downloadExport, expect, test } from './fixtures';
-
-async function exportJson(page: Page) {
-  await page.getByTestId('toolbar-export').click();
-  await page.getByTestId('export-format-json').click();
-  const { bytes } = await downloadExport(page.getByTestId('export-share'));
-  await closeSheet(page);
-  return JSON.parse(bytes.toString());
-}
+import { exportJson } from './exportJson';
+import { expect, test } from './fixtures';
 
 async function restartAndOpenMap(page: Page) {
   await page.reload();
