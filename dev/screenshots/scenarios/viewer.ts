@@ -4,18 +4,18 @@ import type { NameLanguage } from '@model/project';
 import { MAP_STYLE_NAMES } from '@model/viewSettings';
 
 import { createRandomMap } from '../../browser/createMap';
-import { pinchFingers } from '../../browser/gestures';
+import { pinchFingers, type ScreenPoint } from '../../browser/gestures';
 import { chooseStyle, closeSheet, goToSettlement, waitForCamera } from '../../browser/viewer';
 import type { Scenario } from '../scenario';
 
 const PINCH_FACTOR = 3;
 
-async function zoomToNextLevel(page: Page): Promise<void> {
+async function zoomToNextLevel(page: Page, focalPoint?: ScreenPoint): Promise<void> {
   const { width = 0, height = 0 } = page.viewportSize() ?? {};
   const indicator = page.getByTestId('zoom-level');
   const initialLevel = await indicator.innerText();
   while ((await indicator.innerText()) === initialLevel) {
-    await pinchFingers(page, { x: width / 2, y: height / 2 }, PINCH_FACTOR);
+    await pinchFingers(page, focalPoint ?? { x: width / 2, y: height / 2 }, PINCH_FACTOR);
     await waitForCamera(page);
   }
 }
@@ -27,10 +27,13 @@ function createZoomScenario(nameLanguage: NameLanguage): Scenario {
       await createRandomMap(page, { size: 'medium', nameLanguage });
       await capture('overview');
       await page.getByTestId('hint-dismiss').click();
-      for (const zoomLevel of ['regional', 'detail', 'village']) {
-        await zoomToNextLevel(page);
-        await capture(zoomLevel);
-      }
+      await zoomToNextLevel(page);
+      await capture('regional');
+      const capitalPoint = await goToSettlement(page, '');
+      await closeSheet(page);
+      await capture('detail');
+      await zoomToNextLevel(page, capitalPoint);
+      await capture('village');
     },
   };
 }
