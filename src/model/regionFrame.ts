@@ -9,7 +9,7 @@ import { cos, RADIANS_PER_DEGREE } from './portableMath';
 export type LonLat = readonly [lon: number, lat: number];
 
 /** Width over height on the ground, measured along the frame's middle parallel. */
-export const FRAME_ASPECT = 4 / 3;
+const FRAME_ASPECT = 4 / 3;
 export const MIN_FRAME_WIDTH_KM = 800;
 export const DEFAULT_FRAME_WIDTH_KM = 2400;
 export const MAX_FRAME_WIDTH_KM = 6000;

@@ -7,6 +7,7 @@ import type { Climate, ClimateBand, StageContext, Tectonics } from '@generation/
 import { resizeField } from '@grid/resample';
 import type { MapGrid } from '@model/geometry';
 
+import { filterPolarRows } from './poles';
 import { createPlanetGrid } from './sphere/sphereGrid';
 
 const TRADE_WIND_MAX_LATITUDE = 30;
@@ -74,6 +75,7 @@ export function simulatePlanetClimate(context: StageContext, tectonics: Tectonic
     }
     context.throwIfCancelled();
   }
+  filterPolarRows(coarseGrid, rainfall);
   return { rainfall, temperature: resizeField(climateGrid, temperature, coarseGrid) };
 }
 

@@ -4,6 +4,8 @@ import { createFractalNoise } from '@generation/noise';
 import { createRandom } from '@generation/random';
 import type { PlateState, StageContext, Tectonics } from '@generation/types';
 
+import { fadePolarUplift, filterPolarRows } from './poles';
+
 /** The Inland ranges parameter counts the ranges of one continent. */
 const CONTINENT_COUNT = 4;
 /** Whole continents collide on a planet, and raise higher land than the small plates of one map. */
@@ -38,5 +40,7 @@ export function collideContinents(context: StageContext, plateState: PlateState)
     elevation[index] = HEIGHT_FACTOR * elevation[index] + swell * SWELL_HEIGHT_M;
     uplift[index] = HEIGHT_FACTOR * uplift[index] + swell * SWELL_UPLIFT_M;
   }
+  fadePolarUplift(coarseGrid, uplift);
+  filterPolarRows(coarseGrid, elevation);
   return tectonics;
 }

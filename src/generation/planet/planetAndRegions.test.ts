@@ -69,7 +69,7 @@ describe('a planet', () => {
 
   test.each([0, grid.height - 1])('has nearly one elevation around the pole in row %d', (row) => {
     const elevations = listRow(grid, row).map((index) => terrain.layers.elevation[index]);
-    expect(Math.max(...elevations) - Math.min(...elevations)).toBeLessThan(150);
+    expect(Math.max(...elevations) - Math.min(...elevations)).toBeLessThan(30);
   });
 
   test.each([

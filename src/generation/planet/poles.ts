@@ -6,6 +6,10 @@ import { scaleGrid } from '@grid/resample';
 import { getCellWidthKm, type MapGrid } from '@model/geometry';
 import { BIOME } from '@model/terrain';
 
+/** This many rows around a pole approach their mean, so that the pole has one value. */
+const POLE_ROW_COUNT = 3;
+/** Width over height of a cell at latitude 66, where the ice sheets begin. */
+const ICE_SHEET_CELL_ASPECT = 0.4;
 /** The sea stays frozen where the annual mean is below this, in degrees Celsius. */
 const SEA_ICE_MAX_C = -14;
 /** Loose floes drift in water up to this much warmer. */
@@ -27,6 +31,20 @@ export function filterPolarRows(grid: MapGrid, field: Float32Array): void {
     if (radiusCells < 1) continue;
     const values = field.subarray(row * width, (row + 1) * width);
     values.set(blurRows(rowGrid, values, radiusCells));
+    const meanShare = 1 - Math.min(row, height - 1 - row) / POLE_ROW_COUNT;
+    if (meanShare <= 0) continue;
+    const mean = values.reduce((total, value) => total + value) / width;
+    values.set(values.map((value) => value + meanShare * (mean - value)));
+  }
+}
+
+/** Ice sheets are smooth. Erosion also needs this, because it counts every cell as equally wide. */
+export function fadePolarUplift(grid: MapGrid, uplift: Float32Array): void {
+  for (let row = 0; row < grid.height; row++) {
+    const share = getCellWidthKm(grid, row + 0.5) / grid.kmPerCell / ICE_SHEET_CELL_ASPECT;
+    if (share >= 1) continue;
+    const values = uplift.subarray(row * grid.width, (row + 1) * grid.width);
+    values.set(values.map((upliftM) => upliftM * share * share));
   }
 }
 

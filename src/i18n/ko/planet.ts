@@ -20,8 +20,8 @@ export const planet: Translation<typeof english> = {
     enlarge: '범위 넓히기',
     remove: '범위 선택 취소',
     status: {
-      free: '안쪽을 끌면 옮겨지고, 모서리를 끌면 크기가 바뀌어요.',
-      snapped: '옆 지역에 맞췄어요. 두 지도의 경계가 그대로 이어져요.',
+      free: '끌어서 옮기고, 모서리로 크기를 바꿔요.',
+      snapped: '옆 지역에 맞췄어요. 두 지도가 이어져요.',
       overlapping: '{{name, particle(pair: 와/과)}} 겹쳐요. 땅은 같지만 마을은 따로 만들어져요.',
       tooLittleLand: '땅이 너무 적어요. 해안 쪽으로 옮겨 주세요.',
       nearPole: '극지방에 너무 가까워요. 적도 쪽으로 옮겨 주세요.',

@@ -4,6 +4,7 @@ import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { findFrameProblem, type FrameProblem } from '@model/frameProblems';
 import { PLANET_RADIUS_KM, type RegionRect } from '@model/geometry';
+import { RADIANS_PER_DEGREE } from '@model/portableMath';
 import {
   areFramesOverlapping,
   DEFAULT_FRAME_WIDTH_KM,
@@ -36,7 +37,10 @@ const MIN_PLACED_WIDTH_POINTS = 150;
 const MAX_PLACED_WIDTH_POINTS = 280;
 
 function showFrame(camera: PlanetCamera, rect: RegionRect): void {
-  const widthRad = getFrameSizeKm(rect).widthKm / PLANET_RADIUS_KM;
+  const widthRad =
+    camera.view.get().projection === 'flat'
+      ? (rect.lon1 - rect.lon0) * RADIANS_PER_DEGREE
+      : getFrameSizeKm(rect).widthKm / PLANET_RADIUS_KM;
   const widthPoints = clamp(
     widthRad * camera.radius.get(),
     MIN_PLACED_WIDTH_POINTS,

@@ -28,6 +28,8 @@ export interface PlanetCamera {
   showWholePlanet: () => void;
 }
 
+/** A view is close when its radius exceeds this share of the screen's shorter side. */
+const CLOSE_RADIUS_SHARE = 0.7;
 const MOVE_TIMING = { duration: 480, easing: Easing.inOut(Easing.cubic) };
 
 export function usePlanetCamera(projection: ProjectionName, initialPosition: LonLat): PlanetCamera {
@@ -37,7 +39,7 @@ export function usePlanetCamera(projection: ProjectionName, initialPosition: Lon
   const centerX = (width + insets.left - insets.right) / 2;
   const centerY = (height + insets.top - insets.bottom) / 2;
   const fitRadius = getFitRadius(projection, size, insets);
-  const flatFitRadius = getFitRadius('flat', size, insets);
+  const closeRadius = CLOSE_RADIUS_SHARE * Math.min(width, height);
   const minRadius = getMinRadius(projection, size, insets);
 
   const lon = useSharedValue(initialPosition[0]);
@@ -56,10 +58,10 @@ export function usePlanetCamera(projection: ProjectionName, initialPosition: Lon
 
   // A new projection or screen size refits a distant view, and leaves a close one where it is.
   useEffect(() => {
-    if (radius.get() > flatFitRadius) return;
+    if (radius.get() > closeRadius) return;
     radius.set(fitRadius);
     if (projection === 'flat') lat.set(0);
-  }, [projection, fitRadius, flatFitRadius, radius, lat]);
+  }, [projection, fitRadius, closeRadius, radius, lat]);
 
   return useMemo(() => {
     const moveTo = ([targetLon, targetLat]: LonLat, requestedRadius: number): void => {
