@@ -8,6 +8,7 @@ import { SILENT_CONTEXT } from '@model/jobContext';
 import { MAX_NAME_LENGTH } from '@model/limits';
 import { getCountyOwnerIds } from '@model/ownership';
 import { DEFAULT_PARAMS } from '@model/project';
+import { BIOME } from '@model/terrain';
 import { DEFAULT_VIEW_SETTINGS } from '@model/viewSettings';
 import { isFlooded } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
@@ -186,6 +187,14 @@ test('every nation is named at some level', () => {
 
 test.each(['river', 'range', 'sea', 'province'])('the regional level names a %s', (labelClass) => {
   expect(listLabelClasses(getEnglishMap(), 2)).toContain(labelClass);
+});
+
+test('a river is not named where it crosses a lake', () => {
+  const map = getEnglishMap();
+  const { layers } = map.terrain;
+  const biome = layers.biome.map(() => BIOME.lake);
+  const terrain = { ...map.terrain, layers: { ...layers, biome } };
+  expect(listLabelClasses({ ...map, terrain }, LEVEL_SCALES.detail)).not.toContain('river');
 });
 
 test('no label is upside down', () => {

@@ -1,9 +1,9 @@
 import { range } from 'es-toolkit';
 
-import type { Point } from '@model/geometry';
+import { getCellIndex, type Point } from '@model/geometry';
 import { memoizeByIdentity } from '@model/memoize';
 import type { River } from '@model/terrain';
-import { isFlooded } from '@model/water';
+import { isDryLand } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
 import { getMemoizedBox } from '../lines/projection';
@@ -39,6 +39,18 @@ const MAX_MEANDER_WIDTH = 1.1;
 const POSITION_SHARES = [0.5, 0.68, 0.32, 0.88, 0.12];
 
 const measureRiver = memoizeByIdentity(measureLine);
+
+/** A river's points continue through lakes and across the shelf, where it is not drawn. */
+function isOverLand({ grid, terrain, seaLevel }: WorldMap, samples: Point[]): boolean {
+  const endsAndMiddle = [
+    samples[0],
+    samples[Math.floor(samples.length / 2)],
+    samples[samples.length - 1],
+  ];
+  return endsAndMiddle.every((point) =>
+    isDryLand(terrain.layers, seaLevel, getCellIndex(grid, point[0], point[1])),
+  );
+}
 
 /** Sets the name above the stretch of river through `samples`, or else below it. */
 function fitBesideStretch(
@@ -76,9 +88,7 @@ function createRiverCandidates(
     for (const share of POSITION_SHARES) {
       const textStart = start + share * (length - width);
       const samples = sampleStretch(course, textStart, textStart + width);
-      // A river's points continue across the shelf, and it never climbs out of the sea again.
-      const [x, y] = samples[samples.length - 1];
-      const shape = !isFlooded(map, { x, y }) && fitBesideStretch(samples, line, fontSize, isFree);
+      const shape = isOverLand(map, samples) && fitBesideStretch(samples, line, fontSize, isFree);
       if (shape) return { ...shape, ref: { kind: 'river', id }, labelClass: 'river' };
     }
     return undefined;
