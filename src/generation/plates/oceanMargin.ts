@@ -1,17 +1,22 @@
 import { doubleField, scaleGrid } from '@grid/resample';
 import type { MapGrid } from '@model/geometry';
+import { sin } from '@model/portableMath';
 
 import { createFractalNoise } from '../noise';
-import { createRandom } from '../random';
+import { createRandom, type Random } from '../random';
 import type { ModeSetup } from '../types';
 
 /** Mean width of the margin, and the least that noise leaves of it, as shares of the height. */
-const MARGIN_SHARE = 0.14;
+const MARGIN_SHARE = 0.125;
 const MIN_MARGIN_SHARE = 0.06;
 const MARGIN_DEVIATION_SHARE = 0.06;
 /** The broadest octave of the noise spans this share of the coarse grid's columns. */
 const NOISE_WAVELENGTH_SHARE = 1 / 32;
 const NOISE_PERSISTENCE = 0.7;
+/** The spacing and depth of the bays in the margin, as shares of the height. */
+const MIN_BAY_SPACING_SHARE = 0.45;
+const MAX_BAY_SPACING_SHARE = 0.8;
+const BAY_DEPTH_SHARE = 0.085;
 const EDGE_CRUST = -0.6;
 
 /** Fades `crust`, on `grid`, into deep ocean toward the edges, so that the frame cuts no coast. */
@@ -23,20 +28,26 @@ export function sinkOceanMargin(
 ): void {
   const { width, height } = grid;
   const halfGrid = scaleGrid(grid, 1 / 2);
+  const random = createRandom(seed, 'margin');
   const noise = doubleField(
     halfGrid,
-    createFractalNoise(halfGrid, createRandom(seed, 'margin'), {
+    createFractalNoise(halfGrid, random, {
       wavelengthCells: NOISE_WAVELENGTH_SHARE * coarseGrid.width,
       persistence: NOISE_PERSISTENCE,
     }),
   );
+  const [northBays, southBays, westBays, eastBays] = [width, width, height, height].map((length) =>
+    createBayDepths(length, height, random),
+  );
   for (let row = 0; row < height; row++) {
-    const rowDistance = Math.min(row, height - 1 - row);
     for (let column = 0; column < width; column++) {
       const index = row * width + column;
       const marginCells =
         height * Math.max(MIN_MARGIN_SHARE, MARGIN_SHARE + MARGIN_DEVIATION_SHARE * noise[index]);
-      const columnDistance = column < width / 2 ? column : width - 1 - column;
+      const rowDistance =
+        row < height / 2 ? row - northBays[column] : height - 1 - row - southBays[column];
+      const columnDistance =
+        column < width / 2 ? column - westBays[row] : width - 1 - column - eastBays[row];
       if (rowDistance > marginCells && columnDistance > marginCells) continue;
       const weight = easeOut(rowDistance / marginCells) * easeOut(columnDistance / marginCells);
       crust[index] = EDGE_CRUST + (crust[index] - EDGE_CRUST) * weight;
@@ -44,6 +55,20 @@ export function sinkOceanMargin(
   }
 }
 
+/** By cell along an edge, how far the ocean reaches in. Waves keep a coast from following it. */
+function createBayDepths(edgeLength: number, gridHeight: number, random: Random): Float32Array {
+  const wavelengthCells =
+    gridHeight * random.nextInRange(MIN_BAY_SPACING_SHARE, MAX_BAY_SPACING_SHARE);
+  const phaseRad = random.nextInRange(0, 2 * Math.PI);
+  return new Float32Array(edgeLength).map(
+    (_, position) =>
+      BAY_DEPTH_SHARE *
+      gridHeight *
+      Math.max(0, sin(phaseRad + (2 * Math.PI * position) / wavelengthCells)),
+  );
+}
+
 function easeOut(share: number): number {
+  if (share < 0) return 0;
   return share < 1 ? share * (2 - share) : 1;
 }
