@@ -47,12 +47,13 @@ export function connectSettlements(map: WorldMap, settlementIds: number[]): Worl
   return updatePolitics(map, { roads: connectNewSettlements(map, settlementIds) });
 }
 
-/** Villages are most of a map's settlements. A job that routes a city's roads needs no copy of them. */
-export function omitVillages(map: WorldMap): WorldMap {
+/** Copying a map to a job costs more than routing a road, which reads no village, river or lake. */
+export function trimForRouting(map: WorldMap): WorldMap {
   const settlements = map.politics.settlements.filter(
     ({ kind, isUserEdited }) => kind !== 'village' || isUserEdited,
   );
-  return updatePolitics(map, { settlements });
+  const terrain = { ...map.terrain, rivers: [], lakes: [] };
+  return updatePolitics({ ...map, terrain }, { settlements });
 }
 
 /** The result of making `operations` in Edit Regions and pressing Done. */

@@ -13,20 +13,13 @@ const TRACE_TOLERANCE_CELLS = 0.09;
 /** A closed line with fewer vertices would shrink to almost nothing if it were smoothed. */
 const MIN_SMOOTHED_RING_LENGTH = 18;
 
-function convertToVertex(point: Point): Vertex {
-  return { x: point[0], y: point[1] };
-}
-
 export function convertToPoint(vertex: Vertex): Point {
   return [vertex.x, vertex.y];
 }
 
 /** Douglas-Peucker simplification. The ends stay fixed. */
-export function simplifyVertices(
-  vertices: Vertex[],
-  toleranceCells = TRACE_TOLERANCE_CELLS,
-): Vertex[] {
-  return simplify(vertices, toleranceCells, true);
+export function simplifyVertices(vertices: Vertex[]): Vertex[] {
+  return simplify(vertices, TRACE_TOLERANCE_CELLS, true);
 }
 
 /** Removes cell steps with a 1-2-3-2-1 filter at every third vertex. The ends stay fixed. */
@@ -52,10 +45,6 @@ export function smoothVertices(vertices: Vertex[]): Vertex[] {
   }
   smoothed.push(last);
   return smoothed;
-}
-
-export function simplifyPolyline(points: readonly Point[], toleranceCells: number): Point[] {
-  return simplifyVertices(points.map(convertToVertex), toleranceCells).map(convertToPoint);
 }
 
 /** Area of a closed ring in square cells; positive when it runs counterclockwise on screen. */

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 
 import { popOperation, pushOperation, type EditHistory } from '@editing/history';
-import { listFoundedSettlementIds, omitVillages, type EditOperation } from '@editing/operations';
+import { listFoundedSettlementIds, trimForRouting, type EditOperation } from '@editing/operations';
 import { updatePolitics } from '@editing/units';
 import { throwIfAborted } from '@model/errors';
 import type { WorldMap } from '@model/worldMap';
@@ -86,7 +86,7 @@ async function connectFoundedCapitals(baseMap: WorldMap, map: WorldMap): Promise
   const settlementIds = listFoundedSettlementIds(baseMap, map);
   if (settlementIds.length === 0) return map;
   const roads = await getServices().jobRunner.run('connectNewSettlements', {
-    map: omitVillages(map),
+    map: trimForRouting(map),
     settlementIds,
   });
   return updatePolitics(map, { roads });
