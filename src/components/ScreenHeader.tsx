@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useGoBack } from '@hooks/useGoBack';
 import { SPACING, TOUCH_TARGET } from '@theme/tokens';
 
 import { IconButton } from './IconButton';
@@ -17,12 +17,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, onBack, trailing }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  function leaveScreen(): void {
-    // The second tap of a double tap arrives after the screen has lost focus.
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const goBack = useGoBack();
 
   return (
     <View style={styles.header}>
@@ -30,7 +25,7 @@ export function ScreenHeader({ title, onBack, trailing }: ScreenHeaderProps): Re
         testID="back"
         icon="arrow-back"
         label={t('common.back')}
-        onPress={onBack ?? leaveScreen}
+        onPress={onBack ?? goBack}
       />
       <Text role="heading" variant="heading" isCentered numberOfLines={2} style={styles.title}>
         {title}

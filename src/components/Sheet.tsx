@@ -6,15 +6,12 @@ import { useWindowDimensions } from 'react-native';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 /**
- * A bottom sheet that fits its content and scrolls when that is too tall. It renders at the app's
- * root, above the tab bar, so the React contexts of its screen do not reach its children.
+ * A bottom sheet that is open while it is mounted. It fits its content and scrolls when that is too
+ * tall. It renders at the app's root, so the React contexts of its screen do not reach its children.
  */
-export function Sheet({
-  isOpen,
-  ...panelProps
-}: SheetPanelProps & { isOpen: boolean }): ReactElement | null {
+export function Sheet(panelProps: SheetPanelProps): ReactElement | null {
   const isScreenFocused = useIsFocused();
-  return isOpen && isScreenFocused ? <SheetPortal {...panelProps} /> : null;
+  return isScreenFocused ? <SheetPortal {...panelProps} /> : null;
 }
 
 /** Updates in a layout effect, unlike `Portal`, so that the next tap never meets a stale handler. */

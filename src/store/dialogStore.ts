@@ -1,8 +1,6 @@
 import { noop } from 'es-toolkit';
 import { create } from 'zustand';
 
-import { i18n } from '@i18n/i18n';
-
 interface DialogText {
   title: string;
   message: string;
@@ -56,16 +54,6 @@ export async function requestConfirmation({
     choices: [{ value: true, label: confirmLabel, variant }],
   });
   return answer ?? false;
-}
-
-/** Asks before unsaved typing is thrown away. */
-export function confirmDiscard(): Promise<boolean> {
-  return requestConfirmation({
-    title: i18n.t('common.unsavedTitle'),
-    message: i18n.t('common.unsavedMessage'),
-    confirmLabel: i18n.t('common.discard'),
-    isDestructive: true,
-  });
 }
 
 /** Shows a message that stays until the user taps OK. */

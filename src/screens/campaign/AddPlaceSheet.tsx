@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormSheet } from '@components/FormSheet';
 import { IconButton } from '@components/IconButton';
 import { Notice } from '@components/Notice';
 import { TextField } from '@components/TextField';
@@ -17,7 +18,6 @@ import { suggestName } from '@generation/names/suggestName';
 import type { Point } from '@model/geometry';
 import { findNameProblem, normalizeName } from '@model/names';
 
-import { FormSheet } from './FormSheet';
 import { PlaceKindPicker } from './PlaceKindPicker';
 import { SecretSwitch } from './SecretSwitch';
 import { usePlaceChange } from './usePlaceChange';
@@ -63,7 +63,7 @@ export function AddPlaceSheet({ point, onAdded, onClose }: AddPlaceSheetProps): 
       submitLabel={t('campaign.add.submit')}
       canSubmit={!nameProblem && !siteProblem}
       isBusy={isSaving}
-      hasTypedText={Boolean(typedName)}
+      hasUnsavedInput={Boolean(typedName)}
       onClose={onClose}
       onSubmit={() =>
         saveChange(

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormSheet } from '@components/FormSheet';
 import { Notice } from '@components/Notice';
 import { findSiteProblem, movePlace, type PlaceRef } from '@editing/places/placement';
 import { getEntityName } from '@model/entities';
 import type { Point } from '@model/geometry';
 
-import { FormSheet } from './FormSheet';
 import { usePlaceChange } from './usePlaceChange';
 
 interface MovePlaceSheetProps {

@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormSheet } from '@components/FormSheet';
 import { TextField } from '@components/TextField';
 import { normalizeNote, setNote, type NoteRef } from '@editing/places/annotations';
 import { findEntity } from '@model/entities';
 import { MAX_NOTE_LENGTH } from '@model/limits';
 import { countCharacters } from '@model/names';
 
-import { FormSheet } from './FormSheet';
 import { usePlaceChange } from './usePlaceChange';
 
 export function NoteSheet({
@@ -31,7 +31,7 @@ export function NoteSheet({
       submitLabel={t('common.save')}
       canSubmit={note !== savedNote && excessCount <= 0}
       isBusy={isSaving}
-      hasTypedText={note !== savedNote}
+      hasUnsavedInput={note !== savedNote}
       onClose={onClose}
       onSubmit={() =>
         saveChange(

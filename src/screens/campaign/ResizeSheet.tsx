@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormSheet } from '@components/FormSheet';
 import { SegmentedControl } from '@components/SegmentedControl';
 import { TextField } from '@components/TextField';
 import { getPopulationRange, resizeSettlement } from '@editing/places/settlementSize';
@@ -10,7 +11,6 @@ import { SETTLEMENT_KINDS } from '@model/politics';
 import type { EntityRef } from '@model/worldMap';
 import { parseWholeNumber } from '@utils/wholeNumber';
 
-import { FormSheet } from './FormSheet';
 import { usePlaceChange } from './usePlaceChange';
 
 export function ResizeSheet({

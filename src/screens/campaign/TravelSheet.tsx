@@ -1,5 +1,5 @@
-import { compact, mapValues } from 'es-toolkit';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { compact } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import type { Journey } from '@cartography/travel/journey';
 import { IconButton } from '@components/IconButton';
 import { getFitPose, isPointClear } from '@components/map/cameraMath';
 import type { Camera } from '@components/map/useCamera';
-import { useViewerInsets } from '@components/map/ViewerOverlay';
+import { useRevealAboveSheet } from '@components/map/useRevealAboveSheet';
 import { ScalePressable } from '@components/ScalePressable';
 import { Sheet } from '@components/Sheet';
 import { Text } from '@components/Text';
@@ -42,30 +42,24 @@ export function TravelSheet({
 }: TravelSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const viewerInsets = useViewerInsets();
   const [searchedEnd, setSearchedEnd] = useState<JourneyEnd>();
-  const [sheetHeight, setSheetHeight] = useState(0);
 
-  const revealJourney = useEffectEvent(({ legs }: Journey, bottom: number) => {
-    const points = [
-      ...compact([tool.from?.point, tool.to?.point]),
-      ...legs.flatMap((leg) => leg.points),
-    ];
-    const viewport = camera.viewport.get();
-    const insets = mapValues({ ...viewerInsets, bottom }, (inset) => inset + SPACING.xxl);
-    if (points.every((point) => isPointClear(point, viewport, insets))) return;
-    camera.moveTo(
-      getFitPose(convertBoxToRect(getBoundingBox(points)), viewport, insets, viewport.scale),
-    );
+  const setSheetHeight = useRevealAboveSheet(camera, {
+    target: journey,
+    clearance: SPACING.xxl,
+    getPose({ legs }, viewport, insets) {
+      const points = [
+        ...compact([tool.from?.point, tool.to?.point]),
+        ...legs.flatMap((leg) => leg.points),
+      ];
+      if (points.every((point) => isPointClear(point, viewport, insets))) return undefined;
+      return getFitPose(convertBoxToRect(getBoundingBox(points)), viewport, insets, viewport.scale);
+    },
   });
-  useEffect(() => {
-    if (journey && sheetHeight > 0) revealJourney(journey, sheetHeight);
-  }, [journey, sheetHeight]);
 
   if (searchedEnd) {
     return (
       <SearchSheet
-        isOpen
         map={map}
         onClose={() => setSearchedEnd(undefined)}
         onShowEntity={(entity) => {
@@ -95,7 +89,6 @@ export function TravelSheet({
 
   return (
     <Sheet
-      isOpen
       hasBackdrop={false}
       maxHeightShare={MAX_HEIGHT_SHARE}
       title={t('campaign.actions.travel')}

@@ -17,12 +17,12 @@ interface PlaceChange {
 
 export function usePlaceChange(): PlaceChange {
   const { project, map } = useOpenMap();
-  const { runningTask, runTask } = useExclusiveTask<'save'>();
+  const { isBusy, runTask } = useExclusiveTask();
   return {
     map,
-    isSaving: runningTask === 'save',
+    isSaving: isBusy,
     saveChange: (edit, message, onSaved) =>
-      runTask('save', async () => {
+      runTask(async () => {
         await commitChange(project.id, edit(await getLatestMap(project.id)), 'place');
         showChangeToast(project.id, message);
         onSaved?.();

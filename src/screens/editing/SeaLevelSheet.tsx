@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { Button } from '@components/Button';
-import { ButtonRow } from '@components/ButtonRow';
+import { FormSheet } from '@components/FormSheet';
 import { RowGroup } from '@components/RowGroup';
-import { Sheet } from '@components/Sheet';
 import { SwitchRow } from '@components/SwitchRow';
 import { Text } from '@components/Text';
 import { getSeaLevelImpact } from '@editing/seaLevelImpact';
@@ -26,19 +24,12 @@ interface SeaLevelSheetProps {
   onHeightChange?: (height: number) => void;
 }
 
-export function SeaLevelSheet({
-  isOpen,
-  ...sheetProps
-}: SeaLevelSheetProps & { isOpen: boolean }): ReactElement | null {
-  return isOpen ? <OpenSeaLevelSheet {...sheetProps} /> : null;
-}
-
 function compareWithOriginal(seaLevel: number): 'at' | 'above' | 'below' {
   if (seaLevel === 0) return 'at';
   return seaLevel > 0 ? 'above' : 'below';
 }
 
-function OpenSeaLevelSheet({
+export function SeaLevelSheet({
   onClose,
   previewSeaLevel,
   onHeightChange,
@@ -46,24 +37,23 @@ function OpenSeaLevelSheet({
   const { t } = useTranslation();
   const { project, map } = useOpenMap();
   const { profile, error } = useSeaLevelProfile(map);
-  const { runningTask, runTask } = useExclusiveTask<'apply'>();
+  const { isBusy, runTask } = useExclusiveTask();
   const [seaLevel, setSeaLevel] = useState(map.seaLevel);
   const [shouldRegeneratePolitics, setShouldRegeneratePolitics] = useState(false);
 
   const change = { seaLevel, shouldRegeneratePolitics };
   const levelChange = seaLevel - map.seaLevel;
   const impact = profile && getSeaLevelImpact(map, profile, change);
-  const isBusy = runningTask === 'apply';
-  const canApply = impact && !impact.refusal && (levelChange !== 0 || shouldRegeneratePolitics);
+  const canApply =
+    impact !== undefined && !impact.refusal && (levelChange !== 0 || shouldRegeneratePolitics);
 
   async function handleApply(): Promise<void> {
     if (!profile || !(await confirmSeaLevelChange(map, profile, change))) return;
-    await runTask('apply', (signal) => applySeaLevel(project.id, change, signal).then(onClose));
+    await runTask((signal) => applySeaLevel(project.id, change, signal).then(onClose));
   }
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       hasBackdrop={false}
       onClose={onClose}
       onHeightChange={onHeightChange}
@@ -76,23 +66,11 @@ function OpenSeaLevelSheet({
           {formatLevelChange(levelChange)}
         </Text>
       }
-      footer={
-        <ButtonRow>
-          <Button
-            testID="sea-level-cancel"
-            variant="secondary"
-            label={t('common.cancel')}
-            onPress={onClose}
-          />
-          <Button
-            testID="sea-level-apply"
-            label={t('common.apply')}
-            isBusy={isBusy}
-            isDisabled={!canApply}
-            onPress={handleApply}
-          />
-        </ButtonRow>
-      }
+      submitLabel={t('common.apply')}
+      submitTestID="sea-level-apply"
+      canSubmit={canApply}
+      isBusy={isBusy}
+      onSubmit={handleApply}
     >
       <View style={{ pointerEvents: isBusy ? 'none' : 'auto' }}>
         <SeaLevelSummary
@@ -118,6 +96,6 @@ function OpenSeaLevelSheet({
           onChange={setShouldRegeneratePolitics}
         />
       </RowGroup>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -16,17 +16,8 @@ import { SPACING } from '@theme/tokens';
 
 import { useSettlementActions } from './useSettlementActions';
 
-interface SettlementsSheetProps {
-  isOpen: boolean;
-  onClose: () => void;
-}
-
 /** Fill villages and Re-place. Closing the sheet cancels the one that is running. */
-export function SettlementsSheet({ isOpen, onClose }: SettlementsSheetProps): ReactElement | null {
-  return isOpen ? <OpenSettlementsSheet onClose={onClose} /> : null;
-}
-
-function OpenSettlementsSheet({ onClose }: Pick<SettlementsSheetProps, 'onClose'>): ReactElement {
+export function SettlementsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const { map } = useOpenMap();
   const { runningTask, fillVillages, regeneratePolitics } = useSettlementActions(onClose);
@@ -48,12 +39,7 @@ function OpenSettlementsSheet({ onClose }: Pick<SettlementsSheetProps, 'onClose'
   }));
 
   return (
-    <Sheet
-      isOpen
-      onClose={onClose}
-      title={t('editing.settlements.title')}
-      subtitle={summary.join(' · ')}
-    >
+    <Sheet onClose={onClose} title={t('editing.settlements.title')} subtitle={summary.join(' · ')}>
       {counts.flooded > 0 && (
         <Notice
           icon="water-outline"

@@ -12,7 +12,7 @@ import { undoWithToast } from './changeToasts';
 export function UndoLastChangeRow(): ReactElement | null {
   const { t } = useTranslation();
   const { project } = useOpenMap();
-  const { runningTask, runTask } = useExclusiveTask<'undo'>();
+  const { isBusy, runTask } = useExclusiveTask();
   if (!project.undoableChange) return null;
   return (
     <RowGroup>
@@ -21,8 +21,8 @@ export function UndoLastChangeRow(): ReactElement | null {
         icon="arrow-undo-outline"
         title={t('editing.undo.action')}
         description={t(`editing.undo.changes.${project.undoableChange}`)}
-        isDisabled={runningTask === 'undo'}
-        onPress={() => runTask('undo', () => undoWithToast(project.id))}
+        isDisabled={isBusy}
+        onPress={() => runTask(() => undoWithToast(project.id))}
       />
     </RowGroup>
   );

@@ -93,7 +93,7 @@ describe('sea level', () => {
   async function raiseBy60Meters(map) {
     await renderOverBlocks(
       map,
-      <SeaLevelSheet isOpen onClose={onClose} previewSeaLevel={makeMutable(null)} />,
+      <SeaLevelSheet onClose={onClose} previewSeaLevel={makeMutable(null)} />,
     );
     await fireEventAsync(screen.getByTestId('sea-level-slider'), 'change', 60);
   }
@@ -132,7 +132,7 @@ describe('sea level', () => {
 test('repeating a village density saves nothing', async () => {
   const map = createBlockMap(['Aa1*']);
   map.politics.villageDensity = 'low';
-  await renderOverBlocks(map, <SettlementsSheet isOpen onClose={onClose} />);
+  await renderOverBlocks(map, <SettlementsSheet onClose={onClose} />);
   await fireEventAsync.press(screen.getByTestId('fill-villages'));
   await waitForToast('already at this density');
   expect((await store.get('blocks')).project.undoableChange).toBeUndefined();

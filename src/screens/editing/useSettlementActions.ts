@@ -1,4 +1,5 @@
 import { t } from 'i18next';
+import { useState } from 'react';
 
 import { forecastRegeneration } from '@editing/regenerationForecast';
 import { useExclusiveTask } from '@hooks/useExclusiveTask';
@@ -22,11 +23,13 @@ interface SettlementActions {
 /** The two actions of the Settlements sheet, on the open map. */
 export function useSettlementActions(onSaved: () => void): SettlementActions {
   const { project, map: shownMap } = useOpenMap();
-  const { runningTask, runTask } = useExclusiveTask<TaskName>();
+  const { isBusy, runTask } = useExclusiveTask();
+  const [lastTask, setLastTask] = useState<TaskName>();
   const { jobRunner } = getServices();
 
   function fillVillages(density: VillageDensity): Promise<void> {
-    return runTask('villages', async (signal) => {
+    return runTask(async (signal) => {
+      setLastTask('villages');
       const map = await getLatestMap(project.id);
       const politics = await jobRunner.run('setVillageDensity', { map, density }, { signal });
       const addedCount = politics.settlements.length - map.politics.settlements.length;
@@ -48,7 +51,8 @@ export function useSettlementActions(onSaved: () => void): SettlementActions {
   async function regeneratePolitics(): Promise<void> {
     const forecast = forecastRegeneration(shownMap, (id) => hasDryLand(shownMap.topology, id));
     if (!(await confirmRegeneration(forecast))) return;
-    await runTask('politics', async (signal) => {
+    await runTask(async (signal) => {
+      setLastTask('politics');
       const map = await getLatestMap(project.id);
       const politics = await jobRunner.run('regeneratePolitics', map, { signal });
       await commitChange(project.id, { ...map, politics }, 'politics');
@@ -57,5 +61,5 @@ export function useSettlementActions(onSaved: () => void): SettlementActions {
     });
   }
 
-  return { runningTask, fillVillages, regeneratePolitics };
+  return { runningTask: isBusy ? lastTask : undefined, fillVillages, regeneratePolitics };
 }

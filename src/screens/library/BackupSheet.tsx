@@ -23,7 +23,7 @@ export function BackupSheet({ selection, onClose }: BackupSheetProps): ReactElem
   }
 
   return (
-    <Sheet isOpen title={t('library.backup.title')} onClose={onClose}>
+    <Sheet title={t('library.backup.title')} onClose={onClose}>
       <RowGroup>
         <Row
           icon="archive"

@@ -35,7 +35,6 @@ export function FailedMapSheet({ project, onClose }: FailedMapSheetProps): React
 
   return (
     <Sheet
-      isOpen
       title={t('create.failure.title')}
       subtitle={`${t(`common.modes.${project.mode}`)} · ${t('create.parameters.seed')} ${project.params.seed}`}
       onClose={onClose}

@@ -25,7 +25,7 @@ export function LibraryOptionsSheet({ onBackUp, onClose }: LibraryOptionsSheetPr
   }
 
   return (
-    <Sheet isOpen title={t('library.options')} onClose={onClose}>
+    <Sheet title={t('library.options')} onClose={onClose}>
       <Section title={t('library.sort.title')}>
         <RowGroup>
           {LIBRARY_SORTS.map((librarySort) => (

@@ -29,14 +29,13 @@ export function MapActionsSheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { project, kindLabel } = entry;
-  const { runningTask, runTask } = useExclusiveTask<'duplicate'>();
-  const isDuplicating = runningTask === 'duplicate';
+  const { isBusy: isDuplicating, runTask } = useExclusiveTask();
   const regionCount = useLibraryStore((state) => countRegions(state.projects, project.id));
   const regionNote =
     regionCount > 0 ? t('library.actions.withRegions', { count: regionCount }) : undefined;
 
   async function handleDuplicate(): Promise<void> {
-    await runTask('duplicate', () => duplicateMap(project).then(onClose));
+    await runTask(() => duplicateMap(project).then(onClose));
   }
 
   function handleDelete(): void {
@@ -46,7 +45,6 @@ export function MapActionsSheet({
 
   return (
     <Sheet
-      isOpen
       title={project.name}
       subtitle={`${kindLabel} · ${t('create.parameters.seed')} ${project.params.seed}`}
       isDismissible={!isDuplicating}

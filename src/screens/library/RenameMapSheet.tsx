@@ -1,14 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@components/Button';
-import { ButtonRow } from '@components/ButtonRow';
-import { Sheet } from '@components/Sheet';
+import { FormSheet } from '@components/FormSheet';
 import { TextField } from '@components/TextField';
 import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import { findNameProblem, normalizeName } from '@model/names';
 import type { MapProject } from '@model/project';
-import { confirmDiscard } from '@store/dialogStore';
 import { renameProject, useLibraryStore } from '@store/libraryStore';
 
 interface RenameMapSheetProps {
@@ -20,7 +17,7 @@ export function RenameMapSheet({ project, onClose }: RenameMapSheetProps): React
   const { t } = useTranslation();
   const projects = useLibraryStore((state) => state.projects);
   const [text, setText] = useState(project.name);
-  const { runningTask, runTask } = useExclusiveTask<'save'>();
+  const { isBusy, runTask } = useExclusiveTask();
   const name = normalizeName(text);
   const isChanged = name !== project.name;
   const otherNames = projects.filter(({ id }) => id !== project.id).map((other) => other.name);
@@ -28,18 +25,23 @@ export function RenameMapSheet({ project, onClose }: RenameMapSheetProps): React
 
   async function saveName(): Promise<void> {
     if (problem) return;
-    await runTask('save', async () => {
+    await runTask(async () => {
       if (isChanged) await renameProject(project.id, name);
       onClose();
     });
   }
 
-  async function handleDismiss(): Promise<void> {
-    if (!isChanged || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet isOpen title={t('common.rename')} onClose={handleDismiss}>
+    <FormSheet
+      title={t('common.rename')}
+      submitLabel={t('common.save')}
+      submitTestID="save-map-name"
+      canSubmit={!problem}
+      isBusy={isBusy}
+      hasUnsavedInput={isChanged}
+      onSubmit={saveName}
+      onClose={onClose}
+    >
       <TextField
         testID="map-name"
         label={t('library.actions.nameLabel')}
@@ -53,16 +55,6 @@ export function RenameMapSheet({ project, onClose }: RenameMapSheetProps): React
         returnKeyType="done"
         onSubmitEditing={saveName}
       />
-      <ButtonRow>
-        <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
-        <Button
-          testID="save-map-name"
-          label={t('common.save')}
-          isDisabled={problem !== undefined}
-          isBusy={runningTask === 'save'}
-          onPress={saveName}
-        />
-      </ButtonRow>
-    </Sheet>
+    </FormSheet>
   );
 }

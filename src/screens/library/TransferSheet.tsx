@@ -22,7 +22,6 @@ function TransferProgress({ direction, fraction, cancel }: BackupTransfer): Reac
   const title = t(`library.backup.${direction}`);
   return (
     <Sheet
-      isOpen
       isDismissible={false}
       title={title}
       subtitle={t('library.backup.keepOpen')}

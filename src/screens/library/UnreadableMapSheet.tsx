@@ -29,7 +29,7 @@ export function UnreadableMapSheet({ project, onClose }: UnreadableMapSheetProps
   }
 
   return (
-    <Sheet isOpen title={t(`library.problems.${project.reason}`)} onClose={onClose}>
+    <Sheet title={t(`library.problems.${project.reason}`)} onClose={onClose}>
       <Notice icon="warning" tone="danger" message={t(`errors.${project.reason}`)} />
       <RowGroup>
         {project.reason === 'damagedMap' && (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,6 +9,7 @@ import { IconButton } from '@components/IconButton';
 import { StatusCard } from '@components/map/StatusCard';
 import { Toolbar } from '@components/map/Toolbar';
 import { ViewerOverlay } from '@components/map/ViewerOverlay';
+import { useGoBack } from '@hooks/useGoBack';
 import type { PlanetLook } from '@rendering/planet/planetStyle';
 import type { ProjectionName } from '@rendering/planet/projection';
 import { SPACING } from '@theme/tokens';
@@ -44,7 +44,7 @@ interface PlanetControlsProps {
 export function PlanetControls(props: PlanetControlsProps): ReactElement {
   const { name, regionCount, projection, look, framePanel, onAction } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { left, bottom } = useSafeAreaInsets();
   const hasSidePanel = useWindowDimensions().height < MIN_HEIGHT_FOR_BOTTOM_PANEL;
   const toolbarItems = TOOLBAR_ITEMS.map(({ action, icon, labelKey }) => ({
@@ -63,7 +63,7 @@ export function PlanetControls(props: PlanetControlsProps): ReactElement {
             trailing={
               regionCount > 0 && <Badge label={t('planet.regionCount', { count: regionCount })} />
             }
-            onBack={() => navigation.isFocused() && navigation.goBack()}
+            onBack={goBack}
           />
         }
         controls={<ViewButtons {...props} />}

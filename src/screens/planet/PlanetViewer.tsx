@@ -34,6 +34,7 @@ export function PlanetViewer({ openMap, scene }: { openMap: OpenMap; scene: Scen
   const look = project.viewSettings.style === 'political' ? 'political' : 'terrain';
   const [projection, setProjection] = useState<ProjectionName>('globe');
   const [sheetName, setSheetName] = useState<SheetName>();
+  const closeSheet = (): void => setSheetName(undefined);
   const [initialPosition] = useState(() => findBusiestView(map));
   const camera = usePlanetCamera(projection, initialPosition);
   const regions = usePlanetRegions(project.id);
@@ -62,18 +63,14 @@ export function PlanetViewer({ openMap, scene }: { openMap: OpenMap; scene: Scen
   );
 
   function addRegion(): void {
-    setSheetName(undefined);
+    closeSheet();
     placeAt(findFreeSite(map, regions, [camera.lon.get(), camera.lat.get()]));
   }
 
   function showCountry(countryId: number): void {
-    setSheetName(undefined);
+    closeSheet();
     const center = findCountryCenter(map, countryId);
     if (center) camera.moveTo(center, COUNTRY_VIEW_RADIUS);
-  }
-
-  function getSheetProps(ownName: SheetName): { isOpen: boolean; onClose: () => void } {
-    return { isOpen: sheetName === ownName, onClose: () => setSheetName(undefined) };
   }
 
   return (
@@ -115,17 +112,19 @@ export function PlanetViewer({ openMap, scene }: { openMap: OpenMap; scene: Scen
         onShowWholePlanet={camera.showWholePlanet}
         onAction={(action) => (action === 'newRegion' ? addRegion() : setSheetName(action))}
       />
-      <RegionsSheet
-        {...getSheetProps('regions')}
-        regions={regions}
-        onAddRegion={addRegion}
-        onOpenRegion={({ id }) => {
-          setSheetName(undefined);
-          navigation.navigate('MapViewer', { projectId: id });
-        }}
-      />
-      <ExportSheet {...getSheetProps('export')} scene={scene} />
-      <InfoSheet {...getSheetProps('info')} onSelectCountry={showCountry} />
+      {sheetName === 'regions' && (
+        <RegionsSheet
+          regions={regions}
+          onAddRegion={addRegion}
+          onOpenRegion={({ id }) => {
+            closeSheet();
+            navigation.navigate('MapViewer', { projectId: id });
+          }}
+          onClose={closeSheet}
+        />
+      )}
+      {sheetName === 'export' && <ExportSheet scene={scene} onClose={closeSheet} />}
+      {sheetName === 'info' && <InfoSheet onSelectCountry={showCountry} onClose={closeSheet} />}
     </View>
   );
 }

@@ -15,7 +15,6 @@ import { RADIUS } from '@theme/tokens';
 import type { RegionProject } from './usePlanetRegions';
 
 interface RegionsSheetProps {
-  isOpen: boolean;
   regions: readonly RegionProject[];
   onOpenRegion: (region: RegionProject) => void;
   onAddRegion: () => void;
@@ -24,7 +23,6 @@ interface RegionsSheetProps {
 
 /** The planet's regions as a list, which also reaches those on the far side of the globe. */
 export function RegionsSheet({
-  isOpen,
   regions,
   onOpenRegion,
   onAddRegion,
@@ -34,7 +32,6 @@ export function RegionsSheet({
   const { formatDistance } = useFormatters();
   return (
     <Sheet
-      isOpen={isOpen}
       onClose={onClose}
       title={t('planet.toolbar.regions')}
       footer={

@@ -15,7 +15,7 @@ export function LicenseSheet({ licensedPackage, onClose }: LicenseSheetProps): R
   const { t } = useTranslation();
   const { name, license } = licensedPackage;
   return (
-    <Sheet isOpen title={name} onClose={onClose}>
+    <Sheet title={name} onClose={onClose}>
       <Text variant="label">{t('settings.about.licensedUnder', { license })}</Text>
       {getLicenseTexts(licensedPackage).map((text, index) => (
         <Text key={index} variant="caption" color="textMuted">

@@ -11,6 +11,7 @@ import { Toolbar } from '@components/map/Toolbar';
 import type { Camera } from '@components/map/useCamera';
 import { ViewerOverlay } from '@components/map/ViewerOverlay';
 import { ZoomIndicator } from '@components/map/ZoomIndicator';
+import { useGoBack } from '@hooks/useGoBack';
 import type { MapGrid } from '@model/geometry';
 import type { MapProject } from '@model/project';
 import { useHintStore } from '@store/hintStore';
@@ -45,6 +46,7 @@ export function ViewerControls({
 }: ViewerControlsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const { style, isPlayerView } = project.viewSettings;
   const styleName = t(`terms.styles.${style}`);
   // Read once, so that the second hint waits for a later visit.
@@ -69,10 +71,7 @@ export function ViewerControls({
           title={project.name}
           subtitle={isPlayerView ? `${styleName} · ${t('viewer.style.playerView')}` : styleName}
           trailing={<ZoomIndicator camera={camera} />}
-          onBack={() => {
-            // The second tap of a double tap arrives after the screen has lost focus.
-            if (navigation.isFocused()) navigation.goBack();
-          }}
+          onBack={goBack}
         />
       }
       controls={

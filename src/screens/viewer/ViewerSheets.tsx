@@ -16,7 +16,7 @@ import { InfoSheet } from './info/InfoSheet';
 import { SearchSheet } from './search/SearchSheet';
 import { MapStyleSheet } from './style/MapStyleSheet';
 import { useSheetOffset } from './useSheetOffset';
-import type { SheetName, ViewerState } from './useViewerState';
+import type { ViewerState } from './useViewerState';
 
 interface ViewerSheetsProps {
   project: MapProject;
@@ -37,13 +37,9 @@ export function ViewerSheets({
   state,
   previewSeaLevel,
 }: ViewerSheetsProps): ReactElement {
-  const { selection, campaign, showEntity } = state;
+  const { sheetName, selection, campaign, showEntity, closeSheet } = state;
   const { entity, isRenaming } = selection;
   const offsetView = useSheetOffset(camera);
-
-  function getSheetProps(sheetName: SheetName): { isOpen: boolean; onClose: () => void } {
-    return { isOpen: state.sheetName === sheetName, onClose: state.closeSheet };
-  }
 
   return (
     <>
@@ -65,25 +61,33 @@ export function ViewerSheets({
         onHeightChange={selection.setSheetHeight}
       />
       <CampaignSheets map={map} camera={camera} campaign={campaign} onShowEntity={showEntity} />
-      <MapStyleSheet
-        {...getSheetProps('style')}
-        project={project}
-        map={map}
-        scene={scene}
-        onHeightChange={offsetView}
-      />
-      <SearchSheet {...getSheetProps('search')} map={map} onShowEntity={showEntity} />
-      <SeaLevelSheet
-        {...getSheetProps('seaLevel')}
-        previewSeaLevel={previewSeaLevel}
-        onHeightChange={offsetView}
-      />
-      <SettlementsSheet {...getSheetProps('settlements')} />
-      <ExportSheet {...getSheetProps('export')} scene={scene} />
-      <InfoSheet
-        {...getSheetProps('info')}
-        onSelectCountry={(id) => showEntity({ kind: 'country', id })}
-      />
+      {sheetName === 'style' && (
+        <MapStyleSheet
+          project={project}
+          map={map}
+          scene={scene}
+          onHeightChange={offsetView}
+          onClose={closeSheet}
+        />
+      )}
+      {sheetName === 'search' && (
+        <SearchSheet map={map} onShowEntity={showEntity} onClose={closeSheet} />
+      )}
+      {sheetName === 'seaLevel' && (
+        <SeaLevelSheet
+          previewSeaLevel={previewSeaLevel}
+          onHeightChange={offsetView}
+          onClose={closeSheet}
+        />
+      )}
+      {sheetName === 'settlements' && <SettlementsSheet onClose={closeSheet} />}
+      {sheetName === 'export' && <ExportSheet scene={scene} onClose={closeSheet} />}
+      {sheetName === 'info' && (
+        <InfoSheet
+          onSelectCountry={(id) => showEntity({ kind: 'country', id })}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

@@ -1,10 +1,9 @@
-import { mapValues } from 'es-toolkit';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { getCenteredPose, isPointClear } from '@components/map/cameraMath';
 import type { MapTap } from '@components/map/MapCanvas';
 import type { Camera } from '@components/map/useCamera';
-import { useViewerInsets } from '@components/map/ViewerOverlay';
+import { useRevealAboveSheet } from '@components/map/useRevealAboveSheet';
 import { findEntity } from '@model/entities';
 import type { Point } from '@model/geometry';
 import type { EntityRef, WorldMap } from '@model/worldMap';
@@ -33,30 +32,22 @@ export interface Selection {
   setSheetHeight: (height: number) => void;
 }
 
-/** Between a selection and whatever covers the map, in points. */
-const CLEARANCE = SPACING.xl;
-
 /** The selected entity, which the camera keeps clear of the sheet that describes it. */
 export function useSelection(map: WorldMap, camera: Camera): Selection {
-  const viewerInsets = useViewerInsets();
   const [target, setTarget] = useState<Target>();
   const [isRenaming, setIsRenaming] = useState(false);
-  const [sheetHeight, setSheetHeight] = useState(0);
   // An undo can remove the entity while it is selected.
   const entity = target && findEntity(map, target.ref) ? target.ref : undefined;
 
-  const revealTarget = useEffectEvent(({ ref, tapPoint }: Target, bottom: number) => {
-    const viewport = camera.viewport.get();
-    const insets = mapValues({ ...viewerInsets, bottom }, (inset) => inset + CLEARANCE);
-    if (tapPoint && isPointClear(tapPoint, viewport, insets)) return;
-    const pose = tapPoint
-      ? getCenteredPose(tapPoint, viewport.scale, insets)
-      : getEntityPose(map, ref, viewport, insets);
-    if (pose) camera.moveTo(pose);
+  const setSheetHeight = useRevealAboveSheet(camera, {
+    target,
+    clearance: SPACING.xl,
+    getPose({ ref, tapPoint }, viewport, insets) {
+      if (!tapPoint) return getEntityPose(map, ref, viewport, insets);
+      if (isPointClear(tapPoint, viewport, insets)) return undefined;
+      return getCenteredPose(tapPoint, viewport.scale, insets);
+    },
   });
-  useEffect(() => {
-    if (target && sheetHeight > 0) revealTarget(target, sheetHeight);
-  }, [target, sheetHeight]);
 
   function selectTarget(nextTarget: Target | undefined): void {
     setTarget(nextTarget);

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Hint } from '@components/Hint';
 import { Icon } from '@components/Icon';
 import type { ToolState } from '@editing/tools';
+import { useGoBack } from '@hooks/useGoBack';
 import type { UnitLevel } from '@model/politics';
 import { useOpenMap } from '@store/mapStore';
 
@@ -18,17 +18,12 @@ interface RegionsHeaderProps {
 
 export function RegionsHeader({ toolState, onLevelChange }: RegionsHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { project } = useOpenMap();
-
-  function handleBack(): void {
-    // The second tap of a double tap arrives after the screen has lost focus.
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   return (
     <>
-      <LevelBar level={toolState.level} onChange={onLevelChange} onBack={handleBack} />
+      <LevelBar level={toolState.level} onChange={onLevelChange} onBack={goBack} />
       {project.parentPlanetId ? (
         <FloatingNote
           testID="regions-scope"

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import type { EditHistory } from '@editing/history';
 import { useExclusiveTask } from '@hooks/useExclusiveTask';
+import { useGoBack } from '@hooks/useGoBack';
 import { getErrorMessage } from '@i18n/errorMessage';
 import { getServices } from '@services/registry';
 import { recordUnexpectedError } from '@store/crashReportStore';
@@ -61,9 +62,9 @@ async function confirmRevert(): Promise<void> {
 /** Holds the edit session while the calling screen is mounted, and guards every way to leave it. */
 export function useEditSession(projectId: string): EditSessionControls {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const history = useEditSessionStore(({ session }) => session?.history);
-  const { runningTask, runTask } = useExclusiveTask<'save'>();
-  const isSaving = runningTask === 'save';
+  const { isBusy: isSaving, runTask } = useExclusiveTask();
 
   // The viewer reopens this screen while edits are stored, so keeping them means closing the map.
   async function handleRestoreFailure(error: unknown): Promise<void> {
@@ -97,7 +98,7 @@ export function useEditSession(projectId: string): EditSessionControls {
   }, []);
 
   function saveEdits(): Promise<void> {
-    return runTask('save', async () => {
+    return runTask(async () => {
       await commitPendingEdits();
       showChangeToast(projectId, t('editing.regions.saved'));
     });
@@ -115,7 +116,7 @@ export function useEditSession(projectId: string): EditSessionControls {
 
   async function finishEditing(): Promise<void> {
     if (countPendingEdits() > 0) await saveEdits();
-    if (countPendingEdits() === 0 && navigation.isFocused()) navigation.goBack();
+    if (countPendingEdits() === 0) goBack();
   }
 
   return { history, isSaving, confirmRevert, finishEditing };

@@ -1,9 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@components/Button';
-import { ButtonRow } from '@components/ButtonRow';
-import { Sheet } from '@components/Sheet';
+import { FormSheet } from '@components/FormSheet';
 import { TextField } from '@components/TextField';
 import type { RenamePayload } from '@editing/rename';
 import { useExclusiveTask } from '@hooks/useExclusiveTask';
@@ -12,7 +10,6 @@ import { isPlanetId } from '@model/ids';
 import { normalizeName } from '@model/names';
 import { getUnit } from '@model/ownership';
 import type { EntityRef, WorldMap } from '@model/worldMap';
-import { requestConfirmation } from '@store/dialogStore';
 import { useOpenMap } from '@store/mapStore';
 
 import { CountryColorPicker } from './CountryColorPicker';
@@ -38,7 +35,7 @@ export function RenameForm({
 }: RenameFormProps): ReactElement {
   const { t } = useTranslation();
   const { project } = useOpenMap();
-  const { runningTask, runTask } = useExclusiveTask<'save'>();
+  const { isBusy, runTask } = useExclusiveTask();
   const currentName = getEntityName(map, entity) ?? '';
   const currentColor =
     entity.kind === 'country' ? getUnit(map.politics, 'country', entity.id).color : undefined;
@@ -52,48 +49,24 @@ export function RenameForm({
 
   async function handleSave(): Promise<void> {
     if (!isAccepted) return;
-    await runTask('save', async () => {
+    await runTask(async () => {
       if (isChanged) await onSubmit({ unitLevel: entity.kind, unitId: entity.id, name, color });
       onClose();
     });
   }
 
-  async function handleDismiss(): Promise<void> {
-    const canClose =
-      !isChanged ||
-      (await requestConfirmation({
-        title: t('editing.rename.discardTitle'),
-        message: t('editing.rename.discardMessage'),
-        confirmLabel: t('common.discard'),
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
-  }
-
   return (
-    <Sheet
-      isOpen
-      onClose={handleDismiss}
-      onHeightChange={onHeightChange}
+    <FormSheet
       title={t(`editing.rename.title.${entity.kind}`)}
       subtitle={isShared ? t('editing.rename.shared') : undefined}
-      footer={
-        <ButtonRow>
-          <Button
-            testID="rename-cancel"
-            variant="secondary"
-            label={t('common.cancel')}
-            onPress={onClose}
-          />
-          <Button
-            testID="rename-save"
-            label={t('common.save')}
-            isBusy={runningTask === 'save'}
-            isDisabled={!isAccepted || !isChanged}
-            onPress={handleSave}
-          />
-        </ButtonRow>
-      }
+      submitLabel={t('common.save')}
+      submitTestID="rename-save"
+      canSubmit={isAccepted && isChanged}
+      isBusy={isBusy}
+      hasUnsavedInput={isChanged}
+      onSubmit={handleSave}
+      onClose={onClose}
+      onHeightChange={onHeightChange}
     >
       <TextField
         testID="rename-name"
@@ -111,6 +84,6 @@ export function RenameForm({
       {color ? (
         <CountryColorPicker map={map} countryId={entity.id} value={color} onChange={setColor} />
       ) : null}
-    </Sheet>
+    </FormSheet>
   );
 }

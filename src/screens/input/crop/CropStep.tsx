@@ -39,8 +39,7 @@ export function CropStep({
 }): ReactElement {
   const { t } = useTranslation();
   const framing = useInputDraft(mode, (draft) => draft.framing);
-  const { runningTask, runTask } = useExclusiveTask<'analyze'>();
-  const isBusy = runningTask !== undefined;
+  const { isBusy, runTask } = useExclusiveTask();
   const presets = {
     whole: WHOLE_CROP,
     mapShaped: getMapShapedCrop(getRotatedSize(overview, framing.quarterTurns)),
@@ -61,7 +60,7 @@ export function CropStep({
       isDestructive: true,
     };
     if (discardsManualWork && !(await requestConfirmation(confirmation))) return;
-    await runTask('analyze', (signal) => applyFraming(mode, signal));
+    await runTask((signal) => applyFraming(mode, signal));
   }
 
   return (

@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import { getErrorMessage } from '@i18n/errorMessage';
 import { getServices } from '@services/registry';
 import { recordUnexpectedError } from '@store/crashReportStore';
@@ -26,10 +27,11 @@ interface SourceActions {
 
 export function useSourceActions(mode: InputMode): SourceActions {
   const { t } = useTranslation();
-  const [isOpening, setIsOpening] = useState(false);
   const [failure, setFailure] = useState<SourceActions['failure']>();
-  // A double tap arrives before the render that removes the cards.
-  const isOpeningRef = useRef(false);
+  const { isBusy: isOpening, runTask } = useExclusiveTask((error) => {
+    recordUnexpectedError(error);
+    setFailure({ message: getErrorMessage(error), isPermissionDenied: false });
+  });
 
   async function confirmReplacement(): Promise<boolean> {
     if (!hasManualWork(getDraft(mode))) return true;
@@ -55,17 +57,9 @@ export function useSourceActions(mode: InputMode): SourceActions {
     else photo.release();
   }
 
-  async function openPhoto(origin: PhotoOrigin): Promise<void> {
-    if (isOpeningRef.current) return;
-    isOpeningRef.current = true;
-    setIsOpening(true);
+  function openPhoto(origin: PhotoOrigin): Promise<void> {
     setFailure(undefined);
-    await loadPhoto(origin).catch((error: unknown) => {
-      recordUnexpectedError(error);
-      setFailure({ message: getErrorMessage(error), isPermissionDenied: false });
-    });
-    isOpeningRef.current = false;
-    setIsOpening(false);
+    return runTask(() => loadPhoto(origin));
   }
 
   async function openDrawing(): Promise<void> {

@@ -59,7 +59,6 @@ export function EntityCard({
 
   return (
     <Sheet
-      isOpen
       hasBackdrop={false}
       maxHeightShare={MAX_HEIGHT_SHARE}
       onClose={onClose}

@@ -55,7 +55,8 @@ export function ExportFooter({
   const { t } = useTranslation();
   const { progress, error } = task;
 
-  if (progress !== undefined) return <ExportProgress progress={progress} onCancel={task.cancel} />;
+  if (progress !== undefined)
+    return <ExportProgress progress={progress} onCancel={task.cancelExport} />;
 
   const isOutOfMemory = getErrorCode(error) === 'outOfMemory';
   return (

@@ -30,7 +30,7 @@ function renderSheet({ name = 'Varn', isPlayerView = false } = {}) {
   registerServices({ exporter, pngEncoder: { encode: async () => Uint8Array.of(1) } });
   const project = { name, viewSettings: { ...DEFAULT_VIEW_SETTINGS, isPlayerView } };
   useMapStore.setState({ openMaps: [{ project, map }] });
-  render(<ExportSheet isOpen onClose={jest.fn()} scene={undefined} />);
+  render(<ExportSheet onClose={jest.fn()} scene={undefined} />);
   return exporter.exportedFiles;
 }
 

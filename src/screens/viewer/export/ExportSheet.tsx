@@ -31,14 +31,7 @@ interface ExportSheetProps {
 }
 
 /** Exports the open map. Each opening starts from the default choices. */
-export function ExportSheet({
-  isOpen,
-  ...props
-}: ExportSheetProps & { isOpen: boolean }): ReactElement | null {
-  return isOpen ? <OpenExportSheet {...props} /> : null;
-}
-
-function OpenExportSheet({ onClose, scene }: ExportSheetProps): ReactElement {
+export function ExportSheet({ onClose, scene }: ExportSheetProps): ReactElement {
   const { t } = useTranslation();
   const openMap = useOpenMap();
   const { project, map } = openMap;
@@ -61,7 +54,7 @@ function OpenExportSheet({ onClose, scene }: ExportSheetProps): ReactElement {
   const isBusy = task.progress !== undefined;
 
   function startExport(destination: Destination): Promise<void> {
-    return task.start(destination, (transferOptions) => {
+    return task.startExport(destination, (transferOptions) => {
       if (format === 'png') return createPngExport(scene, pngOptions, transferOptions);
       const options = format === 'json' ? { format, sections } : { format };
       return createDataExport(project, map, options, transferOptions);
@@ -80,7 +73,6 @@ function OpenExportSheet({ onClose, scene }: ExportSheetProps): ReactElement {
 
   return (
     <Sheet
-      isOpen
       onClose={onClose}
       isDismissible={!isBusy}
       title={isMainFormat ? t('exporting.title') : t(`exporting.formats.${format}.title`)}

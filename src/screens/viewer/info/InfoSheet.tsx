@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@components/Row';
@@ -18,20 +18,12 @@ import { NationList } from './NationList';
 import { ParameterList } from './ParameterList';
 
 interface InfoSheetProps {
-  isOpen: boolean;
   onClose: () => void;
-  onSelectCountry?: (countryId: number) => void;
-  /** Further sections, shown after the figures. */
-  children?: ReactNode;
+  onSelectCountry: (countryId: number) => void;
 }
 
 /** The figures, legend, nations and parameters of the open map. */
-export function InfoSheet({
-  isOpen,
-  onClose,
-  onSelectCountry,
-  children,
-}: InfoSheetProps): ReactElement {
+export function InfoSheet({ onClose, onSelectCountry }: InfoSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openMap = useOpenMap();
@@ -46,14 +38,12 @@ export function InfoSheet({
 
   return (
     <Sheet
-      isOpen={isOpen}
       onClose={onClose}
       title={project.name}
       subtitle={`${t(`common.modes.${project.mode}`)} · ${seedText}`}
     >
       <MapFigures map={map} />
       <UndoLastChangeRow />
-      {children}
       <Legend map={map} styleName={project.viewSettings.style} />
       <NationList map={map} onSelectCountry={onSelectCountry} />
       <ParameterList project={project} />

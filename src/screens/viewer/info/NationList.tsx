@@ -15,7 +15,7 @@ import { listMinerals } from '../describeEntity';
 
 interface NationListProps {
   map: WorldMap;
-  onSelectCountry?: (countryId: number) => void;
+  onSelectCountry: (countryId: number) => void;
 }
 
 /** Each nation with its capital, population and mines, the most populous first. */
@@ -47,8 +47,8 @@ export function NationList({ map, onSelectCountry }: NationListProps): ReactElem
               leading={<View style={[styles.colorBar, { backgroundColor: color }]} />}
               title={name}
               description={`${capitalText} · ${peopleText}\n${minesText}`}
-              hasChevron={onSelectCountry !== undefined}
-              onPress={onSelectCountry && (() => onSelectCountry(id))}
+              hasChevron
+              onPress={() => onSelectCountry(id)}
             />
           );
         })}

@@ -23,13 +23,12 @@ interface SearchProps {
 }
 
 export function SearchSheet({
-  isOpen,
   onClose,
   ...searchProps
-}: SearchProps & { isOpen: boolean; onClose: () => void }): ReactElement {
+}: SearchProps & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('viewer.search.title')}>
+    <Sheet onClose={onClose} title={t('viewer.search.title')}>
       <SearchForm {...searchProps} />
     </Sheet>
   );

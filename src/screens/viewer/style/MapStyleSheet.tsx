@@ -29,7 +29,6 @@ const OVERLAY_TILES: Record<OverlayName, { icon: IconName; tone: Tone }> = {
 };
 
 interface MapStyleSheetProps {
-  isOpen: boolean;
   onClose: () => void;
   onHeightChange: (height: number) => void;
   project: MapProject;
@@ -39,7 +38,6 @@ interface MapStyleSheetProps {
 
 /** The style switcher, the layer switches, the hex grid and player view. */
 export function MapStyleSheet({
-  isOpen,
   onClose,
   onHeightChange,
   project,
@@ -55,7 +53,6 @@ export function MapStyleSheet({
 
   return (
     <Sheet
-      isOpen={isOpen}
       onClose={onClose}
       onHeightChange={onHeightChange}
       title={t('viewer.style.title')}

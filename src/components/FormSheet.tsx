@@ -1,51 +1,51 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@components/Button';
-import { ButtonRow } from '@components/ButtonRow';
-import { Sheet } from '@components/Sheet';
-import type { SheetPanelProps } from '@components/SheetPanel';
 import { requestConfirmation } from '@store/dialogStore';
 
-interface FormSheetProps extends Pick<
-  SheetPanelProps,
-  'title' | 'subtitle' | 'hasBackdrop' | 'onClose' | 'children'
-> {
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Sheet } from './Sheet';
+import type { SheetPanelProps } from './SheetPanel';
+
+interface FormSheetProps extends Omit<SheetPanelProps, 'footer'> {
   submitLabel: string;
+  submitTestID?: string;
   canSubmit: boolean;
   isBusy: boolean;
-  /** Makes closing the sheet ask before it discards what the user typed. */
-  hasTypedText?: boolean;
+  /** Makes every way of closing the sheet ask before it discards the input. */
+  hasUnsavedInput?: boolean;
   onSubmit: () => void;
 }
 
 /** A sheet with Cancel and one main action. */
 export function FormSheet({
   submitLabel,
+  submitTestID = 'form-submit',
   canSubmit,
   isBusy,
-  hasTypedText,
+  hasUnsavedInput,
   onSubmit,
   onClose,
   ...sheetProps
 }: FormSheetProps): ReactElement {
   const { t } = useTranslation();
 
+  function confirmDiscard(): Promise<boolean> {
+    return requestConfirmation({
+      title: t('common.unsavedTitle'),
+      message: t('common.unsavedMessage'),
+      confirmLabel: t('common.discard'),
+      isDestructive: true,
+    });
+  }
+
   async function handleDismiss(): Promise<void> {
-    const canClose =
-      !hasTypedText ||
-      (await requestConfirmation({
-        title: t('campaign.discard.title'),
-        message: t('campaign.discard.message'),
-        confirmLabel: t('common.discard'),
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
+    if (!hasUnsavedInput || (await confirmDiscard())) onClose();
   }
 
   return (
     <Sheet
-      isOpen
       {...sheetProps}
       onClose={handleDismiss}
       footer={
@@ -57,7 +57,7 @@ export function FormSheet({
             onPress={handleDismiss}
           />
           <Button
-            testID="form-submit"
+            testID={submitTestID}
             label={submitLabel}
             isBusy={isBusy}
             isDisabled={!canSubmit}

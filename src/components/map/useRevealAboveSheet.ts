@@ -1,0 +1,37 @@
+import { mapValues } from 'es-toolkit';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { Viewport } from '@cartography/viewport';
+
+import type { CameraPose, Insets } from './cameraMath';
+import type { Camera } from './useCamera';
+import { useViewerInsets } from './ViewerOverlay';
+
+interface RevealOptions<Target> {
+  /** Each new value is revealed, so memoize it. */
+  target: Target | undefined;
+  /** Between the target and whatever covers the map, in points. */
+  clearance: number;
+  /** Returns undefined to leave the camera where it is. */
+  getPose: (target: Target, viewport: Viewport, insets: Insets) => CameraPose | undefined;
+}
+
+/** Keeps `target` in the part of the map that a sheet leaves. Returns the sheet's `onHeightChange`. */
+export function useRevealAboveSheet<Target>(
+  camera: Camera,
+  { target, clearance, getPose }: RevealOptions<Target>,
+): (sheetHeight: number) => void {
+  const viewerInsets = useViewerInsets();
+  const [sheetHeight, setSheetHeight] = useState(0);
+
+  const revealTarget = useEffectEvent((currentTarget: Target, bottom: number) => {
+    const insets = mapValues({ ...viewerInsets, bottom }, (inset) => inset + clearance);
+    const pose = getPose(currentTarget, camera.viewport.get(), insets);
+    if (pose) camera.moveTo(pose);
+  });
+  useEffect(() => {
+    if (target && sheetHeight > 0) revealTarget(target, sheetHeight);
+  }, [target, sheetHeight]);
+
+  return setSheetHeight;
+}
