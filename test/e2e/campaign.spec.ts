@@ -7,6 +7,7 @@ async function exportGazetteer(page) {
   await page.getByTestId('toolbar-export').click();
   await page.getByTestId('export-format-gazetteer').click();
   const { bytes } = await downloadExport(page.getByTestId('export-share'));
+  await page.getByTestId('export-back').click();
   await closeSheet(page);
   return bytes.toString();
 }
