@@ -83,7 +83,9 @@ export async function exportBackup(
     if (damagedMapNames.length > 0) {
       showMessage({
         title: i18n.t('library.backup.incompleteTitle'),
-        message: i18n.t('library.backup.incompleteMessage', { names: damagedMapNames.join(', ') }),
+        message: i18n.t('library.backup.incompleteMessage', {
+          names: damagedMapNames.join(i18n.t('common.listSeparator')),
+        }),
       });
     } else if (result === 'saved') {
       showToast({ message: i18n.t('library.backup.saved'), tone: 'success' });

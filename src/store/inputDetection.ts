@@ -50,7 +50,7 @@ export async function detectMask(mode: InputMode): Promise<void> {
   if (controller.signal.aborted || getDraft(mode).framed !== draft.framed) return;
   if (error) showErrorToast(error);
   if (mask) {
-    if (draft.revisions[0]?.isManual) showToast({ message: t('input.detection.fixesReplaced') });
+    if (draft.revisions[0]?.isManual) showToast({ message: t('input.detection.touchUpsReplaced') });
     addRevision(mode, { mask, isManual: false });
   }
   updateDraft(mode, {

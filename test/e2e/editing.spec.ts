@@ -59,10 +59,10 @@ test('+100 m with Re-place shrinks the coast, leaves no settlement at sea and ke
   await page.getByTestId('sea-level-regenerate').click();
   await page.getByTestId('sea-level-apply').click();
   await expect(page.getByRole('alertdialog')).toContainText(
-    'The 1 place you renamed or edited is kept.',
+    'The one place you renamed or edited is kept.',
   );
   await page.getByTestId('dialog-choice-0').click();
-  await expect(page.getByText('The sea rose 100 m.')).toBeVisible();
+  await expect(page.getByText('The sea rose 100 m')).toBeVisible();
 
   const after = await exportJson(page);
   const isOnLand = ({ x, y }) =>
@@ -90,7 +90,7 @@ test('a removed province’s counties join its neighbours; Undo restores it, and
 
   await tapMap(page, point);
   await page.getByTestId('regions-done').click();
-  await expect(page.getByText('Regions saved.')).toBeVisible();
+  await expect(page.getByText('Edits saved')).toBeVisible();
   await restartAndOpenMap(page);
   await waitForViewer(page);
   const after = await exportJson(page);
@@ -136,9 +136,9 @@ test('a brush stroke is one edit, which survives a kill and is offered for savin
   await pinchFingers(page, point, 2);
 
   await restartAndOpenMap(page);
-  await expect(page.getByText('Restored 1 unfinished edit.')).toBeVisible();
+  await expect(page.getByText('Restored 1 unfinished edit')).toBeVisible();
   await page.getByTestId('regions-back').click();
   await page.getByRole('button', { name: 'Finish and save' }).click();
-  await expect(page.getByText('Regions saved.')).toBeVisible();
+  await expect(page.getByText('Edits saved')).toBeVisible();
   await expect(page.getByTestId('regions-map')).toBeHidden();
 });

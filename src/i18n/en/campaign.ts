@@ -1,5 +1,5 @@
 export const campaign = {
-  hint: 'Press and hold the map to add a town or a landmark.',
+  hint: 'Touch and hold the map to add a town or a landmark.',
   actions: {
     travel: 'Travel',
     note: 'Note',
@@ -9,11 +9,11 @@ export const campaign = {
     delete: 'Delete',
   },
   siteProblems: {
-    outsideMap: 'That is beyond the edge of the map.',
+    outsideMap: 'That’s beyond the edge of the map.',
     inWater: 'A settlement needs dry land.',
     occupied: 'Another place is already there.',
   },
-  discard: { title: 'Discard what you typed?', message: 'It hasn’t been saved.' },
+
   add: {
     title: 'Add a place',
     kind: 'Kind of place',
@@ -71,10 +71,10 @@ export const campaign = {
     days_one: '{{count, number}} day',
     days_other: '{{count, number}} days',
     byRoad: '{{distance}} by road',
-    offRoad: '{{distance}} across country',
+    offRoad: '{{distance}} off-road',
     straight: '{{distance}} direct',
     ascent: '{{height}} climb',
-    noRoad: 'No road joins these places. The times are for going straight across country.',
+    noRoad: 'No road joins these places. The times are for a straight route overland.',
     noLand: 'No road joins these places, and water lies between them.',
   },
 };

@@ -30,7 +30,7 @@ export const create = {
     massifStrength: 'How high land rises where plates collide.',
     inlandRanges: 'Extra mountain chains across the interior.',
     wind: 'Rain falls on slopes facing {{windward}}. Deserts form behind the ranges.',
-    placeNames: 'The language of nations, towns and rivers.',
+    placeNames: 'The language that nations, towns and rivers are named in.',
   },
   rollSeed: 'Roll a new seed',
   seedProblems: {
@@ -58,8 +58,7 @@ export const create = {
   regenerateNote: 'This makes a new map. {{name}} stays in your Library.',
   planetMissing: {
     title: 'The planet is gone',
-    message:
-      'A region is made from its planet, and this one’s planet is no longer in your Library.',
+    message: 'This region was made from a planet that is no longer in your Library.',
   },
   generate: 'Generate',
   progress: {

@@ -2,7 +2,7 @@ import { MAX_NAME_LENGTH } from '@model/limits';
 
 export const errors = {
   title: 'Something went wrong',
-  unknown: 'That didn’t work. Please try again.',
+  unknown: 'That didn’t work. Try again.',
   cancelled: 'Canceled.',
   outOfMemory: 'This device ran out of memory. Close other apps or try a smaller size.',
   storageFull: 'There is not enough storage on this device. Free some space and try again.',
@@ -15,8 +15,8 @@ export const errors = {
     'This backup is too large. One file can hold up to {{maxMapCount, number}} maps and {{maxGigabytes}} GB.',
   notAnImage: 'This file can’t be read as an image. Choose a photo or a screenshot.',
   imageTooLarge: 'This image is too large. Choose a smaller copy or a screenshot of it.',
-  cameraUnavailable: 'The camera isn’t available. Pick a photo or draw instead.',
-  exportFailed: 'The file couldn’t be exported. Please try again.',
+  cameraUnavailable: 'The camera isn’t available. Pick a saved photo instead.',
+  exportFailed: 'The file couldn’t be exported. Try again.',
   name: {
     empty: 'Enter a name.',
     tooLong: `Use ${MAX_NAME_LENGTH} characters or fewer.`,

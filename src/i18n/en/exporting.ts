@@ -3,11 +3,9 @@ export const exporting = {
   format: 'Format',
   fullView: 'Full view: secrets and notes are included.',
   playerView: 'Player view: secrets and notes are left out.',
-  share: 'Share',
-  saveToFiles: 'Save to Files',
   preparing: 'Preparing the file',
   saved: 'Saved {{name}}',
-  outOfMemory: 'This device does not have enough free memory for a file of this size.',
+  outOfMemory: 'This device doesn’t have enough free memory for a file of this size.',
   png: {
     title: 'PNG image',
     preview: 'Preview of the image',
@@ -42,7 +40,7 @@ export const exporting = {
     },
     heightmapPng: {
       title: 'Heightmap',
-      summary: '16-bit gray PNG',
+      summary: '16-bit grayscale PNG',
       details:
         '{{width}} × {{height}} pixels. Black is the lowest point and white the highest; the file name gives both heights.',
     },

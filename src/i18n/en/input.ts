@@ -1,8 +1,9 @@
 export const input = {
   source: {
     intro: {
-      outline: 'Give us a coastline. We keep its shape and raise the land beneath it.',
-      fromMap: 'Choose a colored map. We read its sea, land and mountains and build it as drawn.',
+      outline: 'Start with a coastline. Landfold keeps its shape and raises the land beneath it.',
+      fromMap:
+        'Choose a colored map. Landfold reads its sea, land and mountains and builds it as drawn.',
     },
     resume: {
       title: 'Pick up where you left off',
@@ -12,13 +13,13 @@ export const input = {
     image: { title: 'Pick an image', description: 'A painted map, an atlas page or a screenshot.' },
     camera: { title: 'Take a photo', description: 'Lay the page flat and shoot from above.' },
     draw: { title: 'Draw', description: 'Sketch a coastline with your finger.' },
-    opening: 'Opening the picture…',
-    privacy: 'Only the shape of the land is saved, never the picture.',
+    opening: 'Opening the image…',
+    privacy: 'Only the shape of the land is saved, never the image.',
     denied: {
       camera:
         'Landfold needs camera access to photograph your map. Allow it in Settings, or choose another way to start.',
       photos:
-        'Landfold needs photo access to open your picture. Allow it in Settings, or choose another way to start.',
+        'Landfold needs photo access to open your image. Allow it in Settings, or choose another way to start.',
     },
     openSettings: 'Open Settings',
     replaceTitle: 'Start over?',
@@ -30,10 +31,10 @@ export const input = {
     subtitle: 'Drag the corners around your map',
     rotate: 'Rotate clockwise',
     shape: 'Crop shape',
-    whole: 'Whole picture',
+    whole: 'Whole image',
     mapShaped: 'Fill the map',
-    result: 'How the picture lies on the map',
-    note: 'Your picture is never stretched. Sea fills whatever it doesn’t cover.',
+    result: 'How the image lies on the map',
+    note: 'Your image is never stretched. Sea fills whatever it doesn’t cover.',
     edges: { left: 'Left edge', top: 'Top edge', right: 'Right edge', bottom: 'Bottom edge' },
     next: 'Next',
     busy: { outline: 'Finding the coast…', fromMap: 'Reading the colors…' },
@@ -42,10 +43,10 @@ export const input = {
     replace: 'Use new crop',
   },
   detection: {
-    fix: 'Touch up',
+    touchUp: 'Touch up',
     reset: 'Restore the automatic result',
     failed: 'The coast couldn’t be updated.',
-    fixesReplaced: 'Your touch-ups were replaced. Undo in Touch up brings them back.',
+    touchUpsReplaced: 'Your touch-ups were replaced. Undo in Touch up brings them back.',
   },
   threshold: {
     title: 'Find the coast',
@@ -57,9 +58,9 @@ export const input = {
   legend: {
     title: 'Match the colors',
     subtitles: {
-      sea: 'Touch the map to add a sea color',
-      land: 'Touch the map to add a land color',
-      mountain: 'Touch the map to add a peak color',
+      sea: 'Tap the map to add a sea color',
+      land: 'Tap the map to add a land color',
+      mountain: 'Tap the map to add a mountain color',
     },
     classes: { sea: 'Sea', land: 'Land', mountain: 'Mountains' },
     classPicker: 'Kind of color',
@@ -70,7 +71,7 @@ export const input = {
     },
     missing: { sea: 'Add a sea color to continue.', land: 'Add a land color to continue.' },
     removeSample: 'Remove color {{position}}, {{color}}',
-    showPicture: 'Show the original picture',
+    showPicture: 'Show the original image',
     hint: 'Hold and slide to aim with the magnifier. Tap a swatch to remove it.',
   },
   editor: {

@@ -11,7 +11,7 @@ export const legend = {
   majorRoad: 'Main road',
   minorRoad: 'Lane',
   river: 'River',
-  mineLine: 'Mine to its town',
+  mineLine: 'Link to a deposit',
   collision: 'Plate suture',
   subduction: 'Subduction zone',
   rift: 'Rift',

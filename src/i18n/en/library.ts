@@ -53,8 +53,6 @@ export const library = {
     backUpMap: 'Back up',
     backUpLibrary: 'Back up all maps',
     description: 'One .landfold file that you can import on any device.',
-    share: 'Share',
-    saveToFiles: 'Save to Files',
     exporting: 'Backing up',
     saved: 'Backup saved',
     import: 'Import a backup',

@@ -1,6 +1,6 @@
 export const planet = {
   canvasLabel: 'The planet {{name}}. Use New Region to map part of it.',
-  hint: 'Drag to turn the planet. Tap the land that you want to map in detail.',
+  hint: 'Drag to turn the planet. Tap the land you want to map in detail.',
   regionCount_one: '{{count, number}} region',
   regionCount_other: '{{count, number}} regions',
   projections: { globe: 'Globe', flat: 'Flat map' },

@@ -8,7 +8,6 @@ export const settings = {
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
   distanceUnit: 'Distances',
-  distanceUnits: { km: 'Kilometers', mi: 'Miles' },
   haptics: 'Haptics',
   hapticsDescription: 'A light tap on each press.',
   storageUsed: 'Storage used',

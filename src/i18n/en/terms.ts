@@ -51,5 +51,5 @@ export const terms = {
     detail: 'Detail',
     village: 'Village',
   },
-  metres: '{{value, number}} m',
+  meters: '{{value, number}} m',
 };

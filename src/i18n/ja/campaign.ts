@@ -2,13 +2,13 @@ import type { campaign as english } from '../en/campaign';
 import type { Translation } from '../translation';
 
 export const campaign: Translation<typeof english> = {
-  hint: '地図を長押しすると、町や名所を追加できます。',
+  hint: '地図を長押しすると、町やランドマークを追加できます。',
   actions: {
     travel: '旅程',
     note: 'メモ',
     move: '移動',
     resize: '規模',
-    capital: '首都に',
+    capital: '遷都',
     delete: '削除',
   },
   siteProblems: {
@@ -16,40 +16,40 @@ export const campaign: Translation<typeof english> = {
     inWater: '集落は陸地にしか置けません。',
     occupied: 'そこにはすでに別の場所があります。',
   },
-  discard: { title: '入力した内容を破棄しますか？', message: 'まだ保存されていません。' },
+
   add: {
     title: '場所を追加',
     kind: '場所の種類',
     suggest: '別の名前を提案',
     submit: '追加',
-    done: '{{name}}を追加しました',
+    done: '「{{name}}」を追加しました',
   },
   move: {
-    title: '{{name}}を移動',
+    title: '「{{name}}」を移動',
     hint: {
-      settlement: '移動先をタップしてください。道も引き直されます。',
+      settlement: '移動先をタップしてください。街道も引き直されます。',
       landmark: '移動先をタップしてください。',
     },
     submit: 'ここに移動',
-    done: '{{name}}を移動しました',
+    done: '「{{name}}」を移動しました',
   },
   resize: {
     range: '{{min, number}}から{{max, number}}までの整数を入力してください。',
     done: '{{name}}の規模を変更しました',
   },
-  capitalDone: '{{name}}が首都になりました',
+  capitalDone: '「{{name}}」が首都になりました',
   delete: {
-    title: '{{name}}を削除しますか？',
+    title: '「{{name}}」を削除しますか？',
     message: {
-      capital: 'メモと道も削除され、国内で最大の集落が新しい首都になります。',
-      settlement: 'メモと道も一緒に削除されます。',
+      capital: 'メモと街道も削除され、国内で最大の集落が新しい首都になります。',
+      settlement: 'メモと街道も一緒に削除されます。',
       landmark: 'メモも一緒に削除されます。',
     },
-    done: '{{name}}を削除しました',
+    done: '「{{name}}」を削除しました',
   },
   note: {
     title: 'メモ',
-    subtitle: 'メモはプレイヤー表示では隠れます。',
+    subtitle: 'プレイヤー表示ではメモを隠します。',
     placeholder: '治めているのは誰？地下に眠るものは？',
     tooLong_other: 'メモが上限を{{count, number}}文字超えています。',
     saved: 'メモを保存しました',
@@ -58,7 +58,7 @@ export const campaign: Translation<typeof english> = {
   secret: {
     title: '秘密',
     description: 'プレイヤー表示では隠します',
-    hidden: 'プレイヤーから隠しました',
+    hidden: 'プレイヤーに非公開にしました',
     revealed: 'プレイヤーに公開しました',
   },
   travel: {
@@ -71,10 +71,10 @@ export const campaign: Translation<typeof english> = {
     modes: { foot: '徒歩', horse: '馬', cart: '荷馬車' },
     days_other: '{{count, number}}日',
     byRoad: '街道 {{distance}}',
-    offRoad: '道のない区間 {{distance}}',
+    offRoad: '街道のない区間 {{distance}}',
     straight: '直線距離 {{distance}}',
     ascent: '登り {{height}}',
-    noRoad: '2地点を結ぶ道はありません。野をまっすぐ進む場合の日数です。',
-    noLand: '2地点を結ぶ道はなく、間は水で隔てられています。',
+    noRoad: '2地点を結ぶ街道はありません。陸路をまっすぐ進む場合の日数です。',
+    noLand: '2地点を結ぶ街道はなく、間は水で隔てられています。',
   },
 };

@@ -3,13 +3,13 @@ import type { Translation } from '../translation';
 
 export const create: Translation<typeof english> = {
   title: '作成',
-  subtitle: 'どの方法で世界をつくりますか？',
-  privacy: '作成も保存も、この端末だけで完結。',
+  subtitle: 'どの方法で世界を作りますか？',
+  privacy: '作成も保存も、この端末だけで完結します。',
   modeDescriptions: {
-    random: 'プレートを衝突させて、新しい大陸をつくります。',
-    outline: '描いたり撮影したりした海岸線から、大地をつくります。',
+    random: 'プレートを衝突させて、新しい大陸を作ります。',
+    outline: '描いたり撮影したりした海岸線から、大地を作ります。',
     fromMap: '色分けされた地図を、そのまま再現します。',
-    planet: '惑星を丸ごとつくり、好きな地域を詳しい地図にします。',
+    planet: '惑星を丸ごと作り、好きな地域を詳しい地図にします。',
   },
   modeTitles: {
     random: 'ランダムな大陸',
@@ -101,7 +101,7 @@ export const create: Translation<typeof english> = {
     interrupted: '地図の生成中にアプリが終了しました。端末のメモリが不足していた可能性があります。',
     unknown:
       'シミュレーションが途中で停止しました。再試行するか、別のシードをお試しください。設定からレポートを送信できます。',
-    smallerSizeAdvice: '小さいサイズなら負担を減らせます。',
+    smallerSizeAdvice: 'サイズを小さくすると、必要なメモリを大きく減らせます。',
     retrySmaller: '{{size}}サイズで試す',
   },
 };

@@ -21,7 +21,7 @@ export const errors: Translation<typeof english> = {
     'バックアップが大きすぎます。1ファイルの上限は地図{{maxMapCount, number}}枚、{{maxGigabytes}} GBです。',
   notAnImage: '画像として読み込めないファイルです。写真かスクリーンショットを選んでください。',
   imageTooLarge: '画像が大きすぎます。縮小した画像かスクリーンショットを選んでください。',
-  cameraUnavailable: 'カメラを使用できません。写真を選ぶか、手描きをお試しください。',
+  cameraUnavailable: 'カメラを使用できません。保存済みの写真を選んでください。',
   exportFailed: 'ファイルを書き出せませんでした。もう一度お試しください。',
   name: {
     empty: '名前を入力してください。',

@@ -6,7 +6,7 @@ export const gazetteer: Translation<typeof english> = {
   population: '人口',
   area: '面積',
   economy: '主な産業',
-  mines: '鉱物',
+  mines: '鉱山',
   flooded: '水没',
-  landmarks: '名所',
+  landmarks: 'ランドマーク',
 };

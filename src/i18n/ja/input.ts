@@ -4,8 +4,9 @@ import type { Translation } from '../translation';
 export const input: Translation<typeof english> = {
   source: {
     intro: {
-      outline: '海岸線を用意してください。形はそのままに、その下に大地をつくります。',
-      fromMap: '色付きの地図を選んでください。海・陸・山を読み取り、描かれたとおりに再現します。',
+      outline: '海岸線を用意してください。形はそのままに、その下に大地を作ります。',
+      fromMap:
+        '色分けされた地図を選んでください。海・陸・山を読み取り、描かれたとおりに再現します。',
     },
     resume: { title: '続きから再開', description: '作業中の海岸線が残っています。' },
     photos: { title: '写真を選ぶ', description: '紙に描いた海岸線の写真やスキャンを使います。' },
@@ -42,24 +43,24 @@ export const input: Translation<typeof english> = {
     replace: '変更する',
   },
   detection: {
-    fix: '手直し',
+    touchUp: '手直し',
     reset: '自動の結果に戻す',
     failed: '海岸線を更新できませんでした。',
-    fixesReplaced: '手直しが置き換えられました。手直し画面の「元に戻す」で復元できます。',
+    touchUpsReplaced: '手直しが置き換えられました。手直し画面の「取り消す」で復元できます。',
   },
   threshold: {
     title: '海岸線の検出',
     subtitle: '緑が陸、青が海です',
     threshold: 'しきい値',
     gapWidth: '隙間を閉じる',
-    hint: '陸が欠けるときは、しきい値を下げるか、隙間を広めに閉じてください。',
+    hint: '陸が欠けるときは、しきい値を下げるか、「隙間を閉じる」の値を上げてください。',
   },
   legend: {
     title: '色の割り当て',
     subtitles: {
-      sea: '地図に触れて海の色を追加',
-      land: '地図に触れて陸の色を追加',
-      mountain: '地図に触れて山の色を追加',
+      sea: '地図をタップして海の色を追加',
+      land: '地図をタップして陸の色を追加',
+      mountain: '地図をタップして山の色を追加',
     },
     classes: { sea: '海', land: '陸', mountain: '山' },
     classPicker: '色の種類',
@@ -96,7 +97,7 @@ export const input: Translation<typeof english> = {
     canvas: '陸と海のプレビュー',
     fit: '画面に合わせる',
     updating: '海岸線を更新中…',
-    shares: '陸 {{land}}・海 {{sea}}',
+    shares: '陸 {{land}} · 海 {{sea}}',
     tooLittleLand: '陸が地図の{{share}}以上必要です。',
     tooLittleSea: '海が地図の{{share}}以上必要です。',
   },

@@ -3,15 +3,15 @@ import type { Translation } from '../translation';
 
 export const library: Translation<typeof english> = {
   title: 'ライブラリ',
-  subtitle: 'つくった世界がここに並びます',
+  subtitle: '作った世界がここに並びます',
   mapCount_other: '{{count, number}}枚の地図',
   untitled: '未完成の地図',
   regionOf: '{{planet}}の地域',
   hint: '地図を長押しすると、名前の変更、複製、バックアップ、削除ができます。',
-  loadFailed: 'ライブラリを開けません',
+  loadFailed: 'ライブラリを開けませんでした',
   empty: {
     title: 'まだ地図がありません',
-    message: 'プレートの衝突や手描きのスケッチから、最初の世界をつくってみましょう。',
+    message: 'プレートの衝突や手描きのスケッチから、最初の世界を作ってみましょう。',
     create: '地図を作成',
   },
   search: {
@@ -22,8 +22,8 @@ export const library: Translation<typeof english> = {
   options: '並べ替えとバックアップ',
   sort: { title: '並べ替え', updatedAt: '更新日順', createdAt: '作成日順', name: '名前順' },
   problems: {
-    failed: '生成に失敗しました',
-    interrupted: '中断されました',
+    failed: '失敗 · タップで再試行',
+    interrupted: '中断 · タップで再試行',
     damagedMap: '破損した地図',
     newerVersion: '更新が必要',
     unreadable: '開けません',
@@ -52,8 +52,6 @@ export const library: Translation<typeof english> = {
     backUpMap: 'バックアップ',
     backUpLibrary: 'すべてバックアップ',
     description: 'どの端末でも読み込める .landfold ファイルにまとめます。',
-    share: '共有',
-    saveToFiles: 'ファイルに保存',
     exporting: 'バックアップ中',
     saved: 'バックアップを保存しました',
     import: 'バックアップを読み込む',

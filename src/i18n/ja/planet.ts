@@ -22,7 +22,7 @@ export const planet: Translation<typeof english> = {
     status: {
       free: '枠をドラッグして移動、角をドラッグして大きさを変えます。',
       snapped: '隣の地域にそろえました。2枚の地図は境目でつながります。',
-      overlapping: '「{{name}}」と重なっています。地形は同じですが、町は別々につくられます。',
+      overlapping: '「{{name}}」と重なっています。地形は同じですが、町は別々に作られます。',
       tooLittleLand: '陸地が少なすぎます。枠を海岸のほうへ動かしてください。',
       nearPole: '極に近すぎます。枠を赤道のほうへ動かしてください。',
     },
@@ -30,6 +30,6 @@ export const planet: Translation<typeof english> = {
   regions: {
     width: '幅 {{distance}}',
     emptyTitle: '地域はまだありません',
-    emptyMessage: '惑星の一部を選ぶと、谷や町、街道まで描いた詳細地図をつくれます。',
+    emptyMessage: '惑星の一部を選ぶと、谷や町、街道まで描いた詳細地図を作れます。',
   },
 };

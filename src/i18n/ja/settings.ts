@@ -11,7 +11,6 @@ export const settings: Translation<typeof english> = {
   theme: 'テーマ',
   themes: { system: '自動', light: 'ライト', dark: 'ダーク' },
   distanceUnit: '距離の単位',
-  distanceUnits: { km: 'キロメートル', mi: 'マイル' },
   haptics: '触覚フィードバック',
   hapticsDescription: '押すと軽く振動します。',
   storageUsed: '使用容量',

@@ -7,7 +7,7 @@ export const terms: Translation<typeof english> = {
     province: '州',
     commandery: '郡',
     settlement: '集落',
-    landmark: '名所',
+    landmark: 'ランドマーク',
     deposit: '鉱床',
     river: '川',
     lake: '湖',
@@ -52,7 +52,7 @@ export const terms: Translation<typeof english> = {
     overview: '全体',
     regional: '地方',
     detail: '詳細',
-    village: '村落',
+    village: '村',
   },
-  metres: '{{value, number}} m',
+  meters: '{{value, number}} m',
 };

@@ -2,13 +2,13 @@ import type { viewer as english } from '../en/viewer';
 import type { Translation } from '../translation';
 
 export const viewer: Translation<typeof english> = {
-  opening: '地図を開いています',
+  opening: '地図を開いています…',
   openFailed: '地図を開けませんでした',
   mapLabel: '{{name}}の地図。場所は検索から探せます。',
   zoomLevel: 'ズームレベル',
   scaleBar: '縮尺、{{distance}}',
   fit: '地図全体を表示',
-  hint: '町をタップすると詳細を、名前をタップすると変更画面を開きます。',
+  hint: '町をタップすると詳細が開きます。名前はタップで変更できます。',
   toolbar: {
     seaLevel: '海面',
     settlements: '集落',
@@ -47,8 +47,6 @@ export const viewer: Translation<typeof english> = {
     size: 'ヘクスの大きさ',
     sizeDescription: '中心間の距離です。小さなヘクスは拡大すると現れます。',
     unit: '単位',
-    km: 'キロメートル',
-    mi: 'マイル',
     numbers: 'ヘクス番号を表示',
   },
   search: {
@@ -61,7 +59,7 @@ export const viewer: Translation<typeof english> = {
   card: {
     population: '人口',
     area: '面積',
-    economy: '産業',
+    economy: '主な産業',
     elevation: '標高',
     length: '長さ',
     discharge: '河口の流量',
@@ -111,9 +109,8 @@ export const viewer: Translation<typeof english> = {
     people_other: '{{count, number}}人',
     mines: '鉱山：{{minerals}}',
     noMines: '鉱山なし',
-    listSeparator: '、',
     parameters: '生成時の設定',
-    mode: 'モード',
+    mode: '作成方法',
     seaLevel: '海面',
     regenerate: '再生成',
     regenerateDescription: '新しいシードで別の地図を作ります。この地図は残ります。',

@@ -2,13 +2,13 @@ import type { campaign as english } from '../en/campaign';
 import type { Translation } from '../translation';
 
 export const campaign: Translation<typeof english> = {
-  hint: '지도를 길게 누르면 도시나 명소를 추가할 수 있어요.',
+  hint: '지도를 길게 누르면 도시나 랜드마크를 추가할 수 있어요.',
   actions: {
     travel: '여정',
     note: '메모',
     move: '옮기기',
     resize: '규모',
-    capital: '수도로',
+    capital: '수도 지정',
     delete: '삭제',
   },
   siteProblems: {
@@ -16,7 +16,7 @@ export const campaign: Translation<typeof english> = {
     inWater: '정착지는 육지에만 세울 수 있어요.',
     occupied: '그 자리에는 이미 다른 장소가 있어요.',
   },
-  discard: { title: '입력한 내용을 버릴까요?', message: '아직 저장하지 않았어요.' },
+
   add: {
     title: '장소 추가',
     kind: '장소 종류',
@@ -34,14 +34,14 @@ export const campaign: Translation<typeof english> = {
     done: '{{name, particle(pair: 을/를)}} 옮겼어요',
   },
   resize: {
-    range: '{{min, number}}부터 {{max, number}}까지의 정수를 입력하세요.',
+    range: '{{min, number}}부터 {{max, number}}까지의 정수를 입력해 주세요.',
     done: '{{name}}의 규모를 바꿨어요',
   },
   capitalDone: '이제 {{name, particle(pair: 이/가)}} 수도예요',
   delete: {
     title: '{{name, particle(pair: 을/를)}} 삭제할까요?',
     message: {
-      capital: '메모와 도로도 함께 사라지고, 나라에서 가장 큰 정착지가 새 수도가 돼요.',
+      capital: '메모와 도로도 함께 사라지고, 국가에서 가장 큰 정착지가 새 수도가 돼요.',
       settlement: '메모와 도로도 함께 사라져요.',
       landmark: '메모도 함께 사라져요.',
     },
@@ -58,7 +58,7 @@ export const campaign: Translation<typeof english> = {
   secret: {
     title: '비밀',
     description: '플레이어 보기에서 숨겨요',
-    hidden: '플레이어에게 숨겼어요',
+    hidden: '플레이어가 볼 수 없게 숨겼어요',
     revealed: '플레이어에게 공개했어요',
   },
   travel: {
@@ -71,10 +71,10 @@ export const campaign: Translation<typeof english> = {
     modes: { foot: '도보', horse: '말', cart: '수레' },
     days_other: '{{count, number}}일',
     byRoad: '도로 {{distance}}',
-    offRoad: '길 없는 구간 {{distance}}',
+    offRoad: '도로 없는 구간 {{distance}}',
     straight: '직선거리 {{distance}}',
     ascent: '오르막 {{height}}',
     noRoad: '두 곳을 잇는 도로가 없어요. 들판을 곧장 가로지를 때 걸리는 시간이에요.',
-    noLand: '두 곳을 잇는 도로가 없고, 사이에 물이 가로놓여 있어요.',
+    noLand: '두 곳을 잇는 도로가 없고, 사이가 물로 막혀 있어요.',
   },
 };

@@ -29,11 +29,11 @@ export const create: Translation<typeof english> = {
   sections: { land: '지형', climate: '기후' },
   effects: {
     seed: '시드와 설정이 같으면 같은 세계가 나와요.',
-    size: '가로 {{width}}. 넓을수록 나라도 많아져요.',
+    size: '가로 {{width}}. 넓을수록 국가도 많아져요.',
     massifStrength: '판이 부딪치는 곳이 솟는 높이예요.',
     inlandRanges: '내륙을 가로지르는 산맥의 수예요.',
     wind: '{{windward}} 비탈에 비가 내리고 산맥 너머에는 사막이 생겨요.',
-    placeNames: '나라, 도시, 강의 이름에 쓸 언어예요.',
+    placeNames: '국가, 도시, 강의 이름에 쓸 언어예요.',
   },
   rollSeed: '새 시드 뽑기',
   seedProblems: {
@@ -57,7 +57,7 @@ export const create: Translation<typeof english> = {
   latitudeWinds:
     '바람은 위도에 따라 불어요. 30°까지는 무역풍, 60°까지는 편서풍, 그 너머는 극동풍이에요.',
   regionNote:
-    '해안선과 큰 강, 나라는 {{planet, particle(pair: 을/를)}} 그대로 따라요. 아래 설정은 세부 지형만 바꿔요.',
+    '해안선과 큰 강, 국가는 {{planet, particle(pair: 을/를)}} 그대로 따라요. 아래 설정은 세부 지형만 바꿔요.',
   regenerateNote: '새 지도를 만들어요. {{name, particle(pair: 은/는)}} 보관함에 그대로 남아요.',
   planetMissing: {
     title: '행성을 찾을 수 없어요',
@@ -85,8 +85,8 @@ export const create: Translation<typeof english> = {
       climate: '바람이 비를 실어 나르고 있어요',
       erosion: '물이 골짜기를 깎고 있어요',
       rivers: '강이 바다로 흘러가고 있어요',
-      settlement: '나라가 들어서고 있어요',
-      roads: '도시 사이에 길이 나고 있어요',
+      settlement: '국가가 들어서고 있어요',
+      roads: '도로가 도시를 잇고 있어요',
     },
     stageStates: {
       done: '{{stage}}, 완료',

@@ -6,7 +6,7 @@ export const gazetteer: Translation<typeof english> = {
   population: '인구',
   area: '면적',
   economy: '주요 산업',
-  mines: '광물',
-  flooded: '수몰됨',
-  landmarks: '명소',
+  mines: '광산',
+  flooded: '물에 잠김',
+  landmarks: '랜드마크',
 };

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const input: Translation<typeof english> = {
   source: {
     intro: {
-      outline: '해안선을 알려 주세요. 모양은 그대로 두고 그 아래에 땅을 일으킬게요.',
+      outline: '해안선을 준비해 주세요. 그 모양 그대로 땅이 솟아올라요.',
       fromMap: '색이 칠해진 지도를 고르세요. 바다, 육지, 산을 읽어 그린 그대로 만들어요.',
     },
     resume: { title: '이어서 하기', description: '작업하던 해안선이 남아 있어요.' },
@@ -12,13 +12,13 @@ export const input: Translation<typeof english> = {
     image: { title: '이미지 선택', description: '채색 지도, 지도책, 스크린샷을 불러와요.' },
     camera: { title: '사진 촬영', description: '종이를 평평하게 놓고 위에서 찍으세요.' },
     draw: { title: '직접 그리기', description: '손가락으로 해안선을 그려요.' },
-    opening: '사진을 여는 중…',
-    privacy: '땅의 모양만 저장하고 사진은 저장하지 않아요.',
+    opening: '이미지를 여는 중…',
+    privacy: '땅의 모양만 저장하고 이미지는 저장하지 않아요.',
     denied: {
       camera:
         '지도를 촬영하려면 카메라 권한이 필요해요. 설정에서 허용하거나 다른 방법으로 시작하세요.',
       photos:
-        '사진을 열려면 사진 접근 권한이 필요해요. 설정에서 허용하거나 다른 방법으로 시작하세요.',
+        '이미지를 열려면 사진 접근 권한이 필요해요. 설정에서 허용하거나 다른 방법으로 시작하세요.',
     },
     openSettings: '설정 열기',
     replaceTitle: '새로 시작할까요?',
@@ -30,10 +30,10 @@ export const input: Translation<typeof english> = {
     subtitle: '모서리를 끌어 지도에 맞추세요',
     rotate: '시계 방향으로 회전',
     shape: '자르기 모양',
-    whole: '사진 전체',
+    whole: '이미지 전체',
     mapShaped: '지도에 꽉 차게',
-    result: '지도에 놓인 사진의 모습',
-    note: '사진 비율은 그대로 유지하고, 남는 곳은 바다로 채워요.',
+    result: '지도에 놓인 이미지의 모습',
+    note: '이미지 비율은 그대로 유지하고, 남는 곳은 바다로 채워요.',
     edges: {
       left: '왼쪽 가장자리',
       top: '위쪽 가장자리',
@@ -42,15 +42,16 @@ export const input: Translation<typeof english> = {
     },
     next: '다음',
     busy: { outline: '해안선을 찾는 중…', fromMap: '색을 읽는 중…' },
-    replaceTitle: '새로 자른 사진을 쓸까요?',
+    replaceTitle: '새로 자른 이미지를 쓸까요?',
     replaceMessage: '해안선을 다시 찾으며, 다듬은 내용은 사라져요.',
     replace: '새로 자르기',
   },
   detection: {
-    fix: '다듬기',
+    touchUp: '다듬기',
     reset: '자동 결과로 되돌리기',
     failed: '해안선을 갱신하지 못했어요.',
-    fixesReplaced: '다듬은 내용이 바뀌었어요. 다듬기에서 실행 취소하면 돌아와요.',
+    touchUpsReplaced:
+      '다듬은 내용이 새 결과로 바뀌었어요. 다듬기 화면에서 실행 취소하면 되살릴 수 있어요.',
   },
   threshold: {
     title: '해안선 찾기',
@@ -75,7 +76,7 @@ export const input: Translation<typeof english> = {
     },
     missing: { sea: '계속하려면 바다 색을 추가하세요.', land: '계속하려면 육지 색을 추가하세요.' },
     removeSample: '{{position}}번 색 {{color}} 삭제',
-    showPicture: '원본 사진 보기',
+    showPicture: '원본 이미지 보기',
     hint: '누른 채 움직이면 돋보기로 고를 수 있어요. 색 견본을 누르면 삭제돼요.',
   },
   editor: {

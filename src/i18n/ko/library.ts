@@ -7,7 +7,7 @@ export const library: Translation<typeof english> = {
   mapCount_other: '지도 {{count, number}}개',
   untitled: '미완성 지도',
   regionOf: '{{planet}}의 지역',
-  hint: '지도를 길게 누르면 이름 변경, 복제, 백업, 삭제를 할 수 있어요.',
+  hint: '지도를 길게 누르면 이름을 바꾸거나 복제, 백업, 삭제할 수 있어요.',
   loadFailed: '보관함을 열지 못했어요',
   empty: {
     title: '아직 지도가 없어요',
@@ -22,8 +22,8 @@ export const library: Translation<typeof english> = {
   options: '정렬 및 백업',
   sort: { title: '정렬', updatedAt: '최근 수정순', createdAt: '최근 생성순', name: '이름순' },
   problems: {
-    failed: '실패 · 눌러서 재시도',
-    interrupted: '중단 · 눌러서 재시도',
+    failed: '실패 · 눌러서 다시 시도',
+    interrupted: '중단 · 눌러서 다시 시도',
     damagedMap: '손상된 지도',
     newerVersion: '업데이트 필요',
     unreadable: '열 수 없어요',
@@ -52,8 +52,6 @@ export const library: Translation<typeof english> = {
     backUpMap: '백업',
     backUpLibrary: '모든 지도 백업',
     description: '어느 기기에서나 가져올 수 있는 .landfold 파일로 저장해요.',
-    share: '공유',
-    saveToFiles: '파일에 저장',
     exporting: '백업하는 중',
     saved: '백업을 저장했어요',
     import: '백업 가져오기',

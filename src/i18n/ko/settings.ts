@@ -11,7 +11,6 @@ export const settings: Translation<typeof english> = {
   theme: '테마',
   themes: { system: '시스템', light: '라이트', dark: '다크' },
   distanceUnit: '거리 단위',
-  distanceUnits: { km: '킬로미터', mi: '마일' },
   haptics: '햅틱',
   hapticsDescription: '누를 때 가볍게 진동해요.',
   storageUsed: '사용 중인 공간',

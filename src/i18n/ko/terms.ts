@@ -7,7 +7,7 @@ export const terms: Translation<typeof english> = {
     province: '주',
     commandery: '군',
     settlement: '정착지',
-    landmark: '명소',
+    landmark: '랜드마크',
     deposit: '광맥',
     river: '강',
     lake: '호수',
@@ -54,5 +54,5 @@ export const terms: Translation<typeof english> = {
     detail: '상세',
     village: '마을',
   },
-  metres: '{{value, number}}m',
+  meters: '{{value, number}}m',
 };

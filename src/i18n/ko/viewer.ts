@@ -2,8 +2,8 @@ import type { viewer as english } from '../en/viewer';
 import type { Translation } from '../translation';
 
 export const viewer: Translation<typeof english> = {
-  opening: '지도를 여는 중',
-  openFailed: '지도를 열 수 없어요',
+  opening: '지도를 여는 중…',
+  openFailed: '지도를 열지 못했어요',
   mapLabel: '{{name}} 지도. 검색으로 장소를 찾을 수 있어요.',
   zoomLevel: '확대 단계',
   scaleBar: '축척 막대, {{distance}}',
@@ -41,14 +41,12 @@ export const viewer: Translation<typeof english> = {
   },
   hexGrid: {
     title: '육각 격자',
-    orientation: '육각형 방향',
+    orientation: '칸 방향',
     pointy: '꼭짓점이 위',
     flat: '변이 위',
     size: '칸 크기',
     sizeDescription: '칸 중심 사이의 거리예요. 작은 칸은 확대하면 나타나요.',
     unit: '단위',
-    km: '킬로미터',
-    mi: '마일',
     numbers: '칸 번호 표시',
   },
   search: {
@@ -61,7 +59,7 @@ export const viewer: Translation<typeof english> = {
   card: {
     population: '인구',
     area: '면적',
-    economy: '산업',
+    economy: '주요 산업',
     elevation: '해발 고도',
     length: '길이',
     discharge: '하구 유량',
@@ -96,8 +94,8 @@ export const viewer: Translation<typeof english> = {
     inCountry: '{{country}}의 {{description}}',
     offset: '{{direction}} {{distance}}',
     linkedDeposits: '연결된 광맥',
-    minedBy: '채굴하는 곳',
-    unmined: '아직 이 광맥을 캐는 곳이 없어요.',
+    minedBy: '채굴하는 정착지',
+    unmined: '아직 이 광맥을 캐는 정착지가 없어요.',
     showGeology: '지질 스타일로 보기',
     flooded: '지금은 물에 잠겨 있어요. 해수면을 낮추면 다시 드러나요.',
     mines: '광산',
@@ -111,9 +109,8 @@ export const viewer: Translation<typeof english> = {
     people_other: '{{count, number}}명',
     mines: '광산: {{minerals}}',
     noMines: '광산 없음',
-    listSeparator: ', ',
     parameters: '생성 설정',
-    mode: '모드',
+    mode: '생성 방식',
     seaLevel: '해수면',
     regenerate: '다시 생성',
     regenerateDescription: '새 시드로 새 지도를 만들어요. 이 지도는 그대로 남아요.',

@@ -83,7 +83,7 @@ export function AddPlaceSheet({ point, onAdded, onClose }: AddPlaceSheetProps): 
       )}
       <TextField
         testID="place-name"
-        label={t('editing.rename.name')}
+        label={t('common.name')}
         value={typedName ?? suggestedName}
         error={nameProblem && t(`errors.name.${nameProblem}`)}
         autoCapitalize="words"

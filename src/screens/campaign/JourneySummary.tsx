@@ -30,7 +30,7 @@ export function JourneySummary({
       offRoadKm > 0 &&
       t('campaign.travel.offRoad', { distance: formatDistance(offRoadKm) }),
     t('campaign.travel.straight', { distance: formatDistance(straightKm) }),
-    ascentM > 0 && t('campaign.travel.ascent', { height: t('terms.metres', { value: ascentM }) }),
+    ascentM > 0 && t('campaign.travel.ascent', { height: t('terms.meters', { value: ascentM }) }),
   ];
   const stats = TRAVEL_MODES.map((mode) => ({
     label: t(`campaign.travel.modes.${mode}`),

@@ -128,5 +128,5 @@ test('a damaged session can be discarded, so that the map opens again', async ()
 test('in a region, the editor says that its edits stay in the region', async () => {
   await renderViewer('north');
   await act(async () => navigationRef.navigate('EditRegions', {}));
-  expect(screen.getByText(/belong to this region only/)).toBeOnTheScreen();
+  expect(screen.getByText(/apply to this region only/)).toBeOnTheScreen();
 });

@@ -5,9 +5,9 @@ import type { Refusal } from '@editing/refusal';
 const MAX_LISTED_NAMES = 6;
 
 export function formatNames(names: readonly string[]): string {
-  const listed = names.slice(0, MAX_LISTED_NAMES).join(t('editing.nameList.separator'));
+  const listed = names.slice(0, MAX_LISTED_NAMES).join(t('common.listSeparator'));
   const count = names.length - MAX_LISTED_NAMES;
-  return count > 0 ? t('editing.nameList.more', { names: listed, count }) : listed;
+  return count > 0 ? t('editing.moreNames', { names: listed, count }) : listed;
 }
 
 export function getRefusalMessage({ reason, entityName }: Refusal): string {

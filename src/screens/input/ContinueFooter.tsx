@@ -91,7 +91,7 @@ export function ContinueFooter({
             testID="open-editor"
             variant="secondary"
             icon="brush-outline"
-            label={t('input.detection.fix')}
+            label={t('input.detection.touchUp')}
             isDisabled={isUpdating || !mask}
             onPress={() => updateDraft(mode, { step: 'editor' })}
           />

@@ -36,13 +36,10 @@ export function BackupSheet({ selection, onClose }: BackupSheetProps): ReactElem
         <Button
           testID="share-backup"
           variant="secondary"
-          label={t('library.backup.share')}
+          label={t('common.share')}
           onPress={() => startExport('share')}
         />
-        <Button
-          label={t('library.backup.saveToFiles')}
-          onPress={() => startExport('saveToFiles')}
-        />
+        <Button label={t('common.saveToFiles')} onPress={() => startExport('saveToFiles')} />
       </ButtonRow>
     </Sheet>
   );

@@ -36,7 +36,10 @@ export function FailedMapSheet({ project, onClose }: FailedMapSheetProps): React
   return (
     <Sheet
       title={t('create.failure.title')}
-      subtitle={`${t(`common.modes.${project.mode}`)} · ${t('create.parameters.seed')} ${project.params.seed}`}
+      subtitle={t('common.kindAndSeed', {
+        kind: t(`common.modes.${project.mode}`),
+        seed: project.params.seed,
+      })}
       onClose={onClose}
       footer={
         <>

@@ -46,7 +46,7 @@ export function MapActionsSheet({
   return (
     <Sheet
       title={project.name}
-      subtitle={`${kindLabel} · ${t('create.parameters.seed')} ${project.params.seed}`}
+      subtitle={t('common.kindAndSeed', { kind: kindLabel, seed: project.params.seed })}
       isDismissible={!isDuplicating}
       onClose={onClose}
     >

@@ -62,7 +62,7 @@ export function PreferencesSection(): ReactElement {
           title={t('settings.distanceUnit')}
           options={DISTANCE_UNITS.map((value) => ({
             value,
-            label: t(`settings.distanceUnits.${value}`),
+            label: t(`common.distanceUnits.${value}`),
           }))}
           value={settings.distanceUnit}
           onChange={(distanceUnit) => updateSettings({ distanceUnit })}

@@ -93,5 +93,5 @@ export function describeLivelihood(map: WorldMap, settlement: Settlement): strin
 }
 
 export function listMinerals(kinds: DepositKind[]): string {
-  return kinds.map((kind) => t(`terms.depositKinds.${kind}`)).join(t('viewer.info.listSeparator'));
+  return kinds.map((kind) => t(`terms.depositKinds.${kind}`)).join(t('common.listSeparator'));
 }

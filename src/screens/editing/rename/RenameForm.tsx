@@ -70,7 +70,7 @@ export function RenameForm({
     >
       <TextField
         testID="rename-name"
-        label={t('editing.rename.name')}
+        label={t('common.name')}
         value={text}
         error={problem && name !== currentName ? t(`errors.name.${problem}`) : undefined}
         autoCapitalize="words"

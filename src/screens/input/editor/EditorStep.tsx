@@ -38,7 +38,7 @@ export function EditorStep({
   return (
     <StepLayout
       mode={mode}
-      title={t(hasPhoto ? 'input.detection.fix' : 'input.editor.drawTitle')}
+      title={t(hasPhoto ? 'input.detection.touchUp' : 'input.editor.drawTitle')}
       subtitle={t(`input.editor.subtitles.${tool}`)}
       hint={<Hint id="maskEditor" message={t('input.editor.hint')} />}
       renderStage={(stage) => (

@@ -43,7 +43,7 @@ function getElevationStat(map: WorldMap, { x, y }: { x: number; y: number }): St
   const elevation = map.terrain.layers.elevation[getCellIndex(map.grid, x, y)] - map.seaLevel;
   return {
     label: t('viewer.card.elevation'),
-    value: t('terms.metres', { value: Math.round(elevation) }),
+    value: t('terms.meters', { value: Math.round(elevation) }),
   };
 }
 

@@ -80,14 +80,14 @@ export function ExportFooter({
         <Button
           testID="export-save"
           variant="secondary"
-          label={t('exporting.saveToFiles')}
+          label={t('common.saveToFiles')}
           isDisabled={isDisabled}
           onPress={() => onExport('saveToFiles')}
         />
         <Button
           testID="export-share"
           icon="share-outline"
-          label={t('exporting.share')}
+          label={t('common.share')}
           isDisabled={isDisabled}
           onPress={() => onExport('share')}
         />

@@ -79,7 +79,7 @@ test('a failure at 4× says why and offers 2×', async () => {
   const exportedFiles = renderSheet();
   await pressText('4×');
   await pressText('Share');
-  expect(screen.getByRole('alert')).toHaveTextContent(/not have enough free memory/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/enough free memory/);
   expect(exportedFiles).toEqual([]);
   await pressText('Try 2× instead');
   expect(screen.getByRole('radio', { name: '2×' })).toBeChecked();

@@ -29,7 +29,6 @@ export function InfoSheet({ onClose, onSelectCountry }: InfoSheetProps): ReactEl
   const openMap = useOpenMap();
   const { project } = openMap;
   const map = getVisibleMap(openMap.map, project.viewSettings);
-  const seedText = `${t('create.parameters.seed')} ${project.params.seed}`;
 
   function openParameters(): void {
     onClose();
@@ -40,7 +39,10 @@ export function InfoSheet({ onClose, onSelectCountry }: InfoSheetProps): ReactEl
     <Sheet
       onClose={onClose}
       title={project.name}
-      subtitle={`${t(`common.modes.${project.mode}`)} · ${seedText}`}
+      subtitle={t('common.kindAndSeed', {
+        kind: t(`common.modes.${project.mode}`),
+        seed: project.params.seed,
+      })}
     >
       <MapFigures map={map} />
       <UndoLastChangeRow />
@@ -69,7 +71,7 @@ function MapFigures({ map }: { map: WorldMap }): ReactElement {
   const stats = [
     { label: t('viewer.info.landArea'), value: formatArea(areaKm2) },
     { label: t('viewer.card.population'), value: formatNumber(population) },
-    { label: t('viewer.info.highestPeak'), value: t('terms.metres', { value: peakHeight }) },
+    { label: t('viewer.info.highestPeak'), value: t('terms.meters', { value: peakHeight }) },
   ];
   return <StatGrid stats={stats} />;
 }

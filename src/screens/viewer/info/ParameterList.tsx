@@ -17,7 +17,7 @@ export function ParameterList({ project }: { project: MapProject }): ReactElemen
   const { seed, size, massifStrength, inlandRanges, windDirDeg } = project.params;
   const hasWindDirection = mode !== 'planet' && mode !== 'planetRegion';
   const windText = `${t(`create.windFrom.${getCompassPoint(windDirDeg)}`)} · ${windDirDeg}°`;
-  const seaLevelText = `${seaLevel > 0 ? '+' : ''}${t('terms.metres', { value: seaLevel })}`;
+  const seaLevelText = `${seaLevel > 0 ? '+' : ''}${t('terms.meters', { value: seaLevel })}`;
   const rows = compact([
     { label: t('viewer.info.mode'), value: t(`common.modes.${mode}`) },
     { label: t('create.parameters.seed'), value: seed },

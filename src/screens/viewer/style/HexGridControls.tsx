@@ -91,7 +91,7 @@ function HexSizeControls({
         label={t('viewer.hexGrid.unit')}
         options={DISTANCE_UNITS.map((name) => ({
           value: name,
-          label: t(`viewer.hexGrid.${name}`),
+          label: t(`common.distanceUnits.${name}`),
         }))}
         value={unit}
         onChange={(nextUnit) =>
