@@ -1,7 +1,7 @@
-import { median, sumBy } from 'es-toolkit';
+import { median } from 'es-toolkit';
 
 import type { GeneratedMap } from '@model/generationRequest';
-import { getDistanceKm } from '@model/geometry';
+import { getDistanceKm, getPathLengthKm } from '@model/geometry';
 
 import { fitExponent, type Measure } from './measure';
 
@@ -16,9 +16,7 @@ function computeRankSizeExponent({ map }: GeneratedMap): number {
 function computeMedianDetour({ map: { grid, politics } }: GeneratedMap): number {
   return median(
     politics.roads.map(({ points }) => {
-      const lengthKm = sumBy(points.slice(1), (point, index) =>
-        getDistanceKm(grid, points[index], point),
-      );
+      const lengthKm = getPathLengthKm(grid, points);
       return lengthKm / getDistanceKm(grid, points[0], points[points.length - 1]);
     }),
   );

@@ -6,7 +6,7 @@ import { createThemedStyles } from '@hooks/useTheme';
 import { dismissHint, useHintStore } from '@store/hintStore';
 import { RADIUS, SPACING } from '@theme/tokens';
 
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -14,24 +14,18 @@ interface HintProps {
   /** Stored on the device once the hint is dismissed. */
   id: string;
   message: string;
-  icon?: IconName;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A tip that shows until the user dismisses it once. */
-export function Hint({
-  id,
-  message,
-  icon = 'bulb-outline',
-  style,
-}: HintProps): ReactElement | null {
+export function Hint({ id, message, style }: HintProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const isDismissed = useHintStore((state) => state.dismissedIds.includes(id));
   if (isDismissed) return null;
   return (
     <View style={[styles.hint, style]}>
-      <Icon name={icon} color="primary" />
+      <Icon name="bulb-outline" color="primary" />
       <Text variant="caption" style={styles.message}>
         {message}
       </Text>

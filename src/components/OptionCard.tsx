@@ -15,7 +15,6 @@ interface OptionCardProps {
   title: string;
   description: string;
   onPress: () => void;
-  isDisabled?: boolean;
   testID?: string;
 }
 
@@ -26,7 +25,6 @@ export function OptionCard({
   title,
   description,
   onPress,
-  isDisabled,
   testID,
 }: OptionCardProps): ReactElement {
   return (
@@ -34,7 +32,6 @@ export function OptionCard({
       testID={testID}
       aria-label={title}
       accessibilityHint={description}
-      disabled={isDisabled}
       onPress={() => onPress()}
     >
       <Card style={styles.card}>

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@theme/tokens';
 
-import { SectionHeading } from './SectionHeading';
 import { Text } from './Text';
 
 interface SectionProps extends PropsWithChildren {
@@ -15,7 +14,9 @@ interface SectionProps extends PropsWithChildren {
 export function Section({ title, note, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
-      <SectionHeading title={title} />
+      <Text role="heading" variant="section" color="textMuted">
+        {title}
+      </Text>
       {children}
       {note ? (
         <Text variant="caption" color="textMuted">

@@ -6,6 +6,7 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import { clamp } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles } from '@hooks/useTheme';
@@ -73,7 +74,7 @@ export function Slider({
   const moveThumb = (targetValue: number): number => {
     'worklet';
     const steppedValue = min + Math.round((targetValue - min) / step) * step;
-    const nextValue = Math.min(max, Math.max(min, steppedValue));
+    const nextValue = clamp(steppedValue, min, max);
     if (nextValue !== thumbValue.get()) {
       thumbValue.set(nextValue);
       sharedValue?.set(nextValue);

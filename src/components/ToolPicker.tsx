@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@hooks/useTheme';
-import { getTint, RADIUS, SPACING } from '@theme/tokens';
+import { FLOATING_FONT_SCALE, getTint, RADIUS, SPACING } from '@theme/tokens';
 
 import { Icon, type IconName } from './Icon';
-import { FLOATING_FONT_SCALE } from './map/StatusCard';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
 

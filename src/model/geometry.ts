@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 
 import { asin, cos, RADIANS_PER_DEGREE, sin } from './portableMath';
 
@@ -92,4 +92,8 @@ export function getDistanceKm(grid: MapGrid, from: Point, to: Point): number {
 function getHaversine(angleDeg: number): number {
   const halfSine = sin((angleDeg * RADIANS_PER_DEGREE) / 2);
   return halfSine * halfSine;
+}
+
+export function getPathLengthKm(grid: MapGrid, points: readonly Point[]): number {
+  return sumBy(points.slice(1), (point, index) => getDistanceKm(grid, points[index], point));
 }

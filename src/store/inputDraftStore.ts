@@ -80,8 +80,9 @@ export function hasManualWork({ revisions }: InputDraft): boolean {
 /** A detected mask replaces the previous detection, but never manual work: Undo returns to that. */
 export function addRevision(mode: InputMode, revision: MaskRevision): void {
   const { revisions } = getDraft(mode);
-  const kept = revision.isManual || revisions[0]?.isManual ? revisions : revisions.slice(1);
-  updateDraft(mode, { revisions: [revision, ...kept].slice(0, MAX_REVISION_COUNT) });
+  const keptRevisions =
+    revision.isManual || revisions[0]?.isManual ? revisions : revisions.slice(1);
+  updateDraft(mode, { revisions: [revision, ...keptRevisions].slice(0, MAX_REVISION_COUNT) });
 }
 
 function replaceDraft(mode: InputMode, content: Partial<InputDraft>): void {

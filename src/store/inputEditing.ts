@@ -1,3 +1,5 @@
+import { without } from 'es-toolkit';
+
 import type { MaskEdit } from '@imaging/maskEditing/applyMaskEdit';
 import type { Point } from '@model/geometry';
 import { getServices } from '@services/registry';
@@ -28,7 +30,7 @@ export async function editMask(mode: InputMode, edit: MaskEdit): Promise<void> {
   updateDraft(mode, { pendingEdits: [...getDraft(mode).pendingEdits, edit] });
   await enqueue(() => runEdit(mode, edit)).catch(showErrorToast);
   updateDraft(mode, {
-    pendingEdits: getDraft(mode).pendingEdits.filter((other) => other !== edit),
+    pendingEdits: without(getDraft(mode).pendingEdits, edit),
   });
 }
 

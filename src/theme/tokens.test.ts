@@ -9,23 +9,28 @@ describe.each([
   ['light', LIGHT_THEME.colors],
   ['dark', DARK_THEME.colors],
 ])('the %s theme', (_name, colors) => {
-  test.each(['background', 'surface', 'surfaceRaised'])('every tone is legible on %s', (ground) => {
-    const faintTones = TONES.filter(
-      (tone) => wcagContrast(colors[tone], colors[ground]) < MIN_TEXT_CONTRAST,
-    );
-    expect(faintTones).toEqual([]);
-  });
+  test.each(['background', 'surface', 'surfaceRaised'])(
+    'every tone is legible on %s',
+    (background) => {
+      const lowContrastTones = TONES.filter(
+        (tone) => wcagContrast(colors[tone], colors[background]) < MIN_TEXT_CONTRAST,
+      );
+      expect(lowContrastTones).toEqual([]);
+    },
+  );
 
   test.each(TONES)('a %s badge is legible on a card', (tone) => {
-    const ground = blend([colors.surface, getTint(colors[tone])]);
-    expect(wcagContrast(colors[tone], ground)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    const background = blend([colors.surface, getTint(colors[tone])]);
+    expect(wcagContrast(colors[tone], background)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
   test.each([
     ['onPrimary', 'primary'],
     ['onPrimary', 'danger'],
     ['textMuted', 'surfaceSunken'],
-  ])('%s is legible on %s', (text, ground) => {
-    expect(wcagContrast(colors[text], colors[ground])).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+  ])('%s is legible on %s', (text, background) => {
+    expect(wcagContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(
+      MIN_TEXT_CONTRAST,
+    );
   });
 });

@@ -4,13 +4,13 @@ import { MAX_SEED } from '@model/limits';
 
 import { parseWholeNumber, type WholeNumberResult } from './wholeNumber';
 
-/** Rolled seeds stay short enough to read aloud; a typed one may be as large as `MAX_SEED`. */
-const ROLLED_SEED_LIMIT = 1_000_000;
+/** Random seeds stay short enough to read aloud; a typed one may be as large as `MAX_SEED`. */
+const RANDOM_SEED_LIMIT = 1_000_000;
 
 export function parseSeed(typedText: string): WholeNumberResult {
   return parseWholeNumber(typedText, MAX_SEED);
 }
 
-export function rollSeed(): number {
-  return randomInt(ROLLED_SEED_LIMIT);
+export function createRandomSeed(): number {
+  return randomInt(RANDOM_SEED_LIMIT);
 }

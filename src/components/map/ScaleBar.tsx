@@ -8,10 +8,9 @@ import { getScaleBar } from '@cartography/scaleBar';
 import { useFormatters } from '@hooks/useFormatters';
 import { createThemedStyles } from '@hooks/useTheme';
 import type { MapGrid } from '@model/geometry';
-import { RADIUS, SPACING } from '@theme/tokens';
+import { FLOATING_FONT_SCALE, RADIUS, SPACING } from '@theme/tokens';
 
 import { Text } from '../Text';
-import { FLOATING_FONT_SCALE } from './StatusCard';
 import type { Camera } from './useCamera';
 
 /** In screen points. */

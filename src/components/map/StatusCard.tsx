@@ -3,15 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@hooks/useTheme';
-import { RADIUS, SPACING } from '@theme/tokens';
+import { FLOATING_FONT_SCALE, RADIUS, SPACING } from '@theme/tokens';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
 /** In points, at the default text size. */
 export const STATUS_CARD_HEIGHT = 56;
-/** Floating text grows less than other text, so that it does not cover the map. */
-export const FLOATING_FONT_SCALE = 1.3;
 
 interface StatusCardProps {
   title: string;

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@hooks/useTheme';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
+import { FLOATING_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
 
 import { Icon, type IconName } from '../Icon';
 import { ScalePressable } from '../ScalePressable';
 import { Text } from '../Text';
-import { FLOATING_FONT_SCALE } from './StatusCard';
 
 /** In points, at the default text size. */
 export const TOOLBAR_HEIGHT = 64;

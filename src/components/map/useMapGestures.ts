@@ -33,7 +33,7 @@ export const ZOOM_STEP_FACTOR = 2;
 /** A single tap is reported after this delay, so it is shorter than the platform's default. */
 const DOUBLE_TAP_DELAY_MS = 220;
 /** In screen points. */
-const MAX_TAP_DISTANCE = 10;
+export const MAX_TAP_DISTANCE = 10;
 const MAX_DOUBLE_TAP_DISTANCE = 40;
 
 /** Animates the scale by `factor` while `point` keeps its position on screen. */

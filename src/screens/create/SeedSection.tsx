@@ -7,7 +7,7 @@ import { Section } from '@components/Section';
 import { TextField } from '@components/TextField';
 import { MAX_SEED } from '@model/limits';
 import { TYPOGRAPHY } from '@theme/tokens';
-import { parseSeed, rollSeed } from '@utils/seed';
+import { parseSeed, createRandomSeed } from '@utils/seed';
 
 interface SeedSectionProps {
   text: string;
@@ -38,7 +38,7 @@ export function SeedSection({ text, onChangeText }: SeedSectionProps): ReactElem
             icon="dice"
             variant="tinted"
             label={t('create.rollSeed')}
-            onPress={() => onChangeText(String(rollSeed()))}
+            onPress={() => onChangeText(String(createRandomSeed()))}
           />
         }
       />

@@ -58,7 +58,7 @@ export function WindDial({ directionDeg, valueText, onChange }: WindDialProps): 
   const { t } = useTranslation();
   const styles = useStyles();
 
-  function turnToTouch({ x, y }: { x: number; y: number }): void {
+  function setDirectionFromTouch({ x, y }: { x: number; y: number }): void {
     const bearingDeg = Math.round(getBearing(x - DIAL_SIZE / 2, y - DIAL_SIZE / 2));
     const compassDeg = roundToCompassPoint(bearingDeg);
     const isSnapped = Math.abs(bearingDeg - compassDeg) <= SNAP_ANGLE_DEG;
@@ -72,8 +72,8 @@ export function WindDial({ directionDeg, valueText, onChange }: WindDialProps): 
       .runOnJS(true)
       .hitSlop(getThumbHitSlop(directionDeg))
       .minDistance(1)
-      .onUpdate(turnToTouch),
-    Gesture.Tap().runOnJS(true).onEnd(turnToTouch),
+      .onUpdate(setDirectionFromTouch),
+    Gesture.Tap().runOnJS(true).onEnd(setDirectionFromTouch),
   );
   const adjustableProps = getAdjustableProps({
     label: t('create.parameters.windDirection'),

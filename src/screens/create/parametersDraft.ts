@@ -7,7 +7,7 @@ import { getServices } from '@services/registry';
 import type { MapRecipe } from '@store/generationStore';
 import { useMaskDraftStore } from '@store/maskDraftStore';
 import { useSettingsStore } from '@store/settingsStore';
-import { rollSeed } from '@utils/seed';
+import { createRandomSeed } from '@utils/seed';
 
 /** What the Parameters form starts from. */
 export interface ParametersDraft {
@@ -24,7 +24,7 @@ function createNewDraft(mode: 'random' | 'planet' | 'outline' | 'fromMap'): Para
   const maskDraft = hasMask ? useMaskDraftStore.getState().draft : undefined;
   const params = {
     ...DEFAULT_PARAMS,
-    seed: rollSeed(),
+    seed: createRandomSeed(),
     size: mode === 'random' ? DEFAULT_PARAMS.size : undefined,
     legend: maskDraft?.legend,
   };
@@ -42,7 +42,7 @@ async function loadRegenerationDraft(projectId: string): Promise<ParametersDraft
   const { projectStore } = getServices();
   const { projects } = await projectStore.list();
   const original = getProject(projects, projectId);
-  const params = { ...omit(original.params, ['inputMaskPath']), seed: rollSeed() };
+  const params = { ...omit(original.params, ['inputMaskPath']), seed: createRandomSeed() };
   return {
     recipe: { ...pick(original, ['mode', 'nameLanguage', 'parentPlanetId', 'regionRect']), params },
     mask: original.params.inputMaskPath ? await projectStore.getMask(projectId) : undefined,

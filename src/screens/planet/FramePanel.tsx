@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { Button } from '@components/Button';
 import { Icon, type IconName } from '@components/Icon';
 import { IconButton } from '@components/IconButton';
-import { FLOATING_FONT_SCALE } from '@components/map/StatusCard';
 import { Text } from '@components/Text';
 import { useBackHandler } from '@hooks/useBackHandler';
 import { useFormatters } from '@hooks/useFormatters';
@@ -14,7 +13,7 @@ import { createThemedStyles } from '@hooks/useTheme';
 import { getFrameSizeKm, MAX_FRAME_WIDTH_KM, MIN_FRAME_WIDTH_KM } from '@model/regionFrame';
 import { KM_PER_UNIT } from '@model/viewSettings';
 import { playHaptic } from '@store/haptics';
-import { RADIUS, SPACING, type Tone } from '@theme/tokens';
+import { FLOATING_FONT_SCALE, RADIUS, SPACING, type Tone } from '@theme/tokens';
 
 import type { CheckedDraft } from './useFrameDraft';
 

@@ -16,7 +16,7 @@ import { showErrorToast } from '@store/toastStore';
 import { FramePanel } from './FramePanel';
 import { PlanetCanvas } from './PlanetCanvas';
 import { PlanetControls, type ToolbarAction } from './PlanetControls';
-import { findBusiestView, findFreeSite } from './planetSites';
+import { findInitialViewCenter, findFreeSite } from './planetSites';
 import { RegionsSheet } from './RegionsSheet';
 import { useFrameDraft } from './useFrameDraft';
 import { usePlanetCamera } from './usePlanetCamera';
@@ -35,10 +35,10 @@ export function PlanetViewer({ openMap, scene }: { openMap: OpenMap; scene: Scen
   const [projection, setProjection] = useState<ProjectionName>('globe');
   const [sheetName, setSheetName] = useState<SheetName>();
   const closeSheet = (): void => setSheetName(undefined);
-  const [initialPosition] = useState(() => findBusiestView(map));
+  const [initialPosition] = useState(() => findInitialViewCenter(map));
   const camera = usePlanetCamera(projection, initialPosition);
   const regions = usePlanetRegions(project.id);
-  const { draft, drawnFrame, placeAt, dragTo, scaleBy, clearFrame } = useFrameDraft(
+  const { draft, drawnFrame, placeFrameAt, dragFrameTo, scaleFrameBy, clearFrame } = useFrameDraft(
     map,
     regions,
     camera,
@@ -57,14 +57,14 @@ export function PlanetViewer({ openMap, scene }: { openMap: OpenMap; scene: Scen
       const frame = drawnFrame.get();
       if (frame && containsLonLat(frame.rect, position)) return;
       if (region) navigation.navigate('MapViewer', { projectId: region.id });
-      else placeAt(position);
+      else placeFrameAt(position);
     },
-    [regions, navigation, placeAt, drawnFrame],
+    [regions, navigation, placeFrameAt, drawnFrame],
   );
 
   function addRegion(): void {
     closeSheet();
-    placeAt(findFreeSite(map, regions, [camera.lon.get(), camera.lat.get()]));
+    placeFrameAt(findFreeSite(map, regions, [camera.lon.get(), camera.lat.get()]));
   }
 
   function showCountry(countryId: number): void {
@@ -84,7 +84,7 @@ export function PlanetViewer({ openMap, scene }: { openMap: OpenMap; scene: Scen
         camera={camera}
         frame={drawnFrame}
         onTap={handleTap}
-        onFrameDrag={dragTo}
+        onFrameDrag={dragFrameTo}
       />
       <PlanetControls
         name={project.name}
@@ -95,7 +95,7 @@ export function PlanetViewer({ openMap, scene }: { openMap: OpenMap; scene: Scen
           draft && (
             <FramePanel
               draft={draft}
-              onScale={scaleBy}
+              onScale={scaleFrameBy}
               onClose={clearFrame}
               onSubmit={() =>
                 navigation.navigate('Parameters', {

@@ -51,14 +51,14 @@ export function dragFrame(
   regions: readonly RegionRect[],
 ): FrameDraft {
   const { rect, cornerIndex } = grab;
-  const followFinger = ([lon, lat]: LonLat): LonLat => [
+  const addDragOffset = ([lon, lat]: LonLat): LonLat => [
     lon + position[0] - grab.position[0],
     lat + position[1] - grab.position[1],
   ];
   if (cornerIndex === undefined) {
-    const moved = createFrame(followFinger(getFrameCenter(rect)), getFrameSizeKm(rect).widthKm);
+    const moved = createFrame(addDragOffset(getFrameCenter(rect)), getFrameSizeKm(rect).widthKm);
     return snapFrame(moved, regions, DRAG_SNAP_TOLERANCE);
   }
-  const resized = resizeFrame(rect, cornerIndex, followFinger(getFrameCorners(rect)[cornerIndex]));
+  const resized = resizeFrame(rect, cornerIndex, addDragOffset(getFrameCorners(rect)[cornerIndex]));
   return snapFrame(resized, regions, RESIZE_SNAP_TOLERANCE);
 }

@@ -25,7 +25,7 @@ function locateSettlement({ grid }: WorldMap, { x, y }: Settlement): [number, nu
 }
 
 /** The position from above which the most capitals face the viewer. */
-export function findBusiestView(planet: WorldMap): LonLat {
+export function findInitialViewCenter(planet: WorldMap): LonLat {
   const { countries, settlements } = planet.politics;
   const capitals = countries.map(({ capitalSettlementId }) =>
     locateSettlement(planet, getById(settlements, capitalSettlementId)),

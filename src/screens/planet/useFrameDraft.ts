@@ -26,9 +26,9 @@ export interface CheckedDraft extends FrameDraft {
 }
 
 interface FrameActions {
-  placeAt: (position: LonLat) => void;
-  dragTo: (grab: FrameGrab, position: LonLat) => void;
-  scaleBy: (factor: number) => void;
+  placeFrameAt: (position: LonLat) => void;
+  dragFrameTo: (grab: FrameGrab, position: LonLat) => void;
+  scaleFrameBy: (factor: number) => void;
   clearFrame: () => void;
 }
 
@@ -67,15 +67,15 @@ export function useFrameDraft(
       setDraft({ rect, isSnapped, problem, overlappedRegionName: overlapped?.name });
     };
     return {
-      placeAt: (position) => {
+      placeFrameAt: (position) => {
         const current = drawnFrame.get();
         const widthKm = current ? getFrameSizeKm(current.rect).widthKm : DEFAULT_FRAME_WIDTH_KM;
         const placed = placeFrame(position, widthKm, regionRects);
         showDraft(placed);
         showFrame(camera, placed.rect);
       },
-      dragTo: (grab, position) => showDraft(dragFrame(grab, position, regionRects)),
-      scaleBy: (factor) => {
+      dragFrameTo: (grab, position) => showDraft(dragFrame(grab, position, regionRects)),
+      scaleFrameBy: (factor) => {
         const current = drawnFrame.get();
         if (current) showDraft(scaleFrame(current.rect, factor));
       },

@@ -13,6 +13,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { MAX_TAP_DISTANCE } from '@components/map/useMapGestures';
 import { wrapLongitude, type LonLat } from '@model/regionFrame';
 import type { DrawnFrame } from '@rendering/planet/drawPlanet';
 import { unprojectPoint } from '@rendering/planet/projection';
@@ -33,13 +34,8 @@ export interface PlanetGestureOptions {
   onFrameDrag: (grab: FrameGrab, position: LonLat) => void;
 }
 
-/** The share of its speed that a flung planet keeps after each millisecond. */
-const DECELERATION = 0.998;
-/** In screen points. */
-const MAX_TAP_DISTANCE = 10;
-
 /** Returns a worklet that turns the view by degrees east and north, within its limits. */
-function createViewTurner({ lon, lat, radius, view }: PlanetCamera): (change: LonLat) => void {
+function createViewRotator({ lon, lat, radius, view }: PlanetCamera): (change: LonLat) => void {
   return ([lonChange, latChange]) => {
     'worklet';
     const maxLat = getMaxLatitude({ ...view.get(), radius: radius.get() });
@@ -53,7 +49,7 @@ function createPanGesture(
   grab: SharedValue<FrameGrab | undefined>,
 ): PanGesture {
   const { lon, lat, radius, view } = camera;
-  const turnView = createViewTurner(camera);
+  const rotateView = createViewRotator(camera);
   return Gesture.Pan()
     .averageTouches(true)
     .onBegin(({ x, y }) => {
@@ -65,7 +61,7 @@ function createPanGesture(
       if (numberOfPointers > 1) grab.set(undefined);
       const currentGrab = grab.get();
       const position = unprojectPoint(view.get(), [x, y]);
-      if (!currentGrab) turnView(convertDragToDegrees(view.get(), [changeX, changeY]));
+      if (!currentGrab) rotateView(convertDragToDegrees(view.get(), [changeX, changeY]));
       else if (position) scheduleOnRN(onFrameDrag, currentGrab, position);
     })
     .onEnd(({ velocityX, velocityY }) => {
@@ -73,13 +69,11 @@ function createPanGesture(
       // The decay ends at a fixed speed, so it runs in screen points and scales its steps.
       const [lonFactor, latFactor] = convertDragToDegrees(view.get(), [-1, 1]);
       const maxLat = getMaxLatitude(view.get());
-      const deceleration = DECELERATION;
-      lon.set(withDecay({ velocity: -velocityX, velocityFactor: lonFactor, deceleration }));
+      lon.set(withDecay({ velocity: -velocityX, velocityFactor: lonFactor }));
       lat.set(
         withDecay({
           velocity: velocityY,
           velocityFactor: latFactor,
-          deceleration,
           clamp: [-maxLat, maxLat],
         }),
       );
@@ -88,12 +82,12 @@ function createPanGesture(
 
 function createPinchGesture(camera: PlanetCamera): PinchGesture {
   const { radius, view, minRadius } = camera;
-  const turnView = createViewTurner(camera);
+  const rotateView = createViewRotator(camera);
   return Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     const before = unprojectPoint({ ...view.get(), radius: radius.get() }, [focalX, focalY]);
     radius.set(clamp(radius.get() * scaleChange, minRadius, MAX_RADIUS));
     const after = unprojectPoint({ ...view.get(), radius: radius.get() }, [focalX, focalY]);
-    if (before && after) turnView([wrapLongitude(before[0] - after[0]), before[1] - after[1]]);
+    if (before && after) rotateView([wrapLongitude(before[0] - after[0]), before[1] - after[1]]);
   });
 }
 

@@ -51,7 +51,7 @@ export function ViewerSheets({
           onShowEntity={showEntity}
           onOpenTool={state.openTool}
           onRename={selection.startRenaming}
-          onClose={selection.clear}
+          onClose={selection.clearSelection}
           onHeightChange={selection.setSheetHeight}
         />
       )}

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { IconName } from '@components/Icon';
 import { getEntityName } from '@model/entities';
 import { getById } from '@model/memoize';
-import { getCountyOwners, getUnit } from '@model/ownership';
+import { getCountyOwners, getUnitCountry } from '@model/ownership';
 import type { Economy, Settlement } from '@model/politics';
 import type { DepositKind } from '@model/terrain';
 import type { EntityKind, EntityRef, WorldMap } from '@model/worldMap';
@@ -62,9 +62,7 @@ function describeKind({ politics, landmarks }: WorldMap, { kind, id }: EntityRef
   if (kind === 'landmark') return t(`terms.landmarkKinds.${getById(landmarks, id).kind}`);
   const description = t(`terms.entityKinds.${kind}`);
   if (kind !== 'province' && kind !== 'commandery') return description;
-  const provinceId = kind === 'province' ? id : getUnit(politics, kind, id).provinceId;
-  const { countryId } = getUnit(politics, 'province', provinceId);
-  const country = getUnit(politics, 'country', countryId).name;
+  const country = getUnitCountry(politics, kind, id).name;
   return t('viewer.card.inCountry', { description, country });
 }
 
@@ -82,16 +80,16 @@ export function describeEntity(map: WorldMap, ref: EntityRef): EntitySummary {
 }
 
 /** Such as "Capital · Mining city on the River Ash". */
-export function describeLivelihood(map: WorldMap, settlement: Settlement): string {
+export function describeEconomy(map: WorldMap, settlement: Settlement): string {
   const { id, kind, economy, countyId, riverId } = settlement;
   const description = t(`viewer.card.descriptions.${kind}.${economy}`);
   const river =
     riverId === undefined ? undefined : getEntityName(map, { kind: 'river', id: riverId });
-  const livelihood = river ? t('viewer.card.onRiver', { description, river }) : description;
+  const economyText = river ? t('viewer.card.onRiver', { description, river }) : description;
   const isCapital = getCountyOwners(map.politics, countyId).country.capitalSettlementId === id;
-  return isCapital ? `${t('terms.settlementKinds.capital')} · ${livelihood}` : livelihood;
+  return isCapital ? `${t('terms.settlementKinds.capital')} · ${economyText}` : economyText;
 }
 
-export function listMinerals(kinds: DepositKind[]): string {
+export function formatMinerals(kinds: DepositKind[]): string {
   return kinds.map((kind) => t(`terms.depositKinds.${kind}`)).join(t('common.listSeparator'));
 }

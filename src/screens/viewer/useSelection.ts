@@ -28,7 +28,7 @@ export interface Selection {
   showEntity: (ref: EntityRef) => void;
   startRenaming: () => void;
   stopRenaming: () => void;
-  clear: () => void;
+  clearSelection: () => void;
   setSheetHeight: (height: number) => void;
 }
 
@@ -65,6 +65,6 @@ export function useSelection(map: WorldMap, camera: Camera): Selection {
     showEntity: (ref) => selectTarget({ ref, hasCard: true }),
     startRenaming: () => setIsRenaming(true),
     stopRenaming: () => selectTarget(target?.hasCard ? target : undefined),
-    clear: () => selectTarget(undefined),
+    clearSelection: () => selectTarget(undefined),
   };
 }

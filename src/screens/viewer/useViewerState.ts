@@ -47,14 +47,14 @@ export function useViewerState(map: WorldMap, camera: Camera): ViewerState {
     highlights,
     closeSheet,
     openSheet: (nextSheetName) => {
-      selection.clear();
+      selection.clearSelection();
       campaign.setTool(undefined);
       setSheetName(nextSheetName);
     },
     openTool: (tool) => {
       closeSheet();
       // The other tools change the selected place, whose card returns when they close.
-      if (tool.name === 'travel') selection.clear();
+      if (tool.name === 'travel') selection.clearSelection();
       campaign.setTool(tool);
     },
     showEntity: (ref) => {
@@ -68,7 +68,7 @@ export function useViewerState(map: WorldMap, camera: Camera): ViewerState {
     },
     handleLongPress: (point) => {
       if (sheetName || campaign.tool || selection.isRenaming) return;
-      selection.clear();
+      selection.clearSelection();
       campaign.handleLongPress(point);
     },
   };

@@ -13,12 +13,12 @@ interface HermesRuntime {
 }
 
 export function createDeviceErrorMonitor(): ErrorMonitor {
-  const handleByDefault = ErrorUtils.getGlobalHandler();
+  const defaultHandler = ErrorUtils.getGlobalHandler();
   const { HermesInternal: hermes } = globalThis as { HermesInternal?: HermesRuntime | null };
 
   function setListener(listener: ErrorListener): void {
     ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
-      const forwardError = (): void => handleByDefault(error, isFatal);
+      const forwardError = (): void => defaultHandler(error, isFatal);
       Promise.race([listener('uncaughtError', error), delay(REPORT_TIMEOUT_MS)]).then(
         forwardError,
         forwardError,
@@ -28,7 +28,7 @@ export function createDeviceErrorMonitor(): ErrorMonitor {
     hermes?.enablePromiseRejectionTracker?.({
       allRejections: true,
       onUnhandled: (_id, reason) => {
-        const forwardError = (): void => handleByDefault(reason, false);
+        const forwardError = (): void => defaultHandler(reason, false);
         listener('unhandledRejection', reason).then(forwardError, forwardError);
       },
     });

@@ -3,13 +3,14 @@ import { AppState } from 'react-native';
 
 import { createAppError } from '@model/errors';
 import type { FileWriter } from '@storage/fileSystem';
+import { isInBackground } from '@utils/foreground';
 
 /** Native writes are synchronous. A chunk of this size blocks the thread for a few milliseconds. */
 const CHUNK_BYTES = 4 * 1024 * 1024;
 
 /** Android runs no timers in the background, where a save must finish before the app is killed. */
 async function yieldToEvents(): Promise<void> {
-  if (AppState.currentState === 'background') return;
+  if (isInBackground()) return;
   await new Promise<void>((resolve) => {
     const subscription = AppState.addEventListener('change', () => resolve());
     setTimeout(() => {

@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FLOATING_FONT_SCALE } from '@components/map/StatusCard';
 import { Text } from '@components/Text';
 import { createThemedStyles } from '@hooks/useTheme';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@theme/tokens';
+import { FLOATING_FONT_SCALE, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@theme/tokens';
 
 interface FloatingNoteProps {
   message: string;

@@ -29,7 +29,7 @@ interface EditSessionControls {
   finishEditing: () => Promise<void>;
 }
 
-function askHowToLeave(): Promise<'finish' | 'discard' | undefined> {
+function requestLeaveChoice(): Promise<'finish' | 'discard' | undefined> {
   return requestChoice({
     title: t('editing.regions.leaveTitle'),
     message: t('editing.regions.leaveMessage', { count: countPendingEdits() }),
@@ -107,7 +107,7 @@ export function useEditSession(projectId: string): EditSessionControls {
   // Covers the Back button, the iOS swipe and Android Back, all of which remove the screen.
   usePreventRemove(Boolean(history?.entries.length), async ({ data }) => {
     if (countPendingEdits() > 0 && !isSaving) {
-      const choice = await askHowToLeave();
+      const choice = await requestLeaveChoice();
       if (choice === 'finish') await saveEdits();
       if (choice === 'discard') revertPendingEdits();
     }

@@ -1,12 +1,12 @@
 import { Canvas, Fill, Group } from '@shopify/react-native-skia';
 import { noop } from 'es-toolkit';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton } from '@components/IconButton';
-import { useCamera, type Camera } from '@components/map/useCamera';
+import type { Camera } from '@components/map/useCamera';
 import { useMapGestures, type StrokeHandlers } from '@components/map/useMapGestures';
 import { getImageRect, MASK_SIZE } from '@imaging/maskGrid';
 import { PREVIEW_CELL_SIZE } from '@imaging/outline/analyzeOutline';
@@ -17,19 +17,10 @@ import { StageControls, type Stage } from '../StepLayout';
 import { MaskLayer } from './MaskLayer';
 import { PhotoLayer } from './PhotoLayer';
 
-/** In screen points per cell. */
-const MAX_SCALE = 8;
 /** In cells. */
 const GRID_OUTLINE = { rect: { x: 0, y: 0, ...MASK_SIZE }, rx: 24, ry: 24 };
 /** The photo shows through the mask: enough for pencil, but not so much that colours compete. */
 const FILL_OPACITIES: Record<InputMode, number> = { outline: 0.58, fromMap: 0.78 };
-
-/** A camera over the mask grid, fitted anew whenever the stage changes its size. */
-export function useMaskCamera({ size, insets }: Stage): Camera {
-  const camera = useCamera({ contentSize: MASK_SIZE, viewSize: size, insets, maxScale: MAX_SCALE });
-  useEffect(() => camera.fitContent(), [camera]);
-  return camera;
-}
 
 interface MaskCanvasProps {
   mode: InputMode;

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Hint } from '@components/Hint';
-import { IconButton } from '@components/IconButton';
 import { SegmentedControl } from '@components/SegmentedControl';
 import {
   addSample,
@@ -18,6 +17,7 @@ import { changeLegend } from '@store/inputDetection';
 import { ContinueFooter } from '../ContinueFooter';
 import { PanelNote } from '../PanelNote';
 import { StepLayout } from '../StepLayout';
+import { ResetButton } from './ResetButton';
 import { SamplingCanvas } from './SamplingCanvas';
 import { SwatchRow } from './SwatchRow';
 
@@ -33,11 +33,7 @@ export function LegendStep({ image, legend, detectedLegend }: LegendStepProps): 
   const [activeClass, setActiveClass] = useState<LegendClass>(missingClass ?? 'sea');
 
   const resetButton = (
-    <IconButton
-      testID="detection-reset"
-      variant="floating"
-      icon="color-wand-outline"
-      label={t('input.detection.reset')}
+    <ResetButton
       isDisabled={legend === detectedLegend}
       onPress={() => changeLegend(() => detectedLegend)}
     />

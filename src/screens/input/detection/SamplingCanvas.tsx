@@ -10,7 +10,8 @@ import type { RgbaImage } from '@model/generationRequest';
 import type { Point } from '@model/geometry';
 import { playHaptic } from '@store/haptics';
 
-import { MaskCanvas, useMaskCamera } from '../canvas/MaskCanvas';
+import { MaskCanvas } from '../canvas/MaskCanvas';
+import { useMaskCamera } from '../canvas/useMaskCamera';
 import type { Stage } from '../StepLayout';
 import { Magnifier, type ColorSample } from './Magnifier';
 

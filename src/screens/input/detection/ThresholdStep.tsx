@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Hint } from '@components/Hint';
-import { IconButton } from '@components/IconButton';
 import { SliderField } from '@components/SliderField';
 import {
   GAP_WIDTH_RANGE,
@@ -14,9 +13,11 @@ import {
 import type { OutlineSettings } from '@imaging/outline/traceLand';
 import { changeOutlineSettings, detectMask } from '@store/inputDetection';
 
-import { MaskCanvas, useMaskCamera } from '../canvas/MaskCanvas';
+import { MaskCanvas } from '../canvas/MaskCanvas';
+import { useMaskCamera } from '../canvas/useMaskCamera';
 import { ContinueFooter } from '../ContinueFooter';
 import { StepLayout, type Stage } from '../StepLayout';
+import { ResetButton } from './ResetButton';
 
 interface ThresholdStepProps {
   analysis: OutlineAnalysis;
@@ -33,11 +34,7 @@ export function ThresholdStep({ analysis, settings }: ThresholdStepProps): React
   const gapLevel = (settings.gapWidth - GAP_WIDTH_RANGE.min) / GAP_WIDTH_RANGE.step + 1;
 
   const resetButton = (
-    <IconButton
-      testID="detection-reset"
-      variant="floating"
-      icon="color-wand-outline"
-      label={t('input.detection.reset')}
+    <ResetButton
       isDisabled={isEqual(settings, analysis.settings)}
       onPress={() => {
         void changeOutlineSettings(analysis.settings);

@@ -10,7 +10,8 @@ import type { Point } from '@model/geometry';
 import { getCurrentMask, updateDraft, useInputDraft, type InputMode } from '@store/inputDraftStore';
 import { editMask, extendStroke, finishStroke, undoEdit } from '@store/inputEditing';
 
-import { MaskCanvas, useMaskCamera } from '../canvas/MaskCanvas';
+import { MaskCanvas } from '../canvas/MaskCanvas';
+import { useMaskCamera } from '../canvas/useMaskCamera';
 import type { Stage } from '../StepLayout';
 import { createStroke, type BrushSize, type EditorTool } from './brushes';
 import { LoopGuide } from './LoopGuide';

@@ -16,7 +16,7 @@ import type { CampaignTool } from '@screens/campaign/useCampaignTools';
 import { updateViewSettings } from '@store/mapStore';
 import { showErrorToast } from '@store/toastStore';
 
-import { describeEntity, describeLivelihood } from '../describeEntity';
+import { describeEntity, describeEconomy } from '../describeEntity';
 import { StatGrid } from '../StatGrid';
 import { CardHeader } from './CardHeader';
 import { CountryLinks, DepositLinks, SettlementLinks } from './EntityLinks';
@@ -54,7 +54,7 @@ export function EntityCard({
   const record = findEntity(map, entity);
   const summary = describeEntity(map, entity);
   const description =
-    record && 'economy' in record ? describeLivelihood(map, record) : summary.description;
+    record && 'economy' in record ? describeEconomy(map, record) : summary.description;
   const linkProps = { map, id, onShowEntity };
 
   return (

@@ -12,7 +12,7 @@ import { getUnitStatistics } from '@model/statistics';
 import type { EntityRef, WorldMap } from '@model/worldMap';
 import { getBearing, getCompassPoint } from '@utils/compass';
 
-import { listMinerals } from '../describeEntity';
+import { formatMinerals } from '../describeEntity';
 import { EntityRow } from '../EntityRow';
 import { describeRichness } from './entityStats';
 
@@ -107,7 +107,7 @@ export function CountryLinks({ map, id, onShowEntity }: LinksProps): ReactElemen
         <Row
           icon="hammer"
           tone="warning"
-          title={listMinerals(minedKinds)}
+          title={formatMinerals(minedKinds)}
           description={t('viewer.card.mines')}
         />
       )}

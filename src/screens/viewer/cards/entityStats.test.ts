@@ -3,7 +3,7 @@ import { getEntities, NAMED_ENTITY_KINDS } from '@model/entities';
 import { getCountyOwners } from '@model/ownership';
 
 import { generateTestMap } from '../../../../test/fixtures/generateTestMap';
-import { describeLivelihood } from '../describeEntity';
+import { describeEconomy } from '../describeEntity';
 import { listEntityStats } from './entityStats';
 
 const landmarks = [{ id: 0, kind: 'ruin' as const, name: 'Old Keep', x: 256, y: 192 }];
@@ -30,7 +30,7 @@ test('a settlement is described by its economy and its river', () => {
     economy: 'mining',
     riverId: river.id,
   };
-  expect(describeLivelihood(map, town)).toBe(`Mining town on the ${river.name}`);
+  expect(describeEconomy(map, town)).toBe(`Mining town on the ${river.name}`);
 });
 
 test.each([...NAMED_ENTITY_KINDS, 'deposit'] as const)('every %s has readable figures', (kind) => {

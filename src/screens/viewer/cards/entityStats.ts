@@ -1,9 +1,8 @@
-import { sumBy } from 'es-toolkit';
 import { t } from 'i18next';
 
 import { getEntityPoints } from '@cartography/entityPoints';
 import type { Formatters } from '@i18n/formatters';
-import { getCellIndex, getDistanceKm, type Point } from '@model/geometry';
+import { getCellIndex, getPathLengthKm, type Point } from '@model/geometry';
 import { getById } from '@model/memoize';
 import { getCountyOwners } from '@model/ownership';
 import type { UnitLevel } from '@model/politics';
@@ -48,9 +47,7 @@ function getElevationStat(map: WorldMap, { x, y }: { x: number; y: number }): St
 }
 
 function getLengthStat(map: WorldMap, points: readonly Point[], formatters: Formatters): Stat {
-  const lengthKm = sumBy(points.slice(1), (point, index) =>
-    getDistanceKm(map.grid, points[index], point),
-  );
+  const lengthKm = getPathLengthKm(map.grid, points);
   return { label: t('viewer.card.length'), value: formatters.formatDistance(lengthKm) };
 }
 

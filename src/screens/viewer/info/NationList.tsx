@@ -11,7 +11,7 @@ import { getUnitStatistics } from '@model/statistics';
 import type { WorldMap } from '@model/worldMap';
 import { RADIUS, SPACING } from '@theme/tokens';
 
-import { listMinerals } from '../describeEntity';
+import { formatMinerals } from '../describeEntity';
 
 interface NationListProps {
   map: WorldMap;
@@ -38,7 +38,7 @@ export function NationList({ map, onSelectCountry }: NationListProps): ReactElem
           const peopleText = t('viewer.info.people', { count: population });
           const minesText =
             minedKinds.length > 0
-              ? t('viewer.info.mines', { minerals: listMinerals(minedKinds) })
+              ? t('viewer.info.mines', { minerals: formatMinerals(minedKinds) })
               : t('viewer.info.noMines');
           return (
             <Row

@@ -8,6 +8,7 @@ import { Section } from '@components/Section';
 import { Text } from '@components/Text';
 import { LANGUAGE_NAMES } from '@i18n/languages';
 import type { MapProject } from '@model/project';
+import { formatLevelChange } from '@screens/editing/messages';
 import { SPACING } from '@theme/tokens';
 import { getCompassPoint } from '@utils/compass';
 
@@ -17,7 +18,6 @@ export function ParameterList({ project }: { project: MapProject }): ReactElemen
   const { seed, size, massifStrength, inlandRanges, windDirDeg } = project.params;
   const hasWindDirection = mode !== 'planet' && mode !== 'planetRegion';
   const windText = `${t(`create.windFrom.${getCompassPoint(windDirDeg)}`)} · ${windDirDeg}°`;
-  const seaLevelText = `${seaLevel > 0 ? '+' : ''}${t('terms.meters', { value: seaLevel })}`;
   const rows = compact([
     { label: t('viewer.info.mode'), value: t(`common.modes.${mode}`) },
     { label: t('create.parameters.seed'), value: seed },
@@ -27,7 +27,7 @@ export function ParameterList({ project }: { project: MapProject }): ReactElemen
     { label: t('create.parameters.inlandRanges'), value: inlandRanges },
     hasWindDirection && { label: t('create.parameters.windDirection'), value: windText },
     { label: t('create.parameters.placeNames'), value: LANGUAGE_NAMES[nameLanguage] },
-    seaLevel !== 0 && { label: t('viewer.info.seaLevel'), value: seaLevelText },
+    seaLevel !== 0 && { label: t('viewer.info.seaLevel'), value: formatLevelChange(seaLevel) },
   ]);
   return (
     <Section title={t('viewer.info.parameters')}>
