@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import type { RegionTool } from '@editing/tools';
 import type { UnitLevel } from '@model/politics';
 
+import { getBoundingRect } from './elements';
 import { dragFinger, type ScreenPoint } from './gestures';
 import { waitForCamera } from './viewer';
 
@@ -30,8 +31,7 @@ export async function openSeaLevel(page: Page): Promise<void> {
 /** Drags the slider to `seaLevel`, in metres from the original level. */
 export async function dragSeaLevel(page: Page, seaLevel: number): Promise<void> {
   const slider = page.getByTestId('sea-level-slider');
-  const box = await slider.boundingBox();
-  if (!box) throw new Error('The sea-level slider is not on screen');
+  const box = await getBoundingRect(slider);
   const min = Number(await slider.getAttribute('aria-valuemin'));
   const max = Number(await slider.getAttribute('aria-valuemax'));
   const path = [min, (min + max) / 2, seaLevel].map((level) => ({
@@ -59,8 +59,7 @@ export async function selectUnit(
 ): Promise<ScreenPoint> {
   await page.getByTestId(`regions-level-${level}`).click();
   await page.getByTestId(`regions-tool-${tool}`).click();
-  const box = await page.getByTestId('regions-map').boundingBox();
-  if (!box) throw new Error('Edit Regions is not on screen');
+  const box = await getBoundingRect(page.getByTestId('regions-map'));
   const selectionButton = page.getByTestId(/^regions-(rename|clear-selection)$/);
   for (const [offsetX, offsetY] of PROBE_OFFSETS) {
     const point = { x: box.width / 2 + offsetX, y: box.height / 2 + offsetY };

@@ -9,7 +9,7 @@ export interface ScreenPoint {
 const PINCH_STEP_COUNT = 6;
 /** Half the distance between the fingers at the closer end of a pinch, in points. */
 const PINCH_MIN_RADIUS = 40;
-const LONG_PRESS_MS = 900;
+export const LONG_PRESS_MS = 900;
 
 /** Touches down at the first frame, moves through the others, and lifts after `holdMs`. */
 async function playTouches(page: Page, frames: ScreenPoint[][], holdMs = 0): Promise<void> {

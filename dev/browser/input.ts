@@ -4,7 +4,8 @@ import sharp, { type Sharp } from 'sharp';
 
 import type { RgbaImage } from '@model/generationRequest';
 
-import { dragFinger, type ScreenPoint } from './gestures';
+import { getCenter, uploadFile } from './elements';
+import { dragFinger } from './gestures';
 
 const DETECTION_TIMEOUT_MS = 60_000;
 
@@ -14,21 +15,15 @@ export function convertToSharp({ width, height, pixels }: RgbaImage): Sharp {
 
 /** Chooses a file on the first step of Outline or From Map. */
 export async function pickImageFile(page: Page, buffer: Buffer): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByTestId(/^source-(photos|image)$/).click(),
-  ]);
-  await chooser.setFiles({ name: 'map.png', mimeType: 'image/png', buffer });
+  await uploadFile(page.getByTestId(/^source-(photos|image)$/), {
+    name: 'map.png',
+    mimeType: 'image/png',
+    buffer,
+  });
 }
 
 export async function waitForUsableMask(page: Page): Promise<void> {
   await expect(page.getByTestId('input-continue')).toBeEnabled({ timeout: DETECTION_TIMEOUT_MS });
-}
-
-export async function getCenter(page: Page, testId: string): Promise<ScreenPoint> {
-  const box = await page.getByTestId(testId).boundingBox();
-  if (!box) throw new Error(`The element ${testId} is not visible`);
-  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 
 /** Draws a lobed loop around the middle of the mask editor, and leaves it slightly open. */

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { uploadFile } from './elements';
+
 /** Writes text files into the preview's file system, which is idb-keyval's default table. */
 export async function writeStoredFiles(
   page: Page,
@@ -16,11 +18,7 @@ export async function writeStoredFiles(
 
 /** Imports `bytes` as a backup, through the button of the empty Library. */
 export async function importBackupFile(page: Page, bytes: Buffer): Promise<void> {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByTestId('import-backup').click(),
-  ]);
-  await fileChooser.setFiles({
+  await uploadFile(page.getByTestId('import-backup'), {
     name: 'maps.landfold',
     mimeType: 'application/octet-stream',
     buffer: bytes,

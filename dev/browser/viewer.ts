@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { MapStyleName } from '@model/viewSettings';
 
+import { getBoundingRect } from './elements';
 import type { ScreenPoint } from './gestures';
 
 /** At 60 Hz, longer than a tap's delay, or a camera move and the redraw that follows it. */
@@ -31,9 +32,8 @@ export async function chooseStyle(page: Page, styleName: MapStyleName): Promise<
 export async function findSelection(page: Page): Promise<ScreenPoint> {
   await page.getByTestId('card-title').waitFor();
   await waitForCamera(page);
-  const header = await page.getByTestId('status-card').boundingBox();
-  const card = await page.getByRole('dialog').boundingBox();
-  if (!header || !card) throw new Error('The status card or the card of the selection is hidden');
+  const header = await getBoundingRect(page.getByTestId('status-card'));
+  const card = await getBoundingRect(page.getByRole('dialog'));
   return {
     x: header.x + header.width / 2,
     y: (header.y + header.height + card.y - SHEET_HANDLE_HEIGHT) / 2,

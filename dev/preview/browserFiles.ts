@@ -37,7 +37,7 @@ export function createBrowserExporter(query: URLSearchParams): Exporter {
 }
 
 /** Opens the browser's file dialog. Resolves with undefined if the user cancels. */
-export function chooseBrowserFile(): Promise<File | undefined> {
+function chooseBrowserFile(): Promise<File | undefined> {
   return new Promise((resolve) => {
     const input = Object.assign(document.createElement('input'), { type: 'file' });
     input.onchange = () => resolve(input.files?.[0]);

@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { chromium, type Browser, type Page } from '@playwright/test';
 import { Option, program } from 'commander';
 
+import { UI_LANGUAGES } from '@i18n/languages';
+
 import { disableHotReload, getLaunchOptions, PHONE_CONTEXT } from '../browser/chromium';
 import { PREVIEW_URL } from '../browser/previewAddress';
 import { ensurePreviewServer } from '../browser/previewServer';
@@ -89,7 +91,7 @@ program
   .option('--scenario <pattern>', 'regular expression that selects scenarios', '')
   .addOption(new Option('--device <name>').choices(Object.keys(DEVICES)).default('phone'))
   .addOption(new Option('--theme <name>').choices(['light', 'dark']).default('light'))
-  .addOption(new Option('--language <code>').choices(['en', 'ko', 'ja']).default('en'))
+  .addOption(new Option('--language <code>').choices(UI_LANGUAGES).default('en'))
   .addOption(new Option('--pixel-ratio <ratio>').choices(['1', '2', '3']).default('1'))
   .action(takeScreenshots)
   .parseAsync();

@@ -37,6 +37,12 @@ test('no Korean string puts a fixed particle after a placeholder', () => {
   ).toEqual([]);
 });
 
+test('English strings use American spelling', () => {
+  expect(
+    findKeys(en, (text) => /olour|ighbour|etre|entre|icence|ancelled|grey/i.test(text)),
+  ).toEqual([]);
+});
+
 test('a Korean string chooses its particle by the name', () => {
   expect(i18n.t('library.delete.title', { lng: 'ko', name: 'Varn' })).toBe('Varn을 삭제할까요?');
 });

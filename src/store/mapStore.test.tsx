@@ -1,8 +1,6 @@
 import { applyNames } from '@model/inheritedNames';
-import { registerServices } from '@services/registry';
 
-import { createFakeServices } from '../../test/fakes/createFakeServices';
-import { createTestLibrary } from '../../test/fixtures/testLibrary';
+import { registerTestLibrary } from '../../test/fixtures/registerTestLibrary';
 import {
   addOpenMap,
   commitChange,
@@ -16,10 +14,7 @@ import {
 let fileSystem, store;
 
 beforeEach(async () => {
-  // Keeps the delayed thumbnail from being drawn.
-  jest.useFakeTimers();
-  ({ fileSystem, store } = await createTestLibrary());
-  registerServices({ ...createFakeServices(), projectStore: store });
+  ({ fileSystem, store } = await registerTestLibrary());
   useMapStore.setState({ openMaps: [] });
 });
 

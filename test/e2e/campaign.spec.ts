@@ -1,16 +1,8 @@
 import { chooseJourneyEnd, startAddingPlace, writeNote } from '../../dev/browser/campaign';
 import { createRandomMap } from '../../dev/browser/createMap';
 import { closeSheet } from '../../dev/browser/viewer';
-import { downloadExport, expect, test } from './fixtures';
-
-async function exportGazetteer(page) {
-  await page.getByTestId('toolbar-export').click();
-  await page.getByTestId('export-format-gazetteer').click();
-  const { bytes } = await downloadExport(page.getByTestId('export-share'));
-  await page.getByTestId('export-back').click();
-  await closeSheet(page);
-  return bytes.toString();
-}
+import { exportText } from './exportText';
+import { expect, test } from './fixtures';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/');
@@ -24,12 +16,12 @@ test("a secret landmark and its note reach the game master's export only", async
   await page.getByTestId('form-submit').click();
   await writeNote(page, 'It sleeps until winter');
   await closeSheet(page);
-  expect(await exportGazetteer(page)).toMatch(/Wyrm Hole.*\n.*It sleeps until winter/);
+  expect(await exportText(page, 'gazetteer')).toMatch(/Wyrm Hole.*\n.*It sleeps until winter/);
 
   await page.getByTestId('open-style').click();
   await page.getByTestId('player-view').click();
   await closeSheet(page);
-  expect(await exportGazetteer(page)).not.toMatch(/Wyrm Hole|It sleeps/);
+  expect(await exportText(page, 'gazetteer')).not.toMatch(/Wyrm Hole|It sleeps/);
 });
 
 test('a journey between two capitals states its road distance and days', async ({ page }) => {

@@ -7,11 +7,11 @@ import { MASK_CLASS } from '@model/project';
 import { createProjectStore } from '@storage/projectStore';
 
 import { chooseMode, startGenerating, submitParameters } from '../../dev/browser/createMap';
+import { getCenter } from '../../dev/browser/elements';
 import { dragFinger, holdFinger, pinchFingers } from '../../dev/browser/gestures';
 import {
   convertToSharp,
   drawBlob,
-  getCenter,
   pickImageFile,
   waitForUsableMask,
 } from '../../dev/browser/input';

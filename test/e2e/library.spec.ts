@@ -3,11 +3,10 @@ import { range } from 'es-toolkit';
 import { DEFAULT_PARAMS } from '@model/project';
 
 import { createRandomMap, waitForViewer } from '../../dev/browser/createMap';
+import { LONG_PRESS_MS } from '../../dev/browser/gestures';
 import { importBackupFile, writeStoredFiles } from '../../dev/browser/library';
 import { createProject } from '../../dev/createProject';
 import { downloadExport, expect, test } from './fixtures';
-
-const LONG_PRESS_MS = 900;
 
 /** A record without map content, which is all that the Library reads. */
 function createRecordFile(name: string, overrides = {}) {

@@ -18,7 +18,7 @@ const LABEL_OFFSET = 26;
 /** Less than the span of any zoom level, so that none is skipped. */
 const ZOOM_OUT_FACTOR = 0.4;
 
-async function tapMap(page: Page, { x, y }: ScreenPoint) {
+async function tapAndWait(page: Page, { x, y }: ScreenPoint) {
   await page.touchscreen.tap(x, y);
   await waitForCamera(page);
 }
@@ -26,7 +26,7 @@ async function tapMap(page: Page, { x, y }: ScreenPoint) {
 /** The name that is drawn beside `point`, read from the rename sheet that a tap on it opens. */
 async function readLabelBeside(page: Page, { x, y }: ScreenPoint) {
   for (const offset of [LABEL_OFFSET, -LABEL_OFFSET]) {
-    await tapMap(page, { x: x + offset, y });
+    await tapAndWait(page, { x: x + offset, y });
     const [field] = await page.getByRole('dialog').getByRole('textbox').all();
     const name = await field?.inputValue();
     if (await page.getByRole('dialog').isVisible()) await closeSheet(page);
@@ -46,7 +46,7 @@ test('acceptance 6: Geology shows deposits, and a tapped mine town lists its own
   const townPoint = await goToSettlement(page, town.name);
   await closeSheet(page);
 
-  await tapMap(page, townPoint);
+  await tapAndWait(page, townPoint);
   await expect(page.getByTestId('card-title')).toHaveText(town.name);
   await expect(page.getByText('Linked deposits')).toBeVisible();
   await expect(page.getByTestId('deposit-row')).toHaveCount(town.depositIds.length);
@@ -55,7 +55,7 @@ test('acceptance 6: Geology shows deposits, and a tapped mine town lists its own
   await page.getByTestId('deposit-row').first().click();
   const depositPoint = await findSelection(page);
   await closeSheet(page);
-  await tapMap(page, depositPoint);
+  await tapAndWait(page, depositPoint);
   await expect(page.getByTestId('card-title')).toHaveText(/^(Gold|Silver|Iron|Gems)$/);
 });
 

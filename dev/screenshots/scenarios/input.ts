@@ -1,12 +1,7 @@
 import { chooseMode } from '../../browser/createMap';
+import { getCenter } from '../../browser/elements';
 import { dragFinger, pinchFingers } from '../../browser/gestures';
-import {
-  convertToSharp,
-  drawBlob,
-  getCenter,
-  pickImageFile,
-  waitForUsableMask,
-} from '../../browser/input';
+import { convertToSharp, drawBlob, pickImageFile, waitForUsableMask } from '../../browser/input';
 import { drawSampleMap, drawSampleSketch } from '../../sampleImages';
 import type { Scenario } from '../scenario';
 

@@ -10,13 +10,12 @@ import {
 } from '@testing-library/react-native';
 
 import { DialogHost } from '@components/DialogHost';
-import { registerServices } from '@services/registry';
 import { answerDialog } from '@store/dialogStore';
 import { loadMap, useMapStore } from '@store/mapStore';
 import { useToastStore } from '@store/toastStore';
 
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { createTestLibrary, findFilePath } from '../../../test/fixtures/testLibrary';
+import { registerTestLibrary } from '../../../test/fixtures/registerTestLibrary';
+import { findFilePath } from '../../../test/fixtures/testLibrary';
 import { EditRegionsScreen } from './EditRegionsScreen';
 import { useResumeEditing } from './useResumeEditing';
 
@@ -60,10 +59,7 @@ async function countSavedCountries() {
 }
 
 beforeEach(async () => {
-  // Keeps the delayed thumbnail from being drawn.
-  jest.useFakeTimers();
-  ({ files, fileSystem, store } = await createTestLibrary());
-  registerServices({ ...createFakeServices(), projectStore: store });
+  ({ files, fileSystem, store } = await registerTestLibrary());
   answerDialog();
 });
 

@@ -9,15 +9,13 @@ import {
 import { makeMutable } from 'react-native-reanimated';
 
 import { FIRST_PLANET_ID } from '@model/ids';
-import { registerServices } from '@services/registry';
 import { answerDialog, useDialogStore } from '@store/dialogStore';
 import { loadMap, useMapStore } from '@store/mapStore';
 import { useToastStore } from '@store/toastStore';
 
-import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { createBlockMap } from '../../../test/fixtures/blockMap';
 import { createTestProject } from '../../../test/fixtures/generateTestMap';
-import { createTestLibrary } from '../../../test/fixtures/testLibrary';
+import { registerTestLibrary } from '../../../test/fixtures/registerTestLibrary';
 import { RenameSheet } from './RenameSheet';
 import { SeaLevelSheet } from './SeaLevelSheet';
 import { SettlementsSheet } from './SettlementsSheet';
@@ -30,10 +28,7 @@ const onClose = jest.fn();
 let fileSystem, store;
 
 beforeEach(async () => {
-  // Keeps the delayed thumbnail from being drawn.
-  jest.useFakeTimers();
-  ({ fileSystem, store } = await createTestLibrary());
-  registerServices({ ...createFakeServices(), projectStore: store });
+  ({ fileSystem, store } = await registerTestLibrary());
   answerDialog();
   onClose.mockClear();
 });
@@ -77,6 +72,14 @@ describe('rename', () => {
     await store.save(region, { map: createBlockMap(['Za1*']) });
     await typeCountryName('north', FIRST_PLANET_ID, 'Z');
     expect(screen.getByText('That name is already in use.')).toBeOnTheScreen();
+  });
+
+  test('Cancel asks before it discards a typed name', async () => {
+    await typeCountryName('island', 0, 'Arden');
+    await fireEventAsync.press(screen.getByText('Cancel'));
+    expect(onClose).not.toHaveBeenCalled();
+    await act(async () => answerDialog(0));
+    expect(onClose).toHaveBeenCalledTimes(1);
   });
 
   test('a failed save keeps the sheet open with the typed name', async () => {

@@ -19,12 +19,12 @@ test('a dragged frame crosses the antimeridian with its size', () => {
   });
 });
 
-test('a snapped frame stays put under a short drag', () => {
+test('a snapped frame stays snapped after a short drag', () => {
   const [lon, lat] = getFrameCenter(east);
   expect(dragFrame(grabCenter(east), [lon + 2, lat], [region]).rect).toEqual(east);
 });
 
-test('a snapped frame comes free under a long drag', () => {
+test('a snapped frame unsnaps after a long drag', () => {
   const [lon, lat] = getFrameCenter(east);
   expect(dragFrame(grabCenter(east), [lon - 8, lat], [region]).isSnapped).toBe(false);
 });

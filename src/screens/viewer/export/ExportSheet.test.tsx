@@ -74,20 +74,37 @@ test('Cancel leaves no file, even when the image is finished afterwards', async 
   expect(screen.queryByRole('alert')).toBeNull();
 });
 
-test('a failure at 4× says why and offers 2×', async () => {
-  renderExportImage.mockRejectedValue(createAppError('outOfMemory', 'No surface'));
-  const exportedFiles = renderSheet();
-  await pressText('4×');
-  await pressText('Share');
-  expect(screen.getByRole('alert')).toHaveTextContent(/enough free memory/);
-  expect(exportedFiles).toEqual([]);
-  await pressText('Try 2× instead');
-  expect(screen.getByRole('radio', { name: '2×' })).toBeChecked();
+describe('an export that runs out of memory at 4×', () => {
+  let exportedFiles;
+
+  beforeEach(async () => {
+    renderExportImage.mockRejectedValue(createAppError('outOfMemory', 'No surface'));
+    exportedFiles = renderSheet();
+    await pressText('4×');
+    await pressText('Share');
+  });
+
+  test('names the cause', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(/enough free memory/);
+  });
+
+  test('leaves no file', () => {
+    expect(exportedFiles).toEqual([]);
+  });
+
+  test('offers 2×', async () => {
+    await pressText('Try 2× instead');
+    expect(screen.getByRole('radio', { name: '2×' })).toBeChecked();
+  });
 });
 
-test('player view is announced and draws no secret', async () => {
+test('the sheet says that player view is on', () => {
+  renderSheet({ isPlayerView: true });
+  expect(screen.getByText(/^Player view/)).toBeOnTheScreen();
+});
+
+test('a PNG in player view draws no secret', async () => {
   renderSheet({ isPlayerView: true });
   await pressText('Share');
-  expect(screen.getByText(/^Player view/)).toBeOnTheScreen();
   expect(renderExportImage.mock.lastCall[1].map.landmarks).toEqual([]);
 });
