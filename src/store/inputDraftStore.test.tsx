@@ -98,6 +98,13 @@ describe('an outline photo', () => {
   });
 });
 
+test('a photo whose pixels cannot be read is released', async () => {
+  const photo = createFakePhoto(IMAGE_SIZE);
+  photo.readPixels.mockRejectedValue(new Error('No space'));
+  await expect(startFromPhoto('outline', photo)).rejects.toThrow('No space');
+  expect(photo.release).toHaveBeenCalledTimes(1);
+});
+
 test('the mask follows the last of rapid legend changes', async () => {
   await detectInPhoto('fromMap', drawSampleMap(IMAGE_SIZE));
   const expectedShare = getLandShare('fromMap');

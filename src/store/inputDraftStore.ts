@@ -95,7 +95,10 @@ export function startDrawing(mode: InputMode): void {
 }
 
 export async function startFromPhoto(mode: InputMode, photo: Photo): Promise<void> {
-  const overview = await photo.readPixels(WHOLE_PHOTO);
+  const overview = await photo.readPixels(WHOLE_PHOTO).catch((error: unknown) => {
+    photo.release();
+    throw error;
+  });
   replaceDraft(mode, { step: 'crop', source: { photo, overview } });
 }
 
