@@ -6,7 +6,10 @@ import { collidePlates } from './collidePlates';
 
 /** Collision on one motionless continental plate that fills the grid. */
 function collideUniformPlate(overlapCount, params) {
-  const context = createStageContext({ size: 'medium', ...params });
+  const context = {
+    ...createStageContext({ size: 'medium', ...params }),
+    constrainCrust: undefined,
+  };
   const cellCount = context.coarseGrid.width * context.coarseGrid.height;
   return collidePlates(context, {
     plateId: new Uint16Array(cellCount),

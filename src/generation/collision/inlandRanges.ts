@@ -1,6 +1,6 @@
 import { maxBy, meanBy, range } from 'es-toolkit';
 
-import { getCellIndex, type Point } from '@model/geometry';
+import { getCellIndex, isWrapped, type Point } from '@model/geometry';
 
 import { createRandomCurve, getCellCenter } from '../curves';
 import { addLandform, type Landforms } from './landforms';
@@ -61,7 +61,9 @@ function chooseSpine(landforms: Landforms, crust: Float32Array, startIndices: nu
       fields.oldOrogen[index] +
       fields.foldBelt[index] +
       fields.basin[index];
-    return Math.min(1, crust[index] / INLAND_CRUST) - reliefM / CROWDING_HEIGHT_M;
+    const [x, y] = point;
+    const isOffGrid = !isWrapped(grid) && Math.min(x, y, grid.width - x, grid.height - y) < 0;
+    return Math.min(isOffGrid ? -1 : 1, crust[index] / INLAND_CRUST) - reliefM / CROWDING_HEIGHT_M;
   };
   return maxBy(candidates, (spine) => meanBy(spine, scorePoint)) ?? candidates[0];
 }
