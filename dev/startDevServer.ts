@@ -1,5 +1,5 @@
-import { spawn, spawnSync } from 'node:child_process';
-import { copyFileSync, watch } from 'node:fs';
+import { execSync, spawn, spawnSync } from 'node:child_process';
+import { watch } from 'node:fs';
 
 import { debounce } from 'es-toolkit';
 
@@ -13,10 +13,7 @@ function buildJobs(): void {
   spawnSync(process.execPath, ['--import=tsx', 'scripts/buildJobs.ts'], { stdio: 'inherit' });
 }
 
-copyFileSync(
-  require.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
-  'dev/public/canvaskit.wasm',
-);
+execSync('npx setup-skia-web dev/public');
 buildJobs();
 
 const scheduleJobBuild = debounce(buildJobs, REBUILD_DELAY_MS);
