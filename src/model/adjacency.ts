@@ -75,12 +75,17 @@ export function getUnitParts(
   return parts;
 }
 
+/** A cell of the county: near the centre of its dry land, if it has any. */
+export function getCountyCellIndex(topology: Topology, countyId: number): number {
+  const signedIndex = topology.countyCenterCellIndices[countyId];
+  return signedIndex < 0 ? ~signedIndex : signedIndex;
+}
+
 type TracedMap = Pick<WorldMap, 'grid' | 'topology'>;
 
 /** A point inside the county: near the centre of its dry land, if it has any. */
 export function getCountyPosition({ grid, topology }: TracedMap, countyId: number): Point {
-  const signedIndex = topology.countyCenterCellIndices[countyId];
-  const cellIndex = signedIndex < 0 ? ~signedIndex : signedIndex;
+  const cellIndex = getCountyCellIndex(topology, countyId);
   return [(cellIndex % grid.width) + 0.5, Math.floor(cellIndex / grid.width) + 0.5];
 }
 

@@ -1,7 +1,7 @@
-import { difference, groupBy, omit, uniq } from 'es-toolkit';
+import { difference, groupBy, omit, range, uniq } from 'es-toolkit';
 
 import { rankByScore } from '@generation/ranking';
-import { hasDryLand } from '@model/adjacency';
+import { getCountyCellIndex, hasDryLand } from '@model/adjacency';
 import { getCellIndex } from '@model/geometry';
 import { isPlanetId } from '@model/ids';
 import { getUnitCountyIds } from '@model/ownership';
@@ -18,7 +18,6 @@ import type { WorldMap } from '@model/worldMap';
 
 import { createSiteSurveyor } from './sites/surveySite';
 import type { Geography, InheritedPolitics } from './types';
-import { locateCounties } from './units/countyGraph';
 import type { Territory } from './units/divideTerritory';
 
 /**
@@ -71,10 +70,10 @@ export function keepInheritedPolitics(
       depositIds: deposits.map((deposit) => deposit.id),
     };
   });
-  const countyCells = locateCounties(geography);
+  const { topology } = geography;
   const countyIdsByProvince = groupBy(
-    rankByScore(Array.from(countyCells.keys()), (id) => geography.topology.countyAreasKm2[id]),
-    (countyId) => inherited.provinceIds[countyCells[countyId]],
+    rankByScore(range(topology.countyAreasKm2.length), (id) => topology.countyAreasKm2[id]),
+    (countyId) => inherited.provinceIds[getCountyCellIndex(topology, countyId)],
   );
   const provinces = inherited.provinces.flatMap((province) =>
     claimDryCounties(geography, province, countyIdsByProvince[province.id] ?? []),

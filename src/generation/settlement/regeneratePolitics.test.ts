@@ -1,6 +1,7 @@
 import { maxBy, minBy, pick } from 'es-toolkit';
 
 import { traceTopology } from '@grid/topology/traceTopology';
+import { getUnitParts, hasDryLand } from '@model/adjacency';
 import { getCellIndex } from '@model/geometry';
 import { findInvariantViolations } from '@model/invariants';
 import { SILENT_CONTEXT } from '@model/jobContext';
@@ -43,6 +44,18 @@ describe.each([-400, 0, 100, 400])('at a sea level of %i m', (seaLevel) => {
     }
     expect(findInvariantViolations(regenerateMap(map, seaLevel))).toEqual([]);
   });
+});
+
+test('counties that were flooded during Re-place adjoin their country when the sea falls', () => {
+  const raised = regenerateMap(baseMap, 400);
+  const lowered = { ...baseMap, politics: raised.politics };
+  const wasFlooded = (countyId) => !hasDryLand(raised.topology, countyId);
+  const exclaveIds = raised.politics.countries
+    .flatMap(({ id }) => getUnitParts(lowered, 'country', id))
+    .filter((countyIds) => countyIds.every(wasFlooded))
+    .flat();
+  const floodedCounties = raised.politics.counties.filter(({ id }) => wasFlooded(id));
+  expect(exclaveIds.length / floodedCounties.length).toBeLessThan(0.3);
 });
 
 test('the same map gives the same politics', () => {

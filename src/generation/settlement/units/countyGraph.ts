@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
+import { getCountyCellIndex } from '@model/adjacency';
 import { SEA_SIDE } from '@model/topology';
 
 import { createDistanceMetric, getCellCenter, type DistanceMetric } from '../positions';
@@ -42,20 +43,6 @@ const GREAT_RIVER_ALTITUDE_METERS = 1500;
 const NARROW_BORDER_CELLS = 5;
 const WATER_COST_PER_CELL = 8;
 const BORDER_SAMPLE_COUNT = 2;
-/** A prime, so that samples at this interval do not line up in columns. */
-const SUBMERGED_SAMPLE_INTERVAL = 23;
-
-/** By county id, its centre cell, or any of its cells if it is under water. */
-export function locateCounties({ terrain, topology }: Geography): Int32Array {
-  const { countyId: countyIds } = terrain.layers;
-  const cellIndices = topology.countyCenterCellIndices.slice();
-  if (!cellIndices.includes(-1)) return cellIndices;
-  for (let cell = countyIds.length - 1; cell >= 0; cell -= SUBMERGED_SAMPLE_INTERVAL) {
-    const countyId = countyIds[cell];
-    if (countyId >= 0 && cellIndices[countyId] < 0) cellIndices[countyId] = cell;
-  }
-  return cellIndices.map((cell, countyId) => (cell < 0 ? countyIds.indexOf(countyId) : cell));
-}
 
 /** The mean elevation of an arc, and the share of it that follows a great river. */
 function measureBorder(
@@ -136,9 +123,10 @@ function measureLandmasses(nodes: CountyNode[]): Int32Array {
 /** Links counties that share a border, and those that face each other across water. */
 export function buildCountyGraph(geography: Geography): CountyGraph {
   const { grid, terrain, topology } = geography;
-  const nodes = Array.from(locateCounties(geography), (cellIndex, id): CountyNode => {
+  const nodes = Array.from(topology.countyAreasKm2, (areaKm2, id): CountyNode => {
+    const cellIndex = getCountyCellIndex(topology, id);
     const { x, y } = getCellCenter(grid, cellIndex);
-    const area = topology.countyAreasKm2[id] / (grid.kmPerCell * grid.kmPerCell);
+    const area = areaKm2 / (grid.kmPerCell * grid.kmPerCell);
     const elevation = terrain.layers.elevation[cellIndex];
     const biome = terrain.layers.biome[cellIndex];
     return { id, x, y, area, landmassArea: area, elevation, biome, links: [] };
