@@ -62,6 +62,18 @@ module.exports = defineConfig([
     },
   },
   {
+    settings: { 'import/internal-regex': `^@(${LAYERS.flat().join('|')})/` },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling', 'index'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {

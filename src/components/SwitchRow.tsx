@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createThemedStyles } from '@hooks/useTheme';
 import { RADIUS, TRANSITION_DURATION_MS } from '@theme/tokens';

@@ -6,8 +6,8 @@ import { MASK_CLASS, type GenParams, type InputMask } from '@model/project';
 
 import { collidePlates } from './collision/collidePlates';
 import { createContinentSetup } from './continentMode';
-import { fitPlates } from './plates/simulatePlates';
 import { createMaskCrust, restoreMaskCrust } from './plates/maskCrust';
+import { fitPlates } from './plates/simulatePlates';
 import type { Constraints, GenerationMode } from './types';
 
 /** A coarse cell with less land is sea, so that a strait one cell wide is open at every level. */

@@ -1,5 +1,5 @@
-import * as Haptics from 'expo-haptics';
 import { noop } from 'es-toolkit';
+import * as Haptics from 'expo-haptics';
 
 import { useSettingsStore } from './settingsStore';
 

@@ -2,10 +2,10 @@ import type { Scenario } from '../scenario';
 import { CAMPAIGN_SCENARIOS } from './campaign';
 import { CREATE_SCENARIOS } from './create';
 import { EDITING_SCENARIOS } from './editing';
+import { INPUT_SCENARIOS } from './input';
 import { LIBRARY_SCENARIOS } from './library';
 import { PLANET_SCENARIOS } from './planet';
 import { SETTINGS_SCENARIOS } from './settings';
-import { INPUT_SCENARIOS } from './input';
 import { VIEWER_SCENARIOS } from './viewer';
 
 export const SCENARIOS: Scenario[] = [

@@ -1,6 +1,6 @@
 import { rankByScore } from '@generation/ranking';
-import { getCellKey } from '@generation/settlement/positions';
 import { UNNAMED } from '@generation/settlement/draftSettlement';
+import { getCellKey } from '@generation/settlement/positions';
 import {
   createSiteSurveyor,
   type Site,

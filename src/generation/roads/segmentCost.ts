@@ -1,5 +1,5 @@
-import { getRiverDischarges } from '@generation/settlement/riverSizes';
 import { getCellAspects } from '@generation/settlement/positions';
+import { getRiverDischarges } from '@generation/settlement/riverSizes';
 import type { Geography } from '@generation/settlement/types';
 import { BIOME } from '@model/terrain';
 

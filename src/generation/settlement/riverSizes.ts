@@ -1,5 +1,5 @@
-import { CONTINENT_KM_PER_CELL } from '@model/limits';
 import type { MapGrid } from '@model/geometry';
+import { CONTINENT_KM_PER_CELL } from '@model/limits';
 
 /** Discharge thresholds in cubic metres per second. */
 export interface RiverDischarges {

@@ -3,6 +3,7 @@ import { common } from './common';
 import { create } from './create';
 import { editing } from './editing';
 import { errors } from './errors';
+import { exporting } from './exporting';
 import { gazetteer } from './gazetteer';
 import { input } from './input';
 import { legend } from './legend';
@@ -11,7 +12,6 @@ import { planet } from './planet';
 import { settings } from './settings';
 import { terms } from './terms';
 import { viewer } from './viewer';
-import { exporting } from './exporting';
 
 export const en = {
   campaign,

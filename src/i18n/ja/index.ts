@@ -1,10 +1,11 @@
-import { campaign } from './campaign';
 import type { en } from '../en';
 import type { Translation } from '../translation';
+import { campaign } from './campaign';
 import { common } from './common';
 import { create } from './create';
 import { editing } from './editing';
 import { errors } from './errors';
+import { exporting } from './exporting';
 import { gazetteer } from './gazetteer';
 import { input } from './input';
 import { legend } from './legend';
@@ -13,7 +14,6 @@ import { planet } from './planet';
 import { settings } from './settings';
 import { terms } from './terms';
 import { viewer } from './viewer';
-import { exporting } from './exporting';
 
 export const ja: Translation<typeof en> = {
   campaign,

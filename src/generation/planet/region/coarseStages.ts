@@ -12,8 +12,8 @@ import { ROCK_TYPE } from '@model/terrain';
 import { computePlanetTemperature } from '../climate';
 import { clipPlanetLine } from './inheritFeatures';
 import { getDetailScale, refineKeyedField, refineKeyedLabels } from './keyedDetail';
-import { resampleField, scaleRect } from './sampling';
 import { shapeInterior, type Relief } from './relief';
+import { resampleField, scaleRect } from './sampling';
 
 /** The elevation that stands for a crust of buoyancy 1. */
 const FULL_CRUST_ELEVATION_M = 5000;

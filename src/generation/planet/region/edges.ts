@@ -6,8 +6,8 @@ import type { PlanetExcerpt } from '@model/planetExcerpt';
 import { MASK_CLASS } from '@model/project';
 
 import { createKeyedNoise } from './keyedDetail';
-import { getSamplePositions } from './sampling';
 import type { Relief } from './relief';
+import { getSamplePositions } from './sampling';
 
 interface Side {
   cellIndices: number[];

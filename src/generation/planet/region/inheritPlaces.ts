@@ -12,8 +12,8 @@ import { isDryLand } from '@model/water';
 
 import type { Channel } from './channels';
 import { NO_LABEL, refineKeyedLabels, spreadLabels } from './keyedDetail';
-import { convertToRegion, findNearestCell, getMagnification, isInsideGrid } from './sampling';
 import { snapBordersToRivers } from './riverBorders';
+import { convertToRegion, findNearestCell, getMagnification, isInsideGrid } from './sampling';
 
 /** How far refined land can lie from the planet's, in planet cells. */
 const MAX_SHIFT_CELLS = 2;
