@@ -47,12 +47,19 @@ export function connectSettlements(map: WorldMap, settlementIds: number[]): Worl
   return updatePolitics(map, { roads: connectNewSettlements(map, settlementIds) });
 }
 
-/** Copying a map to a job costs more than routing a road, which reads no village, river or lake. */
+/** Copying a map to a job costs more than routing a road, so this empties what routing never reads. */
 export function trimForRouting(map: WorldMap): WorldMap {
   const settlements = map.politics.settlements.filter(
     ({ kind, isUserEdited }) => kind !== 'village' || isUserEdited,
   );
-  const terrain = { ...map.terrain, rivers: [], lakes: [] };
+  const layers = {
+    ...map.terrain.layers,
+    plateId: new Uint16Array(),
+    rockType: new Uint8Array(),
+    rainfall: new Float32Array(),
+    countyId: new Int32Array(),
+  };
+  const terrain = { ...map.terrain, layers, rivers: [], lakes: [] };
   return updatePolitics({ ...map, terrain }, { settlements });
 }
 
