@@ -10,6 +10,7 @@ import { PREVIEW_URL } from '../browser/previewAddress';
 import { ensurePreviewServer } from '../browser/previewServer';
 import type { Scenario } from './scenario';
 import { SCENARIOS } from './scenarios';
+import { waitUntilStill } from './waitUntilStill';
 
 const DEVICES = {
   small: { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 16 } },
@@ -17,7 +18,7 @@ const DEVICES = {
   landscape: { viewport: { width: 844, height: 390 }, insets: { left: 47, right: 47, bottom: 21 } },
   tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
 };
-const ANIMATION_DELAY_MS = 700;
+const ANIMATION_DELAY_MS = 400;
 const ACTION_TIMEOUT_MS = 90_000;
 
 interface Options {
@@ -60,7 +61,8 @@ async function runScenario(browser: Browser, scenario: Scenario, options: Option
       `${scenario.name}-${stateName}.${device}-${theme}-${language}.png`,
     );
     await page.waitForTimeout(ANIMATION_DELAY_MS);
-    await page.screenshot({ path });
+    await waitUntilStill(page);
+    await page.screenshot({ path, animations: 'disabled' });
     console.log(path);
   }
 

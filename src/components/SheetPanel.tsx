@@ -14,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '@hooks/useBackHandler';
 import { createThemedStyles } from '@hooks/useTheme';
 import { registerModalSheet } from '@store/sheetStore';
-import { MAX_CONTENT_WIDTH, TRANSITION_DURATION_MS } from '@theme/tokens';
+import { MAX_CONTENT_WIDTH, SPACING, TRANSITION_DURATION_MS } from '@theme/tokens';
 
 import { SheetBody } from './SheetBody';
 import { HANDLE_HEIGHT, SheetBackground, SheetHandle } from './SheetChrome';
@@ -52,7 +52,7 @@ export function SheetPanel({
   footer,
   hasBackdrop = true,
   isDismissible = true,
-  maxHeightShare = 0.9,
+  maxHeightShare = 1,
   onHeightChange,
   children,
 }: SheetPanelProps): ReactElement {
@@ -64,7 +64,10 @@ export function SheetPanel({
   const [hasOpened, setHasOpened] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const maxHeight = Math.min(windowSize.height * maxHeightShare, windowSize.height - insets.top);
+  const maxHeight = Math.min(
+    windowSize.height * maxHeightShare,
+    windowSize.height - insets.top - SPACING.sm,
+  );
   const marginHorizontal = Math.max(
     (windowSize.width - MAX_CONTENT_WIDTH) / 2,
     insets.left,
@@ -126,6 +129,10 @@ export function SheetPanel({
           snapPoints={[height]}
           enableDynamicSizing={false}
           animationConfigs={SLIDE_TIMING}
+          // The padding that allows an over-drag depends on the position, so the content would
+          // still be resizing after the sheet has stopped.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose={isDismissible}
           activeOffsetY={DRAG_ACTIVATION_RANGE}
           keyboardBlurBehavior="restore"

@@ -69,8 +69,8 @@ export function ToastHost(): ReactElement | null {
 const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   overlay: {
     position: 'absolute',
-    left: SPACING.gutter,
-    right: SPACING.gutter,
+    left: SPACING.md,
+    right: SPACING.md,
     alignItems: 'center',
   },
   toast: {
