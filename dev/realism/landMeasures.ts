@@ -1,10 +1,9 @@
 import { mean, range } from 'es-toolkit';
 
-import { getCellCenter } from '@generation/curves';
 import { NO_RECEIVER, type PhysicalWorld } from '@generation/types';
 import { blurField } from '@grid/blur';
 import { sampleField } from '@grid/resample';
-import { getDistanceKm } from '@model/geometry';
+import { getCellCenter, getDistanceKm } from '@model/geometry';
 import { RADIANS_PER_DEGREE } from '@model/portableMath';
 import { DEFAULT_PARAMS } from '@model/project';
 

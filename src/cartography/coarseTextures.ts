@@ -6,13 +6,13 @@ import type { JobContext } from '@model/jobContext';
 import { BIOME, type BiomeName } from '@model/terrain';
 
 import { packSlopeTexture } from './slopeTexture';
+import { OPAQUE_ALPHA } from './texels';
 
 /** The side of a coarse texel, in cells. */
 export const COARSE_TEXEL_CELLS = 4;
 
 /** In metres per coarse texel. */
 const LANDFORM_MID_SLOPE = 700;
-const OPAQUE_ALPHA = 0xff << 24;
 /** Channels are summed in fields of this many bits, which four samples cannot overflow. */
 const FIELD_BITS = 10;
 

@@ -1,5 +1,6 @@
+import { getPointDistance } from '@grid/points';
+
 import { getHexGrid } from './hexGrid';
-import { getLength } from './lines/curves';
 
 const grid = { width: 200, height: 150, kmPerCell: 2 };
 const viewport = { x: 0, y: 0, scale: 2, width: 400, height: 300 };
@@ -14,7 +15,7 @@ describe.each(['pointy', 'flat'])('%s hexes', (orientation) => {
 
   test.each(['0201', '0102'])('hex %s is sizeKm from the first hex', (text) => {
     const distanceCells =
-      getLength(findCenter(hexGrid, '0101'), findCenter(hexGrid, text)) / viewport.scale;
+      getPointDistance(findCenter(hexGrid, '0101'), findCenter(hexGrid, text)) / viewport.scale;
     expect(distanceCells * grid.kmPerCell).toBeCloseTo(settings.sizeKm);
   });
 

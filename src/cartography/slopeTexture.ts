@@ -2,6 +2,8 @@ import type { RgbaImage } from '@model/generationRequest';
 import { getCellWidthKm, isWrapped, type MapGrid } from '@model/geometry';
 import type { JobContext } from '@model/jobContext';
 
+import { OPAQUE_ALPHA } from './texels';
+
 interface SlopePacking {
   /** The slope that packs to half of the full tilt, in metres per texel. */
   midSlope: number;
@@ -11,7 +13,6 @@ interface SlopePacking {
 
 const CHANNEL_MIDPOINT = 128;
 const CHANNEL_AMPLITUDE = 127;
-const OPAQUE_ALPHA = 0xff << 24;
 const LEVEL_TEXEL = CHANNEL_MIDPOINT | (CHANNEL_MIDPOINT << 8) | OPAQUE_ALPHA;
 /** Cells of a planet narrow towards the poles, which steepens east-west slopes up to this factor. */
 const MAX_NARROWING = 2.5;

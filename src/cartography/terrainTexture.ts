@@ -4,6 +4,8 @@ import type { JobContext } from '@model/jobContext';
 import { MIN_SEA_LEVEL } from '@model/limits';
 import type { TerrainLayers } from '@model/terrain';
 
+import { OPAQUE_ALPHA } from './texels';
+
 /** The elevation that packs to zero, in metres. Deeper cells are clamped to it. */
 export const MIN_PACKED_ELEVATION = -7000;
 export const ELEVATION_STEPS_PER_METRE = 4;
@@ -12,7 +14,6 @@ export const ROCK_STRIDE = 16;
 const FULL_ROCK_MAJORITY = 9;
 
 const MAX_PACKED_VALUE = 0xffff;
-const OPAQUE_ALPHA = 0xff << 24;
 const ROWS_PER_CANCEL_CHECK = 256;
 
 /** By how many cells the cell's own rock outnumbers the others in its 3 by 3 block, or 0. */

@@ -1,4 +1,4 @@
-import { getCellIndex, type Point } from '@model/geometry';
+import { getCellIndex, isInsideGrid, type Point } from '@model/geometry';
 import type { WorldMap } from '@model/worldMap';
 
 /** Samples on each side of a stroke's centre line. */
@@ -7,7 +7,7 @@ const SIDE_SAMPLE_COUNT = 4;
 /** The county whose land or lake lies at `point`; undefined at sea and beyond the grid. */
 export function findCountyAt(map: WorldMap, [x, y]: Point): number | undefined {
   const { grid, terrain, seaLevel } = map;
-  if (x < 0 || y < 0 || x >= grid.width || y >= grid.height) return undefined;
+  if (!isInsideGrid(grid, [x, y])) return undefined;
   const cellIndex = getCellIndex(grid, x, y);
   const { elevation, countyId } = terrain.layers;
   return elevation[cellIndex] > seaLevel ? countyId[cellIndex] : undefined;

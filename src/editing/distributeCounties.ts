@@ -1,7 +1,7 @@
 import { maxBy, sumBy } from 'es-toolkit';
 
 import { getCountyBorders, getCountyPosition, hasDryLand } from '@model/adjacency';
-import { getCellWidthKm, type MapGrid, type Point } from '@model/geometry';
+import { getCellAspect, type MapGrid, type Point } from '@model/geometry';
 import { getCountyOwnerIds } from '@model/ownership';
 import type { County, UnitLevel } from '@model/politics';
 import type { Topology } from '@model/topology';
@@ -69,7 +69,7 @@ function assignInRounds(
 /** Compares distances in the plane that touches the map at `origin`: a great circle costs 50 times more. */
 function findNearestIndex(grid: MapGrid, origin: Point, positions: Point[]): number {
   const [originX, originY] = origin;
-  const cellAspect = getCellWidthKm(grid, originY) / grid.kmPerCell;
+  const cellAspect = getCellAspect(grid, originY);
   let nearestIndex = 0;
   let nearestSquaredDistance = Infinity;
   for (let index = positions.length - 1; index >= 0; index--) {

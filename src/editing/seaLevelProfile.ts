@@ -1,5 +1,5 @@
 import type { TracedLayers } from '@grid/topology/landRuns';
-import { getCellWidthKm, type MapGrid } from '@model/geometry';
+import { getCellAreaKm2, type MapGrid } from '@model/geometry';
 import type { JobContext } from '@model/jobContext';
 import { MAX_SEA_LEVEL, MIN_SEA_LEVEL } from '@model/limits';
 import { BIOME } from '@model/terrain';
@@ -47,7 +47,7 @@ export function measureSeaLevelProfile(
   const lakeBiome = BIOME.lake;
   for (let y = 0; y < grid.height; y++) {
     context.throwIfCancelled();
-    const cellAreaKm2 = getCellWidthKm(grid, y + 0.5) * grid.kmPerCell;
+    const cellAreaKm2 = getCellAreaKm2(grid, y + 0.5);
     const rowEnd = (y + 1) * grid.width;
     for (let index = y * grid.width; index < rowEnd; index++) {
       const height = elevation[index];

@@ -1,6 +1,6 @@
 import { groupBy, pick } from 'es-toolkit';
 
-import type { Point } from '@model/geometry';
+import { truncatePoint } from '@grid/points';
 import type { JobContext } from '@model/jobContext';
 import { getCountyOwnerIds, getUnitCountyIds } from '@model/ownership';
 import { getUnitPolygons } from '@model/polygons';
@@ -13,15 +13,6 @@ import { JSON_SECTIONS, type EncodedExport, type JsonSection } from './formats';
 import type { ExportSections } from './sectionTypes';
 
 const JSON_FORMAT_VERSION = 1;
-const STEPS_PER_CELL = 100;
-
-/** Rounds down, so that no point moves to another cell. */
-function truncatePoints(points: Point[]): Point[] {
-  return points.map((point) => [
-    Math.floor(point[0] * STEPS_PER_CELL) / STEPS_PER_CELL,
-    Math.floor(point[1] * STEPS_PER_CELL) / STEPS_PER_CELL,
-  ]);
-}
 
 function listNations(map: WorldMap): ExportSections['nations'] {
   const { politics } = map;
@@ -34,7 +25,7 @@ function listNations(map: WorldMap): ExportSections['nations'] {
       population,
       economy: mainEconomy,
       polygons: getUnitPolygons(map, 'country', country.id).map((rings) =>
-        rings.map(truncatePoints),
+        rings.map((ring) => ring.map(truncatePoint)),
       ),
       provinces: provincesByCountry[country.id].map((province) => ({
         id: province.id,
@@ -72,7 +63,7 @@ function listCities(map: WorldMap): ExportSections['cities'] {
 function listRoads(map: WorldMap): ExportSections['roads'] {
   return map.politics.roads.map((road) => ({
     ...pick(road, ['id', 'fromId', 'toId', 'rank']),
-    points: truncatePoints(road.points),
+    points: road.points.map(truncatePoint),
     countryIds: getRoadCountryIds(map, road),
   }));
 }
@@ -83,7 +74,7 @@ function listRivers(map: WorldMap): ExportSections['rivers'] {
       id: river.id,
       name: river.name ?? null,
       discharge: river.discharge,
-      points: truncatePoints(getRiverCourse(map, river)),
+      points: getRiverCourse(map, river).map(truncatePoint),
     }))
     .filter(({ points }) => points.length > 0);
 }

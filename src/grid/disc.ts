@@ -1,4 +1,4 @@
-import type { GridSize, Point } from '@model/geometry';
+import { getCellIndex, type GridSize, type Point } from '@model/geometry';
 
 /** Visits the cells of a disc. `falloff` is 1 at the centre and falls quadratically to 0 at the rim. */
 export function visitDisc(
@@ -18,4 +18,22 @@ export function visitDisc(
       if (falloff > 0) onCell(row * width + column, falloff);
     }
   }
+}
+
+/** The cell nearest to `point`, within `radiusCells`, that `isAccepted`. */
+export function findNearestCell(
+  grid: GridSize,
+  point: Point,
+  radiusCells: number,
+  isAccepted: (cellIndex: number) => boolean,
+): number | undefined {
+  if (isAccepted(getCellIndex(grid, ...point))) return getCellIndex(grid, ...point);
+  let nearestIndex: number | undefined;
+  let highestFalloff = 0;
+  visitDisc(grid, point, radiusCells, (cellIndex, falloff) => {
+    if (falloff <= highestFalloff || !isAccepted(cellIndex)) return;
+    nearestIndex = cellIndex;
+    highestFalloff = falloff;
+  });
+  return nearestIndex;
 }

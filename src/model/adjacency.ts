@@ -1,4 +1,4 @@
-import type { Point } from './geometry';
+import { getCellCenter, type Point } from './geometry';
 import { memoizeByIdentity } from './memoize';
 import { getCountyOwnerIds, getUnitCountyIds } from './ownership';
 import type { UnitLevel } from './politics';
@@ -85,8 +85,7 @@ type TracedMap = Pick<WorldMap, 'grid' | 'topology'>;
 
 /** A point inside the county: near the centre of its dry land, if it has any. */
 export function getCountyPosition({ grid, topology }: TracedMap, countyId: number): Point {
-  const cellIndex = getCountyCellIndex(topology, countyId);
-  return [(cellIndex % grid.width) + 0.5, Math.floor(cellIndex / grid.width) + 0.5];
+  return getCellCenter(grid, getCountyCellIndex(topology, countyId));
 }
 
 /** A point on dry land near the county's centre; undefined when the county is under water. */

@@ -44,8 +44,11 @@ export function isWrapped(grid: MapGrid): boolean {
   return grid.bounds !== undefined && grid.bounds.lon1 - grid.bounds.lon0 === 360;
 }
 
-export function isInsideGrid({ width, height }: GridSize, [x, y]: Point): boolean {
-  return x >= 0 && y >= 0 && x < width && y < height;
+/** A positive `marginCells` extends the grid on every side, and a negative one shrinks it. */
+export function isInsideGrid({ width, height }: GridSize, point: Point, marginCells = 0): boolean {
+  const x = point[0] + marginCells;
+  const y = point[1] + marginCells;
+  return x >= 0 && y >= 0 && x < width + 2 * marginCells && y < height + 2 * marginCells;
 }
 
 /** Layer index of the cell that contains the position. Positions outside the grid are clamped. */
@@ -53,6 +56,10 @@ export function getCellIndex(grid: GridSize, x: number, y: number): number {
   const column = clamp(Math.floor(x), 0, grid.width - 1);
   const row = clamp(Math.floor(y), 0, grid.height - 1);
   return row * grid.width + column;
+}
+
+export function getCellCenter({ width }: GridSize, cellIndex: number): Point {
+  return [(cellIndex % width) + 0.5, Math.floor(cellIndex / width) + 0.5];
 }
 
 export function getLonLat(
@@ -73,6 +80,15 @@ export function getCellWidthKm(grid: MapGrid, y: number): number {
   const [, lat] = getLonLat(grid, bounds, [0, y]);
   const degreesPerCell = (bounds.lon1 - bounds.lon0) / grid.width;
   return degreesPerCell * KM_PER_DEGREE * cos(lat * RADIANS_PER_DEGREE);
+}
+
+/** The width of a cell over its height: 1 on a flat map, and less toward a pole. */
+export function getCellAspect(grid: MapGrid, y: number): number {
+  return getCellWidthKm(grid, y) / grid.kmPerCell;
+}
+
+export function getCellAreaKm2(grid: MapGrid, y: number): number {
+  return getCellWidthKm(grid, y) * grid.kmPerCell;
 }
 
 /** Straight distance on a flat grid; great-circle distance on a planet or region. */

@@ -84,3 +84,7 @@ const groupCountyIds = memoizeByIdentity((ownerIds: Int32Array) => {
 export function getUnitCountyIds(politics: Politics, level: UnitLevel, unitId: number): number[] {
   return groupCountyIds(getCountyOwnerIds(politics, level)).get(unitId) ?? [];
 }
+
+export function getCapitalIds({ countries }: Politics): Set<number> {
+  return new Set(countries.map((country) => country.capitalSettlementId));
+}

@@ -13,8 +13,12 @@ import type { Topology } from './topology';
 export type Polygon = Point[][];
 
 /** `signedArc` is an arc index or, as in TopoJSON, `~index` for the arc in reverse. */
+export function getArcIndex(signedArc: number): number {
+  return signedArc < 0 ? ~signedArc : signedArc;
+}
+
 export function getArcPoints({ coordinates, arcOffsets }: Topology, signedArc: number): Point[] {
-  const arcIndex = signedArc < 0 ? ~signedArc : signedArc;
+  const arcIndex = getArcIndex(signedArc);
   const points: Point[] = [];
   for (let index = arcOffsets[arcIndex]; index < arcOffsets[arcIndex + 1]; index++) {
     points.push([coordinates[2 * index], coordinates[2 * index + 1]]);
@@ -23,7 +27,7 @@ export function getArcPoints({ coordinates, arcOffsets }: Topology, signedArc: n
 }
 
 /** Index in `coordinates` of the x of the junction at which `signedArc` starts. */
-function getStartOffset({ arcOffsets }: Topology, signedArc: number): number {
+export function getStartOffset({ arcOffsets }: Topology, signedArc: number): number {
   return 2 * (signedArc < 0 ? arcOffsets[~signedArc + 1] - 1 : arcOffsets[signedArc]);
 }
 

@@ -17,6 +17,11 @@ export const ROCK_TYPE = {
 } as const;
 export type RockName = keyof typeof ROCK_TYPE;
 
+/** Indexed by the values of the `rockType` layer. */
+export const ROCK_NAMES = (Object.keys(ROCK_TYPE) as RockName[]).sort(
+  (first, second) => ROCK_TYPE[first] - ROCK_TYPE[second],
+);
+
 /**
  * Values of the `biome` layer. Stored maps hold these numbers: never renumber them.
  * `deepSea` marks only cells that no sea level exposes; the shelf holds the biome it has when dry.

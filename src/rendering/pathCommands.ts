@@ -1,7 +1,8 @@
 import type { PathCommand } from '@shopify/react-native-skia';
 
-import { getControlPoint, getLength } from '@cartography/lines/curves';
+import { getControlPoint } from '@cartography/lines/curves';
 import type { Line, Ring } from '@cartography/lines/projection';
+import { getPointDistance } from '@grid/points';
 
 import { PathVerb } from './skiaApi';
 
@@ -11,7 +12,7 @@ const MIN_CURVED_LENGTH = 5;
 /** Appends a smooth curve through every vertex, so that lines which share a vertex still meet. */
 function appendCurve(commands: PathCommand[], line: Line, firstVerb: number): void {
   const lastIndex = line.length - 1;
-  const isClosed = lastIndex > 2 && getLength(line[0], line[lastIndex]) === 0;
+  const isClosed = lastIndex > 2 && getPointDistance(line[0], line[lastIndex]) === 0;
   const leadIn = isClosed ? line[lastIndex - 1] : line.leadIn;
   const leadOut = isClosed ? line[1] : line.leadOut;
   commands.push([firstVerb, line[0][0], line[0][1]]);

@@ -14,14 +14,23 @@ export function convertBoxToRect({ minX, minY, maxX, maxY }: Box): Rect {
   return { x: minX, y: minY, width: maxX - minX, height: maxY - minY };
 }
 
+/** The box that `extendBox` starts from. */
+export function createEmptyBox(): Box {
+  return { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
+}
+
+export function extendBox(box: Box, x: number, y: number): void {
+  if (x < box.minX) box.minX = x;
+  if (x > box.maxX) box.maxX = x;
+  if (y < box.minY) box.minY = y;
+  if (y > box.maxY) box.maxY = y;
+}
+
 export function getBoundingBox(points: readonly Point[]): Box {
-  const box = { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
-  points.forEach((point) => {
-    if (point[0] < box.minX) box.minX = point[0];
-    if (point[0] > box.maxX) box.maxX = point[0];
-    if (point[1] < box.minY) box.minY = point[1];
-    if (point[1] > box.maxY) box.maxY = point[1];
-  });
+  const box = createEmptyBox();
+  for (let index = points.length - 1; index >= 0; index--) {
+    extendBox(box, points[index][0], points[index][1]);
+  }
   return box;
 }
 

@@ -1,4 +1,5 @@
 import type { Landmark } from '@model/landmarks';
+import { getCapitalIds } from '@model/ownership';
 import type { Settlement } from '@model/politics';
 import type { Deposit } from '@model/terrain';
 import { ZOOM_LEVELS, type ZoomLevel } from '@model/viewSettings';
@@ -84,8 +85,8 @@ export function listSettlementFeatures(
   zoomLevel: ZoomLevel,
   hasName: boolean,
 ): MapFeature[] {
-  const { countries, settlements } = map.politics;
-  const capitalIds = new Set(countries.map((country) => country.capitalSettlementId));
+  const { settlements } = map.politics;
+  const capitalIds = getCapitalIds(map.politics);
   const shownLevels = ZOOM_LEVELS.filter((level) => isZoomAtLeast(zoomLevel, level));
   return settlements
     .filter((settlement) => shownLevels.includes(settlement.minZoom))

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { measureLine } from '@grid/curves';
 import { getCellIndex, type Point } from '@model/geometry';
 import { memoizeByIdentity } from '@model/memoize';
 import type { River } from '@model/terrain';
@@ -16,7 +17,7 @@ import {
   type LayoutContext,
   type MapFeature,
 } from './candidates';
-import { fitArcToStretch, measureLine, sampleStretch } from './measuredLine';
+import { fitArcToStretch, sampleStretch } from './stretches';
 import { createTextLine, getTrackedWidth, type TextLine } from './text';
 import { setTextOnArc } from './textShapes';
 import type { PlacedLabel, TextShape } from './types';

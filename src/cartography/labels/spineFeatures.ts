@@ -1,5 +1,6 @@
 import { clamp, uniq } from 'es-toolkit';
 
+import { measureLine, type MeasuredLine } from '@grid/curves';
 import type { NaturalFeature } from '@model/terrain';
 import { isFlooded } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
@@ -13,7 +14,7 @@ import {
   type LayoutContext,
   type MapFeature,
 } from './candidates';
-import { fitArcToStretch, measureLine, sampleStretch, type MeasuredLine } from './measuredLine';
+import { fitArcToStretch, sampleStretch } from './stretches';
 import {
   createTextLine,
   getTrackedWidth,

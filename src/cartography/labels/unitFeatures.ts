@@ -1,7 +1,7 @@
 import { compact, once, sumBy } from 'es-toolkit';
 
 import { getCountyCenter } from '@model/adjacency';
-import { getCellWidthKm } from '@model/geometry';
+import { getCellAreaKm2 } from '@model/geometry';
 import { getById, memoizeByIdentity } from '@model/memoize';
 import { getCountyOwnerIds, getUnit, getUnitCountyIds, getUnits } from '@model/ownership';
 import type { PoliticalUnit, UnitLevel } from '@model/politics';
@@ -42,7 +42,7 @@ function getUnitArea(map: WorldMap, level: UnitLevel, unitId: number): Area | un
   const { countyId: countyIdLayer, elevation } = map.terrain.layers;
   const ownerIds = getCountyOwnerIds(politics, level);
   const areaKm2 = sumBy(countyIds, (countyId) => topology.countyAreasKm2[countyId]);
-  const cellAreaKm2 = grid.kmPerCell * getCellWidthKm(grid, countyCenters[0][1]);
+  const cellAreaKm2 = getCellAreaKm2(grid, countyCenters[0][1]);
   return {
     countyCenters,
     size: Math.sqrt(areaKm2 / cellAreaKm2),

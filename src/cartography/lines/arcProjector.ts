@@ -1,9 +1,9 @@
 import type { Point } from '@model/geometry';
 import { memoizeByIdentity } from '@model/memoize';
-import { getArcPoints } from '@model/polygons';
+import { getArcIndex, getArcPoints, getStartOffset } from '@model/polygons';
 import { GRID_EDGE_SIDE, type Topology } from '@model/topology';
 
-import { doBoxesOverlap } from '../labels/boxes';
+import { createEmptyBox, doBoxesOverlap, extendBox, uniteBoxes } from '../labels/boxes';
 import type { Box } from '../labels/types';
 import type { Viewport } from '../viewport';
 import { MIN_ROUGHENED_SCALE, roughenLine } from './curves';
@@ -16,27 +16,12 @@ export interface ArcProjector {
   projectRings: (rings: readonly (readonly number[])[]) => Ring[];
 }
 
-function createEmptyBox(): Box {
-  return { minX: Infinity, minY: Infinity, maxX: -Infinity, maxY: -Infinity };
-}
-
-function extendBox(box: Box, x: number, y: number): void {
-  if (x < box.minX) box.minX = x;
-  if (x > box.maxX) box.maxX = x;
-  if (y < box.minY) box.minY = y;
-  if (y > box.maxY) box.maxY = y;
-}
-
 function measureArc({ coordinates, arcOffsets }: Topology, arcIndex: number): Box {
   const box = createEmptyBox();
   for (let index = arcOffsets[arcIndex]; index < arcOffsets[arcIndex + 1]; index++) {
     extendBox(box, coordinates[2 * index], coordinates[2 * index + 1]);
   }
   return box;
-}
-
-export function getArcIndex(signedArc: number): number {
-  return signedArc < 0 ? ~signedArc : signedArc;
 }
 
 /** Measures on demand, and each arc and ring only once. */
@@ -46,19 +31,14 @@ const getBoxLookups = memoizeByIdentity((topology: Topology) => {
     const arcIndex = getArcIndex(signedArc);
     return (arcBoxes[arcIndex] ??= measureArc(topology, arcIndex));
   };
-  const getRingBox = memoizeByIdentity((ring: readonly number[]) => {
-    const ringBox = createEmptyBox();
-    ring.map(getArcBox).forEach((box) => {
-      extendBox(ringBox, box.minX, box.minY);
-      extendBox(ringBox, box.maxX, box.maxY);
-    });
-    return ringBox;
-  });
+  const getRingBox = memoizeByIdentity((ring: readonly number[]) =>
+    uniteBoxes(ring.map(getArcBox)),
+  );
   return { getArcBox, getRingBox };
 });
 
 export function createArcProjector(topology: Topology, viewport: Viewport): ArcProjector {
-  const { coordinates, arcOffsets } = topology;
+  const { coordinates } = topology;
   const { getArcBox, getRingBox } = getBoxLookups(topology);
   const cullBox = getCullBox(viewport);
   const linesByArcIndex = new Map<number, Line>();
@@ -78,8 +58,8 @@ export function createArcProjector(topology: Topology, viewport: Viewport): ArcP
   }
 
   function projectStart(signedArc: number): Point {
-    const index = signedArc < 0 ? arcOffsets[~signedArc + 1] - 1 : arcOffsets[signedArc];
-    return projectPoint(viewport, coordinates[2 * index], coordinates[2 * index + 1]);
+    const offset = getStartOffset(topology, signedArc);
+    return projectPoint(viewport, coordinates[offset], coordinates[offset + 1]);
   }
 
   // The chord of a hidden arc lies in the arc's box, so it encloses the same visible area.

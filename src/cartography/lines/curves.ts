@@ -1,4 +1,5 @@
 import { hashCoordinates } from '@generation/random';
+import { getPointDistance } from '@grid/points';
 import type { Point } from '@model/geometry';
 
 /** From this scale, in screen points per cell, natural lines get detail finer than a cell. */
@@ -9,17 +10,11 @@ const MAX_STRAIGHT_CELLS = 1.3;
 const DISPLACEMENT = { share: 0.17, maxCells: 0.3 };
 const HASH_STEPS_PER_CELL = 16;
 
-export function getLength(from: Point, to: Point): number {
-  const deltaX = to[0] - from[0];
-  const deltaY = to[1] - from[1];
-  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
-}
-
 /** The Bézier control point on the `next` side of `vertex`. The shorter segment limits its reach. */
 export function getControlPoint(previous: Point | undefined, vertex: Point, next: Point): Point {
   if (!previous) return vertex;
-  const lengthBefore = getLength(previous, vertex);
-  const lengthAfter = getLength(vertex, next);
+  const lengthBefore = getPointDistance(previous, vertex);
+  const lengthAfter = getPointDistance(vertex, next);
   if (lengthBefore === 0 || lengthAfter === 0) return vertex;
   const reach = Math.min(lengthAfter, 2 * lengthBefore) / 6;
   const before = reach / lengthBefore;
@@ -32,7 +27,7 @@ export function getControlPoint(previous: Point | undefined, vertex: Point, next
 
 /** The points after `from` up to `to`, in cells, bent a little in a way that never changes. */
 export function roughenSegment(from: Point, to: Point): Point[] {
-  const length = getLength(from, to);
+  const length = getPointDistance(from, to);
   if (length <= MAX_STRAIGHT_CELLS) return [to];
   const x = (from[0] + to[0]) / 2;
   const y = (from[1] + to[1]) / 2;
@@ -56,10 +51,12 @@ export function generalizeLines(lines: readonly (readonly Point[])[], spacing: n
   lines.forEach((line, lineIndex) => {
     if (chain.length === 0) chain.push(line[0]);
     for (let index = 1; index < line.length; index++) {
-      if (getLength(chain[chain.length - 1], line[index]) >= spacing) chain.push(line[index]);
+      if (getPointDistance(chain[chain.length - 1], line[index]) >= spacing)
+        chain.push(line[index]);
     }
     const end = line[line.length - 1];
-    if (lineIndex + 1 < lines.length && getLength(end, lines[lineIndex + 1][0]) === 0) return;
+    if (lineIndex + 1 < lines.length && getPointDistance(end, lines[lineIndex + 1][0]) === 0)
+      return;
     chains.push(chain[chain.length - 1] === end ? chain : [...chain, end]);
     chain = [];
   });

@@ -4,10 +4,8 @@ import type { PoliticalMap } from '@model/adjacency';
 import { memoizeByIdentity } from '@model/memoize';
 import { getCountyOwnerIds, getUnitCountyIds } from '@model/ownership';
 import { UNIT_LEVELS, type UnitLevel } from '@model/politics';
-import { getBoundaryRings } from '@model/polygons';
+import { getArcIndex, getBoundaryRings } from '@model/polygons';
 import { SEA_SIDE, type Topology } from '@model/topology';
-
-import { getArcIndex } from './arcProjector';
 
 export type BorderLevel = UnitLevel | 'county';
 

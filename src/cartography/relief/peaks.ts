@@ -1,6 +1,8 @@
-import { rankByScore } from '@generation/ranking';
+import { clamp } from 'es-toolkit';
+
 import type { GridSize } from '@model/geometry';
 import type { JobContext } from '@model/jobContext';
+import { rankByScore } from '@model/ranking';
 
 /** The summits on which Sepia draws mountains and hills, by peak index, from north to south. */
 export interface Peaks {
@@ -39,7 +41,7 @@ const BUCKET_SIZE = { x: 0.33, y: 0.19 };
 
 /** Symbols are laid out for steps of scale, each larger than the last by the square root of two. */
 export function getZoomStep(scale: number): number {
-  return Math.max(MIN_ZOOM_STEP, Math.min(MAX_ZOOM_STEP, Math.round(2 * Math.log2(scale))));
+  return clamp(Math.round(2 * Math.log2(scale)), MIN_ZOOM_STEP, MAX_ZOOM_STEP);
 }
 
 export function getZoomStepScale(zoomStep: number): number {

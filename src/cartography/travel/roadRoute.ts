@@ -1,9 +1,10 @@
 import FlatQueue from 'flatqueue';
 
+import { measureLine } from '@grid/curves';
 import type { Point } from '@model/geometry';
 import { memoizeByIdentity } from '@model/memoize';
 import type { Road } from '@model/politics';
-import { isFlooded } from '@model/water';
+import { hasSeaRisen, isSubmerged } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
 /** The roads that end at each settlement, by its id. */
@@ -19,21 +20,10 @@ export const getRoadsBySettlement = memoizeByIdentity((roads: Road[]) => {
   return roadsBySettlement;
 });
 
-const getLengthCells = memoizeByIdentity(({ points }: Road) => {
-  let length = 0;
-  for (let index = points.length - 1; index > 0; index--) {
-    const deltaX = points[index][0] - points[index - 1][0];
-    const deltaY = points[index][1] - points[index - 1][1];
-    length += Math.sqrt(deltaX * deltaX + deltaY * deltaY);
-  }
-  return length;
-});
+const getLengthCells = memoizeByIdentity(({ points }: Road) => measureLine(points).length);
 
 function isPassable(map: WorldMap, road: Road): boolean {
-  const hasSeaRisen = map.seaLevel > map.politics.placementSeaLevel;
-  return (
-    !hasSeaRisen || road.points.every((point) => !isFlooded(map, { x: point[0], y: point[1] }))
-  );
+  return !hasSeaRisen(map) || road.points.every((point) => !isSubmerged(map, point[0], point[1]));
 }
 
 function getOtherEnd(road: Road, settlementId: number): number {

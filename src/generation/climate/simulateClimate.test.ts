@@ -1,8 +1,8 @@
 import { sampleField } from '@grid/resample';
+import { getCellCenter } from '@model/geometry';
 import { RADIANS_PER_DEGREE } from '@model/portableMath';
 
 import { createStageContext } from '../../../test/fixtures/createStageContext';
-import { getCellCenter } from '../curves';
 import { simulateClimate } from './simulateClimate';
 
 const grid = createStageContext().coarseGrid;

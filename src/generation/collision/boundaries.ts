@@ -1,11 +1,12 @@
 import { isEqual, meanBy, range } from 'es-toolkit';
 
+import { getLeftNormal, relaxCurve, resampleCurve } from '@grid/curves';
+import { scalePoint } from '@grid/points';
 import { sampleField } from '@grid/resample';
 import { traceArcs, type LabelArc } from '@grid/topology/traceArcs';
 import type { Point } from '@model/geometry';
 import type { PlateBoundary } from '@model/terrain';
 
-import { getLeftNormal, relaxCurve, resampleCurve, scalePoint } from '../curves';
 import { CONTINENTAL_CRUST, type ModeSetup, type PlateState } from '../types';
 
 const NODE_SPACING_CELLS = 3.5;

@@ -1,9 +1,10 @@
 import { clamp } from 'es-toolkit';
 
+import { offsetCurve } from '@grid/curves';
 import type { Point } from '@model/geometry';
 import { atan2 } from '@model/portableMath';
 
-import { createRandomCurve, offsetCurve } from '../curves';
+import { createRandomCurve } from '../randomCurve';
 import type { BoundarySegment } from './boundaries';
 import { addLandform, addVolcanoes, type Landforms } from './landforms';
 

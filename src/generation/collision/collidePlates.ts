@@ -1,8 +1,8 @@
 import { blurField } from '@grid/blur';
+import { scalePoint } from '@grid/points';
 import { doubleField, halveField, scaleGrid } from '@grid/resample';
 import { DEFAULT_PARAMS } from '@model/project';
 
-import { scalePoint } from '../curves';
 import { drawReliefFrame } from '../frames/reliefFrame';
 import { createRandom } from '../random';
 import type { PlateState, StageContext, Tectonics } from '../types';

@@ -1,8 +1,8 @@
 import { maxBy, meanBy, range } from 'es-toolkit';
 
-import { getCellIndex, isWrapped, type Point } from '@model/geometry';
+import { getCellCenter, getCellIndex, isWrapped, type Point } from '@model/geometry';
 
-import { createRandomCurve, getCellCenter } from '../curves';
+import { createRandomCurve } from '../randomCurve';
 import { addLandform, type Landforms } from './landforms';
 
 const INLAND_RANGE = { radiusKm: 52, heightM: 1500 };

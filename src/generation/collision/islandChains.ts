@@ -1,9 +1,10 @@
 import { maxBy, meanBy, range } from 'es-toolkit';
 
+import { scalePoint } from '@grid/points';
 import { getCellIndex, type Point } from '@model/geometry';
 import { atan2 } from '@model/portableMath';
 
-import { createRandomCurve, scalePoint } from '../curves';
+import { createRandomCurve } from '../randomCurve';
 import type { ModeSetup, PlateState } from '../types';
 import { addVolcanoes, type Landforms } from './landforms';
 

@@ -1,8 +1,8 @@
+import { resampleCurve } from '@grid/curves';
+import { createTaperedStroke, stampStroke } from '@grid/strokes';
 import type { MapGrid, Point } from '@model/geometry';
 
-import { resampleCurve } from '../curves';
 import type { Random } from '../random';
-import { createTaperedStroke, stampStroke } from '../strokes';
 import type { ModeSetup } from '../types';
 
 const LANDFORM_KINDS = [

@@ -1,11 +1,12 @@
 import { maxBy, uniq } from 'es-toolkit';
 
+import { resampleCurve } from '@grid/curves';
 import { visitDisc } from '@grid/disc';
-import { getCellIndex, type Point } from '@model/geometry';
+import { getCellCenter, getCellIndex, type Point } from '@model/geometry';
 import { atan2 } from '@model/portableMath';
 
-import { createRandomCurve, getCellCenter, resampleCurve } from '../curves';
 import type { Random } from '../random';
+import { createRandomCurve } from '../randomCurve';
 import { getTypicalDischarge } from './discharge';
 import { followReceivers, lowerCells } from './downstream';
 import { MIN_LAND_ELEVATION_M, type Flow, type Level } from './level';

@@ -1,4 +1,4 @@
-import { getCellWidthKm, type MapGrid } from '@model/geometry';
+import { getCellAreaKm2, type MapGrid } from '@model/geometry';
 
 import { POLL_INTERVAL_MASK } from '../polling';
 import { NO_RECEIVER, type Drainage } from '../types';
@@ -20,10 +20,10 @@ export function accumulateDischarge(
   { receivers, order }: Drainage,
   throwIfCancelled: () => void,
 ): Float32Array {
-  const { width, height, kmPerCell } = grid;
+  const { width, height } = grid;
   const discharge = new Float32Array(width * height);
   const dischargePerMmByRow = new Float32Array(height).map(
-    (_, row) => getCellWidthKm(grid, row + 0.5) * kmPerCell * DISCHARGE_PER_MM_KM2,
+    (_, row) => getCellAreaKm2(grid, row + 0.5) * DISCHARGE_PER_MM_KM2,
   );
   for (let position = order.length - 1; position >= 0; position--) {
     if ((position & POLL_INTERVAL_MASK) === 0) throwIfCancelled();

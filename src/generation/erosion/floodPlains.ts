@@ -1,8 +1,9 @@
+import { getLeftNormal } from '@grid/curves';
 import { visitDisc } from '@grid/disc';
-import type { Point } from '@model/geometry';
+import { scalePoint } from '@grid/points';
+import { getCellCenter, type Point } from '@model/geometry';
 import { sin } from '@model/portableMath';
 
-import { getCellCenter, getLeftNormal, scalePoint } from '../curves';
 import { smoothStep } from '../interpolation';
 import type { Random } from '../random';
 import { getTypicalDischarge } from './discharge';

@@ -1,8 +1,8 @@
 import { maxBy, mean, range } from 'es-toolkit';
 
 import { visitDisc } from '@grid/disc';
+import { getCellCenter } from '@model/geometry';
 
-import { getCellCenter } from '../curves';
 import { smoothStep } from '../interpolation';
 import type { Random } from '../random';
 import { INLET_DEPTH_M, MIN_CHANNEL_BASIN_CELL_COUNT } from './channels';

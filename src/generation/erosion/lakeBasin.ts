@@ -1,7 +1,9 @@
 import { meanBy } from 'es-toolkit';
 import FlatQueue from 'flatqueue';
 
-import { getCellCenter } from '../curves';
+import { getPointDistance } from '@grid/points';
+import { getCellCenter } from '@model/geometry';
+
 import { NO_RECEIVER, type LakeBasin } from '../types';
 import { followReceivers } from './downstream';
 import type { Flow, Level } from './level';
@@ -27,7 +29,7 @@ export function growBasin(
   isReserved: Uint8Array,
 ): number[] {
   const { width, height } = grid;
-  const [centerX, centerY] = getCellCenter(grid, center);
+  const centerPoint = getCellCenter(grid, center);
   const sampleOffsets = SMOOTHING_STEPS.flatMap((y) => SMOOTHING_STEPS.map((x) => y * width + x));
   const maxDistanceCells = MAX_ELONGATION * Math.sqrt(targetCellCount / Math.PI);
   const queue = new FlatQueue<number>();
@@ -42,7 +44,7 @@ export function growBasin(
       0,
       meanBy(sampleOffsets, (offset) => elevation[index + offset]) - elevation[center],
     );
-    const distanceCells = Math.sqrt((x - centerX) * (x - centerX) + (y - centerY) * (y - centerY));
+    const distanceCells = getPointDistance(centerPoint, [x, y]);
     if (scourM <= MAX_SCOUR_M && distanceCells <= maxDistanceCells)
       queue.push(index, (scourM + LEVEL_GROUND_COST_M) * distanceCells);
   };

@@ -2,7 +2,7 @@ import { maxBy, range } from 'es-toolkit';
 
 import { createNeighborOffsets } from '@grid/neighbors';
 
-import { getCoarseIndex } from '../curves';
+import { getCoarseIndex } from '../coarseIndex';
 import type { Random } from '../random';
 import { TECTONIC_SETTING, type CoarseWorld, type LakeBasin, type StageContext } from '../types';
 import { getTypicalDischarge } from './discharge';

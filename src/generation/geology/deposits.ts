@@ -1,10 +1,11 @@
 import { round } from 'es-toolkit';
 
+import { getCellCenter } from '@model/geometry';
 import { getNextId } from '@model/ids';
 import { BIOME, ROCK_TYPE, type Deposit, type DepositKind } from '@model/terrain';
 import { isDryLand } from '@model/water';
 
-import { getCellCenter, getCoarseIndex } from '../curves';
+import { getCoarseIndex } from '../coarseIndex';
 import { getTypicalDischarge } from '../erosion/discharge';
 import { followReceivers } from '../erosion/downstream';
 import { createRandom } from '../random';

@@ -1,4 +1,4 @@
-import { ROCK_TYPE, type RockName } from '@model/terrain';
+import { ROCK_NAMES, type RockName } from '@model/terrain';
 
 interface RockProperties {
   /** Relative to limestone. Soft rock has a high value and holds gentle slopes. */
@@ -22,6 +22,4 @@ const PROPERTIES_BY_NAME: Record<RockName, RockProperties> = {
 };
 
 /** Indexed by the values of the `rockType` layer. */
-export const ROCK_PROPERTIES = (Object.keys(ROCK_TYPE) as RockName[])
-  .sort((first, second) => ROCK_TYPE[first] - ROCK_TYPE[second])
-  .map((name) => PROPERTIES_BY_NAME[name]);
+export const ROCK_PROPERTIES = ROCK_NAMES.map((name) => PROPERTIES_BY_NAME[name]);

@@ -1,4 +1,3 @@
-import { rankByScore } from '@generation/ranking';
 import { UNNAMED } from '@generation/settlement/draftSettlement';
 import { getCellKey } from '@generation/settlement/positions';
 import {
@@ -9,6 +8,7 @@ import {
 import { memoizeByIdentity } from '@model/memoize';
 import { getCountyOwnerIds } from '@model/ownership';
 import type { PoliticalUnit, Politics, Settlement, UnitLevel } from '@model/politics';
+import { rankByScore } from '@model/ranking';
 import type { River } from '@model/terrain';
 import type { WorldMap } from '@model/worldMap';
 

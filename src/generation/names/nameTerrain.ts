@@ -1,11 +1,11 @@
 import { maxBy, minBy, range } from 'es-toolkit';
 
-import { rankByScore } from '@generation/ranking';
 import { UNNAMED } from '@generation/settlement/draftSettlement';
-import { COMPASS_STEPS, createDistanceMetric, isSubmerged } from '@generation/settlement/positions';
+import { COMPASS_STEPS, createDistanceMetric } from '@generation/settlement/positions';
 import { getCellIndex, isWrapped, type Point } from '@model/geometry';
 import { isPlanetId } from '@model/ids';
 import { getUnitCountyIds } from '@model/ownership';
+import { rankByScore } from '@model/ranking';
 import {
   NO_COUNTY,
   type Lake,
@@ -13,6 +13,7 @@ import {
   type River,
   type Terrain,
 } from '@model/terrain';
+import { isSubmerged } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
 import type { FeatureTopic } from './lexicon';

@@ -3,7 +3,7 @@ import { refineLabels } from '@generation/refineLabels';
 import type { StageContext, UnnamedTerrain } from '@generation/types';
 import { blurRows } from '@grid/blur';
 import { scaleGrid } from '@grid/resample';
-import { getCellWidthKm, type MapGrid } from '@model/geometry';
+import { getCellAspect, getCellWidthKm, type MapGrid } from '@model/geometry';
 import { BIOME } from '@model/terrain';
 
 /** This many rows around a pole approach their mean, so that the pole has one value. */
@@ -41,7 +41,7 @@ export function filterPolarRows(grid: MapGrid, field: Float32Array): void {
 /** Ice sheets are smooth. Erosion also needs this, because it counts every cell as equally wide. */
 export function fadePolarUplift(grid: MapGrid, uplift: Float32Array): void {
   for (let row = 0; row < grid.height; row++) {
-    const share = getCellWidthKm(grid, row + 0.5) / grid.kmPerCell / ICE_SHEET_CELL_ASPECT;
+    const share = getCellAspect(grid, row + 0.5) / ICE_SHEET_CELL_ASPECT;
     if (share >= 1) continue;
     const values = uplift.subarray(row * grid.width, (row + 1) * grid.width);
     values.set(values.map((upliftM) => upliftM * share * share));

@@ -2,13 +2,13 @@ import { range } from 'es-toolkit';
 
 import { doubleField, sampleField, scaleGrid } from '@grid/resample';
 
+import { createTaperedStroke, stampStroke } from '@grid/strokes';
 import type { MapGrid } from '@model/geometry';
 import { cos, sin } from '@model/portableMath';
 
-import { createRandomCurve } from '../curves';
 import { createFractalNoise } from '../noise';
 import type { Random } from '../random';
-import { createTaperedStroke, stampStroke } from '../strokes';
+import { createRandomCurve } from '../randomCurve';
 import type { ModeSetup } from '../types';
 import { sinkOceanMargin } from './oceanMargin';
 

@@ -1,13 +1,12 @@
 import { uniq } from 'es-toolkit';
 
-import { getCellIndex } from '@model/geometry';
+import { getCellCenter, getCellIndex } from '@model/geometry';
 import { SILENT_CONTEXT } from '@model/jobContext';
 import { MIN_SEA_LEVEL } from '@model/limits';
 import { BIOME, DEPOSIT_KINDS, ROCK_TYPE } from '@model/terrain';
 
 import { LAND_MEASURES } from '../../../dev/realism/landMeasures';
 import { createStageContext } from '../../../test/fixtures/createStageContext';
-import { getCellCenter } from '../curves';
 import { generatePhysicalWorld } from '../pipeline';
 
 const world = generatePhysicalWorld(createStageContext({ size: 'medium' }).request, SILENT_CONTEXT);

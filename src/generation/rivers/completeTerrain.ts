@@ -1,11 +1,10 @@
 import { sumBy } from 'es-toolkit';
 
 import { traceRings } from '@grid/topology/traceRings';
-import { getCellWidthKm, type MapGrid } from '@model/geometry';
+import { getCellAreaKm2, getCellCenter, type MapGrid } from '@model/geometry';
 import { ROCK_TYPE, type Lake, type Terrain } from '@model/terrain';
 
 import { classifyBiomes } from '../climate/biomes';
-import { getCellCenter } from '../curves';
 import { drawFramePolyline, drawMapFrame, WATER_COLOR } from '../frames/reliefFrame';
 import { placeDeposits } from '../geology/deposits';
 import { createRandom } from '../random';
@@ -82,10 +81,7 @@ function createLayers(
 }
 
 function createLake(grid: MapGrid, { cellIndices, hasOutlet }: LakeBasin, id: number): Lake {
-  const areaKm2 = sumBy(
-    cellIndices,
-    (index) => grid.kmPerCell * getCellWidthKm(grid, index / grid.width),
-  );
+  const areaKm2 = sumBy(cellIndices, (index) => getCellAreaKm2(grid, index / grid.width));
   return { id, rings: traceRings(grid, cellIndices), areaKm2, hasOutlet };
 }
 

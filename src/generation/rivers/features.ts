@@ -1,13 +1,15 @@
 import { maxBy, meanBy } from 'es-toolkit';
 
 import { blurField } from '@grid/blur';
+import { resampleCurve } from '@grid/curves';
 import { computeDistanceKm } from '@grid/distance';
+import { scalePoint } from '@grid/points';
 import { sampleField, scaleGrid } from '@grid/resample';
-import { getCellIndex, type MapGrid, type Point } from '@model/geometry';
+import { stampStroke } from '@grid/strokes';
+import { getCellCenter, getCellIndex, type MapGrid, type Point } from '@model/geometry';
 import { cos, sin } from '@model/portableMath';
+import { rankByScore } from '@model/ranking';
 
-import { getCellCenter, resampleCurve, scalePoint } from '../curves';
-import { stampStroke } from '../strokes';
 import type { ModeSetup, UnnamedTerrain } from '../types';
 
 type Feature = Omit<UnnamedTerrain['features'][number], 'id'>;
@@ -118,7 +120,7 @@ function findPeakIndices({ width }: MapGrid, field: Float32Array, minValue: numb
     )
       indices.push(index);
   });
-  return indices.sort((first, second) => field[second] - field[first] || first - second);
+  return rankByScore(indices, (index) => field[index]);
 }
 
 function movePoint([x, y]: Point, headingRad: number, distance: number): Point {

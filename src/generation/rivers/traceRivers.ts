@@ -1,6 +1,7 @@
-import { range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 
 import type { MapGrid, Point } from '@model/geometry';
+import { rankByScore } from '@model/ranking';
 import type { River } from '@model/terrain';
 
 import { getTypicalDischarge } from '../erosion/discharge';
@@ -53,10 +54,7 @@ export function traceRivers(
       createRiver(course, () => DISTRIBUTARY_SHARE * discharge[course[0]]),
     ),
   ];
-  return rivers
-    .map((river, id) => ({ ...river, id }))
-    .sort((first, second) => second.discharge - first.discharge || first.id - second.id)
-    .map((river, id) => ({ ...river, id }));
+  return rankByScore(rivers, (river) => river.discharge).map((river, id) => ({ ...river, id }));
 }
 
 /** Cell indices of each river from source to mouth. At a fork, the larger branch is the river. */
@@ -135,9 +133,7 @@ function getSmoothedPoint(
 
 function smoothCoordinate(before: number, own: number, after: number): number {
   const offset = (before + after - 2 * own) / 3;
-  return roundValue(
-    own + 0.5 + Math.max(-MAX_POINT_OFFSET_CELLS, Math.min(MAX_POINT_OFFSET_CELLS, offset)),
-  );
+  return roundValue(own + 0.5 + clamp(offset, -MAX_POINT_OFFSET_CELLS, MAX_POINT_OFFSET_CELLS));
 }
 
 function roundValue(value: number): number {

@@ -1,9 +1,11 @@
 import { groupBy, minBy } from 'es-toolkit';
 
-import { rankByScore } from '@generation/ranking';
-import { createDistanceMetric, isSubmerged } from '@generation/settlement/positions';
+import { createDistanceMetric } from '@generation/settlement/positions';
 import { findNeighborPairs, type NeighborPair } from '@generation/settlement/triangulate';
+import { getCapitalIds } from '@model/ownership';
 import type { Road, Settlement } from '@model/politics';
+import { rankByScore } from '@model/ranking';
+import { isSubmerged } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
 import { createRoadBuilder, type RoadBuilder } from './roadBuilder';
@@ -73,8 +75,8 @@ function joinNetworks(
 
 /** Major roads between neighbouring cities, then minor roads that connect every town of a landmass. */
 export function planRoads(map: WorldMap, throwIfCancelled: () => void): Road[] {
-  const { settlements, countries } = map.politics;
-  const capitalIds = new Set(countries.map((country) => country.capitalSettlementId));
+  const { settlements } = map.politics;
+  const capitalIds = getCapitalIds(map.politics);
   const towns = settlements.filter(
     ({ id, kind, isUserEdited }) => kind !== 'village' || isUserEdited || capitalIds.has(id),
   );

@@ -1,7 +1,7 @@
 import { minBy, sumBy } from 'es-toolkit';
 
 import type { Random } from '@generation/random';
-import { rankByScore } from '@generation/ranking';
+import { rankByScore } from '@model/ranking';
 
 /** Atlas tints, the palest first. None is blue, which would read as water. */
 const PALETTE = {

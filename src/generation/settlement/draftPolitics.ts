@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit';
 
 import type { Random } from '@generation/random';
+import { getCountyPosition } from '@model/adjacency';
 import { getNextId, isPlanetId } from '@model/ids';
 import type { JobContext } from '@model/jobContext';
 import type { Politics, Settlement } from '@model/politics';
@@ -9,7 +10,6 @@ import { draftSettlement } from './draftSettlement';
 import type { KeptPolitics } from './keptPolitics';
 import { getMinZoom } from './minZoom';
 import { getTownPopulation, placeTowns } from './placeTowns';
-import { getCellCenter } from './positions';
 import { getSettlementScale } from './scale';
 import { findCandidates } from './sites/findCandidates';
 import { createSiteSurveyor } from './sites/surveySite';
@@ -41,11 +41,9 @@ function findCapital(
 }
 
 function foundTown(geography: Geography, countyId: number, id: number, random: Random): Settlement {
-  const { grid, topology } = geography;
-  const site = createSiteSurveyor(geography)(
-    getCellCenter(grid, topology.countyCenterCellIndices[countyId]),
-  );
-  const basePopulation = getTownPopulation(grid, site.fertility, random);
+  const [x, y] = getCountyPosition(geography, countyId);
+  const site = createSiteSurveyor(geography)({ x, y });
+  const basePopulation = getTownPopulation(geography.grid, site.fertility, random);
   return draftSettlement(site, { id, kind: 'town', basePopulation });
 }
 

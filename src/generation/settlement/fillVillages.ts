@@ -1,7 +1,9 @@
 import { createMapNameGenerator } from '@generation/names/nameGenerator';
 import { createRandom } from '@generation/random';
+import { getCellIndex } from '@model/geometry';
 import type { JobContext } from '@model/jobContext';
 import { MIN_VILLAGE_SPACING_CELLS } from '@model/limits';
+import { getCapitalIds } from '@model/ownership';
 import {
   VILLAGE_DENSITIES,
   type Politics,
@@ -48,12 +50,12 @@ export function fillVillages(
   const { politics, grid, seaLevel, terrain } = map;
   if (politics.villageDensity === density) return politics;
   const referencedIds = new Set([
-    ...politics.countries.map((country) => country.capitalSettlementId),
+    ...getCapitalIds(politics),
     ...politics.roads.flatMap((road) => [road.fromId, road.toId]),
   ]);
   const isFixed = ({ id, isFillVillage, isUserEdited }: Settlement): boolean =>
     !isFillVillage || isUserEdited === true || referencedIds.has(id);
-  const getCell = ({ x, y }: Position): number => Math.floor(y) * grid.width + Math.floor(x);
+  const getCell = ({ x, y }: Position): number => getCellIndex(grid, x, y);
 
   const plots = selectPlots(map, politics.settlements.filter(isFixed), density);
   throwIfCancelled();

@@ -1,6 +1,5 @@
 import { difference, groupBy, omit, range, uniq } from 'es-toolkit';
 
-import { rankByScore } from '@generation/ranking';
 import { getCountyCellIndex, hasDryLand } from '@model/adjacency';
 import { getCellIndex } from '@model/geometry';
 import { isPlanetId } from '@model/ids';
@@ -13,6 +12,7 @@ import type {
   Settlement,
   UnitLevel,
 } from '@model/politics';
+import { rankByScore } from '@model/ranking';
 import { isDryLand } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 

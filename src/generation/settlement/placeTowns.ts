@@ -1,12 +1,12 @@
 import { clamp, sum } from 'es-toolkit';
 
 import type { Random } from '@generation/random';
-import { rankByScore } from '@generation/ranking';
 import type { MapGrid } from '@model/geometry';
 import { getNextId } from '@model/ids';
 import { MIN_CITY_POPULATION } from '@model/limits';
 import type { Settlement } from '@model/politics';
 import { pow } from '@model/portableMath';
+import { rankByScore } from '@model/ranking';
 
 import { draftSettlement } from './draftSettlement';
 import { createExclusionMask, type ExclusionMask } from './positions';

@@ -1,13 +1,7 @@
-import {
-  getCellIndex,
-  getCellWidthKm,
-  isWrapped,
-  type GridSize,
-  type MapGrid,
-} from '@model/geometry';
+import { getCellAspect, isWrapped, type MapGrid } from '@model/geometry';
 import { memoizeByIdentity } from '@model/memoize';
 
-import type { Geography, Position } from './types';
+import type { Position } from './types';
 
 /** Unit vectors in eight directions. */
 export const COMPASS_STEPS = [-1, 1].flatMap((sign) => [
@@ -25,17 +19,9 @@ export function getCellKey(x: number, y: number): number {
   return Math.floor(y) * KEY_ROW_LENGTH + Math.floor(x);
 }
 
-export function getCellCenter({ width }: GridSize, cellIndex: number): Position {
-  return { x: (cellIndex % width) + 0.5, y: Math.floor(cellIndex / width) + 0.5 };
-}
-
-export function isSubmerged({ grid, seaLevel, terrain }: Geography, x: number, y: number): boolean {
-  return terrain.layers.elevation[getCellIndex(grid, x, y)] <= seaLevel;
-}
-
-/** By row, the width of a cell over its height: 1 on a flat map, and less toward a pole. */
+/** `getCellAspect` by row. */
 export const getCellAspects = memoizeByIdentity((grid: MapGrid): number[] =>
-  Array.from({ length: grid.height }, (_, y) => getCellWidthKm(grid, y + 0.5) / grid.kmPerCell),
+  Array.from({ length: grid.height }, (_, y) => getCellAspect(grid, y + 0.5)),
 );
 
 export type DistanceMetric = (from: Position, to: Position) => number;

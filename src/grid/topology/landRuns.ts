@@ -1,4 +1,4 @@
-import { getCellWidthKm, type MapGrid } from '@model/geometry';
+import { getCellAreaKm2, type MapGrid } from '@model/geometry';
 import type { JobContext } from '@model/jobContext';
 import { BIOME, NO_COUNTY, type TerrainLayers } from '@model/terrain';
 import type { Topology } from '@model/topology';
@@ -66,10 +66,7 @@ export function measureCounties(
   { runs, sampleCellIndices }: LandScan,
 ): Pick<Topology, 'countyAreasKm2' | 'countyCenterCellIndices'> {
   const countyCount = sampleCellIndices.length;
-  const cellAreasKm2 = Array.from(
-    { length: grid.height },
-    (_, y) => getCellWidthKm(grid, y + 0.5) * grid.kmPerCell,
-  );
+  const cellAreasKm2 = Array.from({ length: grid.height }, (_, y) => getCellAreaKm2(grid, y + 0.5));
   const dryRuns = runs.filter((run) => !run.isLake);
   const areasKm2 = new Float64Array(countyCount);
   const rowMoments = new Float64Array(countyCount);

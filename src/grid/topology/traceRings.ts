@@ -1,4 +1,5 @@
 import type { GridSize, Point } from '@model/geometry';
+import { rankByScore } from '@model/ranking';
 
 import { getSignedArea, smoothVertices } from '../polyline';
 import { createLabelGrid, getPaddedIndex } from './labelGrid';
@@ -32,7 +33,7 @@ export function traceRings({ width }: GridSize, cellIndices: ArrayLike<number>):
 
   // Two labels make no junction, so the western edges are enough to find every ring.
   const westEdgeIndices = paddedIndices.filter((index) => grid.labels[index - 1] === OUTSIDE_LABEL);
-  const rings: { points: Point[]; area: number; order: number }[] = [];
+  const rings: Point[][] = [];
   traceBoundaries(
     grid,
     westEdgeIndices,
@@ -42,10 +43,8 @@ export function traceRings({ width }: GridSize, cellIndices: ArrayLike<number>):
         x + xExtent.start,
         y + yExtent.start,
       ]);
-      rings.push({ points, area: Math.abs(getSignedArea(points)), order: rings.length });
+      rings.push(points);
     },
   );
-  return rings
-    .sort((first, second) => second.area - first.area || first.order - second.order)
-    .map(({ points }) => points);
+  return rankByScore(rings, (ring) => Math.abs(getSignedArea(ring)));
 }

@@ -1,11 +1,12 @@
 import { range } from 'es-toolkit';
 
 import type { Line } from '@cartography/lines/projection';
+import { interpolatePoints } from '@grid/points';
 import type { GridSize, Point } from '@model/geometry';
 
 import { withOpacity } from '../painter';
 import { SEPIA_COLORS } from '../styles/sepia';
-import { drawPenStrokes, fillPolygon, getPointAlong, interpolatePoints, type Pen } from './pen';
+import { drawPenStrokes, fillPolygon, getPointAlong, type Pen } from './pen';
 
 // The bare numbers in this file are proportions of the drawing, as in SVG path data.
 

@@ -1,5 +1,6 @@
 import type { Line } from '@cartography/lines/projection';
 import type { Random } from '@generation/random';
+import { interpolatePoints } from '@grid/points';
 import type { Point } from '@model/geometry';
 
 import type { Painter } from '../painter';
@@ -11,10 +12,6 @@ export interface Pen {
   random: Random;
   /** The width of an outline, in screen points. */
   nibWidth: number;
-}
-
-export function interpolatePoints(from: Point, to: Point, share: number): Point {
-  return [from[0] + (to[0] - from[0]) * share, from[1] + (to[1] - from[1]) * share];
 }
 
 /** The point at `share`, from 0 to 1, of the vertices of `line`. */

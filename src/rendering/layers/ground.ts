@@ -1,15 +1,11 @@
 import type { SkPath } from '@shopify/react-native-skia';
 
-import { ROCK_TYPE, type RockName } from '@model/terrain';
+import { ROCK_NAMES } from '@model/terrain';
 
 import type { DrawContext } from '../drawContext';
 import { createShader } from '../shaders/createShader';
 import { BlendMode, ClipOp } from '../skiaApi';
 import { fillNations } from './nations';
-
-const ROCK_NAMES = (Object.keys(ROCK_TYPE) as RockName[]).sort(
-  (first, second) => ROCK_TYPE[first] - ROCK_TYPE[second],
-);
 
 export function drawSea(context: DrawContext, land: SkPath): void {
   const { painter, style } = context;

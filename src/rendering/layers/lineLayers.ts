@@ -5,6 +5,7 @@ import type { Line } from '@cartography/lines/projection';
 import { getZoomLevel, isZoomAtLeast } from '@cartography/zoomLevels';
 import { UNIT_LEVELS, type UnitLevel } from '@model/politics';
 import type { ZoomLevel } from '@model/viewSettings';
+import { hasSeaRisen } from '@model/water';
 
 import type { DrawContext } from '../drawContext';
 import { type Stroke, withOpacity } from '../painter';
@@ -69,8 +70,7 @@ export function drawInlandWater(context: DrawContext, land: SkPath, shore: SkPat
 export function drawRoads(context: DrawContext): void {
   const { painter, map, style, lines } = context;
   painter.isolateState(() => {
-    const hasSeaRisen = map.seaLevel > map.politics.placementSeaLevel;
-    if (hasSeaRisen)
+    if (hasSeaRisen(map))
       painter.canvas.clipPath(painter.createArea(lines.land), ClipOp.Intersect, true);
     strokeLines(context, lines.roads.minor, style.roads.minor);
     strokeLines(context, lines.roads.major, style.roads.major);

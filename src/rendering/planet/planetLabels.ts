@@ -3,7 +3,7 @@ import { maxBy, orderBy, sumBy } from 'es-toolkit';
 import { getDirection, getDotProduct, type Vector } from '@generation/planet/sphere/vectors';
 import { getCountyCenter } from '@model/adjacency';
 import { getLonLat, PLANET_BOUNDS, PLANET_RADIUS_KM, type RegionRect } from '@model/geometry';
-import { getUnitCountyIds, getUnits } from '@model/ownership';
+import { getCapitalIds, getUnitCountyIds, getUnits } from '@model/ownership';
 import { getFrameCenter, type LonLat } from '@model/regionFrame';
 import type { WorldMap } from '@model/worldMap';
 
@@ -81,7 +81,7 @@ function listSeaLabels({ grid, terrain }: WorldMap): PlanetLabel[] {
 }
 
 function listSettlementLabels({ grid, politics }: WorldMap): PlanetLabel[] {
-  const capitalIds = new Set(politics.countries.map((country) => country.capitalSettlementId));
+  const capitalIds = getCapitalIds(politics);
   return orderBy(
     politics.settlements,
     [({ id }) => capitalIds.has(id), 'population'],

@@ -1,14 +1,14 @@
 import { range } from 'es-toolkit';
 
-import { getCellCenter } from '@generation/curves';
 import { MIN_LAND_ELEVATION_M } from '@generation/erosion/level';
-import type { GridSize, Point } from '@model/geometry';
+import { findNearestCell } from '@grid/disc';
+import { getCellCenter, getCellIndex, isInsideGrid, type GridSize } from '@model/geometry';
 import { MIN_SEA_LEVEL } from '@model/limits';
 import type { PlanetExcerpt, PlanetStream } from '@model/planetExcerpt';
 import { MASK_CLASS } from '@model/project';
 
 import { listPlanetStreams } from './planetStreams';
-import { findNearestCell, getMagnification, isInsideGrid } from './sampling';
+import { getMagnification } from './sampling';
 import { isDryCell, type Shores } from './shores';
 import { sampleStream, type CurveSample } from './streamCurves';
 
@@ -54,10 +54,6 @@ export function layChannels(
   });
 }
 
-function getSampleIndex({ width }: GridSize, point: Point): number {
-  return Math.floor(point[1]) * width + Math.floor(point[0]);
-}
-
 /** Continues a stream in a straight line when the refined shore has moved past its mouth. */
 function extendToWater(
   excerpt: PlanetExcerpt,
@@ -96,7 +92,7 @@ function splitCourse(
   let channel: Channel | undefined;
   let isAtSea = false;
   samples.forEach(({ point, bedM, discharge }) => {
-    const index = isInsideGrid(grid, point) ? getSampleIndex(grid, point) : undefined;
+    const index = isInsideGrid(grid, point) ? getCellIndex(grid, point[0], point[1]) : undefined;
     if (index === undefined || claimedCells.has(index)) {
       if (channel && index !== undefined && !isAtSea) channel.junction = claimedCells.get(index);
       channel = undefined;

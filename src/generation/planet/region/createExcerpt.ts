@@ -1,12 +1,20 @@
 import { mapValues, minBy, pick } from 'es-toolkit';
 
+import { findNearestCell } from '@grid/disc';
 import {
   findFrameProblem,
   MAX_REGION_LATITUDE,
   MIN_REGION_LAND_SHARE,
   type FrameProblem,
 } from '@model/frameProblems';
-import { getCellIndex, type MapGrid, type Point, type RegionRect } from '@model/geometry';
+import {
+  getCellIndex,
+  isInsideGrid,
+  type MapGrid,
+  type Point,
+  type RegionRect,
+} from '@model/geometry';
+import { listEntityNames } from '@model/inheritedNames';
 import { getGridSize } from '@model/limits';
 import type { ExcerptLayout, PlanetExcerpt, PlanetStream } from '@model/planetExcerpt';
 import { getFrameSizeKm } from '@model/regionFrame';
@@ -14,13 +22,7 @@ import { BIOME, type River } from '@model/terrain';
 import { isDryLand } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
-import {
-  convertToRegion,
-  findNearestCell,
-  getMagnification,
-  isInsideGrid,
-  listPlanetIndices,
-} from './sampling';
+import { convertToRegion, getMagnification, listPlanetIndices } from './sampling';
 
 /** Nothing that a region inherits depends on planet cells farther away than this. */
 const MARGIN_CELLS = 5;
@@ -46,14 +48,6 @@ export function createPlanetExcerpt(planet: WorldMap, bounds: RegionRect): Plane
   const { terrain, politics } = planet;
   const layout = layOutExcerpt(planet.grid, bounds);
   const planetIndices = listPlanetIndices(layout);
-  const namedEntities = [
-    politics.countries,
-    politics.provinces,
-    politics.settlements,
-    terrain.rivers,
-    terrain.lakes,
-    terrain.features,
-  ];
   return {
     ...layout,
     ...pick(terrain, ['plates', 'plateBoundaries', 'features', 'deposits']),
@@ -64,7 +58,7 @@ export function createPlanetExcerpt(planet: WorldMap, bounds: RegionRect): Plane
     rivers: listRivers(planet, layout),
     lakes: listLakes(planet),
     politics: { ...politics, roads: [] },
-    names: namedEntities.flat().flatMap(({ name }) => name ?? []),
+    names: listEntityNames(planet).map(({ name }) => name),
   };
 }
 

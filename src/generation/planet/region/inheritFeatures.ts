@@ -1,11 +1,12 @@
 import { maxBy, minBy, range } from 'es-toolkit';
 
 import type { UnnamedTerrain } from '@generation/types';
-import type { Point } from '@model/geometry';
+import { getPointDistance } from '@grid/points';
+import { isInsideGrid, type Point } from '@model/geometry';
 import type { PlanetExcerpt } from '@model/planetExcerpt';
 import type { NaturalFeature } from '@model/terrain';
 
-import { convertToRegion, getMagnification, isInsideGrid } from './sampling';
+import { convertToRegion, getMagnification } from './sampling';
 
 type LocalFeature = UnnamedTerrain['features'][number];
 
@@ -88,8 +89,5 @@ function adoptSeas(
 
 /** The distance between the nearest two points of two lines, in cells. */
 function getLineDistance(first: Point[], second: Point[]): number {
-  const squares = first.flatMap(([x, y]) =>
-    second.map(([otherX, otherY]) => (x - otherX) * (x - otherX) + (y - otherY) * (y - otherY)),
-  );
-  return Math.sqrt(Math.min(...squares));
+  return Math.min(...first.flatMap((from) => second.map((to) => getPointDistance(from, to))));
 }

@@ -1,8 +1,9 @@
 import { omit } from 'es-toolkit';
 
-import { getCellCenter } from '@generation/curves';
 import type { InheritedPolitics } from '@generation/settlement/types';
 import type { UnnamedTerrain } from '@generation/types';
+import { findNearestCell } from '@grid/disc';
+import { getCellCenter, isInsideGrid } from '@model/geometry';
 import { indexById } from '@model/memoize';
 import { getCountyOwnerIds } from '@model/ownership';
 import type { PlanetExcerpt } from '@model/planetExcerpt';
@@ -13,7 +14,7 @@ import { isDryLand } from '@model/water';
 import type { Channel } from './channels';
 import { NO_LABEL, refineKeyedLabels, spreadLabels } from './keyedDetail';
 import { snapBordersToRivers } from './riverBorders';
-import { convertToRegion, findNearestCell, getMagnification, isInsideGrid } from './sampling';
+import { convertToRegion, getMagnification } from './sampling';
 
 /** How far refined land can lie from the planet's, in planet cells. */
 const MAX_SHIFT_CELLS = 2;

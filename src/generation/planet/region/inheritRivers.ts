@@ -1,12 +1,14 @@
 import { orderBy } from 'es-toolkit';
 
 import { NO_RECEIVER, type PhysicalWorld } from '@generation/types';
+import { truncatePoint } from '@grid/points';
 import { FIRST_PLANET_ID, isPlanetId } from '@model/ids';
+import { rankByScore } from '@model/ranking';
 import type { River } from '@model/terrain';
 
 import type { Channel, ChannelCell } from './channels';
 
-/** Coordinates and discharges are cut to the reciprocal of this, to keep saved maps small. */
+/** Discharges are cut to the reciprocal of this, to keep saved maps small. */
 const ROUNDING_FACTOR = 100;
 
 /**
@@ -35,14 +37,10 @@ export function inheritRivers(world: PhysicalWorld, channels: Channel[]): Physic
     channelOrder.length,
   );
 
-  const rivers = orderBy(
-    [...convertChannels(channels), ...terrain.rivers].map((river, position) => ({
-      river,
-      position,
-    })),
-    [({ river }) => -river.discharge, 'position'],
-    ['asc'],
-  ).map(({ river }, rank) => (isPlanetId(river.id) ? river : { ...river, id: rank }));
+  const rivers = rankByScore(
+    [...convertChannels(channels), ...terrain.rivers],
+    (river) => river.discharge,
+  ).map((river, rank) => (isPlanetId(river.id) ? river : { ...river, id: rank }));
   return { ...world, terrain: { ...terrain, rivers }, drainage: { ...drainage, order } };
 }
 
@@ -64,11 +62,11 @@ function convertChannels(channels: Channel[]): River[] {
       (cell, position) =>
         position % 2 === 0 || position === course.length - 1 || junctions.has(cell),
     );
-    const discharge = truncateValue(cells[cells.length - 1].discharge);
+    const discharge = truncateDischarge(cells[cells.length - 1].discharge);
     const shape: Omit<River, 'id'> = {
-      points: kept.map(({ point }) => [truncateValue(point[0]), truncateValue(point[1])]),
+      points: kept.map(({ point }) => truncatePoint(point)),
       pointDischarges: kept.map((cell) =>
-        cell === junction ? discharge : truncateValue(cell.discharge),
+        cell === junction ? discharge : truncateDischarge(cell.discharge),
       ),
       discharge,
     };
@@ -83,7 +81,6 @@ function convertChannels(channels: Channel[]): River[] {
   });
 }
 
-/** Rounds down, so that a point stays in its cell. */
-function truncateValue(value: number): number {
+function truncateDischarge(value: number): number {
   return Math.floor(value * ROUNDING_FACTOR) / ROUNDING_FACTOR;
 }

@@ -1,5 +1,5 @@
 import { createRandom, hashCoordinates } from '@generation/random';
-import { doubleLabels } from '@generation/refineLabels';
+import { doubleLabels } from '@grid/doubleLabels';
 import { createNeighborOffsets, NEIGHBOR_COUNT } from '@grid/neighbors';
 import { doubleField, scaleGrid } from '@grid/resample';
 import type { GridSize } from '@model/geometry';
@@ -101,11 +101,7 @@ export function refineKeyedLabels(
     labels = doubleLabels(
       scaleGrid(excerpt.grid, scale / 2),
       labels,
-      (own, horizontal, vertical, index) => {
-        if (horizontal === vertical) return horizontal;
-        if (hashCell(index % width, Math.floor(index / width)) >= shiftChance) return own;
-        return horizontal === own ? vertical : horizontal;
-      },
+      (index) => hashCell(index % width, Math.floor(index / width)) < shiftChance,
     );
   }
   return resampleLabels(

@@ -1,9 +1,8 @@
 import { clamp, range } from 'es-toolkit';
 
-import { visitDisc } from '@grid/disc';
 import { resolveColumn } from '@grid/neighbors';
 import { sampleField } from '@grid/resample';
-import { getCellIndex, type GridSize, type MapGrid, type Point, type Rect } from '@model/geometry';
+import type { GridSize, MapGrid, Point, Rect } from '@model/geometry';
 import type { ExcerptLayout } from '@model/planetExcerpt';
 
 /** By cell of the excerpt, the index of the planet's cell. */
@@ -30,11 +29,6 @@ export function convertToRegion(layout: ExcerptLayout, [x, y]: Point): Point {
     ((excerptX - regionRect.x) * regionGrid.width) / regionRect.width,
     ((y - originY - regionRect.y) * regionGrid.height) / regionRect.height,
   ];
-}
-
-export function isInsideGrid({ width, height }: GridSize, point: Point, marginCells = 0): boolean {
-  const [x, y] = [point[0] + marginCells, point[1] + marginCells];
-  return x >= 0 && y >= 0 && x < width + 2 * marginCells && y < height + 2 * marginCells;
 }
 
 /** The height of a planet cell in region cells. */
@@ -95,22 +89,4 @@ export function resampleLabels(
     }
   }
   return resampled;
-}
-
-/** The cell nearest to `point`, within `radiusCells`, that `isAccepted`. */
-export function findNearestCell(
-  grid: GridSize,
-  point: Point,
-  radiusCells: number,
-  isAccepted: (cellIndex: number) => boolean,
-): number | undefined {
-  if (isAccepted(getCellIndex(grid, ...point))) return getCellIndex(grid, ...point);
-  let nearestIndex: number | undefined;
-  let highestFalloff = 0;
-  visitDisc(grid, point, radiusCells, (cellIndex, falloff) => {
-    if (falloff <= highestFalloff || !isAccepted(cellIndex)) return;
-    nearestIndex = cellIndex;
-    highestFalloff = falloff;
-  });
-  return nearestIndex;
 }

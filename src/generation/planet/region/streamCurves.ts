@@ -1,8 +1,6 @@
 import { hashCoordinates } from '@generation/random';
-import type { Point } from '@model/geometry';
+import { isInsideGrid, type Point } from '@model/geometry';
 import type { PlanetExcerpt, PlanetStream } from '@model/planetExcerpt';
-
-import { isInsideGrid } from './sampling';
 
 export interface CurveSample {
   point: Point;

@@ -1,8 +1,9 @@
-import { maxBy, minBy, sortBy } from 'es-toolkit';
+import { maxBy, minBy, range } from 'es-toolkit';
 
 import { createNoiseTable } from '@generation/noise';
 import type { Random } from '@generation/random';
 import { doubleField } from '@grid/resample';
+import { rankByScore } from '@model/ranking';
 
 import {
   createPlanetGrid,
@@ -122,10 +123,7 @@ export function mapFootprints(layout: PlateLayout, width: number): Footprints {
     crust[index] = limitCrust(value - coastValue);
     buoyancies[plateId[index]] += crust[index] * grid.latCosines[Math.floor(index / width)];
   });
-  const stackingOrder = sortBy(
-    buoyancies.map((buoyancy, id) => ({ buoyancy, id })),
-    ['buoyancy', 'id'],
-  ).map(({ id }) => id);
+  const stackingOrder = rankByScore(range(buoyancies.length), (id) => -buoyancies[id]);
   return { grid, plateId, crust, caps, stackingOrder };
 }
 

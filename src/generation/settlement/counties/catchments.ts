@@ -1,8 +1,7 @@
 import type { PhysicalWorld } from '@generation/types';
-import { getCellWidthKm, type MapGrid } from '@model/geometry';
+import { getCellAspect, getCellCenter, type MapGrid } from '@model/geometry';
 import { BIOME, NO_COUNTY } from '@model/terrain';
 
-import { getCellCenter } from '../positions';
 import { getRiverDischarges } from '../riverSizes';
 import type { Position } from '../types';
 
@@ -27,7 +26,7 @@ export interface CatchmentMap {
 function createCellAreas(grid: MapGrid): Float32Array {
   const areas = new Float32Array(grid.width * grid.height);
   for (let y = 0; y < grid.height; y++) {
-    const area = getCellWidthKm(grid, y + 0.5) / grid.kmPerCell;
+    const area = getCellAspect(grid, y + 0.5);
     areas.fill(area, y * grid.width, (y + 1) * grid.width);
   }
   return areas;
@@ -69,7 +68,7 @@ export function cutCatchments(
     } else if (area >= MIN_CATCHMENT_AREA) {
       if (catchments.length % CATCHMENTS_PER_POLL === 0) throwIfCancelled();
       labels[cell] = catchments.length;
-      const { x, y } = getCellCenter(grid, cell);
+      const [x, y] = getCellCenter(grid, cell);
       catchments.push({ x, y, area, provinceId: provinceIds?.[cell] });
     }
   }

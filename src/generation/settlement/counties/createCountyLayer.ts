@@ -2,13 +2,13 @@ import { clamp, uniq } from 'es-toolkit';
 
 import { POLL_INTERVAL_MASK } from '@generation/polling';
 import type { PhysicalWorld } from '@generation/types';
-import { isWrapped } from '@model/geometry';
+import { getCellCenter, isWrapped } from '@model/geometry';
 import type { JobContext } from '@model/jobContext';
 import { NO_COUNTY } from '@model/terrain';
 
-import { getCellCenter } from '../positions';
 import { cutCatchments, type Catchment } from './catchments';
-import { createNearestFinder, mergeSlivers } from './mergeSlivers';
+import { mergeSlivers } from './mergeSlivers';
+import { createNearestFinder } from './nearestFinder';
 import { spreadCounties, UNCLAIMED, type CountyLayer } from './spreadCounties';
 
 /** The area in cells at which a catchment is cut, on a map that is all land. */
@@ -69,10 +69,8 @@ function claimDetachedCells(layer: CountyLayer, counties: Catchment[]): void {
     cell = countyIds.indexOf(UNCLAIMED, cell)
   ) {
     const provinceId = provinceIds?.[cell];
-    const nearest = findNearest(
-      getCellCenter(grid, cell),
-      (other) => other.provinceId === provinceId,
-    );
+    const [x, y] = getCellCenter(grid, cell);
+    const nearest = findNearest({ x, y }, (other) => other.provinceId === provinceId);
     if (nearest) {
       countyIds[cell] = counties.indexOf(nearest);
     } else {

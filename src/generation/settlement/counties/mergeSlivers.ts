@@ -1,10 +1,9 @@
-import Flatbush from 'flatbush';
 import FlatQueue from 'flatqueue';
 
 import { isWrapped, type MapGrid } from '@model/geometry';
 
-import type { Position } from '../types';
 import type { Catchment, CatchmentMap } from './catchments';
+import { createNearestFinder } from './nearestFinder';
 
 /** A catchment, with those that have been merged into it. */
 interface Group extends Catchment {
@@ -17,18 +16,6 @@ interface Group extends Catchment {
 const CONTACT_STRIDE_CELLS = 2;
 /** An island with this share of the minimum area is large enough to tap, and stays a county. */
 const MIN_ISLAND_AREA_SHARE = 0.5;
-
-/** Makes a search for the nearest of `items` that `isEligible` accepts. */
-export function createNearestFinder<Item extends Position>(
-  items: readonly Item[],
-): (position: Position, isEligible: (item: Item) => boolean) => Item | undefined {
-  if (items.length === 0) return () => undefined;
-  const spatialIndex = new Flatbush(items.length);
-  items.forEach(({ x, y }) => spatialIndex.add(x, y));
-  spatialIndex.finish();
-  return ({ x, y }, isEligible) =>
-    items[spatialIndex.neighbors(x, y, 1, Infinity, (index) => isEligible(items[index]))[0]];
-}
 
 function findRoot(group: Group): Group {
   return group.mergedInto ? findRoot(group.mergedInto) : group;

@@ -4,8 +4,9 @@ import type { Random } from '@generation/random';
 import { getCellIndex } from '@model/geometry';
 import type { River } from '@model/terrain';
 import { SEA_SIDE } from '@model/topology';
+import { isSubmerged } from '@model/water';
 
-import { COMPASS_STEPS, isSubmerged } from '../positions';
+import { COMPASS_STEPS } from '../positions';
 import { getRiverDischarges } from '../riverSizes';
 import type { Geography, Position } from '../types';
 import { createPlotFinder } from './plots';

@@ -1,7 +1,8 @@
 import { memoizeByIdentity } from '@model/memoize';
 import { BIOME, type Deposit } from '@model/terrain';
+import { isSubmerged } from '@model/water';
 
-import { getCellKey, isSubmerged } from '../positions';
+import { getCellKey } from '../positions';
 import { getRiverDischarges } from '../riverSizes';
 import type { Geography, Position } from '../types';
 import { createLandGauge } from './fertility';

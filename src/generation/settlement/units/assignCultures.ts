@@ -2,7 +2,7 @@ import { maxBy, sumBy } from 'es-toolkit';
 
 import { CULTURES } from '@generation/names/cultures';
 import type { Random } from '@generation/random';
-import { rankByScore } from '@generation/ranking';
+import { rankByScore } from '@model/ranking';
 
 import type { CountyNode } from './countyGraph';
 

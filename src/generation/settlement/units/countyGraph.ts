@@ -1,9 +1,10 @@
 import { sumBy } from 'es-toolkit';
 
 import { getCountyCellIndex } from '@model/adjacency';
+import { getCellCenter } from '@model/geometry';
 import { SEA_SIDE } from '@model/topology';
 
-import { createDistanceMetric, getCellCenter, type DistanceMetric } from '../positions';
+import { createDistanceMetric, type DistanceMetric } from '../positions';
 import { getRiverDischarges } from '../riverSizes';
 import { findNeighborPairs } from '../triangulate';
 import type { Geography, Position } from '../types';
@@ -125,7 +126,7 @@ export function buildCountyGraph(geography: Geography): CountyGraph {
   const { grid, terrain, topology } = geography;
   const nodes = Array.from(topology.countyAreasKm2, (areaKm2, id): CountyNode => {
     const cellIndex = getCountyCellIndex(topology, id);
-    const { x, y } = getCellCenter(grid, cellIndex);
+    const [x, y] = getCellCenter(grid, cellIndex);
     const area = areaKm2 / (grid.kmPerCell * grid.kmPerCell);
     const elevation = terrain.layers.elevation[cellIndex];
     const biome = terrain.layers.biome[cellIndex];

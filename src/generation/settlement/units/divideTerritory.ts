@@ -2,7 +2,7 @@ import { maxBy, minBy, sumBy } from 'es-toolkit';
 import FlatQueue from 'flatqueue';
 
 import type { Random } from '@generation/random';
-import { rankByScore } from '@generation/ranking';
+import { rankByScore } from '@model/ranking';
 
 import type { CountyGraph, CountyLink, CountyNode } from './countyGraph';
 

@@ -1,5 +1,6 @@
-import { resolveColumn } from '@grid/neighbors';
-import { getCellWidthKm, isWrapped, type MapGrid, type Point } from '@model/geometry';
+import { getCellAspect, isWrapped, type MapGrid, type Point } from '@model/geometry';
+
+import { resolveColumn } from './neighbors';
 
 /** Share of a stroke's radius and height that remains at its two ends. */
 const END_TAPER = 0.35;
@@ -44,7 +45,7 @@ function stampSegment(grid: MapGrid, field: Float32Array, from: StrokeNode, to: 
     radiusCells: toRadius,
     height: toHeight,
   } = to;
-  const aspect = Math.max(MIN_CELL_ASPECT, getCellWidthKm(grid, fromY) / grid.kmPerCell);
+  const aspect = Math.max(MIN_CELL_ASPECT, getCellAspect(grid, fromY));
   const spanX = (toX - fromX) * aspect;
   const spanY = toY - fromY;
   const squaredLength = spanX * spanX + spanY * spanY || 1;
