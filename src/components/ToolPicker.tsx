@@ -1,17 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createThemedStyles } from '@hooks/useTheme';
-import { FLOATING_FONT_SCALE, getTint, RADIUS, SPACING } from '@theme/tokens';
-
-import { Icon, type IconName } from './Icon';
-import { ScalePressable } from './ScalePressable';
-import { Text } from './Text';
+import { ToolButton, type ToolAppearance } from './ToolButton';
 
 interface ToolPickerProps<Tool> {
   /** Read by screen readers. */
   label: string;
-  options: readonly { value: Tool; label: string; icon: IconName }[];
+  options: readonly (ToolAppearance & { value: Tool })[];
   value: Tool;
   onChange: (tool: Tool) => void;
   /** Each tool gets `<testID>-<value>`. */
@@ -26,41 +21,21 @@ export function ToolPicker<Tool extends string>({
   onChange,
   testID,
 }: ToolPickerProps<Tool>): ReactElement {
-  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.tools}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const color = isSelected ? 'primary' : 'text';
-        return (
-          <ScalePressable
-            key={option.value}
-            testID={`${testID}-${option.value}`}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.tool, isSelected && styles.selectedTool]}
-          >
-            <Icon name={option.icon} size={22} color={color} />
-            <Text variant="micro" color={color} maxFontSizeMultiplier={FLOATING_FONT_SCALE}>
-              {option.label}
-            </Text>
-          </ScalePressable>
-        );
-      })}
+      {options.map((option) => (
+        <ToolButton
+          key={option.value}
+          testID={`${testID}-${option.value}`}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          isChecked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  tools: { flexDirection: 'row' },
-  tool: {
-    flex: 1,
-    minHeight: 56,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.xs,
-    borderRadius: RADIUS.tile,
-  },
-  selectedTool: { backgroundColor: getTint(colors.primary) },
-}));
+const styles = StyleSheet.create({ tools: { flexDirection: 'row' } });

@@ -35,6 +35,14 @@ export const applyPlayerView = memoizeByIdentity((map: WorldMap): WorldMap => {
   };
 });
 
+/** Whether player view has anything to hide. */
+export function hasSecretsOrNotes({ terrain, politics, landmarks }: WorldMap): boolean {
+  return (
+    [...terrain.deposits, ...landmarks].some(({ isSecret }) => isSecret) ||
+    [...politics.countries, ...politics.settlements, ...landmarks].some(({ note }) => note)
+  );
+}
+
 export function getVisibleMap(map: WorldMap, { isPlayerView }: ViewSettings): WorldMap {
   return isPlayerView ? applyPlayerView(map) : map;
 }

@@ -46,11 +46,6 @@ export async function refreshLibrary(): Promise<void> {
   }
 }
 
-export async function renameProject(id: string, name: string): Promise<void> {
-  await getServices().projectStore.update(id, { name, updatedAt: new Date().toISOString() });
-  await refreshLibrary();
-}
-
 export async function duplicateProject(id: string, name: string): Promise<void> {
   await getServices().projectStore.duplicate(id, name);
   await refreshLibrary();

@@ -6,6 +6,7 @@ import {
   commitChange,
   getLatestMap,
   loadMap,
+  renameProject,
   undoLastChange,
   updateViewSettings,
   useMapStore,
@@ -33,6 +34,12 @@ function listShownCountryNames() {
 test('opening a map rebuilds and stores missing render data', async () => {
   const { renderData } = await loadMap('island');
   expect((await store.get('island')).renderData).toEqual(renderData);
+});
+
+test('an open map shows its new name', async () => {
+  addOpenMap(await loadMap('island'));
+  await renameProject('island', 'The Three Crowns');
+  expect(useMapStore.getState().openMaps[0].project.name).toBe('The Three Crowns');
 });
 
 test('a change that cannot be saved is not shown', async () => {

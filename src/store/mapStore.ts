@@ -145,6 +145,15 @@ export async function updateViewSettings(
   scheduleThumbnail(projectId);
 }
 
+/** Renames a map in the Library and, if it is open, in its viewer. */
+export async function renameProject(projectId: string, name: string): Promise<void> {
+  const changes = { name, updatedAt: new Date().toISOString() };
+  await getServices().projectStore.update(projectId, changes);
+  const project = findOpenMap(projectId)?.project;
+  if (project) updateOpenMap(projectId, { project: { ...project, ...changes } });
+  await refreshLibrary();
+}
+
 /** The topmost open map, for components that mount only while their screen's map is open. */
 export function useOpenMap(): OpenMap {
   const openMap = useMapStore(({ openMaps }) => last(openMaps));

@@ -69,3 +69,13 @@ export function isPointClear([x, y]: Point, viewport: Viewport, insets: Insets):
     screenY <= viewport.height - insets.bottom
   );
 }
+
+/** The pose that brings `point` clear of `insets`; undefined if it is clear already. */
+export function getRevealingPose(
+  point: Point,
+  viewport: Viewport,
+  insets: Insets,
+): CameraPose | undefined {
+  if (isPointClear(point, viewport, insets)) return undefined;
+  return getCenteredPose(point, viewport.scale, insets);
+}

@@ -29,7 +29,7 @@ export const viewer = {
       borders: 'Borders',
       roads: 'Roads',
       rivers: 'Rivers',
-      settlements: 'Settlements',
+      settlements: 'Towns',
     },
     blankHasNoLabels: 'The Blank style has no labels.',
     campaign: 'At the table',

@@ -3,6 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FormSheet } from '@components/FormSheet';
 import { IconButton } from '@components/IconButton';
+import { getRevealingPose } from '@components/map/cameraMath';
+import type { Camera } from '@components/map/useCamera';
+import { useRevealAboveSheet } from '@components/map/useRevealAboveSheet';
 import { Notice } from '@components/Notice';
 import { TextField } from '@components/TextField';
 import {
@@ -17,6 +20,7 @@ import { listOtherNames } from '@editing/rename';
 import { suggestName } from '@generation/names/suggestName';
 import type { Point } from '@model/geometry';
 import { findNameProblem, normalizeName } from '@model/names';
+import { SPACING } from '@theme/tokens';
 
 import { PlaceKindPicker } from './PlaceKindPicker';
 import { SecretSwitch } from './SecretSwitch';
@@ -24,11 +28,17 @@ import { usePlaceChange } from './usePlaceChange';
 
 interface AddPlaceSheetProps {
   point: Point;
+  camera: Camera;
   onAdded: (place: PlaceRef) => void;
   onClose: () => void;
 }
 
-export function AddPlaceSheet({ point, onAdded, onClose }: AddPlaceSheetProps): ReactElement {
+export function AddPlaceSheet({
+  point,
+  camera,
+  onAdded,
+  onClose,
+}: AddPlaceSheetProps): ReactElement {
   const { t } = useTranslation();
   const { map, isSaving, saveChange } = usePlaceChange();
   const [kind, setKind] = useState<PlaceKind>(() =>
@@ -37,6 +47,11 @@ export function AddPlaceSheet({ point, onAdded, onClose }: AddPlaceSheetProps): 
   const [typedName, setTypedName] = useState<string>();
   const [attemptIndex, setAttemptIndex] = useState(0);
   const [isSecret, setIsSecret] = useState(false);
+  const setSheetHeight = useRevealAboveSheet(camera, {
+    target: point,
+    clearance: SPACING.xl,
+    getPose: getRevealingPose,
+  });
 
   const { place, suggestedName, otherNames, siteProblem } = useMemo(() => {
     const newPlace = getNewPlaceRef(map, kind);
@@ -59,6 +74,8 @@ export function AddPlaceSheet({ point, onAdded, onClose }: AddPlaceSheetProps): 
 
   return (
     <FormSheet
+      hasBackdrop={false}
+      onHeightChange={setSheetHeight}
       title={t('campaign.add.title')}
       submitLabel={t('campaign.add.submit')}
       canSubmit={!nameProblem && !siteProblem}
@@ -93,7 +110,7 @@ export function AddPlaceSheet({ point, onAdded, onClose }: AddPlaceSheetProps): 
         onChangeText={setTypedName}
         trailing={
           <IconButton
-            icon="dice-outline"
+            icon="dice"
             variant="tinted"
             label={t('campaign.add.suggest')}
             onPress={() => {

@@ -31,6 +31,7 @@ export function CampaignSheets({
       return (
         <AddPlaceSheet
           point={tool.point}
+          camera={camera}
           onClose={closeTool}
           onAdded={(place) => {
             closeTool();

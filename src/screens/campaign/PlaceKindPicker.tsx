@@ -1,28 +1,23 @@
 import { chunk } from 'es-toolkit';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { IconName } from '@components/Icon';
 import { ToolPicker } from '@components/ToolPicker';
 import type { PlaceKind } from '@editing/places/placement';
 import { LANDMARK_KINDS } from '@model/landmarks';
 import { SETTLEMENT_KINDS } from '@model/politics';
+import { SwatchImage } from '@screens/viewer/SwatchImage';
+import { useOpenMap } from '@store/mapStore';
 
 const KINDS_PER_ROW = 5;
+const SYMBOL_SCALE = 1.6;
 
-const KIND_ICONS: Record<PlaceKind, IconName> = {
-  city: 'business-outline',
-  town: 'storefront-outline',
-  village: 'home-outline',
-  ruin: 'hourglass-outline',
-  castle: 'shield-outline',
-  tower: 'telescope-outline',
-  cave: 'moon-outline',
-  temple: 'sunny-outline',
-  battlefield: 'skull-outline',
-  lair: 'paw-outline',
-};
+function PlaceSymbol({ kind }: { kind: PlaceKind }): ReactElement {
+  const { style } = useOpenMap().project.viewSettings;
+  const swatch = useMemo(() => ({ kind: 'symbol', name: kind }) as const, [kind]);
+  return <SwatchImage styleName={style} swatch={swatch} scale={SYMBOL_SCALE} />;
+}
 
 export function PlaceKindPicker({
   value,
@@ -35,7 +30,7 @@ export function PlaceKindPicker({
   const options = [
     ...SETTLEMENT_KINDS.map((kind) => ({ value: kind, label: t(`terms.settlementKinds.${kind}`) })),
     ...LANDMARK_KINDS.map((kind) => ({ value: kind, label: t(`terms.landmarkKinds.${kind}`) })),
-  ].map((option) => ({ ...option, icon: KIND_ICONS[option.value] }));
+  ].map((option) => ({ ...option, icon: <PlaceSymbol kind={option.value} /> }));
   return (
     <View>
       {chunk(options, KINDS_PER_ROW).map((rowOptions) => (

@@ -66,7 +66,7 @@ export function useCampaignTools(map: WorldMap): CampaignTools {
 
   function handleTap({ point, hit }: MapTap): void {
     playHaptic('selection');
-    if (tool?.name === 'move') setTool({ ...tool, point });
+    if (tool?.name === 'add' || tool?.name === 'move') setTool({ ...tool, point });
     if (tool?.name !== 'travel' || !isInsideGrid(map.grid, point)) return;
     const isPlace = hit && ['settlement', 'landmark', 'deposit'].includes(hit.ref.kind);
     setTool(addWaypoint(tool, isPlace ? createWaypoint(map, hit.ref) : createPointWaypoint(point)));

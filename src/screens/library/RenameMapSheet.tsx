@@ -6,7 +6,8 @@ import { TextField } from '@components/TextField';
 import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import { findNameProblem, normalizeName } from '@model/names';
 import type { MapProject } from '@model/project';
-import { renameProject, useLibraryStore } from '@store/libraryStore';
+import { useLibraryStore } from '@store/libraryStore';
+import { renameProject } from '@store/mapStore';
 
 interface RenameMapSheetProps {
   project: MapProject;

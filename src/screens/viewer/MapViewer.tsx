@@ -1,15 +1,17 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { MapCanvas } from '@components/map/MapCanvas';
 import { useMapCamera } from '@components/map/useMapCamera';
+import { useViewerInsets } from '@components/map/ViewerOverlay';
 import { getVisibleMap } from '@model/playerView';
 import type { Scene } from '@rendering/scene';
 import { useResumeEditing } from '@screens/editing/useResumeEditing';
 import type { OpenMap } from '@store/mapStore';
 
+import { getOpeningPose } from './openingPose';
 import { SeaLevelPreview } from './SeaLevelPreview';
 import { useViewerState } from './useViewerState';
 import { ViewerControls } from './ViewerControls';
@@ -20,7 +22,10 @@ export function MapViewer({ openMap, scene }: { openMap: OpenMap; scene: Scene }
   const { project } = openMap;
   const { name, viewSettings } = project;
   const map = getVisibleMap(openMap.map, viewSettings);
-  const camera = useMapCamera(map.grid);
+  const viewSize = useWindowDimensions();
+  const insets = useViewerInsets();
+  const [openingPose] = useState(() => getOpeningPose(map, viewSettings.style, viewSize, insets));
+  const camera = useMapCamera(map.grid, openingPose);
   const state = useViewerState(map, camera);
   const previewSeaLevel = useSharedValue<number | null>(null);
   const drawing = useMemo(

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { getCenteredPose, isPointClear } from '@components/map/cameraMath';
+import { getRevealingPose } from '@components/map/cameraMath';
 import type { MapTap } from '@components/map/MapCanvas';
 import type { Camera } from '@components/map/useCamera';
 import { useRevealAboveSheet } from '@components/map/useRevealAboveSheet';
@@ -44,8 +44,7 @@ export function useSelection(map: WorldMap, camera: Camera): Selection {
     clearance: SPACING.xl,
     getPose({ ref, tapPoint }, viewport, insets) {
       if (!tapPoint) return getEntityPose(map, ref, viewport, insets);
-      if (isPointClear(tapPoint, viewport, insets)) return undefined;
-      return getCenteredPose(tapPoint, viewport.scale, insets);
+      return getRevealingPose(tapPoint, viewport, insets);
     },
   });
 

@@ -27,7 +27,11 @@ const map = {
 
 function renderSheet({ name = 'Varn', isPlayerView = false } = {}) {
   const exporter = createFakeExporter();
-  registerServices({ exporter, pngEncoder: { encode: async () => Uint8Array.of(1) } });
+  registerServices({
+    exporter,
+    projectStore: { update: () => new Promise(jest.fn()) },
+    pngEncoder: { encode: async () => Uint8Array.of(1) },
+  });
   const project = { name, viewSettings: { ...DEFAULT_VIEW_SETTINGS, isPlayerView } };
   useMapStore.setState({ openMaps: [{ project, map }] });
   render(<ExportSheet onClose={jest.fn()} scene={undefined} />);
@@ -100,7 +104,13 @@ describe('an export that runs out of memory at 4×', () => {
 
 test('the sheet says that player view is on', () => {
   renderSheet({ isPlayerView: true });
-  expect(screen.getByText(/^Player view/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Player view:/)).toBeOnTheScreen();
+});
+
+test('player view can be switched on without leaving the sheet', async () => {
+  renderSheet();
+  await fireEventAsync.press(screen.getByRole('switch'));
+  expect(screen.getByText(/^Player view:/)).toBeOnTheScreen();
 });
 
 test('a PNG in player view draws no secret', async () => {

@@ -7,12 +7,14 @@ import { IconButton } from '@components/IconButton';
 import { SegmentedControl } from '@components/SegmentedControl';
 import { Sheet } from '@components/Sheet';
 import { JSON_SECTIONS, type JsonSection } from '@export/formats';
+import { hasSecretsOrNotes } from '@model/playerView';
 import type { Scene } from '@rendering/scene';
 import { createDataExport } from '@store/dataExport';
 import { useOpenMap } from '@store/mapStore';
 import { useSettingsStore } from '@store/settingsStore';
 import { DISABLED_OPACITY, SPACING } from '@theme/tokens';
 
+import { PlayerViewSwitch } from '../PlayerViewSwitch';
 import { createPngExport, getPngOptions } from './createPngExport';
 import { ExportFooter } from './ExportFooter';
 import { JsonOptions } from './JsonOptions';
@@ -119,6 +121,7 @@ export function ExportSheet({ onClose, scene }: ExportSheetProps): ReactElement 
               onChange={setOmittedSections}
             />
           )}
+          {hasSecretsOrNotes(map) && <PlayerViewSwitch project={project} />}
           <MoreExports onChoose={chooseFormat} />
         </View>
       ) : (

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@components/IconButton';
 import { Row } from '@components/Row';
 import { RowGroup } from '@components/RowGroup';
 import { Sheet } from '@components/Sheet';
@@ -10,6 +11,7 @@ import { getVisibleMap } from '@model/playerView';
 import { getMapStatistics } from '@model/statistics';
 import type { WorldMap } from '@model/worldMap';
 import { UndoLastChangeRow } from '@screens/editing/UndoLastChangeRow';
+import { RenameMapSheet } from '@screens/library/RenameMapSheet';
 import { useOpenMap } from '@store/mapStore';
 
 import { StatGrid } from '../StatGrid';
@@ -29,11 +31,14 @@ export function InfoSheet({ onClose, onSelectCountry }: InfoSheetProps): ReactEl
   const openMap = useOpenMap();
   const { project } = openMap;
   const map = getVisibleMap(openMap.map, project.viewSettings);
+  const [isRenaming, setIsRenaming] = useState(false);
 
   function openParameters(): void {
     onClose();
     navigation.navigate('Parameters', { regenerateProjectId: project.id });
   }
+
+  if (isRenaming) return <RenameMapSheet project={project} onClose={() => setIsRenaming(false)} />;
 
   return (
     <Sheet
@@ -43,6 +48,22 @@ export function InfoSheet({ onClose, onSelectCountry }: InfoSheetProps): ReactEl
         kind: t(`common.modes.${project.mode}`),
         seed: project.params.seed,
       })}
+      headerAccessory={
+        <>
+          <IconButton
+            testID="rename-map"
+            icon="pencil"
+            label={t('common.rename')}
+            onPress={() => setIsRenaming(true)}
+          />
+          <IconButton
+            testID="sheet-close"
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        </>
+      }
     >
       <MapFigures map={map} />
       <UndoLastChangeRow />

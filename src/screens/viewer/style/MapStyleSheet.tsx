@@ -1,31 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@components/Icon';
-import { RowGroup } from '@components/RowGroup';
 import { Section } from '@components/Section';
 import { Sheet } from '@components/Sheet';
-import { SwitchRow } from '@components/SwitchRow';
+import { ToolButton } from '@components/ToolButton';
 import type { MapProject } from '@model/project';
 import { OVERLAY_NAMES, type OverlayName, type ViewSettings } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 import type { Scene } from '@rendering/scene';
 import { updateViewSettings } from '@store/mapStore';
 import { showErrorToast } from '@store/toastStore';
-import type { Tone } from '@theme/tokens';
+import { SPACING } from '@theme/tokens';
 
+import { PlayerViewSwitch } from '../PlayerViewSwitch';
 import { HexGridControls } from './HexGridControls';
 import { StylePicker } from './StylePicker';
 
 /** Leaves the map in view, so that each switch shows its effect. */
 const MAX_HEIGHT_SHARE = 0.56;
 
-const OVERLAY_TILES: Record<OverlayName, { icon: IconName; tone: Tone }> = {
-  labels: { icon: 'text', tone: 'violet' },
-  borders: { icon: 'flag', tone: 'danger' },
-  roads: { icon: 'trail-sign', tone: 'warning' },
-  rivers: { icon: 'water', tone: 'primary' },
-  settlements: { icon: 'home', tone: 'success' },
+const OVERLAY_ICONS: Record<OverlayName, IconName> = {
+  labels: 'text-outline',
+  borders: 'flag-outline',
+  roads: 'trail-sign-outline',
+  rivers: 'water-outline',
+  settlements: 'home-outline',
 };
 
 interface MapStyleSheetProps {
@@ -45,7 +46,7 @@ export function MapStyleSheet({
   scene,
 }: MapStyleSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { style, overlays, hexGrid, isPlayerView } = project.viewSettings;
+  const { style, overlays, hexGrid } = project.viewSettings;
 
   function changeSettings(changes: Partial<ViewSettings>): void {
     updateViewSettings(project.id, changes).catch(showErrorToast);
@@ -66,39 +67,36 @@ export function MapStyleSheet({
         value={style}
         onChange={(styleName) => changeSettings({ style: styleName })}
       />
-      <Section title={t('viewer.style.layers')}>
-        <RowGroup>
+      <Section
+        title={t('viewer.style.layers')}
+        note={style === 'blank' ? t('viewer.style.blankHasNoLabels') : undefined}
+      >
+        <View style={styles.overlays}>
           {OVERLAY_NAMES.map((name) => {
             const isUnavailable = name === 'labels' && style === 'blank';
             return (
-              <SwitchRow
+              <ToolButton
                 key={name}
                 testID={`overlay-${name}`}
-                {...OVERLAY_TILES[name]}
-                title={t(`viewer.style.overlays.${name}`)}
-                description={isUnavailable ? t('viewer.style.blankHasNoLabels') : undefined}
+                role="switch"
+                icon={OVERLAY_ICONS[name]}
+                label={t(`viewer.style.overlays.${name}`)}
                 isDisabled={isUnavailable}
-                value={overlays[name] && !isUnavailable}
-                onChange={(isOn) => changeSettings({ overlays: { ...overlays, [name]: isOn } })}
+                isChecked={overlays[name] && !isUnavailable}
+                onPress={() =>
+                  changeSettings({ overlays: { ...overlays, [name]: !overlays[name] } })
+                }
               />
             );
           })}
-        </RowGroup>
+        </View>
       </Section>
       <Section title={t('viewer.style.campaign')}>
         <HexGridControls value={hexGrid} onChange={(value) => changeSettings({ hexGrid: value })} />
-        <RowGroup>
-          <SwitchRow
-            testID="player-view"
-            icon="eye-off"
-            tone="violet"
-            title={t('viewer.style.playerView')}
-            description={t('viewer.style.playerViewDescription')}
-            value={isPlayerView}
-            onChange={(isOn) => changeSettings({ isPlayerView: isOn })}
-          />
-        </RowGroup>
+        <PlayerViewSwitch project={project} />
       </Section>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ overlays: { flexDirection: 'row', gap: SPACING.xs } });

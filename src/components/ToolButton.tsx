@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+
+import { createThemedStyles } from '@hooks/useTheme';
+import { FLOATING_FONT_SCALE, getTint, RADIUS, SPACING } from '@theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+import { ScalePressable } from './ScalePressable';
+import { Text } from './Text';
+
+export interface ToolAppearance {
+  label: string;
+  icon: IconName | ReactElement;
+}
+
+interface ToolButtonProps extends ToolAppearance {
+  role: 'radio' | 'switch';
+  isChecked: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+  testID: string;
+}
+
+/** An icon over a label, tinted while checked. Buttons in a row share its width equally. */
+export function ToolButton({
+  label,
+  icon,
+  isChecked,
+  isDisabled,
+  ...pressableProps
+}: ToolButtonProps): ReactElement {
+  const styles = useStyles();
+  const color = isChecked ? 'primary' : 'text';
+  return (
+    <ScalePressable
+      {...pressableProps}
+      aria-checked={isChecked}
+      disabled={isDisabled}
+      style={[styles.button, isChecked && styles.checkedButton]}
+    >
+      {typeof icon === 'string' ? <Icon name={icon} size={22} color={color} /> : icon}
+      <Text variant="micro" color={color} maxFontSizeMultiplier={FLOATING_FONT_SCALE}>
+        {label}
+      </Text>
+    </ScalePressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  button: {
+    flex: 1,
+    minHeight: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    borderRadius: RADIUS.tile,
+  },
+  checkedButton: { backgroundColor: getTint(colors.primary) },
+}));
