@@ -5,8 +5,8 @@ import { SILENT_CONTEXT } from '@model/jobContext';
 import { DEFAULT_PARAMS } from '@model/project';
 import { DEFAULT_VIEW_SETTINGS, MAP_STYLE_NAMES, ZOOM_LEVELS } from '@model/viewSettings';
 
-import { getBusiestViewports } from '../../dev/bench/cases/rendering';
 import { createFrameCounter } from '../../dev/bench/frameCounter';
+import { getWidestViewports } from '../../dev/bench/phoneView';
 
 const FRAME_LIMITS = { drawCalls: 2000, pathPoints: 110_000, sprites: 4000, textureReads: 14 };
 
@@ -21,7 +21,7 @@ describe.each(MAP_STYLE_NAMES)('%s on a continent full of villages', (style) => 
     const cost = countFrame({
       map,
       viewSettings,
-      viewport: getBusiestViewports(map)[level],
+      viewport: getWidestViewports(map)[level],
       pixelRatio: 3,
     });
     expect(cost.pathPoints).toBeGreaterThan(0);

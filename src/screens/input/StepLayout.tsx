@@ -10,7 +10,7 @@ import { returnToPreviousStep, type InputMode } from '@store/inputDraftStore';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
 
 /** In points. */
-const MARGIN = SPACING.md;
+export const STAGE_MARGIN = SPACING.md;
 const SIDE_PANEL_WIDTH = 320;
 
 /** The area beside the panel, and the strips of it that the floating parts cover. */
@@ -47,10 +47,10 @@ export function StepLayout({
   const [headerHeight, setHeaderHeight] = useState<number>();
   const isLandscape = frame.width > frame.height;
   const insets = {
-    top: safeArea.top + (headerHeight ?? 0) + 2 * MARGIN,
-    right: MARGIN,
-    bottom: (isLandscape ? safeArea.bottom : 0) + TOUCH_TARGET + 2 * MARGIN,
-    left: safeArea.left + MARGIN,
+    top: safeArea.top + (headerHeight ?? 0) + 2 * STAGE_MARGIN,
+    right: STAGE_MARGIN,
+    bottom: (isLandscape ? safeArea.bottom : 0) + TOUCH_TARGET + 2 * STAGE_MARGIN,
+    left: safeArea.left + STAGE_MARGIN,
   };
   const sidePanelStyle = {
     width: SIDE_PANEL_WIDTH + safeArea.right,
@@ -69,7 +69,10 @@ export function StepLayout({
       >
         {size && headerHeight !== undefined && renderStage({ size, insets })}
         <View
-          style={[styles.header, { marginTop: safeArea.top + MARGIN, paddingLeft: insets.left }]}
+          style={[
+            styles.header,
+            { marginTop: safeArea.top + STAGE_MARGIN, paddingLeft: insets.left },
+          ]}
           onLayout={({ nativeEvent: { layout } }) => {
             if (layout.width > 0) setHeaderHeight(layout.height);
           }}
@@ -94,22 +97,6 @@ export function StepLayout({
   );
 }
 
-/** The row of round buttons at the bottom of a stage. */
-export function StageControls({
-  stage,
-  children,
-}: {
-  stage: Stage;
-  children: ReactNode;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={[styles.controls, { bottom: stage.insets.bottom - TOUCH_TARGET - MARGIN }]}>
-      {children}
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   screen: { flex: 1, backgroundColor: colors.surfaceSunken },
   landscape: { flexDirection: 'row' },
@@ -119,10 +106,9 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
     gap: SPACING.sm,
-    paddingRight: MARGIN,
+    paddingRight: STAGE_MARGIN,
     pointerEvents: 'box-none',
   },
-  controls: { position: 'absolute', right: MARGIN, flexDirection: 'row', gap: SPACING.sm },
   panel: {
     borderTopLeftRadius: RADIUS.sheet,
     backgroundColor: colors.surface,

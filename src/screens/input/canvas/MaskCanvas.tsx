@@ -13,7 +13,8 @@ import { PREVIEW_CELL_SIZE } from '@imaging/outline/analyzeOutline';
 import { getCurrentMask, useInputDraft, type InputMode } from '@store/inputDraftStore';
 import { MASK_COLORS } from '@theme/maskColors';
 
-import { StageControls, type Stage } from '../StepLayout';
+import { StageControls } from '../StageControls';
+import type { Stage } from '../StepLayout';
 import { MaskLayer } from './MaskLayer';
 import { PhotoLayer } from './PhotoLayer';
 

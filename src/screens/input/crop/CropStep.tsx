@@ -24,7 +24,8 @@ import {
   type InputMode,
 } from '@store/inputDraftStore';
 
-import { StageControls, StepLayout } from '../StepLayout';
+import { StageControls } from '../StageControls';
+import { StepLayout } from '../StepLayout';
 import { CropResult } from './CropResult';
 import { CropStage } from './CropStage';
 

@@ -17,8 +17,9 @@ import { DISABLED_OPACITY, SPACING } from '@theme/tokens';
 import { PlayerViewSwitch } from '../PlayerViewSwitch';
 import { createPngExport, getPngOptions } from './createPngExport';
 import { ExportFooter } from './ExportFooter';
+import { FormatDetails } from './FormatDetails';
 import { JsonOptions } from './JsonOptions';
-import { FormatDetails, MoreExports, type ExtraFormat } from './MoreExports';
+import { MoreExports, type ExtraFormat } from './MoreExports';
 import { PngOptions } from './PngOptions';
 import { useExportTask, type Destination } from './useExportTask';
 

@@ -5,14 +5,12 @@ import type { IconName } from '@components/Icon';
 import { Row } from '@components/Row';
 import { RowGroup } from '@components/RowGroup';
 import { Section } from '@components/Section';
-import { getRawHeightmapSize } from '@export/formats';
-import type { GridSize } from '@model/geometry';
 import type { Tone } from '@theme/tokens';
 
 const EXTRA_FORMATS = ['gazetteer', 'geoJson', 'heightmapPng', 'unityRaw', 'unrealRaw'] as const;
 export type ExtraFormat = (typeof EXTRA_FORMATS)[number];
 
-const FORMAT_TILES: Record<ExtraFormat, { icon: IconName; tone: Tone }> = {
+export const FORMAT_TILES: Record<ExtraFormat, { icon: IconName; tone: Tone }> = {
   gazetteer: { icon: 'book', tone: 'warning' },
   geoJson: { icon: 'globe-outline', tone: 'success' },
   heightmapPng: { icon: 'image', tone: 'primary' },
@@ -43,31 +41,5 @@ export function MoreExports({
         ))}
       </RowGroup>
     </Section>
-  );
-}
-
-function getOutputSize(format: ExtraFormat, { width, height }: GridSize): GridSize {
-  if (format !== 'unityRaw' && format !== 'unrealRaw') return { width, height };
-  const side = getRawHeightmapSize({ width, height }, format);
-  return { width: side, height: side };
-}
-
-/** Says what a file in `format` holds. */
-export function FormatDetails({
-  format,
-  grid,
-}: {
-  format: ExtraFormat;
-  grid: GridSize;
-}): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <RowGroup>
-      <Row
-        {...FORMAT_TILES[format]}
-        title={t(`exporting.formats.${format}.summary`)}
-        description={t(`exporting.formats.${format}.details`, { ...getOutputSize(format, grid) })}
-      />
-    </RowGroup>
   );
 }
