@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { type Component, labelComponents } from '@grid/components';
 import { createNeighborOffsets, ORTHOGONAL_NEIGHBOR_COUNT } from '@grid/neighbors';
 import type { GridSize } from '@model/geometry';
@@ -6,13 +8,27 @@ export type Bit = 0 | 1;
 
 export const NO_LABEL = -1;
 
-/** Grows the cells that equal `value` by a square of `radius`. `cells` holds only 0 and 1. */
+/** The structuring element. A square removes wider diagonal lines, but leaves right angles. */
+type Shape = 'square' | 'disc';
+
+/** The half width of the element's rows, by their distance from its centre. */
+function listHalfWidths(shape: Shape, radius: number): number[] {
+  return range(radius + 1).map((distance) =>
+    shape === 'square'
+      ? radius
+      : Math.floor(Math.sqrt(radius * (radius + 1) - distance * distance)),
+  );
+}
+
+/** Grows the cells that equal `value` by a `shape` of `radius`. `cells` holds only 0 and 1. */
 export function dilateCells(
   { width, height }: GridSize,
   cells: Uint8Array,
   value: Bit,
   radius: number,
+  shape: Shape = 'square',
 ): Uint8Array {
+  const halfWidths = listHalfWidths(shape, radius);
   const dilated = cells.slice();
   for (let y = 0; y < height; y++) {
     const row = cells.subarray(y * width, (y + 1) * width);
@@ -21,9 +37,10 @@ export function dilateCells(
     while (runStart !== -1) {
       const nextIndex = row.indexOf(1 - value, runStart);
       const runEnd = nextIndex === -1 ? width : nextIndex;
-      const left = Math.max(0, runStart - radius);
-      const right = Math.min(width, runEnd + radius);
       for (let targetY = Math.max(0, y - radius); targetY <= lastY; targetY++) {
+        const halfWidth = halfWidths[Math.abs(targetY - y)];
+        const left = Math.max(0, runStart - halfWidth);
+        const right = Math.min(width, runEnd + halfWidth);
         dilated.fill(value, targetY * width + left, targetY * width + right);
       }
       runStart = row.indexOf(value, runEnd);
@@ -38,9 +55,10 @@ export function removeThinParts(
   cells: Uint8Array,
   value: Bit,
   radius: number,
+  shape?: Shape,
 ): Uint8Array {
-  const eroded = dilateCells(grid, cells, value === 1 ? 0 : 1, radius);
-  return dilateCells(grid, eroded, value, radius);
+  const eroded = dilateCells(grid, cells, value === 1 ? 0 : 1, radius, shape);
+  return dilateCells(grid, eroded, value, radius, shape);
 }
 
 /** Inverts the connected components, of either value, that `isSpeck` accepts. */

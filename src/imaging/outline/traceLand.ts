@@ -62,14 +62,14 @@ function findPaperAreas(inkMap: InkMap, { threshold, gapWidth }: OutlineSettings
 function dropStrayLines(inkMap: InkMap, cells: Uint8Array): Uint8Array {
   const { sea, land } = MASK_CLASS;
   const lineRadius = Math.ceil(STRAY_LINE_RADIUS / inkMap.cellSize);
-  const solid = removeThinParts(inkMap, cells, land, lineRadius);
   // Downscaling has already merged the hatching of a coarse grid.
-  if (inkMap.cellSize > HATCHING_RADIUS) return solid;
+  if (inkMap.cellSize > HATCHING_RADIUS) return removeThinParts(inkMap, cells, land, lineRadius);
 
-  const merged = removeThinParts(inkMap, cells, sea, HATCHING_RADIUS);
-  const hatched = removeThinParts(inkMap, merged, land, lineRadius + HATCHING_RADIUS);
+  const solid = removeThinParts(inkMap, cells, land, lineRadius, 'disc');
+  const merged = removeThinParts(inkMap, cells, sea, HATCHING_RADIUS, 'disc');
+  const hatched = removeThinParts(inkMap, merged, land, lineRadius + HATCHING_RADIUS, 'disc');
   // Water between two parts of solid land is a strait, however narrow.
-  const solidWithStraits = removeThinParts(inkMap, solid, sea, HATCHING_RADIUS);
+  const solidWithStraits = removeThinParts(inkMap, solid, sea, HATCHING_RADIUS, 'disc');
   const cellCount = cells.length;
   for (let index = 0; index < cellCount; index++) {
     if (hatched[index] && (cells[index] || !solidWithStraits[index])) solid[index] = land;
