@@ -29,6 +29,11 @@ test('an item moves to open sea rather than hide land', () => {
   ).toMatchObject([{ x: 75, y: 5 }]);
 });
 
+test('an item does not hide a narrow island', () => {
+  const map = createMap((x) => x === 9);
+  expect(placeMarginItems(map, [item], 5)).toMatchObject([{ x: 75, y: 5 }]);
+});
+
 test('two items that prefer one corner do not overlap', () => {
   const rects = placeMarginItems(
     createMap(() => false),

@@ -22,14 +22,14 @@ const ANCHORS: Point[] = [
   [0, 0.5],
   [1, 0.5],
 ];
-const PROBES_PER_SIDE = 8;
+/** As a share of the grid's height. An island that is narrower than this can go unnoticed. */
+const PROBE_SPACING_SHARE = 1 / 128;
 
-function countLandProbes(map: WorldMap, { x, y, width, height }: Rect): number {
-  const shares = range(PROBES_PER_SIDE).map((index) => index / (PROBES_PER_SIDE - 1));
-  return sumBy(shares, (shareY) =>
-    sumBy(shares, (shareX) =>
-      Number(!isFlooded(map, { x: x + shareX * width, y: y + shareY * height })),
-    ),
+function countLandProbes(map: WorldMap, rect: Rect): number {
+  const spacing = Math.ceil(map.grid.height * PROBE_SPACING_SHARE);
+  const columns = range(rect.x, rect.x + rect.width, spacing);
+  return sumBy(range(rect.y, rect.y + rect.height, spacing), (y) =>
+    sumBy(columns, (x) => Number(!isFlooded(map, { x, y }))),
   );
 }
 
@@ -48,7 +48,8 @@ export function placeMarginItems(map: WorldMap, items: MarginItem[], inset: numb
       height,
     }));
     const free = candidates.filter((rect) => !placed.some((other) => doRectsOverlap(rect, other)));
-    placed.push(minBy(free, (rect) => countLandProbes(map, rect)) ?? candidates[0]);
+    const atSea = free.find((rect) => countLandProbes(map, rect) === 0);
+    placed.push(atSea ?? minBy(free, (rect) => countLandProbes(map, rect)) ?? candidates[0]);
   }
   return placed;
 }
