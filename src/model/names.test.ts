@@ -3,6 +3,9 @@ import { findNameProblem, normalizeName } from './names';
 test.each([
   ['surrounding spaces', '  Ash\u3000', 'Ash'],
   ['a pasted line break', 'Ash\r\nFord', 'Ash Ford'],
+  ['pasted direction marks', '\u202aAsh\u202c', 'Ash'],
+  ['a name of invisible characters', '\u3164\u200d\u2060', ''],
+  ['a joiner only outside an emoji', '🏴\u200d☠️\u200d', '🏴\u200d☠️'],
   ['a decomposed accent', 'Cafe\u0301', 'Café'],
 ])('normalizeName cleans %s', (_description, typedName, expectedName) => {
   expect(normalizeName(typedName)).toBe(expectedName);
