@@ -1,4 +1,4 @@
-import { difference, groupBy, omit, range, uniq } from 'es-toolkit';
+import { difference, groupBy, omit, partition, range, uniq } from 'es-toolkit';
 
 import { getCountyCellIndex, hasDryLand } from '@model/adjacency';
 import { getCellIndex } from '@model/geometry';
@@ -41,14 +41,14 @@ export const NO_KEPT_POLITICS: KeptPolitics = {
   capitals: [],
 };
 
-/** One territory with the dry counties among `countyIds`; none if all are under water. */
-function claimDryCounties<Unit>(
+/** One territory that lists the dry counties of `countyIds` first; none if all are under water. */
+function claimCounties<Unit>(
   { topology }: Geography,
   keptUnit: Unit | undefined,
   countyIds: number[],
 ): Territory<Unit>[] {
-  const dryIds = uniq(countyIds).filter((countyId) => hasDryLand(topology, countyId));
-  return dryIds.length > 0 ? [{ keptUnit, countyIds: dryIds }] : [];
+  const [dryIds, floodedIds] = partition(uniq(countyIds), (id) => hasDryLand(topology, id));
+  return dryIds.length > 0 ? [{ keptUnit, countyIds: [...dryIds, ...floodedIds] }] : [];
 }
 
 function selectCapitals(settlements: Settlement[], countries: Country[]): Settlement[] {
@@ -76,11 +76,11 @@ export function keepInheritedPolitics(
     (countyId) => inherited.provinceIds[getCountyCellIndex(topology, countyId)],
   );
   const provinces = inherited.provinces.flatMap((province) =>
-    claimDryCounties(geography, province, countyIdsByProvince[province.id] ?? []),
+    claimCounties(geography, province, countyIdsByProvince[province.id] ?? []),
   );
   const countries = inherited.countries.flatMap((country) => {
     const ownProvinces = provinces.filter(({ keptUnit }) => keptUnit?.countryId === country.id);
-    return claimDryCounties(
+    return claimCounties(
       geography,
       country,
       ownProvinces.flatMap(({ countyIds }) => countyIds),
@@ -113,7 +113,7 @@ export function keepEditedPolitics(map: WorldMap): KeptPolitics {
       const hasFixedBorders = isRegion && level !== 'commandery';
       if (!hasFixedBorders && !unit.isUserEdited) return [];
       const ownIds = [unit.seatCountyId, ...getUnitCountyIds(politics, level, unit.id)];
-      return claimDryCounties(map, unit, ownIds).map(({ keptUnit, countyIds }) => ({
+      return claimCounties(map, unit, ownIds).map(({ keptUnit, countyIds }) => ({
         keptUnit,
         countyIds: countyIds.filter(
           (id, index) => hasFixedBorders || index === 0 || anchorIds.includes(id),

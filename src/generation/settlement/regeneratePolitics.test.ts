@@ -6,9 +6,10 @@ import { getCellIndex } from '@model/geometry';
 import { findInvariantViolations } from '@model/invariants';
 import { SILENT_CONTEXT } from '@model/jobContext';
 import { getById } from '@model/memoize';
-import { getCountyOwners } from '@model/ownership';
+import { getCountyOwnerIds, getCountyOwners, getUnitCountyIds } from '@model/ownership';
 
 import { generateTestMap } from '../../../test/fixtures/generateTestMap';
+import { assignPlanetIds } from '../planet/planetIds';
 import { regeneratePolitics } from './regeneratePolitics';
 
 const baseMap = generateTestMap();
@@ -56,6 +57,18 @@ test('counties that were flooded during Re-place adjoin their country when the s
     .flat();
   const floodedCounties = raised.politics.counties.filter(({ id }) => wasFlooded(id));
   expect(exclaveIds.length / floodedCounties.length).toBeLessThan(0.3);
+});
+
+test('an inherited province keeps its flooded counties', () => {
+  const region = assignPlanetIds(baseMap);
+  const { politics } = regenerateMap(region, 200);
+  const provinceIds = getCountyOwnerIds(politics, 'province');
+  const movedIds = politics.provinces.flatMap(({ id }) =>
+    getUnitCountyIds(region.politics, 'province', id).filter(
+      (countyId) => provinceIds[countyId] !== id,
+    ),
+  );
+  expect(movedIds).toEqual([]);
 });
 
 test('the same map gives the same politics', () => {
