@@ -1,6 +1,6 @@
+const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
-const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 /** The directories of src/, lowest first. A directory imports only from its own and lower layers. */
