@@ -35,7 +35,8 @@ export function SeaLevelSheet({
   onHeightChange,
 }: SeaLevelSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { project, map } = useOpenMap();
+  const openMap = useOpenMap();
+  const { project, map } = openMap;
   const { profile, error } = useSeaLevelProfile(map);
   const { isBusy, runTask } = useExclusiveTask();
   const [seaLevel, setSeaLevel] = useState(map.seaLevel);
@@ -48,7 +49,7 @@ export function SeaLevelSheet({
     impact !== undefined && !impact.refusal && (levelChange !== 0 || shouldRegeneratePolitics);
 
   async function handleApply(): Promise<void> {
-    if (!profile || !(await confirmSeaLevelChange(map, profile, change))) return;
+    if (!profile || !(await confirmSeaLevelChange(openMap, profile, change))) return;
     await runTask((signal) => applySeaLevel(project.id, change, signal).then(onClose));
   }
 

@@ -10,7 +10,7 @@ import { makeMutable } from 'react-native-reanimated';
 
 import { FIRST_PLANET_ID } from '@model/ids';
 import { answerDialog, useDialogStore } from '@store/dialogStore';
-import { loadMap, useMapStore } from '@store/mapStore';
+import { loadMap, updateViewSettings, useMapStore } from '@store/mapStore';
 import { useToastStore } from '@store/toastStore';
 
 import { createBlockMap } from '../../../test/fixtures/blockMap';
@@ -112,14 +112,25 @@ describe('sea level', () => {
     expect(screen.getByTestId('sea-level-apply')).toBeDisabled();
   });
 
-  test('Re-place asks before it removes a flooded settlement that has a note', async () => {
+  async function getRegenerationPromptForFloodedNote(viewSettings) {
     const map = createBlockMap(['Aa1* Aa1*_']);
     Object.assign(map.politics.settlements[1], { note: 'Smugglers', isUserEdited: true });
     await raiseBy60Meters(map);
+    await act(() => updateViewSettings('blocks', viewSettings));
     fireEvent.press(screen.getByTestId('sea-level-regenerate'));
     await fireEventAsync.press(screen.getByText('Apply'));
-    expect(useDialogStore.getState().dialog.message).toMatch(
+    return useDialogStore.getState().dialog.message;
+  }
+
+  test('Re-place asks before it removes a flooded settlement that has a note', async () => {
+    expect(await getRegenerationPromptForFloodedNote({ isPlayerView: false })).toMatch(
       'Your notes on Town 1 will be removed',
+    );
+  });
+
+  test('in player view, Re-place does not reveal which settlement has a note', async () => {
+    expect(await getRegenerationPromptForFloodedNote({ isPlayerView: true })).not.toMatch(
+      'notes on Town 1',
     );
   });
 

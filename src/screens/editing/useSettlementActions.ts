@@ -50,7 +50,7 @@ export function useSettlementActions(onSaved: () => void): SettlementActions {
 
   async function regeneratePolitics(): Promise<void> {
     const forecast = forecastRegeneration(shownMap, (id) => hasDryLand(shownMap.topology, id));
-    if (!(await confirmRegeneration(forecast))) return;
+    if (!(await confirmRegeneration(forecast, project.viewSettings))) return;
     await runTask(async (signal) => {
       setLastTask('politics');
       const map = await getLatestMap(project.id);

@@ -3,7 +3,9 @@ import { t } from 'i18next';
 
 import { listConsequences, type Consequence } from '@editing/consequences';
 import type { RegionOperation } from '@editing/operations';
+import type { Refusal } from '@editing/refusal';
 import { getCountyOwners, getUnit } from '@model/ownership';
+import type { ViewSettings } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 
 import { formatNames } from '../messages';
@@ -51,8 +53,11 @@ export function describeEdit(
   before: WorldMap,
   after: WorldMap,
   operation: RegionOperation,
+  { isPlayerView }: ViewSettings,
 ): EditFeedback | undefined {
-  const consequences = listConsequences(before, after, operation);
+  const consequences = listConsequences(before, after, operation).filter(
+    ({ kind }) => !isPlayerView || kind !== 'noteTransferred',
+  );
   const sentences = compact([
     describeResult(before, after, operation),
     ...consequences.map(describeConsequence),
@@ -60,4 +65,11 @@ export function describeEdit(
   if (sentences.length === 0) return undefined;
   const isWarning = consequences.some(({ kind }) => kind !== 'capitalChanged');
   return { message: sentences.join(' '), tone: isWarning ? 'warning' : 'success' };
+}
+
+/** In player view, the message does not reveal that a note exists. */
+export function describeRefusal(refusal: Refusal, { isPlayerView }: ViewSettings): EditFeedback {
+  const isReasonHidden = isPlayerView && refusal.reason === 'notesTooLong';
+  const message = isReasonHidden ? t('editing.regions.needsFullView') : getRefusalMessage(refusal);
+  return { message, tone: 'danger' };
 }

@@ -18,10 +18,10 @@ import type { UnitLevel } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
 import { addPendingEdit, getDraftMap } from '@store/editSessionStore';
 import { playHaptic } from '@store/haptics';
+import { useOpenMap } from '@store/mapStore';
 import { showErrorToast } from '@store/toastStore';
 
-import { getRefusalMessage } from '../messages';
-import { describeEdit, type EditFeedback } from './describeEdit';
+import { describeEdit, describeRefusal, type EditFeedback } from './describeEdit';
 
 interface RegionEditor {
   toolState: ToolState;
@@ -36,6 +36,7 @@ interface RegionEditor {
 
 /** Turns taps and strokes on the draft `map` into pending edits. */
 export function useRegionEditor(map: WorldMap): RegionEditor {
+  const { viewSettings } = useOpenMap().project;
   const [chosenState, setChosenState] = useState<ToolState>({ level: 'country', tool: 'select' });
   const [report, setReport] = useState<{ map: WorldMap; feedback?: EditFeedback }>();
 
@@ -52,7 +53,7 @@ export function useRegionEditor(map: WorldMap): RegionEditor {
 
   function reportRefusal(refusal: Refusal): void {
     playHaptic('error');
-    setReport({ map, feedback: { message: getRefusalMessage(refusal), tone: 'danger' } });
+    setReport({ map, feedback: describeRefusal(refusal, viewSettings) });
   }
 
   function chooseTool(nextTool: RegionTool): void {
@@ -74,7 +75,7 @@ export function useRegionEditor(map: WorldMap): RegionEditor {
     const after = getDraftMap();
     playHaptic('success');
     setChosenState(getStateAfterOperation(toolState));
-    setReport({ map: after, feedback: describeEdit(before, after, operation) });
+    setReport({ map: after, feedback: describeEdit(before, after, operation, viewSettings) });
   }
 
   function handleTap(point: Point): void {

@@ -3,22 +3,24 @@ import { t } from 'i18next';
 import { forecastRegeneration } from '@editing/regenerationForecast';
 import type { SeaLevelChange } from '@editing/seaLevel';
 import type { SeaLevelProfile } from '@editing/seaLevelProfile';
-import type { WorldMap } from '@model/worldMap';
 import { getServices } from '@services/registry';
-import { commitChange, getLatestMap } from '@store/mapStore';
+import { commitChange, getLatestMap, type OpenMap } from '@store/mapStore';
 
 import { showChangeToast } from '../changeToasts';
 import { confirmRegeneration } from '../confirmRegeneration';
 
 /** With Re-place, says first what that will do at the new level. */
 export async function confirmSeaLevelChange(
-  map: WorldMap,
+  { map, project }: OpenMap,
   { countyPeakElevations }: SeaLevelProfile,
   { seaLevel, shouldRegeneratePolitics }: SeaLevelChange,
 ): Promise<boolean> {
   if (!shouldRegeneratePolitics) return true;
   const isCountyDry = (countyId: number): boolean => countyPeakElevations[countyId] > seaLevel;
-  return confirmRegeneration(forecastRegeneration({ ...map, seaLevel }, isCountyDry));
+  return confirmRegeneration(
+    forecastRegeneration({ ...map, seaLevel }, isCountyDry),
+    project.viewSettings,
+  );
 }
 
 function getResultMessage(levelChange: number): string {
