@@ -56,13 +56,16 @@ export function getHexGrid(
   if (spacing < MIN_HEX_SPACING) return undefined;
 
   /** Converts between (along, across) and (x, y), in either direction, and scales the result. */
-  const orient = ([first, second]: Point, factor = 1): Point =>
+  const orientPoint = ([first, second]: Point, factor = 1): Point =>
     settings.orientation === 'pointy'
       ? [first * factor, second * factor]
       : [second * factor, first * factor];
   const view = getVisibleRect(viewport);
-  const [viewStart, viewSize] = [orient([view.x, view.y]), orient([view.width, view.height])];
-  const gridSize = orient([grid.width, grid.height]);
+  const [viewStart, viewSize] = [
+    orientPoint([view.x, view.y]),
+    orientPoint([view.width, view.height]),
+  ];
+  const gridSize = orientPoint([grid.width, grid.height]);
   const [hexIndices, stripIndices] = [sizeCells, sizeCells * STRIP_PITCH].map((pitch, axis) =>
     getIndices(viewStart[axis], viewSize[axis], gridSize[axis], pitch),
   );
@@ -71,9 +74,9 @@ export function getHexGrid(
   const digitCount = Math.max(MIN_DIGIT_COUNT, String(maxNumber).length);
   function getNumbers(stripIndex: number): HexGrid['numbers'] {
     return hexIndices.flatMap((hexIndex) => {
-      const [x, y] = orient(getCenter(hexIndex, stripIndex), sizeCells);
+      const [x, y] = orientPoint(getCenter(hexIndex, stripIndex), sizeCells);
       if (hexIndex < 0 || stripIndex < 0 || x > grid.width || y > grid.height) return [];
-      const parts = orient([hexIndex + 1, stripIndex + 1]).map((part) =>
+      const parts = orientPoint([hexIndex + 1, stripIndex + 1]).map((part) =>
         String(part).padStart(digitCount, '0'),
       );
       return { text: parts.join(''), center: projectPoint(viewport, x, y) };
@@ -83,10 +86,10 @@ export function getHexGrid(
   return {
     spacing,
     stripLines: hexIndices.map((hexIndex) =>
-      HALF_OUTLINE.map(([along, across]) => orient([hexIndex + along, across], spacing)),
+      HALF_OUTLINE.map(([along, across]) => orientPoint([hexIndex + along, across], spacing)),
     ),
     stripOffsets: stripIndices.map((stripIndex) =>
-      projectPoint(viewport, ...orient(getCenter(0, stripIndex), sizeCells)),
+      projectPoint(viewport, ...orientPoint(getCenter(0, stripIndex), sizeCells)),
     ),
     numbers:
       settings.hasNumbers && spacing >= MIN_NUMBERED_SPACING

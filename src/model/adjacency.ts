@@ -52,6 +52,26 @@ export function hasDryLand(topology: Topology, countyId: number): boolean {
   return topology.countyCenterCellIndices[countyId] >= 0;
 }
 
+/** Groups `countyIds` into connected components. Links to other counties are ignored. */
+export function groupConnectedCounties(
+  countyIds: readonly number[],
+  getLinks: (countyId: number) => readonly { countyId: number }[],
+): number[][] {
+  const unvisitedIds = new Set(countyIds);
+  const groups: number[][] = [];
+  countyIds.forEach((firstId) => {
+    if (!unvisitedIds.delete(firstId)) return;
+    const group = [firstId];
+    for (let index = 0; index < group.length; index++) {
+      getLinks(group[index]).forEach(({ countyId }) => {
+        if (unvisitedIds.delete(countyId)) group.push(countyId);
+      });
+    }
+    groups.push(group);
+  });
+  return groups;
+}
+
 /** The unit's counties that have dry land, grouped into parts that are connected by land. */
 export function getUnitParts(
   { topology, politics }: PoliticalMap,
@@ -60,19 +80,9 @@ export function getUnitParts(
 ): number[][] {
   const countyBorders = getCountyBorders(topology);
   const countyIds = getUnitCountyIds(politics, level, unitId);
-  const unvisitedIds = new Set(countyIds);
-  const parts: number[][] = [];
-  countyIds.forEach((firstId) => {
-    if (!hasDryLand(topology, firstId) || !unvisitedIds.delete(firstId)) return;
-    const part = [firstId];
-    for (let index = 0; index < part.length; index++) {
-      countyBorders[part[index]].forEach(({ countyId }) => {
-        if (unvisitedIds.delete(countyId)) part.push(countyId);
-      });
-    }
-    parts.push(part.filter((countyId) => hasDryLand(topology, countyId)));
-  });
-  return parts;
+  return groupConnectedCounties(countyIds, (countyId) => countyBorders[countyId])
+    .map((part) => part.filter((countyId) => hasDryLand(topology, countyId)))
+    .filter((part) => part.length > 0);
 }
 
 /** A cell of the county: near the centre of its dry land, if it has any. */

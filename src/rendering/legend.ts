@@ -58,6 +58,7 @@ const SWATCH_LINE: Line = [
   [SWATCH_BOX.x, SWATCH_CENTER.y],
   [SWATCH_BOX.x + SWATCH_BOX.width, SWATCH_CENTER.y],
 ];
+const SWATCH_OUTLINE = { opacity: 0.6, width: 0.6 };
 const SWATCH_LINE_WEIGHT = 1.3;
 const SWATCH_ZOOM_STEP = 1;
 const SYMBOL_RADII: Partial<Record<ArtworkName, number>> = { city: 6, town: 4.5, village: 3 };
@@ -133,7 +134,10 @@ export function drawSwatch(painter: Painter, style: MapStyle, swatch: Swatch): v
   const { canvas } = painter;
   switch (swatch.kind) {
     case 'fill': {
-      const outline = { color: withOpacity(style.symbols.ink, 0.6), width: 0.6 };
+      const outline = {
+        color: withOpacity(style.symbols.ink, SWATCH_OUTLINE.opacity),
+        width: SWATCH_OUTLINE.width,
+      };
       canvas.drawRect(SWATCH_BOX, painter.getFillPaint(swatch.color));
       return canvas.drawRect(SWATCH_BOX, painter.getStrokePaint(outline));
     }

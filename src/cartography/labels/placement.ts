@@ -43,9 +43,10 @@ export function createPlacement(
     if (entry.candidate.part === 'label' && !isBoxInside(union, space.bounds)) return false;
     if (doAnyOverlap(space.reservedBoxes, boxes, union)) return false;
 
-    const rivals = findEntries(union);
-    for (let index = 0; index < rivals.length; index++) {
-      const placement = isPlacedBefore(rivals[index], entry) && resolveEntry(rivals[index]);
+    const nearbyEntries = findEntries(union);
+    for (let index = 0; index < nearbyEntries.length; index++) {
+      const placement =
+        isPlacedBefore(nearbyEntries[index], entry) && resolveEntry(nearbyEntries[index]);
       if (placement && doAnyOverlap(placement.boxes, boxes, union)) return false;
     }
     return true;

@@ -17,7 +17,7 @@ const MIN_STEP_COUNT = 8;
 const MAX_STEP_COUNT = 16;
 const TURN_RAD = 0.15;
 /** Crust above this buoyancy counts as fully inland. */
-const INLAND_CRUST = 0.15;
+const INTERIOR_CRUST = 0.15;
 /** Existing relief of this height cancels the advantage of lying inland. */
 const CROWDING_HEIGHT_M = 500;
 /** Every this many cells are considered as the start of a range. */
@@ -63,7 +63,9 @@ function chooseSpine(landforms: Landforms, crust: Float32Array, startIndices: nu
       fields.basin[index];
     const [x, y] = point;
     const isOffGrid = !isWrapped(grid) && Math.min(x, y, grid.width - x, grid.height - y) < 0;
-    return Math.min(isOffGrid ? -1 : 1, crust[index] / INLAND_CRUST) - reliefM / CROWDING_HEIGHT_M;
+    return (
+      Math.min(isOffGrid ? -1 : 1, crust[index] / INTERIOR_CRUST) - reliefM / CROWDING_HEIGHT_M
+    );
   };
   return maxBy(candidates, (spine) => meanBy(spine, scorePoint)) ?? candidates[0];
 }

@@ -38,18 +38,18 @@ const UNIT_TOPICS: PlaceTopic[] = ['country', 'province', 'commandery'];
 /** Other features are named after a land or people, and take the stems of countries. */
 const LOCAL_TOPICS: FeatureTopic[] = ['river', 'lake', 'mountains', 'hills'];
 
-/** Makes a function that draws from a list as from a deck, so entries repeat as late as possible. */
-function createDealer(random: Random): (list: WordList) => string {
-  const decks = new Map<WordList, { entries: string[]; remainingCount: number }>();
+/** Makes a function that samples a list without replacement, so entries repeat as late as possible. */
+function createListSampler(random: Random): (list: WordList) => string {
+  const pools = new Map<WordList, { entries: string[]; remainingCount: number }>();
   return (list) => {
-    let deck = decks.get(list);
-    if (!deck) decks.set(list, (deck = { entries: splitWordList(list), remainingCount: 0 }));
-    const { entries } = deck;
-    if (deck.remainingCount === 0) deck.remainingCount = entries.length;
-    const index = random.nextIndex(deck.remainingCount--);
+    let pool = pools.get(list);
+    if (!pool) pools.set(list, (pool = { entries: splitWordList(list), remainingCount: 0 }));
+    const { entries } = pool;
+    if (pool.remainingCount === 0) pool.remainingCount = entries.length;
+    const index = random.nextIndex(pool.remainingCount--);
     const entry = entries[index];
-    entries[index] = entries[deck.remainingCount];
-    entries[deck.remainingCount] = entry;
+    entries[index] = entries[pool.remainingCount];
+    entries[pool.remainingCount] = entry;
     return entry;
   };
 }
@@ -60,7 +60,7 @@ export function createNameGenerator(
   reservedKeySets: ReadonlySet<string>[],
 ): NameGenerator {
   const { applyPattern, isAcceptable, features, grandNounTopic } = LANGUAGES[nameLanguage];
-  const drawEntry = createDealer(random);
+  const drawEntry = createListSampler(random);
   const usedKeys = new Set<string>();
   const origins = new Map<string | undefined, { lexicon: Lexicon; stem: string }>();
 

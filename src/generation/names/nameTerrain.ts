@@ -24,7 +24,7 @@ import { getCountyCultureIds } from './namePolitics';
 const CELLS_PER_NAMED_RIVER = 28;
 const CELLS_PER_NAMED_LAKE = 64;
 const MIN_NAMED_LAKE_CELLS = 30;
-const MIN_MOUNTAIN_METERS = 1200;
+const MIN_MOUNTAIN_M = 1200;
 /** Limits of a sea's breadth. */
 const MAX_GULF_BREADTH_CELLS = 80;
 const MIN_OCEAN_BREADTH_CELLS = 130;
@@ -64,7 +64,7 @@ export function getFeatureTopic(map: WorldMap, feature: NaturalFeature): Feature
   const { grid, terrain } = map;
   if (feature.kind === 'range') {
     const isHigh = ([x, y]: Point): boolean =>
-      terrain.layers.elevation[getCellIndex(grid, x, y)] >= MIN_MOUNTAIN_METERS;
+      terrain.layers.elevation[getCellIndex(grid, x, y)] >= MIN_MOUNTAIN_M;
     return feature.spine.some(isHigh) ? 'mountains' : 'hills';
   }
   const enclosure = measureEnclosure(map, feature);

@@ -15,6 +15,8 @@ const MIN_MARGIN_FACTOR = 0.3;
 const KEPT_CRUST_SHARE = 0.55;
 /** The root that lets a painted mountain rise straight from the coast. */
 const MOUNTAIN_CRUST = 0.3;
+/** Removes the creases of the distance field. */
+const BLUR_RADIUS_CELLS = 2;
 
 /** Crust on the coarse grid that is continent exactly where `isLand` is set. */
 export function createMaskCrust(
@@ -37,8 +39,7 @@ export function createMaskCrust(
     const magnitude = 1 / (1 + halfDistanceKm / distanceKm);
     return isLand[index] ? Math.max(magnitude, MOUNTAIN_CRUST * mountainShares[index]) : -magnitude;
   });
-  // The blur removes the creases of the distance field.
-  const smoothCrust = blurField(coarseGrid, crust, 2);
+  const smoothCrust = blurField(coarseGrid, crust, BLUR_RADIUS_CELLS);
   restoreMaskCrust(smoothCrust, crust);
   return smoothCrust;
 }

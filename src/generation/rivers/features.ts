@@ -72,12 +72,12 @@ export function findFeatures(
       if (sample > 0 || isEdge) isShore[row * width + column] = 1;
     }
   }
-  const seaRoom = computeDistanceKm(searchGrid, isShore).map(
+  const shoreDistances = computeDistanceKm(searchGrid, isShore).map(
     (distanceKm) => distanceKm / kmPerCell,
   );
   return [
     ...traceRidges(searchGrid, blurField(searchGrid, landHeights, 1), RANGE_RULE),
-    ...traceRidges(searchGrid, seaRoom, SEA_RULE),
+    ...traceRidges(searchGrid, shoreDistances, SEA_RULE),
   ].map(({ kind, spine, breadth }, id) => ({
     id,
     kind,

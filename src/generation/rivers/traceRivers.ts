@@ -72,8 +72,8 @@ function findCourses(
     const index = order[position];
     if (discharge[index] < minDischarge) continue;
     channelIndices.push(index);
-    const rival = mainDonors.get(receivers[index]);
-    if (rival === undefined || discharge[index] > discharge[rival])
+    const mainDonor = mainDonors.get(receivers[index]);
+    if (mainDonor === undefined || discharge[index] > discharge[mainDonor])
       mainDonors.set(receivers[index], index);
   }
 

@@ -5,6 +5,7 @@ import type { GridSize, Point, Rect } from '@model/geometry';
 import { getNextId } from '@model/ids';
 import type { Road, Settlement } from '@model/politics';
 
+import { createDisjointSets } from './disjointSets';
 import { createRouteFinder } from './findRoute';
 import { createRoadLattice, pinNode, recordRoad } from './roadLattice';
 import { searchByLand } from './searchByLand';
@@ -48,24 +49,6 @@ function findFineRoute(
     if (points) return points;
   }
   return undefined;
-}
-
-function createDisjointSets(): {
-  findRootId: (id: number) => number;
-  joinIds: (firstId: number, secondId: number) => void;
-} {
-  const parentIds = new Map<number, number>();
-  const findRootId = (memberId: number): number => {
-    let rootId = memberId;
-    for (let id = parentIds.get(rootId); id !== undefined; id = parentIds.get(id)) rootId = id;
-    if (rootId !== memberId) parentIds.set(memberId, rootId);
-    return rootId;
-  };
-  const joinIds = (firstId: number, secondId: number): void => {
-    const rootIds = [findRootId(firstId), findRootId(secondId)];
-    if (rootIds[0] !== rootIds[1]) parentIds.set(Math.max(...rootIds), Math.min(...rootIds));
-  };
-  return { findRootId, joinIds };
 }
 
 function getPoint({ x, y }: Settlement): Point {

@@ -13,7 +13,7 @@ const UNLOCATED = 0;
 const NO_LAND = -1;
 
 /** Puts a node on the bank of a river, unless that is this much higher than the channel. */
-const CHANNEL_PENALTY_METERS = 150;
+const CHANNEL_PENALTY_M = 150;
 
 /**
  * The coarse grid on which roads are routed. Each square of `strideCells` has one node, at a dry
@@ -106,7 +106,7 @@ function locateNode(lattice: RoadLattice, node: number): void {
     const cell = row * grid.width + column;
     if (elevation[cell] <= seaLevel || biome[cell] === BIOME.lake) continue;
     const isChannel = flowAccum[cell] >= lattice.channelDischarge;
-    const siteHeight = elevation[cell] + (isChannel ? CHANNEL_PENALTY_METERS : 0);
+    const siteHeight = elevation[cell] + (isChannel ? CHANNEL_PENALTY_M : 0);
     if (siteHeight >= lowestHeight) continue;
     lowestHeight = siteHeight;
     lattice.xs[node] = column + 0.5;

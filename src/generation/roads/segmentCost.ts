@@ -8,7 +8,7 @@ export type SegmentCost = (fromX: number, fromY: number, toX: number, toY: numbe
 
 /** A climb or descent of this many metres per cell doubles the cost. */
 const DOUBLING_GRADIENT = 28;
-const DOUBLING_ALTITUDE_METERS = 1800;
+const DOUBLING_ALTITUDE_M = 1800;
 /** Of touching a great river. It makes roads share bridges and keep to one bank. */
 const BRIDGE_COST = 12;
 const BIOME_FACTORS: Record<number, number | undefined> = {
@@ -62,8 +62,8 @@ export function createSegmentCost({ grid, seaLevel, terrain }: Geography): Segme
     const eastSpan = spanX * cellAspects[toY | 0];
     const length = Math.sqrt(eastSpan * eastSpan + spanY * spanY);
     const gradient = climb > 0 ? climb / (length * DOUBLING_GRADIENT) : 0;
-    const hardship =
-      1 + (gradient * (1 + gradient)) / 2 + (height - seaLevel) / DOUBLING_ALTITUDE_METERS;
-    return length * hardship * (BIOME_FACTORS[biome[cell]] ?? 1) + crossingCost;
+    const terrainFactor =
+      1 + (gradient * (1 + gradient)) / 2 + (height - seaLevel) / DOUBLING_ALTITUDE_M;
+    return length * terrainFactor * (BIOME_FACTORS[biome[cell]] ?? 1) + crossingCost;
   };
 }

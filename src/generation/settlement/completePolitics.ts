@@ -3,7 +3,7 @@ import { namePolitics } from '@generation/names/namePolitics';
 import type { Random } from '@generation/random';
 import type { WorldMap } from '@model/worldMap';
 
-import { createExclusionMask } from './positions';
+import { createExclusionMask } from './exclusionMask';
 import { getSettlementScale } from './scale';
 import { claimPlots, createVillageFactory, findVillagePlots } from './villages';
 

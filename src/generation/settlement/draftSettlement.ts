@@ -12,6 +12,8 @@ export const UNNAMED = '';
 /** The share by which a deposit of richness 1 raises the population. */
 const ORE_POPULATION_GAIN = 0.5;
 const MAX_COUNTED_RICHNESS = 1.5;
+/** Populations are rounded to a multiple of this. */
+const POPULATION_STEP = 10;
 /** Linked deposits of this total richness make a mining town even at a distance. */
 const MINING_RICHNESS = 0.7;
 /** The `Site.riverSize` from which a river brings trade. */
@@ -19,7 +21,7 @@ const TRADE_RIVER_SIZE = 0.7;
 /** Land this fertile supports more people than its river's trade does. */
 const GRANARY_FERTILITY = 0.8;
 
-interface SettlementOrder {
+interface SettlementOptions {
   id: number;
   kind: SettlementKind;
   /** Before the gain from linked deposits. */
@@ -36,7 +38,7 @@ function chooseEconomy(site: Site, kind: SettlementKind, richness: number): Econ
 /** An unnamed settlement whose deposits, economy and population follow from its site. */
 export function draftSettlement(
   site: Site,
-  { id, kind, basePopulation }: SettlementOrder,
+  { id, kind, basePopulation }: SettlementOptions,
 ): Settlement {
   const isVillage = kind === 'village';
   const deposits = site.deposits.filter((deposit) => !isVillage || isAtMine(site, deposit));
@@ -45,7 +47,8 @@ export function draftSettlement(
     sumBy(deposits, (deposit) => deposit.richness),
   );
   const grownPopulation =
-    10 * Math.round((basePopulation * (1 + ORE_POPULATION_GAIN * richness)) / 10);
+    POPULATION_STEP *
+    Math.round((basePopulation * (1 + ORE_POPULATION_GAIN * richness)) / POPULATION_STEP);
   const population = Math.min(grownPopulation, isVillage ? MAX_VILLAGE_POPULATION : Infinity);
   return {
     id,

@@ -12,7 +12,7 @@ import {
 } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
 
-import { createExclusionMask } from './positions';
+import { createExclusionMask } from './exclusionMask';
 import type { Position } from './types';
 import { claimPlots, createVillageFactory, findVillagePlots } from './villages';
 

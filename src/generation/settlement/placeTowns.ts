@@ -9,7 +9,7 @@ import { pow } from '@model/portableMath';
 import { rankByScore } from '@model/ranking';
 
 import { draftSettlement } from './draftSettlement';
-import { createExclusionMask, type ExclusionMask } from './positions';
+import { createExclusionMask, type ExclusionMask } from './exclusionMask';
 import { getSettlementScale } from './scale';
 import type { Candidate } from './sites/findCandidates';
 import type { Geography } from './types';

@@ -7,8 +7,8 @@ import type { Settlement } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
 
 import { draftSettlement } from './draftSettlement';
-import type { ExclusionMask } from './positions';
-import { createLandGauge } from './sites/fertility';
+import type { ExclusionMask } from './exclusionMask';
+import { createLandMetrics } from './sites/fertility';
 import { createPlotFinder } from './sites/plots';
 import { createSiteSurveyor } from './sites/surveySite';
 import type { Geography, Position } from './types';
@@ -91,7 +91,7 @@ export function findVillagePlots(
     Math.floor(grid.height / pitchCells),
     search,
   );
-  const { getFertility } = createLandGauge(geography);
+  const { getFertility } = createLandMetrics(geography);
   const findPlot = createPlotFinder(geography);
   const [offsetSeed, chanceSeed] = [random.nextSeed(), random.nextSeed()];
   const steps = [1, -1, width, -width];

@@ -6,6 +6,9 @@ import type { Point } from '@model/geometry';
 import type { Painter } from '../painter';
 import { SEPIA_COLORS } from '../styles/sepia';
 
+/** The share of its width that a stroke has lost at its end. */
+const TAPER_SHARE = 0.85;
+
 /** What a generated drawing is made with. Its origin is the middle of its base. */
 export interface Pen {
   painter: Painter;
@@ -32,7 +35,7 @@ function getTaperedOutline(line: Line, width: number): Line {
     line.map((point, index) => {
       const before = line[Math.max(0, index - 1)];
       const after = line[Math.min(lastIndex, index + 1)];
-      const halfWidth = (width / 2) * (1 - 0.85 * (index / lastIndex) ** 2);
+      const halfWidth = (width / 2) * (1 - TAPER_SHARE * (index / lastIndex) ** 2);
       const factor = (sign * halfWidth) / Math.hypot(after[0] - before[0], after[1] - before[1]);
       return [
         point[0] - (after[1] - before[1]) * factor,

@@ -26,9 +26,9 @@ const FLOURISH: Artwork = [
 function getPlaquePath({ x, y, width, height }: Rect): string {
   const radius = CORNER_RADIUS;
   const [across, down] = [width - 2 * radius, height - 2 * radius];
-  const scoop = (signX: number, signY: number): string =>
+  const getCornerArc = (signX: number, signY: number): string =>
     `a${radius} ${radius} 0 0 0 ${signX * radius} ${signY * radius}`;
-  return `M${x + radius} ${y}h${across}${scoop(1, 1)}v${down}${scoop(-1, 1)}h${-across}${scoop(-1, -1)}v${-down}${scoop(1, -1)}Z`;
+  return `M${x + radius} ${y}h${across}${getCornerArc(1, 1)}v${down}${getCornerArc(-1, 1)}h${-across}${getCornerArc(-1, -1)}v${-down}${getCornerArc(1, -1)}Z`;
 }
 
 /** The map's name on a plaque. A long name is set smaller. */

@@ -26,19 +26,19 @@ const FERTILITY_BY_BIOME_VALUE = new Float64Array(Object.keys(BIOME).length);
 });
 
 /** Each of these halves the fertility. */
-const HALVING_RELIEF_METERS = 110;
-const HALVING_ALTITUDE_METERS = 1600;
+const HALVING_RELIEF_M = 110;
+const HALVING_ALTITUDE_M = 1600;
 const HALVING_RAINFALL_MM = 80;
 const RELIEF_REACH_CELLS = 2;
 
-export interface LandGauge {
+export interface LandMetrics {
   /** The rise across the cell's surroundings, in metres. */
   getRelief: (cellIndex: number) => number;
   /** From 0 to 1: how well the biome, rainfall, flatness and altitude suit farming. */
   getFertility: (cellIndex: number) => number;
 }
 
-export function createLandGauge({ grid, seaLevel, terrain }: Geography): LandGauge {
+export function createLandMetrics({ grid, seaLevel, terrain }: Geography): LandMetrics {
   const { elevation, biome, rainfall } = terrain.layers;
   const rowOffset = RELIEF_REACH_CELLS * grid.width;
   const getRelief = (cell: number): number => {
@@ -50,11 +50,11 @@ export function createLandGauge({ grid, seaLevel, terrain }: Geography): LandGau
     return Math.sqrt(eastRise * eastRise + southRise * southRise);
   };
   const getFertility = (cell: number): number => {
-    const relief = getRelief(cell) / HALVING_RELIEF_METERS;
-    const altitude = (elevation[cell] - seaLevel) / HALVING_ALTITUDE_METERS;
+    const relief = getRelief(cell) / HALVING_RELIEF_M;
+    const altitude = (elevation[cell] - seaLevel) / HALVING_ALTITUDE_M;
     const moisture = rainfall[cell] / (rainfall[cell] + HALVING_RAINFALL_MM);
-    const hardship = (1 + relief * relief) * (1 + altitude * altitude);
-    return (FERTILITY_BY_BIOME_VALUE[biome[cell]] * moisture) / hardship;
+    const penaltyFactor = (1 + relief * relief) * (1 + altitude * altitude);
+    return (FERTILITY_BY_BIOME_VALUE[biome[cell]] * moisture) / penaltyFactor;
   };
   return { getRelief, getFertility };
 }

@@ -64,19 +64,19 @@ function getLandShare(
 function proposeInlandSites(
   { grid, seaLevel, terrain }: Geography,
   random: Random,
-  propose: ProposeSite,
+  proposeSite: ProposeSite,
 ): void {
   for (let top = 0; top < grid.height; top += INLAND_PITCH_CELLS) {
     for (let left = 0; left < grid.width; left += INLAND_PITCH_CELLS) {
       const x = left + random.nextIndex(INLAND_PITCH_CELLS);
       const y = top + random.nextIndex(INLAND_PITCH_CELLS);
-      if (terrain.layers.elevation[y * grid.width + x] > seaLevel) propose(x, y, 0);
+      if (terrain.layers.elevation[y * grid.width + x] > seaLevel) proposeSite(x, y, 0);
     }
   }
 }
 
 /** The last dry point of a river is its mouth or its confluence. */
-function proposeRiverSites(geography: Geography, river: River, propose: ProposeSite): void {
+function proposeRiverSites(geography: Geography, river: River, proposeSite: ProposeSite): void {
   const { points, pointDischarges } = river;
   let endIndex = points.length - 1;
   while (endIndex >= 0 && isSubmerged(geography, points[endIndex][0], points[endIndex][1])) {
@@ -85,12 +85,12 @@ function proposeRiverSites(geography: Geography, river: River, propose: ProposeS
   const endDischarge = pointDischarges[endIndex];
   const endTraffic = endDischarge / (endDischarge + getRiverDischarges(geography.grid).navigable);
   for (let index = endIndex; index >= 0; index -= RIVER_POINT_INTERVAL) {
-    propose(points[index][0], points[index][1], index === endIndex ? endTraffic : 0);
+    proposeSite(points[index][0], points[index][1], index === endIndex ? endTraffic : 0);
   }
 }
 
 /** A harbour is sheltered by as much as the land around it exceeds the half of a straight coast. */
-function proposeHarbors(geography: Geography, propose: ProposeSite): void {
+function proposeHarbors(geography: Geography, proposeSite: ProposeSite): void {
   const { topology } = geography;
   topology.arcRightCountyIds.forEach((rightId, arcIndex) => {
     if (rightId !== SEA_SIDE) return;
@@ -100,13 +100,13 @@ function proposeHarbors(geography: Geography, propose: ProposeSite): void {
       const x = topology.coordinates[2 * pointIndex];
       const y = topology.coordinates[2 * pointIndex + 1];
       const landShare = getLandShare(geography, { x, y }, HARBOR_RADIUS_CELLS);
-      if (landShare > 0) propose(x, y, Math.max(0, 2 * landShare - 1));
+      if (landShare > 0) proposeSite(x, y, Math.max(0, 2 * landShare - 1));
     }
   });
 }
 
 /** A mine town lies on the lowest side of its deposit. */
-function proposeMineSites({ grid, seaLevel, terrain }: Geography, propose: ProposeSite): void {
+function proposeMineSites({ grid, seaLevel, terrain }: Geography, proposeSite: ProposeSite): void {
   terrain.deposits.forEach((deposit) => {
     const positions = COMPASS_STEPS.map((step) => ({
       x: deposit.x + step.x * MINE_TOWN_OFFSET_CELLS,
@@ -116,14 +116,14 @@ function proposeMineSites({ grid, seaLevel, terrain }: Geography, propose: Propo
       const elevation = terrain.layers.elevation[getCellIndex(grid, x, y)];
       return elevation > seaLevel ? elevation : Infinity;
     });
-    if (lowest) propose(lowest.x, lowest.y, 0);
+    if (lowest) proposeSite(lowest.x, lowest.y, 0);
   });
 }
 
-function proposeLakeSites({ terrain }: Geography, propose: ProposeSite): void {
+function proposeLakeSites({ terrain }: Geography, proposeSite: ProposeSite): void {
   terrain.lakes.forEach(({ rings: [shore] }) => {
     for (let index = 0; index < shore.length; index += SHORE_POINT_INTERVAL) {
-      propose(shore[index][0], shore[index][1], 0);
+      proposeSite(shore[index][0], shore[index][1], 0);
     }
   });
 }
@@ -148,7 +148,7 @@ export function findCandidates(geography: Geography, random: Random): Candidate[
   const findPlot = createPlotFinder(geography);
   const surveySite = createSiteSurveyor(geography);
   const candidates: Candidate[] = [];
-  const propose: ProposeSite = (x, y, traffic) => {
+  const proposeSite: ProposeSite = (x, y, traffic) => {
     const plot = findPlot(x, y);
     if (!plot) return;
     const site = surveySite(plot);
@@ -160,10 +160,10 @@ export function findCandidates(geography: Geography, random: Random): Candidate[
     const ore = site.kind === 'mine' ? MINE_SITE_WEIGHT * getRichness(site) : 0;
     candidates.push({ site, prosperity, suitability: prosperity > 0 ? prosperity + ore : 0 });
   };
-  geography.terrain.rivers.forEach((river) => proposeRiverSites(geography, river, propose));
-  proposeHarbors(geography, propose);
-  proposeLakeSites(geography, propose);
-  proposeMineSites(geography, propose);
-  proposeInlandSites(geography, random, propose);
+  geography.terrain.rivers.forEach((river) => proposeRiverSites(geography, river, proposeSite));
+  proposeHarbors(geography, proposeSite);
+  proposeLakeSites(geography, proposeSite);
+  proposeMineSites(geography, proposeSite);
+  proposeInlandSites(geography, random, proposeSite);
   return candidates;
 }

@@ -5,7 +5,7 @@ import { isSubmerged } from '@model/water';
 import { getCellKey } from '../positions';
 import { getRiverDischarges } from '../riverSizes';
 import type { Geography, Position } from '../types';
-import { createLandGauge } from './fertility';
+import { createLandMetrics } from './fertility';
 
 /** What is most notable about a site. It selects the elements of a settlement's name. */
 export type SiteKind =
@@ -38,7 +38,7 @@ const MINING_REACH_CELLS = 18;
 const DEPOSIT_BUCKET_CELLS = 2 * MINING_REACH_CELLS;
 /** A settlement this near a deposit exists because of it. */
 const MINE_SITE_REACH_CELLS = 9;
-const HILL_RELIEF_METERS = 110;
+const HILL_RELIEF_M = 110;
 const FOREST_BIOMES: number[] = [
   BIOME.taiga,
   BIOME.temperateForest,
@@ -94,7 +94,7 @@ function findWater({ grid, seaLevel, terrain }: Geography, cellIndex: number): W
 /** Makes a function that describes any position inside the grid from the stored layers. */
 export function createSiteSurveyor(geography: Geography): SiteSurveyor {
   const { grid, terrain } = geography;
-  const { getFertility, getRelief } = createLandGauge(geography);
+  const { getFertility, getRelief } = createLandMetrics(geography);
   const discharges = getRiverDischarges(grid);
   const depositIndex = indexDeposits(terrain.deposits);
 
@@ -105,7 +105,7 @@ export function createSiteSurveyor(geography: Geography): SiteSurveyor {
     if (hasRiver) return 'ford';
     const biome = terrain.layers.biome[cellIndex];
     if (biome === BIOME.desert) return 'oasis';
-    if (getRelief(cellIndex) >= HILL_RELIEF_METERS) return 'hill';
+    if (getRelief(cellIndex) >= HILL_RELIEF_M) return 'hill';
     return FOREST_BIOMES.includes(biome) ? 'forest' : 'plain';
   };
 

@@ -1,6 +1,6 @@
-import { sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 
-import { getCountyCellIndex } from '@model/adjacency';
+import { getCountyCellIndex, groupConnectedCounties } from '@model/adjacency';
 import { getCellCenter } from '@model/geometry';
 import { SEA_SIDE } from '@model/topology';
 
@@ -39,7 +39,7 @@ export interface CountyGraph {
 const GREAT_RIVER_COST = 300;
 const COST_PER_METER_OF_RIDGE = 0.22;
 
-const GREAT_RIVER_ALTITUDE_METERS = 1500;
+const GREAT_RIVER_ALTITUDE_M = 1500;
 /** A border this short doubles the cost of crossing it, which keeps units compact. */
 const NARROW_BORDER_CELLS = 5;
 const WATER_COST_PER_CELL = 8;
@@ -96,27 +96,20 @@ function linkByLand(geography: Geography, { nodes, getDistance }: CountyGraph): 
     const barrier = GREAT_RIVER_COST * riverShare + COST_PER_METER_OF_RIDGE * ridgeHeight;
     const lengthCells = Math.max(1, topology.arcLengthsKm[arcIndex] / grid.kmPerCell);
     const cost = (getDistance(left, right) + barrier) * (1 + NARROW_BORDER_CELLS / lengthCells);
-    const altitude = elevation - seaLevel + GREAT_RIVER_ALTITUDE_METERS * riverShare;
+    const altitude = elevation - seaLevel + GREAT_RIVER_ALTITUDE_M * riverShare;
     addLink(left, right, { cost, altitude, isOverWater: false });
   });
 }
 
 /** Sets each `landmassArea`, and returns by county id the id of the first county of its landmass. */
 function measureLandmasses(nodes: CountyNode[]): Int32Array {
-  const landmassIds = new Int32Array(nodes.length).fill(-1);
-  nodes.forEach((first) => {
-    if (landmassIds[first.id] >= 0) return;
-    landmassIds[first.id] = first.id;
-    const members = [first];
-    for (let index = 0; index < members.length; index++) {
-      members[index].links.forEach(({ countyId }) => {
-        if (landmassIds[countyId] >= 0) return;
-        landmassIds[countyId] = first.id;
-        members.push(nodes[countyId]);
-      });
-    }
-    const landmassArea = sumBy(members, (member) => member.area);
-    members.forEach((member) => (member.landmassArea = landmassArea));
+  const landmassIds = new Int32Array(nodes.length);
+  groupConnectedCounties(range(nodes.length), (id) => nodes[id].links).forEach((countyIds) => {
+    const landmassArea = sumBy(countyIds, (id) => nodes[id].area);
+    countyIds.forEach((id) => {
+      landmassIds[id] = countyIds[0];
+      nodes[id].landmassArea = landmassArea;
+    });
   });
   return landmassIds;
 }
