@@ -1,4 +1,4 @@
-import { Command, InvalidArgumentError, Option } from 'commander';
+import { Command, Option } from 'commander';
 
 import type { RegionRect } from '@model/geometry';
 import {
@@ -21,7 +21,8 @@ import {
 } from '@model/project';
 import { MAP_STYLE_NAMES, type MapStyleName } from '@model/viewSettings';
 
-import { createIntegerParser, parseDecimal } from '../optionParsers';
+import { createIntegerParser } from '../optionParsers';
+import { parseRegion } from './parseRegion';
 
 export interface Options {
   outputDirectory: string;
@@ -40,26 +41,6 @@ export interface Options {
   operationsFile?: string;
   style?: MapStyleName;
   scale: string;
-}
-
-/** An east edge below the west edge, as in 170,0,-170,15, crosses the antimeridian. */
-function parseRegion(text: string): RegionRect {
-  const values = text.normalize('NFKC').split(',').map(parseDecimal);
-  const [west, south, east, north] = values;
-  const isValid =
-    values.length === 4 &&
-    Math.abs(west) <= 180 &&
-    east >= -180 &&
-    east !== west &&
-    south >= -90 &&
-    south < north &&
-    north <= 90;
-  if (!isValid)
-    throw new InvalidArgumentError(
-      'Expected west,south,east,north in degrees, with south below north.',
-    );
-  const lon0 = west === 180 ? -180 : west;
-  return { lon0, lat0: south, lon1: lon0 + ((east - west + 360) % 360), lat1: north };
 }
 
 /** Prints the cause and exits with status 1 if an option is invalid. */
