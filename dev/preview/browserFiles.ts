@@ -5,12 +5,17 @@ import type { FileReader, FileSystem } from '@storage/fileSystem';
 
 import { createKeyValueFileSystem } from '../keyValueFileSystem';
 
-/** Keeps files in IndexedDB, so that maps survive a reload. `disk=full` leaves no free space. */
+/** Keeps files in IndexedDB, so that maps survive a reload. `disk` selects a fault. */
 export function createBrowserFileSystem(query: URLSearchParams): FileSystem {
   const fileSystem = createKeyValueFileSystem({ keys: keys<string>, get, set, delete: del });
-  return query.get('disk') === 'full'
-    ? { ...fileSystem, getAvailableBytes: async () => 0 }
-    : fileSystem;
+  switch (query.get('disk')) {
+    case 'full':
+      return { ...fileSystem, getAvailableBytes: async () => 0 };
+    case 'unreadable':
+      return { ...fileSystem, list: (path) => Promise.reject(new Error(`Cannot list ${path}`)) };
+    default:
+      return fileSystem;
+  }
 }
 
 async function downloadFile({ name, mimeType, writeContent }: ExportFile): Promise<void> {

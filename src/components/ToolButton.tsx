@@ -52,6 +52,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.tile,
   },
   checkedButton: { backgroundColor: getTint(colors.primary) },

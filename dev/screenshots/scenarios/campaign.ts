@@ -5,7 +5,7 @@ import {
   writeNote,
 } from '../../browser/campaign';
 import { createRandomMap } from '../../browser/createMap';
-import { waitForCamera } from '../../browser/viewer';
+import { closeSheet, waitForCamera } from '../../browser/viewer';
 import type { Scenario } from '../scenario';
 
 const placesScenario: Scenario = {
@@ -36,6 +36,12 @@ const placesScenario: Scenario = {
     await page.getByTestId('form-cancel').click();
     await page.getByTestId('action-delete').click();
     await capture('delete');
+    await page.getByTestId('dialog-cancel').click();
+    await closeSheet(page);
+    await page.getByTestId('toolbar-export').click();
+    await page.getByTestId('player-view').click();
+    await page.getByTestId('export-preview').waitFor();
+    await capture('player-export');
   },
 };
 

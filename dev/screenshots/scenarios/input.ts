@@ -57,6 +57,9 @@ export const INPUT_SCENARIOS: Scenario[] = [
       await capture('threshold');
       await page.getByTestId('open-editor').click();
       await capture('touch-up');
+      await page.getByTestId('input-continue').click();
+      await page.getByTestId('generate').waitFor();
+      await capture('parameters');
     },
   },
   {

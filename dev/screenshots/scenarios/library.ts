@@ -25,6 +25,14 @@ export const LIBRARY_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'library-unreadable',
+    query: 'disk=unreadable',
+    async run(page, capture) {
+      await page.getByTestId('retry').waitFor();
+      await capture('error');
+    },
+  },
+  {
     name: 'library-maps',
     async run(page, capture) {
       for (const seed of [42, 7, 2027]) {

@@ -1,3 +1,4 @@
+import { submitParameters } from '../../browser/createMap';
 import {
   createPlanet,
   dragOnPlanet,
@@ -5,7 +6,6 @@ import {
   NEW_FRAME_WIDTH,
   pressCameraControl,
   returnToPlanet,
-  submitFrame,
   tapPlanet,
 } from '../../browser/createPlanet';
 import { pinchFingers } from '../../browser/gestures';
@@ -45,7 +45,10 @@ export const PLANET_SCENARIOS: Scenario[] = [
       await createPlanet(page);
       await pressCameraControl(page, 'planet-newRegion');
       await capture('frame');
-      await submitFrame(page);
+      await page.getByTestId('frame-submit').click();
+      await page.getByTestId('generate').waitFor();
+      await capture('parameters');
+      await submitParameters(page);
       await capture('map');
       await returnToPlanet(page);
       await tapPlanet(page, -0.8 * NEW_FRAME_WIDTH);
@@ -55,6 +58,12 @@ export const PLANET_SCENARIOS: Scenario[] = [
       await page.getByTestId('frame-close').click();
       await page.getByTestId('planet-regions').click();
       await capture('list');
+      await page.reload();
+      await page.getByTestId('map-card').first().waitFor();
+      await capture('in-library');
+      await page.getByTestId('map-options').last().click();
+      await page.getByTestId('delete-map').click();
+      await capture('delete-planet');
     },
   },
 ];

@@ -12,6 +12,10 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
       await page.reload();
       await page.getByTestId('tab-Settings').click();
       await capture('top');
+      await page.getByTestId('distance-unit-mi').click();
+      await page.getByTestId('theme-dark').click();
+      await capture('dark-miles');
+      await page.getByTestId('theme-system').click();
       await page.getByTestId('about').scrollIntoViewIfNeeded();
       await capture('bottom');
       await page.getByTestId('crash-report').click();

@@ -80,6 +80,17 @@ export const VIEWER_SCENARIOS: Scenario[] = [
       await page.getByTestId('nation-row').first().click();
       await waitForCamera(page);
       await capture('nation');
+      await closeSheet(page);
+      await goToSettlement(page, 'Mine');
+      await capture('mine-town');
+      await page.getByTestId('deposit-row').first().click();
+      await waitForCamera(page);
+      await capture('deposit');
+      await closeSheet(page);
+      await page.getByTestId('toolbar-info').click();
+      await page.getByTestId('regenerate').click();
+      await page.getByTestId('generate').waitFor();
+      await capture('regenerate');
     },
   },
   {

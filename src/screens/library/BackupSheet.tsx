@@ -34,12 +34,16 @@ export function BackupSheet({ selection, onClose }: BackupSheetProps): ReactElem
       </RowGroup>
       <ButtonRow>
         <Button
-          testID="share-backup"
           variant="secondary"
+          label={t('common.saveToFiles')}
+          onPress={() => startExport('saveToFiles')}
+        />
+        <Button
+          testID="share-backup"
+          icon="share-outline"
           label={t('common.share')}
           onPress={() => startExport('share')}
         />
-        <Button label={t('common.saveToFiles')} onPress={() => startExport('saveToFiles')} />
       </ButtonRow>
     </Sheet>
   );

@@ -46,6 +46,7 @@ export function PreferencesSection(): ReactElement {
     <Section title={t('settings.sections.preferences')}>
       <RowGroup>
         <SegmentedRow
+          testID="theme"
           icon="contrast"
           tone="violet"
           title={t('settings.theme')}
@@ -57,6 +58,7 @@ export function PreferencesSection(): ReactElement {
           onChange={(themePreference) => updateSettings({ themePreference })}
         />
         <SegmentedRow
+          testID="distance-unit"
           icon="resize"
           tone="success"
           title={t('settings.distanceUnit')}
