@@ -30,3 +30,10 @@ test('in player view, a refusal mentions no note', () => {
     'Turn off player view to make this edit.',
   );
 });
+
+test('outside player view, a refusal gives its reason', () => {
+  const refusal = { reason: 'notesTooLong', entityName: 'A' };
+  expect(describeRefusal(refusal, { isPlayerView: false }).message).toMatch(
+    'Your note on A is too long',
+  );
+});

@@ -8,7 +8,7 @@ import { getCountyOwners, getUnit } from '@model/ownership';
 import type { ViewSettings } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 
-import { formatNames } from '../messages';
+import { formatNames, getRefusalMessage } from '../messages';
 
 export interface EditFeedback {
   message: string;
