@@ -30,15 +30,15 @@ test('two adjacent regions of a planet share their nations', async ({ page }) =>
   });
 
   await test.step('a corner pulled over the region makes a larger frame that overlaps', async () => {
-    const corner = { x: (side * NEW_FRAME_WIDTH) / 2, y: (3 * NEW_FRAME_WIDTH) / 8 };
-    await dragOnPlanet(page, corner, { x: corner.x + 40 * side, y: corner.y + 30 });
+    const corner = { x: (-side * NEW_FRAME_WIDTH) / 2, y: (3 * NEW_FRAME_WIDTH) / 8 };
+    await dragOnPlanet(page, corner, { x: corner.x - 40 * side, y: corner.y + 30 });
     await expect(page.getByTestId('frame-size')).toHaveText(/^(2,9|3,[01])\d\d × /);
     await expect(page.getByTestId('frame-status-overlapping')).toContainText(first.map.name);
   });
 
   await test.step("on the flat map, a dragged frame snaps back to the region's size", async () => {
     await pressCameraControl(page, 'planet-projection');
-    await dragOnPlanet(page, { x: 20 * side, y: 15 }, { x: -20 * side, y: 0 });
+    await dragOnPlanet(page, { x: -20 * side, y: 15 }, { x: 20 * side, y: 0 });
     await expect(page.getByTestId('frame-size')).toHaveText('2,400 × 1,800 km');
   });
 
@@ -60,7 +60,7 @@ test('two adjacent regions of a planet share their nations', async ({ page }) =>
     await returnToPlanet(page);
     await expect(page.getByText('2 regions')).toBeVisible();
 
-    await tapPlanet(page, 0.8 * side * NEW_FRAME_WIDTH);
+    await tapPlanet(page, -0.8 * side * NEW_FRAME_WIDTH);
     const reopened = await exportJson(page);
     expect(reopened.map.name).toBe(first.map.name);
     expect(reopened.nations).toContainEqual(
