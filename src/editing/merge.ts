@@ -16,17 +16,17 @@ function moveChildren(
   { provinces, commanderies, counties }: Politics,
   { unitLevel, sourceId, targetId }: MergePayload,
 ): Partial<Politics> {
-  const reparent = <Child>(children: Child[], parentKey: keyof Child): Child[] =>
+  const replaceParent = <Child>(children: Child[], parentKey: keyof Child): Child[] =>
     children.map((child) =>
       child[parentKey] === sourceId ? { ...child, [parentKey]: targetId } : child,
     );
   switch (unitLevel) {
     case 'country':
-      return { provinces: reparent(provinces, 'countryId') };
+      return { provinces: replaceParent(provinces, 'countryId') };
     case 'province':
-      return { commanderies: reparent(commanderies, 'provinceId') };
+      return { commanderies: replaceParent(commanderies, 'provinceId') };
     case 'commandery':
-      return { counties: reparent(counties, 'commanderyId') };
+      return { counties: replaceParent(counties, 'commanderyId') };
   }
 }
 

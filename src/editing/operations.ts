@@ -3,6 +3,7 @@ import type { WorldMap } from '@model/worldMap';
 
 import { mergeUnits, type MergePayload } from './merge';
 import { paintCounties, type PaintPayload } from './paint';
+import { createRefusalError, getRefusal } from './refusal';
 import { removeUnit } from './remove';
 import { renameEntity, type RenamePayload } from './rename';
 import { splitUnit } from './split';
@@ -63,8 +64,22 @@ export function trimForRouting(map: WorldMap): WorldMap {
   return updatePolitics({ ...map, terrain }, { settlements });
 }
 
-/** The result of making `operations` in Edit Regions and pressing Done. */
+function applyListedOperation(map: WorldMap, operation: EditOperation, index: number): WorldMap {
+  try {
+    return applyOperation(map, operation);
+  } catch (error) {
+    const refusal = getRefusal(error);
+    if (!refusal) throw error;
+    const { message } = error as Error;
+    throw createRefusalError(
+      refusal,
+      `Operation at index ${index} (${operation.type}): ${message}`,
+    );
+  }
+}
+
+/** The result of making `operations` in Edit Regions and pressing Done. A refusal names its index. */
 export function applyOperations(map: WorldMap, operations: readonly EditOperation[]): WorldMap {
-  const edited = operations.reduce(applyOperation, map);
+  const edited = operations.reduce(applyListedOperation, map);
   return connectSettlements(edited, listFoundedSettlementIds(map, edited));
 }

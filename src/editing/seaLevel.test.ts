@@ -51,8 +51,11 @@ test.each([401, -401, 12.5])('a sea level of %s m is refused', (seaLevel) => {
   );
 });
 
-test('one step reaches 200 m either way, and at most 400 m from the original level', () => {
+test('one step reaches 200 m either way', () => {
   expect(getSeaLevelRange(0)).toEqual({ min: -200, max: 200 });
+});
+
+test('a step ends at most 400 m from the original level', () => {
   expect(getSeaLevelRange(300)).toEqual({ min: 100, max: 400 });
 });
 

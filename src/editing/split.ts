@@ -81,10 +81,11 @@ export function splitUnit(map: WorldMap, payload: UnitPayload): WorldMap {
   requireDryUnit(map, unitLevel, unitId);
   const refusal = findSplitRefusal(map, payload);
   if (refusal) {
-    throw createRefusalError(
-      refusal,
-      `Cannot split ${unitLevel} ${unitId}: it needs a parent that has another ${unitLevel} with dry land`,
-    );
+    const cause =
+      refusal.reason === 'highestLevel'
+        ? 'only a province or commandery can split off'
+        : `its parent has no other ${unitLevel} with dry land`;
+    throw createRefusalError(refusal, `Cannot split ${unitLevel} ${unitId}: ${cause}`);
   }
   const split = unitLevel === 'province' ? splitProvince : splitCommandery;
   return repairHierarchy(map.politics, updatePolitics(map, split(map, unitId)));

@@ -98,10 +98,16 @@ test('the arcs of any pattern of counties and sea join into closed rings', () =>
   fc.assert(property, { seed: 1 });
 });
 
-test('a lake adds no area, and the county’s centre is beside it', () => {
+describe('a county with a lake', () => {
   const topology = traceFields({ biome: ([x]) => (x > 10 ? BIOME.lake : BIOME.grassland) });
-  expect(topology.countyAreasKm2[0]).toBe(10 * 20 * 4);
-  expect(topology.countyCenterCellIndices[0] % GRID.width).toBe(5);
+
+  test('has only the area of its dry land', () => {
+    expect(topology.countyAreasKm2[0]).toBe(10 * 20 * 4);
+  });
+
+  test('has its centre beside the lake', () => {
+    expect(topology.countyCenterCellIndices[0] % GRID.width).toBe(5);
+  });
 });
 
 test('the counties of an all-land planet add up to the area of the sphere', () => {

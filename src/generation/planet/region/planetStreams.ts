@@ -41,8 +41,8 @@ function traceFeeders(excerpt: PlanetExcerpt): PlanetStream[] {
   const receivers = inferReceivers(grid, elevation, discharges, getMinDischarge(excerpt));
   const mainDonors = new Map<number, number>();
   receivers.forEach((receiver, index) => {
-    const rival = mainDonors.get(receiver);
-    if (rival === undefined || discharges[index] > discharges[rival])
+    const mainDonor = mainDonors.get(receiver);
+    if (mainDonor === undefined || discharges[index] > discharges[mainDonor])
       mainDonors.set(receiver, index);
   });
   const riverPoints = new Map(
