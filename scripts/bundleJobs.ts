@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { transformSync } from '@babel/core';
 import { buildSync, type BuildOptions } from 'esbuild';
+import { minify_sync as minifySync, type MinifyOptions } from 'terser';
 
 /** Hermes's eval() lacks block scoping; its 0.12 CLI also lacks classes, named groups and \p{}. */
 const BABEL_TRANSFORMS = [
@@ -10,6 +11,16 @@ const BABEL_TRANSFORMS = [
   'named-capturing-groups-regex',
   'unicode-regex',
 ];
+
+/** Hermes does not optimize evaluated code, so Terser inlines its constants and temporaries. */
+const TERSER_OPTIONS: MinifyOptions = {
+  // A function that is inlined into a loop would be allocated in each iteration.
+  compress: { reduce_funcs: false },
+  // Crash reports and profiles show function names.
+  keep_fnames: true,
+  // Hermes stores a string that is not ASCII in twice the memory.
+  format: { ascii_only: true },
+};
 
 /** Bundles an entry point into one script that Hermes can run or evaluate. */
 export function bundleForHermes(options: BuildOptions): string {
@@ -37,11 +48,12 @@ export function bundleForHermes(options: BuildOptions): string {
 
 /** An expression whose value is the `jobHost` of src/jobs. */
 export function bundleJobHost(): string {
-  const code = bundleForHermes({
+  const bundle = bundleForHermes({
     entryPoints: ['src/jobs/index.ts'],
     globalName: 'jobs',
     target: 'es2020',
   });
+  const { code } = minifySync(bundle, TERSER_OPTIONS);
   return `(function () {'use strict';${code}\nreturn jobs.jobHost;})()`;
 }
 

@@ -4,6 +4,7 @@ import { AppRegistry } from 'react-native';
 jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   createWorkletRuntime: () => ({}),
+  scheduleOnRuntime: jest.fn(),
 }));
 
 test('the phone entry starts on the empty Library with the device services', async () => {

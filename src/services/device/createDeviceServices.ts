@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { createWorkletRuntime } from 'react-native-worklets';
+import { createWorkletRuntime, scheduleOnRuntime } from 'react-native-worklets';
 
 import { createCoreServices } from '../coreServices';
 import type { Services } from '../types';
@@ -11,11 +11,14 @@ import { deviceExporter } from './exporter';
 import { deviceFilePicker } from './filePicker';
 import { createDeviceFileSystem } from './fileSystem';
 import { createImageSource } from './imageSource';
+import { loadJobHost } from './loadJobHost.generated';
 import { clearPhotoCache, deleteCachedPhoto } from './photoCache';
 
 /** Call it once: a worklet runtime cannot be disposed of. */
 export function createDeviceServices(): Services {
   const runtime = createWorkletRuntime({ name: 'jobs' });
+  // Evaluating the jobs now keeps that time out of the first one.
+  scheduleOnRuntime(runtime, loadJobHost);
   clearPhotoCache();
   return {
     ...createCoreServices(
