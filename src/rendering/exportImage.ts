@@ -1,16 +1,13 @@
 import type { SkImage } from '@shopify/react-native-skia';
-import { delay } from 'es-toolkit';
 
-import { throwIfAborted } from '@model/errors';
 import type { GridSize } from '@model/geometry';
 import type { DistanceUnit, ViewSettings } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 
 import type { DrawOptions } from './drawMap';
 import type { LegendKey } from './legend';
-import { renderImage } from './renderImage';
+import { renderImage, renderImageAsync, type RenderControls } from './renderImage';
 import type { Scene } from './scene';
-import { createTargetSurface, drawTile, getTiles } from './tileRenderer';
 
 /** Pixels per cell. */
 export const EXPORT_SCALES = [1, 2, 4] as const;
@@ -23,13 +20,6 @@ export interface ExportOptions {
   scale: number;
   distanceUnit: DistanceUnit;
   getLegendText: (key: LegendKey) => string;
-}
-
-interface ExportControls {
-  onProgress?: (fraction: number) => void;
-  signal?: AbortSignal;
-  /** Awaited before each tile. */
-  waitForGpu?: () => Promise<void>;
 }
 
 export function getExportSize(grid: GridSize, scale: number): GridSize {
@@ -53,27 +43,11 @@ function getDrawOptions(options: ExportOptions): DrawOptions {
 }
 
 /** The whole map as a raster image, which the caller disposes. Other work runs between tiles. */
-export async function renderExportImage(
+export function renderExportImage(
   scene: Scene,
-  { onProgress, signal, waitForGpu, ...options }: ExportOptions & ExportControls,
+  options: ExportOptions & RenderControls,
 ): Promise<SkImage> {
-  const drawOptions = getDrawOptions(options);
-  const size = getExportSize(options.map.grid, options.scale);
-  const tiles = getTiles(size);
-  const target = createTargetSurface(scene.skia, size);
-  try {
-    for (const [index, tile] of tiles.entries()) {
-      await delay(0);
-      await waitForGpu?.();
-      throwIfAborted(signal);
-      drawTile(target, scene, drawOptions, tile);
-      onProgress?.((index + 1) / tiles.length);
-    }
-    // On a phone the snapshot takes over the surface's pixels, so the image is in memory only once.
-    return target.makeImageSnapshot();
-  } finally {
-    target.dispose();
-  }
+  return renderImageAsync(scene, getDrawOptions(options), options);
 }
 
 /** The picture that `renderExportImage` makes, reduced to `widthPixels`. The caller disposes it. */

@@ -5,8 +5,8 @@ import { wrapLongitude } from '@model/regionFrame';
 import { DEFAULT_VIEW_SETTINGS } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 
-import { withDisposables } from '../disposables';
-import { renderImage } from '../renderImage';
+import { createDisposables } from '../disposables';
+import { renderImageAsync, type RenderControls } from '../renderImage';
 import type { Scene } from '../scene';
 import { FilterMode, MipmapMode, TileMode } from '../skiaApi';
 import { createTargetSurface } from '../tileRenderer';
@@ -36,17 +36,21 @@ const MAX_DETAIL_SIDE = 2048;
 /** The overview is sharp enough until it is enlarged by this factor. */
 const MIN_DETAIL_ENLARGEMENT = 1.25;
 
-export function renderOverviewTexture(source: TextureSource): PlanetTexture {
+export function renderOverviewTexture(
+  source: TextureSource,
+  controls: RenderControls,
+): Promise<PlanetTexture> {
   const height = Math.round((OVERVIEW_EQUATOR_POINTS * getTexturePixelRatio(source)) / 2);
   const pixelRect = { x: 0, y: 0, width: 2 * height, height };
-  return renderTexture(source, pixelRect, pixelRect.width, OVERVIEW_EQUATOR_POINTS);
+  return renderTexture(source, pixelRect, pixelRect.width, OVERVIEW_EQUATOR_POINTS, controls);
 }
 
 /** What `view` shows, at its own scale; undefined when the overview is about as sharp. */
-export function renderDetailTexture(
+export async function renderDetailTexture(
   source: TextureSource,
   view: PlanetView,
-): PlanetTexture | undefined {
+  controls: RenderControls,
+): Promise<PlanetTexture | undefined> {
   const { lon0, lat0, lon1, lat1 } = getVisibleBounds(view);
   const pixelRatio = getTexturePixelRatio(source);
   const equatorPoints = 2 * Math.PI * view.radius;
@@ -65,7 +69,7 @@ export function renderDetailTexture(
     width: Math.ceil((lon1 - lon0) * pixelsPerDegree),
     height: Math.ceil((lat1 - lat0) * pixelsPerDegree),
   };
-  return renderTexture(source, pixelRect, equatorPixels, equatorPoints);
+  return renderTexture(source, pixelRect, equatorPixels, equatorPoints, controls);
 }
 
 function getTexturePixelRatio({ pixelRatio }: TextureSource): number {
@@ -73,12 +77,13 @@ function getTexturePixelRatio({ pixelRatio }: TextureSource): number {
 }
 
 /** Draws `pixelRect` of a map that is `equatorPixels` wide and has lines for `equatorPoints`. */
-function renderTexture(
+async function renderTexture(
   { scene, map, look }: TextureSource,
   { x, y, width, height }: Rect,
   equatorPixels: number,
   equatorPoints: number,
-): PlanetTexture {
+  controls: RenderControls,
+): Promise<PlanetTexture> {
   const pixelRatio = equatorPixels / equatorPoints;
   const cellsPerPixel = map.grid.width / equatorPixels;
   const overlays = {
@@ -93,7 +98,15 @@ function renderTexture(
     { mapX: 0, textureX: westWidth, partWidth: width - westWidth },
   ].filter(({ partWidth }) => partWidth > 0);
 
-  const pixels = withDisposables((track) => {
+  const rect = {
+    x: x / equatorPixels,
+    y: (2 * y) / equatorPixels,
+    width: width / equatorPixels,
+    height: (2 * height) / equatorPixels,
+  };
+
+  const { track, dispose } = createDisposables();
+  try {
     const surface = track(createTargetSurface(scene.skia, { width, height }));
     for (const { mapX, textureX, partWidth } of parts) {
       const viewport = {
@@ -104,17 +117,19 @@ function renderTexture(
         height: height / pixelRatio,
       };
       const options = { map, viewSettings, viewport, pixelRatio, isUnannotated: true };
-      surface.getCanvas().drawImage(track(renderImage(scene, options)), textureX, 0);
+      const part = track(await renderImageAsync(scene, options, controls));
+      surface.getCanvas().drawImage(part, textureX, 0);
     }
     const tileX = width === equatorPixels ? TileMode.Repeat : TileMode.Clamp;
     const image = track(surface.makeImageSnapshot());
-    return image.makeShaderOptions(tileX, TileMode.Clamp, FilterMode.Linear, MipmapMode.None);
-  });
-  const rect = {
-    x: x / equatorPixels,
-    y: (2 * y) / equatorPixels,
-    width: width / equatorPixels,
-    height: (2 * height) / equatorPixels,
-  };
-  return { pixels, rect, width, height };
+    const pixels = image.makeShaderOptions(
+      tileX,
+      TileMode.Clamp,
+      FilterMode.Linear,
+      MipmapMode.None,
+    );
+    return { pixels, rect, width, height };
+  } finally {
+    dispose();
+  }
 }
