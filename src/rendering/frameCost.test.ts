@@ -13,7 +13,7 @@ const FRAME_LIMITS = { drawCalls: 2000, pathPoints: 110_000, sprites: 4000, text
 const params = { ...DEFAULT_PARAMS, seed: 42, size: 'continent' };
 const continent = generateWorld({ mode: 'random', params, nameLanguage: 'en' }, SILENT_CONTEXT).map;
 const map = { ...continent, politics: fillVillages(continent, 'high', SILENT_CONTEXT) };
-const countFrame = createFrameCounter(prepareRenderData(map, SILENT_CONTEXT));
+const { countFrame } = createFrameCounter(prepareRenderData(map, SILENT_CONTEXT));
 
 describe.each(MAP_STYLE_NAMES)('%s on a continent full of villages', (style) => {
   test.each(ZOOM_LEVELS)('a %s frame is within the limits', (level) => {
