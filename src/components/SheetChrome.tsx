@@ -1,6 +1,6 @@
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '@hooks/useTheme';
 import { RADIUS } from '@theme/tokens';
@@ -11,7 +11,9 @@ import { RADIUS } from '@theme/tokens';
 export const HANDLE_HEIGHT = 20;
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
+  // The content grows a frame after the sheet rises, which must not open a gap below it.
+  const { height } = useWindowDimensions();
+  return <View style={[style, useStyles().background, { height }]} />;
 }
 
 export function SheetHandle(): ReactElement {

@@ -48,7 +48,7 @@ const placesScenario: Scenario = {
 const travelScenario: Scenario = {
   name: 'travel',
   async run(page, capture) {
-    await createRandomMap(page);
+    await createRandomMap(page, { nameLanguage: 'en' });
     await page.getByTestId('open-travel').click();
     await capture('empty');
     await chooseJourneyEnd(page, 'from', 0);

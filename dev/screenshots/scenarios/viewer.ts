@@ -62,7 +62,7 @@ export const VIEWER_SCENARIOS: Scenario[] = [
   {
     name: 'viewer-cards',
     run: async (page, capture) => {
-      await createRandomMap(page);
+      await createRandomMap(page, { nameLanguage: 'en' });
       await chooseStyle(page, 'geology');
       await page.getByTestId('open-search').click();
       await page.getByTestId('search-field').fill('ar');

@@ -122,6 +122,6 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     boxShadow: floatingShadow,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.xs },
-  status: { minHeight: STATUS_HEIGHT },
+  status: { minHeight: STATUS_HEIGHT, marginBottom: SPACING.xs },
   text: { flex: 1, fontVariant: ['tabular-nums'] },
 }));

@@ -46,7 +46,7 @@ export function NationList({ map, onSelectCountry }: NationListProps): ReactElem
               testID="nation-row"
               leading={<View style={[styles.colorBar, { backgroundColor: color }]} />}
               title={name}
-              description={`${capitalText} · ${peopleText}\n${minesText}`}
+              description={`${peopleText} · ${capitalText}\n${minesText}`}
               hasChevron
               onPress={() => onSelectCountry(id)}
             />
