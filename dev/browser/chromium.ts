@@ -12,10 +12,16 @@ function findChromium(): string {
 }
 
 export function getLaunchOptions(): LaunchOptions {
-  // Skia needs WebGL 2, which headless Chromium provides only through SwiftShader.
   return {
     executablePath: findChromium(),
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+    args: [
+      // Skia needs WebGL 2, which headless Chromium provides only through SwiftShader.
+      '--use-angle=swiftshader',
+      '--enable-unsafe-swiftshader',
+      // The rest of the page draws three times faster without that emulated GPU.
+      '--disable-gpu-compositing',
+      '--disable-gpu-rasterization',
+    ],
   };
 }
 
