@@ -31,6 +31,8 @@ export interface SheetPanelProps {
   title?: string;
   subtitle?: string;
   headerAccessory?: ReactNode;
+  /** A new value starts the content afresh, scrolled to its top. */
+  contentKey?: string;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
   /** Without a backdrop, whatever lies behind the sheet stays visible and interactive. */
@@ -49,6 +51,7 @@ export function SheetPanel({
   title,
   subtitle,
   headerAccessory,
+  contentKey,
   footer,
   hasBackdrop = true,
   isDismissible = true,
@@ -144,6 +147,7 @@ export function SheetPanel({
         >
           <View role="dialog" aria-label={title} style={styles.fill}>
             <SheetBody
+              key={contentKey}
               header={header}
               footer={footer}
               onContentHeightChange={setContentHeight}

@@ -1,4 +1,9 @@
-import { chooseJourneyEnd, startAddingPlace, writeNote } from '../../dev/browser/campaign';
+import {
+  chooseJourneyEnd,
+  goToFirstCapital,
+  startAddingPlace,
+  writeNote,
+} from '../../dev/browser/campaign';
 import { createRandomMap } from '../../dev/browser/createMap';
 import { closeSheet } from '../../dev/browser/viewer';
 import { exportText } from './exportText';
@@ -22,6 +27,15 @@ test("a secret landmark and its note reach the game master's export only", async
   await page.getByTestId('player-view').click();
   await closeSheet(page);
   expect(await exportText(page, 'gazetteer')).not.toMatch(/Wyrm Hole|It sleeps/);
+});
+
+test('a settlement that is deleted from its card leaves the map', async ({ page }) => {
+  await goToFirstCapital(page);
+  const name = await page.getByTestId('card-title').innerText();
+  await page.getByTestId('action-delete').click();
+  await page.getByTestId('dialog-choice-0').click();
+  await expect(page.getByTestId('card-title')).toBeHidden();
+  expect(await exportText(page, 'gazetteer')).not.toContain(`**${name}**`);
 });
 
 test('a journey between two capitals states its road distance and days', async ({ page }) => {

@@ -11,7 +11,7 @@ import { isCapital, makeCapital } from '@editing/places/settlementSize';
 import { getEntityName } from '@model/entities';
 import { getById } from '@model/memoize';
 import { isFlooded } from '@model/water';
-import type { EntityRef } from '@model/worldMap';
+import type { EntityRef, WorldMap } from '@model/worldMap';
 import { requestConfirmation } from '@store/dialogStore';
 import { useOpenMap } from '@store/mapStore';
 import { SPACING, TOUCH_TARGET } from '@theme/tokens';
@@ -35,14 +35,16 @@ interface Action {
 }
 
 interface PlaceActionsProps {
+  /** Holds `entity`. The store's map loses a deleted place one render before its card closes. */
+  map: WorldMap;
   entity: EntityRef;
   onOpenTool: (tool: CampaignTool) => void;
 }
 
 /** The row of campaign actions on an entity's card. */
-export function PlaceActions({ entity, onOpenTool }: PlaceActionsProps): ReactElement {
+export function PlaceActions({ map, entity, onOpenTool }: PlaceActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { map, saveChange } = usePlaceChange();
+  const { saveChange } = usePlaceChange();
   const { isPlayerView } = useOpenMap().project.viewSettings;
   const { kind, id } = entity;
   const name = getEntityName(map, entity);

@@ -59,6 +59,7 @@ export function EntityCard({
 
   return (
     <Sheet
+      contentKey={`${kind}-${id}`}
       hasBackdrop={false}
       maxHeightShare={MAX_HEIGHT_SHARE}
       onClose={onClose}
@@ -81,7 +82,7 @@ export function EntityCard({
       <StatGrid stats={listEntityStats(map, entity, formatters)} onShowEntity={onShowEntity} />
       {kind === 'settlement' && <SettlementLinks {...linkProps} />}
       {kind === 'deposit' && <DepositLinks {...linkProps} />}
-      <PlaceActions entity={entity} onOpenTool={onOpenTool} />
+      <PlaceActions map={map} entity={entity} onOpenTool={onOpenTool} />
       {kind === 'country' && <CountryLinks {...linkProps} />}
       <PlaceAnnotations entity={entity} />
       {kind === 'deposit' && project.viewSettings.style !== 'geology' && (
