@@ -12,6 +12,12 @@ import { getMagnification } from './sampling';
 import { isDryCell, type Shores } from './shores';
 import { sampleStream, type CurveSample } from './streamCurves';
 
+/** One of the planet's streams as a fine curve, which may run beyond the region. */
+export interface Course {
+  river?: PlanetStream['river'];
+  samples: CurveSample[];
+}
+
 export interface ChannelCell extends CurveSample {
   index: number;
 }
@@ -30,18 +36,30 @@ const MIN_DRY_CELL_COUNT = 4;
 /** How far the refined shore can lie from the planet's, in planet cells. */
 const MAX_SHORE_SHIFT_CELLS = 2;
 
-/** Lays the planet's streams on the region's grid. A trunk precedes its tributaries. */
-export function layChannels(
+/** The planet's streams in and around the region. A trunk precedes its tributaries. */
+export function sampleCourses(
   excerpt: PlanetExcerpt,
   shores: Shores,
   throwIfCancelled: () => void,
-): Channel[] {
-  const grid = excerpt.regionGrid;
-  const claimedCells = new Map<number, ChannelCell>();
-  return listPlanetStreams(excerpt).flatMap((stream) => {
+): Course[] {
+  return listPlanetStreams(excerpt).map((stream) => {
     throwIfCancelled();
     const curve = sampleStream(excerpt, stream);
     const samples = stream.isTributary ? curve : extendToWater(excerpt, shores, curve);
+    return { river: stream.river, samples };
+  });
+}
+
+/** Lays `courses` on the region's grid, in their order. */
+export function layChannels(
+  grid: GridSize,
+  shores: Shores,
+  courses: Course[],
+  throwIfCancelled: () => void,
+): Channel[] {
+  const claimedCells = new Map<number, ChannelCell>();
+  return courses.flatMap(({ river, samples }) => {
+    throwIfCancelled();
     return splitCourse(grid, shores, samples, claimedCells)
       .filter(
         (channel) => isWorthMapping(grid, shores, channel) && hasOutlet(grid, shores, channel),
@@ -49,7 +67,7 @@ export function layChannels(
       .map((channel) => {
         const cells = gradeBed(shores, channel);
         cells.forEach((cell) => claimedCells.set(cell.index, cell));
-        return { river: stream.river, cells, junction: channel.junction };
+        return { river, cells, junction: channel.junction };
       });
   });
 }
@@ -123,15 +141,18 @@ function hasOutlet(grid: GridSize, shores: Shores, { cells, junction }: Channel)
   return junction !== undefined || isOnEdge(grid, mouth) || !isDryCell(shores, mouth.index);
 }
 
-/** Puts each cell's bed on its own side of sea level, and no lower than the next one downstream. */
+/** Keeps a bed on the side of sea level that `maskClass` gives its cell. */
+export function clampBed(bedM: number, maskClass: number): number {
+  return maskClass === MASK_CLASS.sea
+    ? Math.min(bedM, -MIN_LAND_ELEVATION_M)
+    : Math.max(bedM, MIN_LAND_ELEVATION_M);
+}
+
+/** Puts each cell's bed no lower than the next one downstream. */
 function gradeBed({ mask, lakeSurfaces }: Shores, { cells, junction }: Channel): ChannelCell[] {
   let floorM = junction?.bedM ?? MIN_SEA_LEVEL + 1;
   const graded = [...cells].reverse().map(({ index, point, bedM, discharge }) => {
-    const ownBedM =
-      mask[index] === MASK_CLASS.sea
-        ? Math.min(bedM, -MIN_LAND_ELEVATION_M)
-        : Math.max(bedM, MIN_LAND_ELEVATION_M);
-    floorM = Math.max(floorM, lakeSurfaces.get(index) ?? ownBedM);
+    floorM = Math.max(floorM, lakeSurfaces.get(index) ?? clampBed(bedM, mask[index]));
     return { index, point, bedM: floorM, discharge };
   });
   return graded.reverse();

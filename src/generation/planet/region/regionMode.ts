@@ -15,9 +15,10 @@ import type { GeneratedMap } from '@model/generationRequest';
 import type { PlanetExcerpt } from '@model/planetExcerpt';
 
 import { getPlanetClimateBand } from '../climate';
-import { layChannels, type Channel } from './channels';
+import { layChannels, sampleCourses, type Channel } from './channels';
 import { createCoarseStages } from './coarseStages';
 import { createRegionConstraints } from './constraints';
+import { findEdgeBeds } from './edgeBeds';
 import { computeEdgeElevations } from './edges';
 import { inheritFeatures } from './inheritFeatures';
 import { inheritPolitics, relocatePlace } from './inheritPlaces';
@@ -30,6 +31,8 @@ interface Inheritance {
   excerpt: PlanetExcerpt;
   shores: Shores;
   channels: Channel[];
+  /** By index of each outermost cell. */
+  edgeElevations: Map<number, number>;
 }
 
 /** Planet Region mode: the planet supplies the coarse world, and the shared stages add the detail. */
@@ -39,7 +42,13 @@ export function createRegionMode(excerpt: PlanetExcerpt): GenerationMode {
   const relief = measureRelief(excerpt);
   const getInheritance = once(({ throwIfCancelled }: StageContext): Inheritance => {
     const shores = refineShores(excerpt, throwIfCancelled);
-    return { excerpt, shores, channels: layChannels(excerpt, shores, throwIfCancelled) };
+    const courses = sampleCourses(excerpt, shores, throwIfCancelled);
+    const channels = layChannels(grid, shores, courses, throwIfCancelled);
+    const edgeElevations = new Map([
+      ...computeEdgeElevations(excerpt, relief, shores.mask),
+      ...findEdgeBeds(excerpt, shores.mask, courses),
+    ]);
+    return { excerpt, shores, channels, edgeElevations };
   });
   return {
     grid,
@@ -50,8 +59,7 @@ export function createRegionMode(excerpt: PlanetExcerpt): GenerationMode {
     stages: {
       ...createCoarseStages(excerpt, relief),
       erosion: (context, coarseWorld) => {
-        const { shores, channels } = getInheritance(context);
-        const edgeElevations = computeEdgeElevations(excerpt, relief, shores.mask);
+        const { shores, channels, edgeElevations } = getInheritance(context);
         const constraints = createRegionConstraints(grid, shores, channels, edgeElevations);
         context.throwIfCancelled();
         return erodeTerrain({ ...context, constraints }, coarseWorld);
