@@ -3,6 +3,7 @@ import { difference, groupBy, omit, partition, range, uniq } from 'es-toolkit';
 import { getCountyCellIndex, hasDryLand } from '@model/adjacency';
 import { getCellIndex } from '@model/geometry';
 import { isPlanetId } from '@model/ids';
+import { indexById } from '@model/memoize';
 import { getUnitCountyIds } from '@model/ownership';
 import type {
   Commandery,
@@ -64,10 +65,14 @@ export function keepInheritedPolitics(
   const surveySite = createSiteSurveyor(geography);
   const settlements = inherited.settlements.map((settlement): Settlement => {
     const { countyId, deposits } = surveySite(settlement);
+    // A deposit one planet cell from its town is beyond the reach of a survey on this grid.
+    const planetDepositIds = settlement.depositIds.filter((id) =>
+      indexById(geography.terrain.deposits).has(id),
+    );
     return {
       ...omit(settlement, ['riverId']),
       countyId,
-      depositIds: deposits.map((deposit) => deposit.id),
+      depositIds: uniq([...planetDepositIds, ...deposits.map((deposit) => deposit.id)]),
     };
   });
   const { topology } = geography;
