@@ -7,19 +7,20 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, FadeIn, FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '@hooks/useBackHandler';
 import { createThemedStyles } from '@hooks/useTheme';
-import { registerModalSheet } from '@store/sheetStore';
-import { MAX_CONTENT_WIDTH, SPACING, TRANSITION_DURATION_MS } from '@theme/tokens';
+import { registerSheet } from '@store/sheetStore';
+import { TRANSITION_DURATION_MS } from '@theme/tokens';
 
 import { SheetBody } from './SheetBody';
 import { HANDLE_HEIGHT, SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetHeader } from './SheetHeader';
 import { SheetPhaseContext } from './SheetPhaseContext';
+import { useSheetLayout } from './useSheetLayout';
 
 const SLIDE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 /** The sheet follows a drag after this vertical distance, which leaves sideways drags to sliders. */
@@ -61,24 +62,15 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const windowSize = useWindowDimensions();
+  const { placement, maxHeight, margins } = useSheetLayout(hasBackdrop, maxHeightShare);
   const sheetRef = useRef<BottomSheet>(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [hasOpened, setHasOpened] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const maxHeight = Math.min(
-    windowSize.height * maxHeightShare,
-    windowSize.height - insets.top - SPACING.sm,
-  );
-  const marginHorizontal = Math.max(
-    (windowSize.width - MAX_CONTENT_WIDTH) / 2,
-    insets.left,
-    insets.right,
-  );
   const height = Math.min(HANDLE_HEIGHT + contentHeight + (footer ? footerHeight : 0), maxHeight);
   useHeightReport(height, onHeightChange);
-  useEffect(() => (hasBackdrop ? registerModalSheet() : undefined), [hasBackdrop]);
+  useEffect(() => registerSheet(placement), [placement]);
   // The keyboard of a field behind the sheet would cover it.
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -143,7 +135,7 @@ export function SheetPanel({
           handleComponent={SheetHandle}
           onChange={() => setHasOpened(true)}
           onClose={handleDragClose}
-          style={{ marginHorizontal }}
+          style={margins}
         >
           <View role="dialog" aria-label={title} style={styles.fill}>
             <SheetBody

@@ -1,13 +1,21 @@
 import { create } from 'zustand';
 
-export const useSheetStore = create(() => ({ modalSheetCount: 0 }));
+/** A modal sheet blocks the screen behind it. The others leave the map usable above or beside them. */
+export type SheetPlacement = 'modal' | 'bottom' | 'side';
 
-function changeModalSheetCount(change: number): void {
-  useSheetStore.setState(({ modalSheetCount }) => ({ modalSheetCount: modalSheetCount + change }));
+/** The number of open sheets in each placement. */
+export const useSheetStore = create<Record<SheetPlacement, number>>(() => ({
+  modal: 0,
+  bottom: 0,
+  side: 0,
+}));
+
+function changeSheetCount(placement: SheetPlacement, change: number): void {
+  useSheetStore.setState((counts) => ({ [placement]: counts[placement] + change }));
 }
 
-/** Counts a sheet that blocks the screen behind it, until the returned function is called. */
-export function registerModalSheet(): () => void {
-  changeModalSheetCount(1);
-  return () => changeModalSheetCount(-1);
+/** Counts an open sheet until the returned function is called. */
+export function registerSheet(placement: SheetPlacement): () => void {
+  changeSheetCount(placement, 1);
+  return () => changeSheetCount(placement, -1);
 }

@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSheetStore } from '@store/sheetStore';
 import { SPACING } from '@theme/tokens';
 
+import { useSideSheetEdge } from '../useSheetLayout';
 import type { Insets } from './cameraMath';
 import { STATUS_CARD_HEIGHT } from './StatusCard';
 import { TOOLBAR_HEIGHT } from './Toolbar';
@@ -33,6 +35,16 @@ export function useViewerInsets(): Insets {
   };
 }
 
+/** Returns a function that adds a sheet of `sheetHeight` to the viewer's insets. 0 is no sheet. */
+export function useInsetsWithSheet(): (sheetHeight: number) => Insets {
+  const insets = useViewerInsets();
+  const sideEdge = useSideSheetEdge();
+  return (sheetHeight) =>
+    sheetHeight > 0 && sideEdge !== undefined
+      ? { ...insets, left: sideEdge }
+      : { ...insets, bottom: Math.max(insets.bottom, sheetHeight) };
+}
+
 /** Floats a viewer's parts over its canvas. Touches between them reach the canvas. */
 export function ViewerOverlay({
   header,
@@ -40,9 +52,11 @@ export function ViewerOverlay({
   scaleBar,
   footer,
 }: ViewerOverlayProps): ReactElement {
-  const { top, right, bottom, left } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
+  const sideEdge = useSideSheetEdge();
+  const hasSideSheet = useSheetStore((counts) => counts.side > 0);
   return (
-    <View style={[styles.overlay, { top, right, bottom, left }]}>
+    <View style={[styles.overlay, insets, hasSideSheet && { left: sideEdge }]}>
       <View style={styles.bar}>{header}</View>
       <View style={styles.middle}>
         <View style={styles.scaleBar}>{scaleBar}</View>

@@ -5,7 +5,7 @@ import type { Viewport } from '@cartography/viewport';
 
 import type { CameraPose, Insets } from './cameraMath';
 import type { Camera } from './useCamera';
-import { useViewerInsets } from './ViewerOverlay';
+import { useInsetsWithSheet } from './ViewerOverlay';
 
 interface RevealOptions<Target> {
   /** Each new value is revealed, so memoize it. */
@@ -21,11 +21,11 @@ export function useRevealAboveSheet<Target>(
   camera: Camera,
   { target, clearance, getPose }: RevealOptions<Target>,
 ): (sheetHeight: number) => void {
-  const viewerInsets = useViewerInsets();
+  const getInsets = useInsetsWithSheet();
   const [sheetHeight, setSheetHeight] = useState(0);
 
-  const revealTarget = useEffectEvent((currentTarget: Target, bottom: number) => {
-    const insets = mapValues({ ...viewerInsets, bottom }, (inset) => inset + clearance);
+  const revealTarget = useEffectEvent((currentTarget: Target, height: number) => {
+    const insets = mapValues(getInsets(height), (inset) => inset + clearance);
     const pose = getPose(currentTarget, camera.viewport.get(), insets);
     if (pose) camera.moveTo(pose);
   });
