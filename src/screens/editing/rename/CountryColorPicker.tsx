@@ -44,17 +44,18 @@ export function CountryColorPicker({
     <Section title={t('editing.rename.color')}>
       <View role="radiogroup" aria-label={t('editing.rename.color')} style={styles.grid}>
         {colors.map((color, index) => (
-          <ScalePressable
-            key={color}
-            testID="country-color"
-            role="radio"
-            aria-checked={color === value}
-            aria-label={t('editing.rename.colorOption', { number: index + 1 })}
-            onPress={() => onChange(color)}
-            style={[styles.option, color === value && styles.chosenOption]}
-          >
-            <View style={[styles.swatch, { backgroundColor: color }]} />
-          </ScalePressable>
+          <View key={color} style={styles.cell}>
+            <ScalePressable
+              testID="country-color"
+              role="radio"
+              aria-checked={color === value}
+              aria-label={t('editing.rename.colorOption', { number: index + 1 })}
+              onPress={() => onChange(color)}
+              style={[styles.option, color === value && styles.chosenOption]}
+            >
+              <View style={[styles.swatch, { backgroundColor: color }]} />
+            </ScalePressable>
+          </View>
         ))}
       </View>
       {sameColorNeighbor && (
@@ -67,7 +68,8 @@ export function CountryColorPicker({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  cell: { width: '16%', alignItems: 'center' },
   option: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
