@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 
 import { halveField, scaleGrid } from '@grid/resample';
 import type { MapGrid } from '@model/geometry';
@@ -6,6 +6,7 @@ import { MASK_CLASS, type GenParams, type InputMask } from '@model/project';
 
 import { collidePlates } from './collision/collidePlates';
 import { createContinentSetup } from './continentMode';
+import { drawReliefFrame } from './frames/reliefFrame';
 import { createMaskCrust, restoreMaskCrust } from './plates/maskCrust';
 import { fitPlates } from './plates/simulatePlates';
 import type { Constraints, GenerationMode } from './types';
@@ -17,6 +18,8 @@ const MIN_SHORE_OFFSET_M = 3;
 const MAX_SHORE_OFFSET_M = 60;
 /** Height of a painted mountain on land too narrow for the coarser levels to hold. */
 const NARROW_MOUNTAIN_HEIGHT_M = 1400;
+/** Sets the colour of the sea in the first progress frame. */
+const OUTLINE_SEA_ELEVATION_M = -600;
 
 /** By cell of a level, the share of the mask's cells in it that are land, and that are mountain. */
 interface ClassShares {
@@ -35,16 +38,23 @@ export function createMaskMode(
   const getShares = createShareLevels(grid, mask);
   const { land, mountain } = getShares(coarseGrid.width);
   const isLand = new Uint8Array(land.map((share) => (share >= MIN_LAND_SHARE ? 1 : 0)));
-  const maskCrust = createMaskCrust(setup, isLand, mountain, params.seed);
+  const getMaskCrust = once(() => createMaskCrust(setup, isLand, mountain, params.seed));
   return {
     ...setup,
     hasFixedCoast: true,
-    constrainCrust: (_, crust) => restoreMaskCrust(crust, maskCrust),
+    constrainCrust: (_, crust) => restoreMaskCrust(crust, getMaskCrust()),
     constraints: {
       constrainElevation: ({ width }, elevation) => imposeMask(elevation, getShares(width)),
     },
     stages: {
-      plates: (context) => fitPlates(context, maskCrust),
+      plates: (context) => {
+        // Fitting plates to the outline is too slow for the first frame, which shows the outline.
+        const outline = new Float32Array(isLand).map((value) => value || OUTLINE_SEA_ELEVATION_M);
+        context.reportProgress(0, drawReliefFrame(coarseGrid, outline));
+        const maskCrust = getMaskCrust();
+        context.throwIfCancelled();
+        return fitPlates(context, maskCrust);
+      },
       collision: (context, plateState) =>
         collidePlates(context, plateState, {
           shares: mountain,

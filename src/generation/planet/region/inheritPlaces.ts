@@ -43,10 +43,11 @@ export function inheritPolitics(
   excerpt: PlanetExcerpt,
   terrain: UnnamedTerrain,
   channels: Channel[],
+  throwIfCancelled: () => void,
 ): Omit<InheritedPolitics, 'features'> {
   const { countries, provinces } = excerpt.politics;
   const provinceIds = mapProvinces(excerpt);
-  snapBordersToRivers(excerpt, channels, provinceIds);
+  snapBordersToRivers(excerpt, channels, provinceIds, throwIfCancelled);
   return {
     provinceIds,
     countries,

@@ -1,3 +1,4 @@
+import { POLL_INTERVAL_MASK } from '@generation/polling';
 import { createRandom, hashCoordinates } from '@generation/random';
 import { doubleLabels } from '@grid/doubleLabels';
 import { createNeighborOffsets, NEIGHBOR_COUNT } from '@grid/neighbors';
@@ -76,6 +77,7 @@ export function refineKeyedField(
     const width = excerpt.grid.width * scale;
     if (scale > 1) field = doubleField(scaleGrid(excerpt.grid, scale / 2), field, throwIfCancelled);
     for (let index = field.length - 1; index >= 0; index--) {
+      if ((index & POLL_INTERVAL_MASK) === 0) throwIfCancelled?.();
       const weight = getWeight(field[index]);
       if (weight <= 0) continue;
       field[index] +=

@@ -109,7 +109,7 @@ function settleRegion(
   { excerpt, channels }: Inheritance,
 ): GeneratedMap {
   const { inherited, own } = inheritFeatures(excerpt, world.terrain.features);
-  const politics = inheritPolitics(excerpt, world.terrain, channels);
+  const politics = inheritPolitics(excerpt, world.terrain, channels, context.throwIfCancelled);
   context.throwIfCancelled();
   return settleWorld(
     context,

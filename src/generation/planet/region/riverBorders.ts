@@ -1,5 +1,3 @@
-import { uniq } from 'es-toolkit';
-
 import { visitDisc } from '@grid/disc';
 import type { GridSize } from '@model/geometry';
 import type { PlanetExcerpt } from '@model/planetExcerpt';
@@ -22,26 +20,34 @@ export function snapBordersToRivers(
   excerpt: PlanetExcerpt,
   channels: Channel[],
   provinceIds: Int32Array,
+  throwIfCancelled: () => void,
 ): void {
   const { width, height } = excerpt.regionGrid;
   const offsets = [-1, 1, -width, width];
   const riverCells = channels.flatMap(({ river, cells }) => (river ? cells : []));
   const radiusCells = SNAP_DISTANCE_CELLS * getMagnification(excerpt);
   const states = new Uint8Array(width * height);
-  const discIndices = riverCells
-    .filter((_, position) => position % Math.ceil(radiusCells / 2) === 0)
-    .flatMap(({ point }) => {
-      const disc: number[] = [];
-      visitDisc(excerpt.regionGrid, point, radiusCells, (index) => disc.push(index));
-      return disc.some((index) => provinceIds[index] !== provinceIds[disc[0]]) ? disc : [];
-    });
-  const openIndices = uniq(discIndices).filter((index) => isInterior(excerpt.regionGrid, index));
-  for (const index of openIndices) states[index] = OPEN;
+  const openIndices: number[] = [];
+  const openCell = (index: number): void => {
+    if (states[index] === OPEN || !isInterior(excerpt.regionGrid, index)) return;
+    states[index] = OPEN;
+    openIndices.push(index);
+  };
+  for (let position = 0; position < riverCells.length; position += Math.ceil(radiusCells / 2)) {
+    throwIfCancelled();
+    const disc: number[] = [];
+    visitDisc(excerpt.regionGrid, riverCells[position].point, radiusCells, (index) =>
+      disc.push(index),
+    );
+    const provinceId = provinceIds[disc[0]];
+    if (disc.some((index) => provinceIds[index] !== provinceId)) disc.forEach(openCell);
+  }
   for (const { index } of riverCells) states[index] = states[index] === OPEN ? OPEN_RIVER : SETTLED;
 
   const queue = openIndices.flatMap((index) =>
     offsets.map((offset) => index + offset).filter((neighbor) => states[neighbor] === SETTLED),
   );
+  throwIfCancelled();
   for (let position = 0; position < queue.length; position++) {
     const index = queue[position];
     offsets.forEach((offset) => {
