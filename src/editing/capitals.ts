@@ -9,7 +9,8 @@ import type { Country, Settlement } from '@model/politics';
 import { isDryLand, isFlooded } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
-import { getDryCountyIds, updateEntity, updatePolitics } from './units';
+import { getDryCountyIds } from './units';
+import { updateEntity, updatePolitics } from './updates';
 
 /** The `capitalSettlementId` of a new country until `repairCapitals` gives it a capital. */
 export const NO_CAPITAL = -1;

@@ -7,7 +7,7 @@ import type { County, UnitLevel } from '@model/politics';
 import type { Topology } from '@model/topology';
 import type { WorldMap } from '@model/worldMap';
 
-import { updatePolitics } from './units';
+import { updatePolitics } from './updates';
 
 /** Mutable copies, by county id, that follow the distribution as it proceeds. */
 interface Distribution {

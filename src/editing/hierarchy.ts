@@ -8,7 +8,8 @@ import type { WorldMap } from '@model/worldMap';
 import { repairCapitals } from './capitals';
 import { distributeCounties } from './distributeCounties';
 import { transferNotes } from './notes';
-import { getMovedCountyIds, listOwnerIds, updatePolitics } from './units';
+import { getMovedCountyIds, listOwnerIds } from './units';
+import { updatePolitics } from './updates';
 
 /** A unit that lost its last dry county would live on unseen, so its flooded counties follow. */
 function releaseFloodedCounties(before: Politics, map: WorldMap, level: UnitLevel): WorldMap {

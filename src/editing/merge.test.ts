@@ -9,7 +9,7 @@ import {
   listUnitNames,
 } from '../../test/fixtures/blockMap';
 import { mergeUnits } from './merge';
-import { updatePolitics } from './units';
+import { updatePolitics } from './updates';
 
 const map = createBlockMap(['Aa1* Ab1 Ba1* Ba2 Ca1*']);
 

@@ -4,7 +4,8 @@ import type { WorldMap } from '@model/worldMap';
 
 import { repairHierarchy } from './hierarchy';
 import { createRefusalError } from './refusal';
-import { requireUnit, updatePolitics } from './units';
+import { requireUnit } from './units';
+import { updatePolitics } from './updates';
 
 export interface MergePayload {
   unitLevel: UnitLevel;

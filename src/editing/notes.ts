@@ -6,7 +6,7 @@ import type { Country, Politics } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
 
 import { createRefusalError } from './refusal';
-import { updateEntity, updatePolitics } from './units';
+import { updateEntity, updatePolitics } from './updates';
 
 export function listDissolvedCountries(before: Politics, after: Politics): Country[] {
   return before.countries.filter(({ id }) => !indexById(after.countries).has(id));

@@ -1,4 +1,3 @@
-import { connectNewSettlements } from '@generation/roads/updateRoads';
 import type { WorldMap } from '@model/worldMap';
 
 import { mergeUnits, type MergePayload } from './merge';
@@ -6,8 +5,9 @@ import { paintCounties, type PaintPayload } from './paint';
 import { createRefusalError, getRefusal } from './refusal';
 import { removeUnit } from './remove';
 import { renameEntity, type RenamePayload } from './rename';
+import { connectSettlements, listFoundedSettlementIds } from './routing';
 import { splitUnit } from './split';
-import { updatePolitics, type UnitPayload } from './units';
+import type { UnitPayload } from './units';
 
 /** The operations of Edit Regions. They change `politics` only. */
 export type RegionOperation =
@@ -32,36 +32,6 @@ export function applyOperation(map: WorldMap, operation: EditOperation): WorldMa
     case 'rename':
       return renameEntity(map, operation.payload);
   }
-}
-
-/**
- * The capitals that operations have appended to the settlements. Routing is too slow for each
- * operation, so they get their roads at the end.
- */
-export function listFoundedSettlementIds(base: WorldMap, edited: WorldMap): number[] {
-  return edited.politics.settlements.slice(base.politics.settlements.length).map(({ id }) => id);
-}
-
-/** Routes roads to settlements that have none. */
-export function connectSettlements(map: WorldMap, settlementIds: number[]): WorldMap {
-  if (settlementIds.length === 0) return map;
-  return updatePolitics(map, { roads: connectNewSettlements(map, settlementIds) });
-}
-
-/** Copying a map to a job costs more than routing a road, so this empties what routing never reads. */
-export function trimForRouting(map: WorldMap): WorldMap {
-  const settlements = map.politics.settlements.filter(
-    ({ kind, isUserEdited }) => kind !== 'village' || isUserEdited,
-  );
-  const layers = {
-    ...map.terrain.layers,
-    plateId: new Uint16Array(),
-    rockType: new Uint8Array(),
-    rainfall: new Float32Array(),
-    countyId: new Int32Array(),
-  };
-  const terrain = { ...map.terrain, layers, rivers: [], lakes: [] };
-  return updatePolitics({ ...map, terrain }, { settlements });
 }
 
 function applyListedOperation(map: WorldMap, operation: EditOperation, index: number): WorldMap {

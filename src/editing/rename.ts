@@ -4,7 +4,7 @@ import { findNameProblem, normalizeName, type NameProblem } from '@model/names';
 import type { EntityRef, WorldMap } from '@model/worldMap';
 
 import { createRefusalError } from './refusal';
-import { updateEntity, updatePolitics } from './units';
+import { updateEntity, updatePolitics, updateTerrain } from './updates';
 
 export interface RenamePayload {
   unitLevel: NamedEntityKind;
@@ -47,17 +47,12 @@ function writeName(map: WorldMap, { unitLevel, unitId: id, name, color }: Rename
     case 'landmark':
       return { ...map, landmarks: updateEntity(landmarks, id, { name }) };
     case 'river':
-      return {
-        ...map,
-        terrain: { ...terrain, rivers: updateEntity(terrain.rivers, id, { name }) },
-      };
+      return updateTerrain(map, { rivers: updateEntity(terrain.rivers, id, { name }) });
     case 'lake':
-      return { ...map, terrain: { ...terrain, lakes: updateEntity(terrain.lakes, id, { name }) } };
+      return updateTerrain(map, { lakes: updateEntity(terrain.lakes, id, { name }) });
     case 'range':
-    case 'sea': {
-      const features = updateEntity(terrain.features, id, { name });
-      return { ...map, terrain: { ...terrain, features } };
-    }
+    case 'sea':
+      return updateTerrain(map, { features: updateEntity(terrain.features, id, { name }) });
   }
 }
 

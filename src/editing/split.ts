@@ -15,7 +15,8 @@ import type { WorldMap } from '@model/worldMap';
 import { NO_CAPITAL } from './capitals';
 import { repairHierarchy } from './hierarchy';
 import { createRefusalError, type Refusal } from './refusal';
-import { requireDryUnit, updateEntity, updatePolitics, type UnitPayload } from './units';
+import { requireDryUnit, type UnitPayload } from './units';
+import { updateEntity, updatePolitics } from './updates';
 
 /** A split is refused unless the unit has a parent that survives it on other dry land. */
 export function findSplitRefusal(

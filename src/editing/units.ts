@@ -4,7 +4,6 @@ import { getCountyBorders, hasDryLand, type PoliticalMap } from '@model/adjacenc
 import { indexById } from '@model/memoize';
 import { getCountyOwnerIds, getUnitCountyIds, getUnits, type UnitByLevel } from '@model/ownership';
 import type { Politics, UnitLevel } from '@model/politics';
-import type { WorldMap } from '@model/worldMap';
 
 import { createRefusalError } from './refusal';
 
@@ -52,19 +51,6 @@ export function requireDryUnit<Level extends UnitLevel>(
     { reason: 'underWater', entityName: unit.name },
     `${level} ${unitId} has no dry land`,
   );
-}
-
-export function updatePolitics(map: WorldMap, changes: Partial<Politics>): WorldMap {
-  return { ...map, politics: { ...map.politics, ...changes } };
-}
-
-/** A copy of `entities` in which the one with `id` has `changes`. */
-export function updateEntity<Entity extends { id: number }>(
-  entities: Entity[],
-  id: number,
-  changes: Partial<NoInfer<Entity>>,
-): Entity[] {
-  return entities.map((entity) => (entity.id === id ? { ...entity, ...changes } : entity));
 }
 
 /** The counties whose owner at `level` differs between the two values. */

@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 
 import { popOperation, pushOperation, type EditHistory } from '@editing/history';
-import { listFoundedSettlementIds, trimForRouting, type EditOperation } from '@editing/operations';
-import { updatePolitics } from '@editing/units';
+import type { EditOperation } from '@editing/operations';
+import { listFoundedSettlementIds, trimForRouting } from '@editing/routing';
+import { updatePolitics } from '@editing/updates';
 import { throwIfAborted } from '@model/errors';
 import type { WorldMap } from '@model/worldMap';
 import { getServices } from '@services/registry';

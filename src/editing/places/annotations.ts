@@ -1,6 +1,6 @@
 import type { EntityRef, WorldMap } from '@model/worldMap';
 
-import { updateEntity, updatePolitics } from '../units';
+import { updateEntity, updatePolitics, updateTerrain } from '../updates';
 
 export type NoteRef = EntityRef<'country' | 'settlement' | 'landmark'>;
 export type SecretRef = EntityRef<'landmark' | 'deposit'>;
@@ -29,8 +29,5 @@ export function setNote(map: WorldMap, { kind, id }: NoteRef, text: string): Wor
 export function setSecret(map: WorldMap, { kind, id }: SecretRef, isSecret: boolean): WorldMap {
   if (kind === 'landmark')
     return { ...map, landmarks: updateEntity(map.landmarks, id, { isSecret }) };
-  return {
-    ...map,
-    terrain: { ...map.terrain, deposits: updateEntity(map.terrain.deposits, id, { isSecret }) },
-  };
+  return updateTerrain(map, { deposits: updateEntity(map.terrain.deposits, id, { isSecret }) });
 }

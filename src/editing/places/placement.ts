@@ -9,8 +9,8 @@ import { isDryLand } from '@model/water';
 import type { EntityRef, WorldMap } from '@model/worldMap';
 
 import { repairCapitals } from '../capitals';
-import { connectSettlements, listFoundedSettlementIds } from '../operations';
-import { updateEntity, updatePolitics } from '../units';
+import { connectSettlements, listFoundedSettlementIds } from '../routing';
+import { updateEntity, updatePolitics } from '../updates';
 
 export type PlaceRef = EntityRef<'settlement' | 'landmark'>;
 export type PlaceKind = SettlementKind | LandmarkKind;

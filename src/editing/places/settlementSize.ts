@@ -5,8 +5,8 @@ import { getCountyOwners } from '@model/ownership';
 import type { Settlement, SettlementKind } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
 
-import { connectSettlements } from '../operations';
-import { updateEntity, updatePolitics } from '../units';
+import { connectSettlements } from '../routing';
+import { updateEntity, updatePolitics } from '../updates';
 
 export type SettlementSize = Pick<Settlement, 'kind' | 'population'>;
 
