@@ -21,6 +21,7 @@ interface ViewerOverlayProps {
   controls?: ReactNode;
   /** At the left edge, above the footer. */
   scaleBar?: ReactNode;
+  /** Gives way to a sheet beside the map, as it does to one below. */
   footer?: ReactNode;
 }
 
@@ -41,7 +42,7 @@ export function useInsetsWithSheet(): (sheetHeight: number) => Insets {
   const sideEdge = useSideSheetEdge();
   return (sheetHeight) =>
     sheetHeight > 0 && sideEdge !== undefined
-      ? { ...insets, left: sideEdge }
+      ? { ...insets, left: sideEdge, bottom: insets.bottom - TOOLBAR_HEIGHT }
       : { ...insets, bottom: Math.max(insets.bottom, sheetHeight) };
 }
 
@@ -62,7 +63,7 @@ export function ViewerOverlay({
         <View style={styles.scaleBar}>{scaleBar}</View>
         <View style={styles.controls}>{controls}</View>
       </View>
-      <View style={styles.bar}>{footer}</View>
+      {!hasSideSheet && <View style={styles.bar}>{footer}</View>}
     </View>
   );
 }

@@ -50,13 +50,16 @@ export function MapViewer({ openMap, scene }: { openMap: OpenMap; scene: Scene }
           <SeaLevelPreview scene={scene} camera={camera} map={map} level={previewSeaLevel} />
         )}
       </MapCanvas>
-      <ViewerControls
-        project={project}
-        grid={map.grid}
-        camera={camera}
-        onOpenSheet={state.openSheet}
-        onOpenTravel={() => state.openTool({ name: 'travel' })}
-      />
+      {/* A control would close Add a place, and with it the name that was typed. */}
+      {state.campaign.tool?.name !== 'add' && (
+        <ViewerControls
+          project={project}
+          grid={map.grid}
+          camera={camera}
+          onOpenSheet={state.openSheet}
+          onOpenTravel={() => state.openTool({ name: 'travel' })}
+        />
+      )}
       <ViewerSheets
         project={project}
         map={map}
