@@ -7,9 +7,20 @@ import type { GridSize } from '@model/geometry';
 export type Bit = 0 | 1;
 
 export const NO_LABEL = -1;
+/** `growLabels` neither spreads nor replaces this label. */
+export const BLOCKED_LABEL = -2;
 
 /** The structuring element. A square removes wider diagonal lines, but leaves right angles. */
 type Shape = 'square' | 'disc';
+
+/** The indices of the cells that equal `value`, in ascending order. */
+export function findIndices(cells: Uint8Array | Int32Array, value: number): number[] {
+  const indices: number[] = [];
+  for (let index = cells.indexOf(value); index !== -1; index = cells.indexOf(value, index + 1)) {
+    indices.push(index);
+  }
+  return indices;
+}
 
 /** The half width of the element's rows, by their distance from its centre. */
 function listHalfWidths(shape: Shape, radius: number): number[] {
@@ -61,6 +72,19 @@ export function removeThinParts(
   return dilateCells(grid, eroded, value, radius, shape);
 }
 
+/** Joins the cells of `value` that touch only at a corner by setting a cell beside both, in place. */
+export function connectDiagonals({ width, height }: GridSize, cells: Uint8Array, value: Bit): void {
+  for (let y = 0; y < height - 1; y++) {
+    const row = cells.subarray(y * width, (y + 1) * width);
+    const nextRow = cells.subarray((y + 1) * width, (y + 2) * width);
+    // Visits the cells that differ from their left neighbours.
+    for (let x = row.indexOf(1 - row[0]); x !== -1; x = row.indexOf(1 - row[x], x)) {
+      if (nextRow[x - 1] !== row[x] || nextRow[x] === row[x]) continue;
+      nextRow[row[x] === value ? x : x - 1] = value;
+    }
+  }
+}
+
 /** Inverts the connected components, of either value, that `isSpeck` accepts. */
 export function removeSpecks(
   grid: GridSize,
@@ -93,11 +117,7 @@ export function growLabels(
 ): void {
   const offsetsByColumn = createNeighborOffsets({ width, height, kmPerCell: 1 });
   const queue: number[] = [];
-  for (
-    let index = labels.indexOf(NO_LABEL);
-    index !== -1;
-    index = labels.indexOf(NO_LABEL, index + 1)
-  ) {
+  for (const index of findIndices(labels, NO_LABEL)) {
     const offsets = offsetsByColumn[index % width];
     for (let direction = 0; direction < ORTHOGONAL_NEIGHBOR_COUNT; direction++) {
       if (labels[index + offsets[direction]] > NO_LABEL) queue.push(index + offsets[direction]);

@@ -2,6 +2,8 @@ import { clamp, sumBy, windowed } from 'es-toolkit';
 
 import type { GridSize, Point } from '@model/geometry';
 
+import { findIndices } from '../morphology';
+
 const SMOOTHING_ITERATION_COUNT = 2;
 /** A stroke is a loop only when it is this many times longer than the gap between its ends. */
 const MIN_LOOP_LENGTH_RATIO = 8;
@@ -60,9 +62,5 @@ export function rasterizeStroke(
       coverDisc(interpolate(from, to, step / discCount));
   }
 
-  const cellIndices: number[] = [];
-  for (let index = isCovered.indexOf(1); index !== -1; index = isCovered.indexOf(1, index + 1)) {
-    cellIndices.push(index);
-  }
-  return cellIndices;
+  return findIndices(isCovered, 1);
 }

@@ -1,3 +1,5 @@
+import { clamp, range } from 'es-toolkit';
+
 import { SILENT_CONTEXT } from '@model/jobContext';
 import { MASK_CLASS } from '@model/project';
 
@@ -5,7 +7,7 @@ import { drawImage, getInlandDistance } from '../../../dev/sampleImages';
 import { getClassAtPixel, measureLandIou } from '../../../test/fixtures/maskComparison';
 import { applyMaskEdit } from '../maskEditing/applyMaskEdit';
 import { getImageRect, measureLandShare } from '../maskGrid';
-import { analyzeOutline } from './analyzeOutline';
+import { analyzeOutline, GAP_WIDTH_RANGE } from './analyzeOutline';
 import { extractOutlineMask, traceLand } from './traceLand';
 
 const SIZE = { width: 480, height: 360 };
@@ -30,6 +32,12 @@ function extractMask(getLevel, size = SIZE) {
 
 const drawInk = (isInk) => (x, y) => (isInk(x, y) ? INK : PAPER);
 const isInsideMargin = (x, y, margin) => Math.min(x, y, SIZE.width - x, SIZE.height - y) < margin;
+const getAngle = (x, y) => Math.atan2(y - SIZE.height / 2, x - SIZE.width / 2) + Math.PI;
+const isCompassLine = (x, y) =>
+  range(8).some((step) => {
+    const angle = 0.07 + (step * Math.PI) / 8;
+    return Math.abs((x - 420) * Math.sin(angle) - (y - 290) * Math.cos(angle)) < 0.9;
+  });
 
 describe('the island is found', () => {
   test.each([
@@ -58,6 +66,21 @@ describe('the island is found', () => {
       ),
     ],
     [
+      'under the shadow of a hand',
+      (x, y) => {
+        const shadow = clamp((110 - Math.hypot(x - 380, y - 300)) / 20, 0, 1);
+        return (isCoast(x, y) ? 110 : PAPER) * (1 - shadow / 2);
+      },
+    ],
+    ['among compass lines', drawInk((x, y) => isCoast(x, y) || isCompassLine(x, y))],
+    [
+      'on graph paper at a steep angle',
+      drawInk(
+        (x, y) => isCoast(x, y) || (y + x * 0.45) % 30 < 1.5 || (x + 300 - y * 0.45) % 30 < 1.5,
+      ),
+    ],
+    ['inside a dotted line', drawInk((x, y) => isCoast(x, y) && getAngle(x, y) % 0.1 < 0.035)],
+    [
       'among specks',
       drawInk((x, y) => isCoast(x, y) || ((x + 5 * Math.floor(y / 17)) % 23 < 3 && y % 17 < 3)),
     ],
@@ -69,6 +92,24 @@ describe('the island is found', () => {
 test('a coast that runs off the edge makes its smaller side land', () => {
   const getCoastDistance = (x, y) => 150 + 40 * Math.sin(y / 30) - x;
   const mask = extractMask(drawInk((x, y) => Math.abs(getCoastDistance(x, y)) < 2));
+  expect(measureLandIou(mask, SIZE, (x, y) => getCoastDistance(x, y) > 0)).toBeGreaterThan(MIN_IOU);
+});
+
+test('a coast that stops short of the edges is continued to them', () => {
+  const getCoastDistance = (x, y) => y - 250 - 25 * Math.cos((x * Math.PI) / 120);
+  const isDrawn = (x) => x > 24 && x < SIZE.width - 24;
+  const { inkMap, settings } = analyzeOutline(
+    drawGreyImage(drawInk((x, y) => isDrawn(x) && Math.abs(getCoastDistance(x, y)) < 2)),
+    SILENT_CONTEXT,
+  );
+  const narrowSettings = { ...settings, gapWidth: GAP_WIDTH_RANGE.min };
+  const mask = extractOutlineMask(inkMap, narrowSettings, SILENT_CONTEXT);
+  expect(measureLandIou(mask, SIZE, (x, y) => getCoastDistance(x, y) > 0)).toBeGreaterThan(MIN_IOU);
+});
+
+test('a coast of straight lines is not erased as compass lines', () => {
+  const getCoastDistance = (x, y) => 150 - Math.abs(x - 240) * 0.8 - Math.abs(y - 180);
+  const mask = extractMask(drawInk((x, y) => Math.abs(getCoastDistance(x, y)) < 1.5));
   expect(measureLandIou(mask, SIZE, (x, y) => getCoastDistance(x, y) > 0)).toBeGreaterThan(MIN_IOU);
 });
 
@@ -95,6 +136,15 @@ test('a fill inside a drawn lake stops at its shore', () => {
   const filled = applyMaskEdit(mask, { type: 'fill', point: [x + 240, y + 180] });
   expect(getClassAtPixel(filled, SIZE, 265, 180)).toBe(MASK_CLASS.sea);
   expect(getClassAtPixel(filled, SIZE, 275, 180)).toBe(MASK_CLASS.land);
+});
+
+test('a swap makes land of a stroke that touches the frame', () => {
+  const isFrame = (x, y) => isInsideMargin(x, y, 16) && !isInsideMargin(x, y, 12);
+  const isStroke = (x, y) => x >= 12 && x < 60 && y >= 40 && y < 43;
+  const mask = extractMask(drawInk((x, y) => isCoast(x, y) || isFrame(x, y) || isStroke(x, y)));
+  const swapped = applyMaskEdit(mask, { type: 'invert' });
+  const readRow = (y) => range(60).map((x) => getClassAtPixel(swapped, SIZE, x, y));
+  expect(readRow(41)).toEqual(readRow(50));
 });
 
 test('a threshold above the ink strength leaves no land in the preview', () => {

@@ -25,6 +25,50 @@ export function poolMaximum({ width, height, levels }: GreyImage, factor: number
   return { width: pooledWidth, height: pooledHeight, levels: pooled };
 }
 
+/** Sets the pixels that `poolMaximum` with the same `factor` merges into `pooledIndex`, in place. */
+export function fillBlock(
+  image: GreyImage,
+  factor: number,
+  pooledIndex: number,
+  level: number,
+): void {
+  const { width, height, levels } = image;
+  const pooledWidth = Math.ceil(width / factor);
+  const left = (pooledIndex % pooledWidth) * factor;
+  const top = Math.floor(pooledIndex / pooledWidth) * factor;
+  for (let y = top; y < Math.min(height, top + factor); y++) {
+    levels.fill(level, y * width + left, y * width + Math.min(width, left + factor));
+  }
+}
+
+/** Replaces each level with the one that `select` picks among the 3×3 pixels around it. */
+function filterNeighborhood(
+  { width, height, levels }: GreyImage,
+  select: (...levels: number[]) => number,
+): GreyImage {
+  const filtered = new Uint8Array(width * height);
+  for (let y = 0; y < height; y++) {
+    const upperStart = Math.max(0, y - 1) * width;
+    const lowerStart = Math.min(height - 1, y + 1) * width;
+    const selectInColumn = (x: number): number =>
+      select(levels[upperStart + x], levels[y * width + x], levels[lowerStart + x]);
+    let left = selectInColumn(0);
+    let center = left;
+    for (let x = 0; x < width; x++) {
+      const right = x + 1 < width ? selectInColumn(x + 1) : center;
+      filtered[y * width + x] = select(left, center, right);
+      left = center;
+      center = right;
+    }
+  }
+  return { width, height, levels: filtered };
+}
+
+/** Greyscale closing: removes dark lines up to two pixels wide, and moves no other edge. */
+export function closeDarkLines(image: GreyImage): GreyImage {
+  return filterNeighborhood(filterNeighborhood(image, Math.max), Math.min);
+}
+
 export function countLevels(levels: ArrayLike<number>): number[] {
   const histogram = new Array<number>(MAX_LEVEL + 1).fill(0);
   const levelCount = levels.length;

@@ -2,21 +2,19 @@ import { createNeighborOffsets, NEIGHBOR_COUNT } from '@grid/neighbors';
 
 import { type GreyImage, MAX_LEVEL } from './greyImage';
 
-/** In pixels. A smaller mark is grain, dirt, a wave symbol or a small letter. */
-const MIN_MARK_AREA = 40;
 const UNVISITED = -1;
 
 /**
- * Greyscale area opening, in place: lowers each pixel to the highest level at which it is part of
- * a mark of `MIN_MARK_AREA`. This removes the specks for every threshold at once. Levels below
+ * Greyscale area opening: lowers each pixel to the highest level at which it is part of
+ * a mark of `minArea` pixels. This removes the specks for every threshold at once. Levels below
  * `minLevel` become 0.
  */
-export function eraseSpecks({ width, height, levels }: GreyImage, minLevel: number): void {
+export function eraseSpecks(ink: GreyImage, minLevel: number, minArea: number): GreyImage {
+  const { width, height, levels } = ink;
   const pixelCount = width * height;
   const pixelsByLevel = Array.from({ length: MAX_LEVEL + 1 }, (): number[] => []);
   for (let index = 0; index < pixelCount; index++) {
     if (levels[index] >= minLevel) pixelsByLevel[levels[index]].push(index);
-    else levels[index] = 0;
   }
   const strongestFirst = pixelsByLevel.reverse().flat();
 
@@ -34,13 +32,15 @@ export function eraseSpecks({ width, height, levels }: GreyImage, minLevel: numb
       while (parents[root] !== root) root = parents[root];
       if (root === index) continue;
       area += areas[root];
-      if (areas[root] < MIN_MARK_AREA) parents[root] = index;
+      if (areas[root] < minArea) parents[root] = index;
     }
-    areas[index] = Math.min(area, MIN_MARK_AREA);
+    areas[index] = Math.min(area, minArea);
   });
 
+  const opened = new Uint8Array(pixelCount);
   strongestFirst.reverse().forEach((index) => {
-    if (parents[index] !== index) levels[index] = levels[parents[index]];
-    else if (areas[index] < MIN_MARK_AREA) levels[index] = 0;
+    if (parents[index] !== index) opened[index] = opened[parents[index]];
+    else if (areas[index] >= minArea) opened[index] = levels[index];
   });
+  return { width, height, levels: opened };
 }

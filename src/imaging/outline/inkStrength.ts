@@ -1,13 +1,20 @@
-import { median, medianBy, range } from 'es-toolkit';
+import { clamp, median, medianBy, range } from 'es-toolkit';
 
 import type { RgbaImage } from '@model/generationRequest';
 
-import { countLevels, findQuantile, type GreyImage, MAX_LEVEL, poolMaximum } from './greyImage';
+import {
+  closeDarkLines,
+  countLevels,
+  findQuantile,
+  type GreyImage,
+  MAX_LEVEL,
+  poolMaximum,
+} from './greyImage';
 
 /** Ink strength is the percentage by which a pixel is darker than the paper around it. */
-const MAX_STRENGTH = 100;
-/** The paper's brightness is the maximum over 3×3 blocks of this many pixels a side. */
-const PAPER_BLOCK_SIZE = 6;
+export const MAX_STRENGTH = 100;
+/** The paper's brightness is estimated in blocks of this many pixels a side. */
+const PAPER_BLOCK_SIZE = 4;
 /** Below this share of the brightest paper, an area is solid ink and not a shadow. */
 const MIN_SHADOW_BRIGHTNESS = 0.4;
 const BRIGHT_PAPER_QUANTILE = 0.9;
@@ -18,8 +25,12 @@ const DECISIVE_LINE_RATIO = 2;
 /** A line differs by at least this many levels from the pixels `LINE_RADIUS` to each side. */
 const MIN_LINE_CONTRAST = 20;
 const LINE_RADIUS = 5;
+/** Lines are counted on rows this many pixels apart. */
+const LINE_ROW_SPACING = 6;
 /** Paper is grainy when neighbouring pixels typically differ by this share of its brightness. */
 const MIN_GRAIN_SHARE = 0.01;
+
+type BlockWeights = [firstBlocks: number[], secondBlocks: number[], secondWeights: number[]];
 
 function convertToGrey({ width, height, pixels }: RgbaImage): GreyImage {
   const pixelCount = width * height;
@@ -53,7 +64,7 @@ function smoothGrain({ width, levels }: GreyImage): Uint8Array {
 /** Counts the pixels of light and of dark thin lines, on a sample of the rows. */
 function countLinePixels({ width, height, levels }: GreyImage): { light: number; dark: number } {
   const counts = { light: 0, dark: 0 };
-  for (let y = 0; y < height; y += PAPER_BLOCK_SIZE) {
+  for (let y = 0; y < height; y += LINE_ROW_SPACING) {
     for (let index = y * width + LINE_RADIUS; index < (y + 1) * width - LINE_RADIUS; index++) {
       const leftContrast = levels[index] - levels[index - LINE_RADIUS];
       const rightContrast = levels[index] - levels[index + LINE_RADIUS];
@@ -74,26 +85,52 @@ function isLightOnDark(grey: GreyImage): boolean {
   if (median(borderLevels) > MAX_DARK_BACKGROUND_LEVEL) return false;
   const { light, dark } = countLinePixels(grey);
   // Fewer dark pixels than one line across the image gives are a strait between light shapes.
-  return dark <= Math.max(light * DECISIVE_LINE_RATIO, height / PAPER_BLOCK_SIZE);
+  return dark <= Math.max(light * DECISIVE_LINE_RATIO, height / LINE_ROW_SPACING);
 }
 
 /** Brightness of the bare paper in each block, which follows shadows and uneven light. */
 function estimatePaper(grey: GreyImage): GreyImage {
-  const { width, height, levels } = poolMaximum(grey, PAPER_BLOCK_SIZE);
-  const brightLevel = findQuantile(countLevels(levels), BRIGHT_PAPER_QUANTILE);
-  const paper = new Uint8Array(width * height);
+  const paper = closeDarkLines(poolMaximum(grey, PAPER_BLOCK_SIZE));
+  const brightLevel = findQuantile(countLevels(paper.levels), BRIGHT_PAPER_QUANTILE);
+  const minLevel = Math.max(1, brightLevel * MIN_SHADOW_BRIGHTNESS);
+  return { ...paper, levels: paper.levels.map((level) => Math.max(level, minLevel)) };
+}
+
+/** For each of `pixelCount` pixels, the two nearest blocks and the weight of the second. */
+function listBlockWeights(pixelCount: number, blockCount: number): BlockWeights {
+  const positions = range(pixelCount).map((pixel) =>
+    clamp((pixel + 0.5) / PAPER_BLOCK_SIZE - 0.5, 0, blockCount - 1),
+  );
+  return [
+    positions.map(Math.floor),
+    positions.map(Math.ceil),
+    positions.map((position) => position % 1),
+  ];
+}
+
+/**
+ * The paper is interpolated bilinearly. It then follows the soft edge of a shadow, whereas the
+ * sharp edge of a filled shape leaves a line of ink.
+ */
+function compareWithPaper({ width, height, levels }: GreyImage, paper: GreyImage): GreyImage {
+  const [leftColumns, rightColumns, rightWeights] = listBlockWeights(width, paper.width);
+  const [upperRows, lowerRows, lowerWeights] = listBlockWeights(height, paper.height);
+  const strengths = new Uint8Array(width * height);
+  const paperRow = new Array<number>(paper.width).fill(0);
   for (let y = 0; y < height; y++) {
+    for (let column = 0; column < paper.width; column++) {
+      const upper = paper.levels[upperRows[y] * paper.width + column];
+      const lower = paper.levels[lowerRows[y] * paper.width + column];
+      paperRow[column] = upper + (lower - upper) * lowerWeights[y];
+    }
     for (let x = 0; x < width; x++) {
-      let maximum = Math.max(1, brightLevel * MIN_SHADOW_BRIGHTNESS);
-      for (let row = Math.max(0, y - 1); row <= Math.min(height - 1, y + 1); row++) {
-        const left = levels[row * width + Math.max(0, x - 1)];
-        const right = levels[row * width + Math.min(width - 1, x + 1)];
-        maximum = Math.max(maximum, left, levels[row * width + x], right);
-      }
-      paper[y * width + x] = maximum;
+      const left = paperRow[leftColumns[x]];
+      const paperLevel = left + (paperRow[rightColumns[x]] - left) * rightWeights[x];
+      const darkness = paperLevel - levels[y * width + x];
+      if (darkness > 0) strengths[y * width + x] = (darkness * MAX_STRENGTH) / paperLevel;
     }
   }
-  return { width, height, levels: paper };
+  return { width, height, levels: strengths };
 }
 
 /** Ink strength of each pixel, from 0 to 100, whatever the light and the colour of the paper. */
@@ -101,16 +138,5 @@ export function measureInkStrength(image: RgbaImage): GreyImage {
   const grey = convertToGrey(image);
   if (isLightOnDark(grey)) grey.levels = grey.levels.map((level) => MAX_LEVEL - level);
   if (isGrainy(grey)) grey.levels = smoothGrain(grey);
-  const { width, height, levels } = grey;
-  const { width: paperWidth, levels: paperLevels } = estimatePaper(grey);
-  const strengths = new Uint8Array(width * height);
-  for (let y = 0; y < height; y++) {
-    const paperRowStart = Math.floor(y / PAPER_BLOCK_SIZE) * paperWidth;
-    for (let x = 0; x < width; x++) {
-      const paperLevel = paperLevels[paperRowStart + ((x / PAPER_BLOCK_SIZE) | 0)];
-      const darkness = paperLevel - levels[y * width + x];
-      if (darkness > 0) strengths[y * width + x] = (darkness * MAX_STRENGTH) / paperLevel;
-    }
-  }
-  return { width, height, levels: strengths };
+  return compareWithPaper(grey, estimatePaper(grey));
 }

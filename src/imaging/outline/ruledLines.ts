@@ -6,6 +6,7 @@ import {
   getAxes,
   getLinePosition,
   measureLines,
+  type Span,
   type StraightLine,
 } from './straightLines';
 
@@ -53,9 +54,10 @@ function findRuledLines({ levels }: GreyImage, axis: Axis): StraightLine[] {
   return hasCentralLine && peaks.length >= MIN_LINE_COUNT ? peaks : [];
 }
 
-function eraseLine({ levels }: GreyImage, axis: Axis, line: StraightLine): void {
-  const { length, breadth, alongStride, acrossStride } = axis;
-  const crossSections = range(length).map((along) => {
+/** Erases the `span` of a line in place, except where a stroke crosses it. */
+export function eraseLine({ levels }: GreyImage, axis: Axis, line: StraightLine, span: Span): void {
+  const { breadth, alongStride, acrossStride } = axis;
+  const crossSections = range(span.start, span.end).map((along) => {
     const position = getLinePosition(axis, line, along);
     const first = along * alongStride + Math.max(0, position - LINE_RADIUS) * acrossStride;
     const last = along * alongStride + Math.min(breadth - 1, position + LINE_RADIUS) * acrossStride;
@@ -78,6 +80,7 @@ function eraseLine({ levels }: GreyImage, axis: Axis, line: StraightLine): void 
 /** Erases the printed lines of ruled or graph paper from the ink strengths, in place. */
 export function eraseRuledLines(ink: GreyImage): void {
   for (const axis of getAxes(ink)) {
-    for (const line of findRuledLines(ink, axis)) eraseLine(ink, axis, line);
+    const span = { start: 0, end: axis.length };
+    for (const line of findRuledLines(ink, axis)) eraseLine(ink, axis, line, span);
   }
 }

@@ -42,6 +42,19 @@ export function getAxes({ width, height }: GridSize): [horizontal: Axis, vertica
   ];
 }
 
+/** The runs of `levels` that reach `threshold`, across the axis at the position `along` it. */
+export function listRuns(levels: Uint8Array, threshold: number, axis: Axis, along: number): Span[] {
+  const { breadth, alongStride, acrossStride } = axis;
+  const firstIndex = along * alongStride;
+  const runs: Span[] = [];
+  for (let across = 0; across < breadth; across++) {
+    const start = across;
+    while (across < breadth && levels[firstIndex + across * acrossStride] >= threshold) across++;
+    if (across > start) runs.push({ start, end: across });
+  }
+  return runs;
+}
+
 /** Position of the line across the axis, at the position `along` it. */
 export function getLinePosition(axis: Axis, line: StraightLine, along: number): number {
   return Math.round(line.offset + line.slope * (along - axis.length / 2));

@@ -3,7 +3,14 @@ import type { JobContext } from '@model/jobContext';
 import { type InputMask, MASK_CLASS } from '@model/project';
 
 import { type EditableMask, FIRST_AREA_ID, MARGIN_AREA_ID, padWithSea } from '../maskGrid';
-import { dilateCells, growLabels, NO_LABEL, removeSpecks, removeThinParts } from '../morphology';
+import {
+  BLOCKED_LABEL,
+  dilateCells,
+  growLabels,
+  NO_LABEL,
+  removeSpecks,
+  removeThinParts,
+} from '../morphology';
 import type { GreyImage } from './greyImage';
 import { findSeaAreas, type PaperAreas } from './seaAreas';
 
@@ -110,9 +117,12 @@ function assignAreaIds(areas: PaperAreas, cells: Uint8Array, isMargin: Uint8Arra
   const ids = areas.labels.slice();
   for (let index = 0; index < cellCount; index++) {
     if (ids[index] !== NO_LABEL) ids[index] = idByLabel[ids[index]];
-    else if (isMargin[index]) ids[index] = MARGIN_AREA_ID;
+    else if (isMargin[index]) ids[index] = BLOCKED_LABEL;
   }
   growLabels(areas, ids, cells);
+  for (let index = 0; index < cellCount; index++) {
+    if (isMargin[index]) ids[index] = MARGIN_AREA_ID;
+  }
   return new Uint8Array(ids);
 }
 

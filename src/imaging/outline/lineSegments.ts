@@ -1,0 +1,127 @@
+import { maxBy, range } from 'es-toolkit';
+
+import type { GreyImage } from './greyImage';
+import { type Axis, listRuns, type Span, type StraightLine } from './straightLines';
+
+/** Lengths in pixels. Thin lines are sampled on scan lines this far apart. */
+const SCAN_SPACING = 8;
+const MAX_LINE_WIDTH = 5;
+/** Least bare paper on both sides of a thin line, which excludes hatching and ornament. */
+const MIN_CLEARANCE = 4;
+/** Greatest distance of a sample from its segment. */
+const MAX_DEVIATION = 1.5;
+/** Greatest distance from a segment of the stroke that continues it on the next scan line. */
+const MAX_BEND = 4;
+/** A little over 45 degrees, so that the two axes together cover every direction. */
+const MAX_SLOPE = 1.15;
+/** Consecutive scan lines on which a crossing stroke or a label may hide a segment. */
+const MAX_MISSED_SCAN_COUNT = 4;
+const MIN_SAMPLE_COUNT = 5;
+/** A segment with at most this many samples may be a nearly straight part of a coast. */
+export const MAX_CURVE_SAMPLE_COUNT = 8;
+
+export interface LineSegment extends StraightLine, Span {
+  axis: Axis;
+  /** The number of scan lines on which the segment is visible. */
+  sampleCount: number;
+}
+
+interface Sample {
+  scanIndex: number;
+  position: number;
+}
+
+/** The positions across the axis at which a scan line crosses the middle of a thin line. */
+function findCrossings(ink: GreyImage, axis: Axis, along: number, threshold: number): number[] {
+  const runs = listRuns(ink.levels, threshold, axis, along);
+  return runs
+    .filter(
+      ({ start, end }, index) =>
+        end - start <= MAX_LINE_WIDTH &&
+        start - (runs[index - 1]?.end ?? 0) >= MIN_CLEARANCE &&
+        (runs[index + 1]?.start ?? axis.breadth) - end >= MIN_CLEARANCE,
+    )
+    .map(({ start, end }) => (start + end - 1) / 2);
+}
+
+function extrapolatePosition(samples: Sample[], scanIndex: number): number {
+  const first = samples[0];
+  const last = samples[samples.length - 1];
+  const share = (scanIndex - first.scanIndex) / (last.scanIndex - first.scanIndex);
+  return first.position + (last.position - first.position) * share;
+}
+
+/** Extends two samples with the crossings of later scan lines that are collinear with them. */
+function followLine(crossings: number[][], first: Sample, second: Sample): Sample[] {
+  let samples = [first, second];
+  let missedCount = 0;
+  for (let scanIndex = second.scanIndex + 1; scanIndex < crossings.length; scanIndex++) {
+    const expected = extrapolatePosition(samples, scanIndex);
+    const position = crossings[scanIndex].find(
+      (crossing) => Math.abs(crossing - expected) <= MAX_DEVIATION,
+    );
+    missedCount = position === undefined ? missedCount + 1 : 0;
+    if (missedCount > MAX_MISSED_SCAN_COUNT) break;
+    if (position === undefined) continue;
+    const extended = [...samples, { scanIndex, position }];
+    // A curve departs from its chord most in the middle.
+    const middle = extended[Math.floor(extended.length / 2)];
+    const deviation = middle.position - extrapolatePosition(extended, middle.scanIndex);
+    if (Math.abs(deviation) > MAX_DEVIATION) break;
+    samples = extended;
+  }
+  return samples;
+}
+
+/** Whether the stroke bends away beyond both ends, as a nearly straight part of a coast does. */
+function isPartOfCurve(crossings: number[][], samples: Sample[]): boolean {
+  if (samples.length > MAX_CURVE_SAMPLE_COUNT) return false;
+  const outerIndices = [samples[0].scanIndex - 1, samples[samples.length - 1].scanIndex + 1];
+  return outerIndices.every((scanIndex) => {
+    const expected = extrapolatePosition(samples, scanIndex);
+    return crossings[scanIndex]?.some((crossing) => Math.abs(crossing - expected) <= MAX_BEND);
+  });
+}
+
+function createSegment(axis: Axis, samples: Sample[]): LineSegment {
+  const getPosition = (along: number): number => extrapolatePosition(samples, along / SCAN_SPACING);
+  return {
+    axis,
+    offset: getPosition(axis.length / 2),
+    slope: getPosition(1) - getPosition(0),
+    start: Math.max(0, (samples[0].scanIndex - 1) * SCAN_SPACING),
+    end: Math.min(axis.length, (samples[samples.length - 1].scanIndex + 1) * SCAN_SPACING),
+    sampleCount: samples.length,
+  };
+}
+
+/** The thin straight strokes within 45 degrees of the axis, wherever they start and end. */
+export function findLineSegments(ink: GreyImage, axis: Axis, threshold: number): LineSegment[] {
+  const allCrossings = range(0, axis.length, SCAN_SPACING).map((along) =>
+    findCrossings(ink, axis, along, threshold),
+  );
+  const crossings = [...allCrossings];
+  const segments: LineSegment[] = [];
+  for (let scanIndex = 0; scanIndex < crossings.length - 1; scanIndex++) {
+    for (const position of crossings[scanIndex]) {
+      const candidates = crossings[scanIndex + 1]
+        .filter((next) => Math.abs(next - position) <= MAX_SLOPE * SCAN_SPACING)
+        .map((next) =>
+          followLine(
+            crossings,
+            { scanIndex, position },
+            { scanIndex: scanIndex + 1, position: next },
+          ),
+        );
+      const samples = maxBy(candidates, ({ length }) => length) ?? [];
+      if (samples.length < MIN_SAMPLE_COUNT) continue;
+      if (!isPartOfCurve(allCrossings, samples)) segments.push(createSegment(axis, samples));
+      for (const sample of samples) {
+        crossings[sample.scanIndex] = crossings[sample.scanIndex].filter(
+          (crossing) => crossing !== sample.position,
+        );
+      }
+    }
+  }
+  return segments;
+}
