@@ -78,8 +78,9 @@ export function sampleField(grid: MapGrid, field: Float32Array, x: number, y: nu
   const column = Math.floor(x - 0.5);
   const row = centerY | 0;
   const shareX = x - 0.5 - column;
-  const left = resolveColumn(grid, column);
-  const right = resolveColumn(grid, column + 1);
+  const isInterior = column >= 0 && column + 1 < width;
+  const left = isInterior ? column : resolveColumn(grid, column);
+  const right = isInterior ? column + 1 : resolveColumn(grid, column + 1);
   const topStart = row * width;
   const bottomStart = row + 1 < height ? topStart + width : topStart;
   const top = field[topStart + left] * (1 - shareX) + field[topStart + right] * shareX;

@@ -47,6 +47,7 @@ export function simulateClimate(context: StageContext, { elevation }: Tectonics)
   const rainfall = doubleField(windGrid, blurField(windGrid, meanRain, 1)).map(
     (rain, index) => rain * (1 + RAIN_DEVIATION * noise[index]),
   );
+  context.throwIfCancelled();
   context.reportProgress(
     1,
     drawReliefFrame(coarseGrid, elevation, (index) => getRainColor(rainfall[index])),

@@ -5,6 +5,7 @@ import { rankByScore } from '@model/ranking';
 import type { River } from '@model/terrain';
 
 import { getTypicalDischarge } from '../erosion/discharge';
+import { POLL_INTERVAL_MASK } from '../polling';
 import { NO_RECEIVER, type Surface } from '../types';
 
 /** A stream is mapped from where it has the discharge of this many temperate cells. */
@@ -69,6 +70,7 @@ function findCourses(
   const mainDonors = new Map<number, number>();
   const orderLength = order.length;
   for (let position = 0; position < orderLength; position++) {
+    if ((position & POLL_INTERVAL_MASK) === 0) throwIfCancelled();
     const index = order[position];
     if (discharge[index] < minDischarge) continue;
     channelIndices.push(index);
@@ -76,8 +78,6 @@ function findCourses(
     if (mainDonor === undefined || discharge[index] > discharge[mainDonor])
       mainDonors.set(receivers[index], index);
   }
-
-  throwIfCancelled();
 
   const isTraced = new Uint8Array(elevation.length);
   const isMapped = new Uint8Array(elevation.length);

@@ -58,6 +58,7 @@ export function settleWorld(
   const namedTerrain = nameTerrain(draftMap, names);
   context.reportProgress(PROGRESS.terrainNames);
   const map = completePolitics({ ...draftMap, terrain: namedTerrain }, names, random);
+  context.throwIfCancelled();
   drawGrowthFrames(map, grownCountries).forEach((frame) => context.reportProgress(1, frame));
   return { name, map };
 }

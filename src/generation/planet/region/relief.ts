@@ -62,7 +62,8 @@ export function shapeInterior(
   for (let index = width * height - 1; index >= 0; index--) {
     const heightM = elevation[index];
     if (heightM <= 0) continue;
-    const [column, row] = [index % width, (index / width) | 0];
+    const column = index % width;
+    const row = (index / width) | 0;
     const interior = smoothStep(
       0,
       INTERIOR_DEPTH_CELLS,

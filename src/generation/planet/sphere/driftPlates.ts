@@ -51,7 +51,7 @@ export function driftSpherePlates(context: StageContext): PlateState {
   const motion = simulatePlateMotion(layout, draft, random, context.throwIfCancelled);
   context.throwIfCancelled();
 
-  const footprints = mapFootprints(layout, context.coarseGrid.width / 2);
+  const footprints = mapFootprints(layout, context.coarseGrid.width / 2, context.throwIfCancelled);
   const { grid } = footprints;
   context.throwIfCancelled();
   const snapshot = replayMotion(context, footprints, motion);

@@ -90,7 +90,11 @@ export function findNearestSupercontinent(layout: PlateLayout, direction: Vector
 }
 
 /** Plates are the Voronoi cells of the warped sphere. Their edges cut through the supercontinents. */
-export function mapFootprints(layout: PlateLayout, width: number): Footprints {
+export function mapFootprints(
+  layout: PlateLayout,
+  width: number,
+  throwIfCancelled?: () => void,
+): Footprints {
   const grid = createSphereGrid(width);
   const [xWarp, yWarp, zWarp] = layout.warpTables.map((table) => createWarp(width, table));
   const crust = createSphereNoise(width, layout.crustTable, {
@@ -100,6 +104,7 @@ export function mapFootprints(layout: PlateLayout, width: number): Footprints {
   const plateId = new Uint16Array(crust.length);
   const caps = layout.plateCenters.map((center) => ({ center, radiusCosine: 1 }));
   for (let row = 0; row < grid.height; row++) {
+    throwIfCancelled?.();
     const z = grid.latSines[row];
     for (let column = 0; column < width; column++) {
       const index = row * width + column;

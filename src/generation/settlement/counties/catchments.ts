@@ -1,3 +1,4 @@
+import { POLL_INTERVAL_MASK } from '@generation/polling';
 import type { PhysicalWorld } from '@generation/types';
 import { getCellAspect, getCellCenter, type MapGrid } from '@model/geometry';
 import { BIOME, NO_COUNTY } from '@model/terrain';
@@ -7,7 +8,6 @@ import type { Position } from '../types';
 
 /** Most outlets along a shore drain fewer cells than this. They join the nearest county later. */
 const MIN_CATCHMENT_AREA = 10;
-const CATCHMENTS_PER_POLL = 256;
 
 /** The position is that of the outlet. */
 export interface Catchment extends Position {
@@ -51,6 +51,7 @@ export function cutCatchments(
   let innerCellCount = 0;
 
   for (let orderIndex = order.length - 1; orderIndex >= 0; orderIndex--) {
+    if ((orderIndex & POLL_INTERVAL_MASK) === 0) throwIfCancelled();
     const cell = order[orderIndex];
     const receiver = receivers[cell];
     const area = areas[cell];
@@ -66,7 +67,6 @@ export function cutCatchments(
       areas[receiver] += area;
       innerCells[innerCellCount++] = cell;
     } else if (area >= MIN_CATCHMENT_AREA) {
-      if (catchments.length % CATCHMENTS_PER_POLL === 0) throwIfCancelled();
       labels[cell] = catchments.length;
       const [x, y] = getCellCenter(grid, cell);
       catchments.push({ x, y, area, provinceId: provinceIds?.[cell] });

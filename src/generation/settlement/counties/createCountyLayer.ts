@@ -93,7 +93,12 @@ export function createCountyLayer(
   const targetArea = chooseTargetArea(world);
   const catchmentMap = cutCatchments(world, { targetArea, provinceIds }, throwIfCancelled);
   throwIfCancelled();
-  const mergedCatchments = mergeSlivers(world.grid, catchmentMap, targetArea * SLIVER_AREA_SHARE);
+  const mergedCatchments = mergeSlivers(
+    world.grid,
+    catchmentMap,
+    targetArea * SLIVER_AREA_SHARE,
+    throwIfCancelled,
+  );
   const counties = uniq(mergedCatchments);
   const idsByCounty = new Map(counties.map((county, countyId) => [county, countyId]));
   const idsByLabel = mergedCatchments.map((county) => idsByCounty.get(county) ?? NO_COUNTY);

@@ -108,6 +108,7 @@ export function mergeSlivers(
   grid: MapGrid,
   { labels, catchments }: CatchmentMap,
   minArea: number,
+  throwIfCancelled: () => void,
 ): Catchment[] {
   const groups = catchments.map(({ x, y, area, provinceId }): Group => ({
     x,
@@ -118,6 +119,7 @@ export function mergeSlivers(
     contacts: [],
   }));
   recordContacts(grid, labels, groups);
+  throwIfCancelled();
   mergeWithNeighbors(groups, minArea);
   mergeIslets(
     groups.filter((group) => !group.mergedInto),
