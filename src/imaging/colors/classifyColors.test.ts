@@ -54,6 +54,15 @@ describe('the detected legend gives the coast of', () => {
         ),
     ],
     [
+      'a map whose grey sea has a vignette and JPEG blocks',
+      () =>
+        drawImage(SIZE, (x, y) => {
+          if (isIsland(x, y)) return MAP_COLORS.upland;
+          if (Math.min(x, y, SIZE.width - x, SIZE.height - y) < 15) return [104, 127, 136];
+          return (Math.floor(x / 16) + Math.floor(y / 16)) % 2 ? [90, 107, 132] : [82, 115, 123];
+        }),
+    ],
+    [
       'a parchment map without blue',
       () => drawImage(SIZE, (x, y) => (isIsland(x, y) ? [176, 156, 108] : [224, 208, 178])),
     ],
@@ -90,6 +99,29 @@ test('a political map has no mountain colour', () => {
 test('a one-pixel strait that divides the land stays sea', () => {
   const mask = classifyImage(drawOverMap(MAP_COLORS.shallowSea, (x) => x === 150));
   expect(getClassAtPixel(mask, SIZE, 150, 150)).toBe(MASK_CLASS.sea);
+});
+
+test('a diagonal one-pixel strait stays sea', () => {
+  const mask = classifyImage(drawOverMap(MAP_COLORS.shallowSea, (x, y) => x === y));
+  expect(getClassAtPixel(mask, SIZE, 150, 150)).toBe(MASK_CLASS.sea);
+});
+
+test('a one-pixel strait that is blended into two pixels stays sea', () => {
+  const { deepSea, lowland } = MAP_COLORS;
+  const blend = deepSea.map((value, channel) => (value + lowland[channel]) / 2);
+  const image = drawImage(SIZE, (x, y) => {
+    if (!isIsland(x, y)) return deepSea;
+    return x === 151 || x === 152 ? blend : lowland;
+  });
+  expect(getClassAtPixel(classifyImage(image), SIZE, 151, 150)).toBe(MASK_CLASS.sea);
+});
+
+test('a blue lake is water on a map with a white background', () => {
+  const image = drawImage(SIZE, (x, y) => {
+    if (Math.hypot(x - 200, y - 150) < 20) return MAP_COLORS.deepSea;
+    return isIsland(x, y) ? MAP_COLORS.lowland : [255, 255, 255];
+  });
+  expect(getClassAtPixel(classifyImage(image), SIZE, 200, 150)).toBe(MASK_CLASS.sea);
 });
 
 test('a colour outside the legend takes the class of the nearest sample', () => {

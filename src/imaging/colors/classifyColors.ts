@@ -7,17 +7,20 @@ import { type ColorLegend, MASK_CLASS } from '@model/project';
 import { type EditableMask, padWithSea } from '../maskGrid';
 import {
   type Bit,
+  connectDiagonals,
   growLabels,
   mapLabels,
   NO_LABEL,
   removeSpecks,
   removeThinParts,
 } from '../morphology';
+import { classifyBlend, listCoastBlends, resolveEvenBlends } from './coastBlends';
 import {
   assignColorBins,
   COLOR_BIN_COUNT,
   findNearestColorIndex,
   getBinColor,
+  getBinRgb,
   getColorDistance,
   MAX_GREY_CHROMA,
   parseColor,
@@ -40,14 +43,20 @@ const MIN_LINE_AREA = 30;
 const MAX_SNOW_CAP_AREA = 5000;
 /** In cells. A smaller lake is a symbol or the junction of two rivers. */
 const MIN_LAKE_AREA = 200;
+/** Indexed by `MASK_CLASS`: sea, land, mountain. */
+const IS_LAND_BY_CLASS = [0, 1, 1];
+const IS_MOUNTAIN_BY_CLASS = [0, 0, 1];
 /** A third value beside the 0 and 1 of a binary grid. */
 const THIN_PART = 2;
 
-/** The class of each pixel. Thin marks in a colour that may be ink take the class around them. */
-function classifyPixels(image: RgbaImage, legend: ColorLegend): Int32Array {
+/** For each colour that occurs in `bins`, its class and whether it may be ink. */
+function classifyBins(
+  bins: Uint16Array,
+  legend: ColorLegend,
+): { classByBin: Uint8Array; isInkBin: Uint8Array } {
   const sampleColors = LEGEND_CLASSES.flatMap((name) => legend[name].map(parseColor));
   const sampleClasses = LEGEND_CLASSES.flatMap((name) => legend[name].map(() => MASK_CLASS[name]));
-  const bins = assignColorBins(image);
+  const blends = listCoastBlends(legend);
   const pixelCount = bins.length;
   const isBinUsed = new Uint8Array(COLOR_BIN_COUNT);
   for (let index = 0; index < pixelCount; index++) isBinUsed[bins[index]] = 1;
@@ -62,10 +71,20 @@ function classifyPixels(image: RgbaImage, legend: ColorLegend): Int32Array {
     const isUnknown = getColorDistance(color, sampleColors[sampleIndex]) > MAX_SAMPLE_DISTANCE;
     // Lettering is mostly black or white, which the legend may also hold for rock or snow.
     const isGrey = Math.hypot(color.a, color.b) <= MAX_GREY_CHROMA;
-    if (isUnknown || isGrey) isInkBin[bin] = 1;
+    const mayBeCoast = isUnknown && !isGrey && classByBin[bin] !== MASK_CLASS.mountain;
+    const blendClass = mayBeCoast ? classifyBlend(getBinRgb(bin), blends) : undefined;
+    if (blendClass !== undefined) classByBin[bin] = blendClass;
+    else if (isUnknown || isGrey) isInkBin[bin] = 1;
   });
+  return { classByBin, isInkBin };
+}
 
-  const classes = new Int32Array(mapLabels(bins, classByBin));
+/** The class of each pixel. Thin marks in a colour that may be ink take the class around them. */
+function classifyPixels(image: RgbaImage, legend: ColorLegend): Int32Array {
+  const bins = assignColorBins(image);
+  const { classByBin, isInkBin } = classifyBins(bins, legend);
+  const pixelCount = bins.length;
+  const classes = resolveEvenBlends(image, mapLabels(bins, classByBin));
   const isInk = mapLabels(bins, isInkBin);
   const isWideInk = removeThinParts(image, isInk, 1, LETTERING_RADIUS);
   for (let index = 0; index < pixelCount; index++) {
@@ -116,8 +135,9 @@ function removeLines(
 
 function findLand(grid: GridSize, classes: Int32Array): Uint8Array {
   const { sea, land } = MASK_CLASS;
-  const isLand = mapLabels(classes, [0, 1, 1]);
+  const isLand = mapLabels(classes, IS_LAND_BY_CLASS);
   const withoutLines = removeLines(grid, isLand, land, SEA_LINE_RADIUS, () => false);
+  connectDiagonals(grid, withoutLines, sea);
   // Narrow water between two land masses is a strait and not a river.
   const withoutRivers = removeLines(grid, withoutLines, sea, RIVER_RADIUS, (count) => count > 1);
   return removeSpecks(grid, withoutRivers, ({ value, cellCount, touchesEdge }) => {
@@ -127,7 +147,12 @@ function findLand(grid: GridSize, classes: Int32Array): Uint8Array {
 }
 
 function findMountains(grid: GridSize, classes: Int32Array): Uint8Array {
-  const withoutLines = removeThinParts(grid, mapLabels(classes, [0, 0, 1]), 1, SEA_LINE_RADIUS);
+  const withoutLines = removeThinParts(
+    grid,
+    mapLabels(classes, IS_MOUNTAIN_BY_CLASS),
+    1,
+    SEA_LINE_RADIUS,
+  );
   const joined = removeThinParts(grid, withoutLines, 0, VALLEY_RADIUS);
   return removeSpecks(
     grid,

@@ -9,6 +9,13 @@ export interface LabColor {
   b: number;
 }
 
+/** sRGB channels from 0 to 1. */
+export interface RgbColor {
+  r: number;
+  g: number;
+  b: number;
+}
+
 /** A bin holds the colours that share the top five bits of each channel. */
 const BITS_PER_CHANNEL = 5;
 const DROPPED_BITS = 8 - BITS_PER_CHANNEL;
@@ -55,18 +62,26 @@ export function assignColorBins({ width, height, pixels }: RgbaImage): Uint16Arr
   return bins;
 }
 
-export function getBinColor(bin: number): LabColor {
-  return convertRgbToOklab({
+export function getBinRgb(bin: number): RgbColor {
+  return {
     r: (bin >> (2 * BITS_PER_CHANNEL)) / MAX_CHANNEL,
     g: ((bin >> BITS_PER_CHANNEL) & MAX_CHANNEL) / MAX_CHANNEL,
     b: (bin & MAX_CHANNEL) / MAX_CHANNEL,
-  });
+  };
+}
+
+export function getBinColor(bin: number): LabColor {
+  return convertRgbToOklab(getBinRgb(bin));
+}
+
+export function parseRgb(hex: string): RgbColor {
+  const color = parseHex(hex);
+  if (!color) throw new Error(`Expected a #rrggbb colour, received "${hex}"`);
+  return color;
 }
 
 export function parseColor(hex: string): LabColor {
-  const color = parseHex(hex);
-  if (!color) throw new Error(`Expected a #rrggbb colour, received "${hex}"`);
-  return convertRgbToOklab(color);
+  return convertRgbToOklab(parseRgb(hex));
 }
 
 export function formatColor(color: LabColor): string {

@@ -27,10 +27,12 @@ const MAX_ROCK_LIGHTNESS = 0.73;
 const MAX_GRADIENT_DISTANCE = 0.04;
 /** Least share of a cluster's gradients that lead into the sea for it to be a depth tint. */
 const MIN_SEA_GRADIENT_SHARE = 0.2;
+/** An edge is soft when gradients make up more than this share of it. */
+const MIN_SOFT_EDGE_SHARE = 0.5;
 /** How many times more likely than another colour of equal extent blue is to be the sea. */
 const BLUE_SEA_ODDS = 12;
-/** Greatest share of a mountain colour's outline that may be coast. */
-const MAX_MOUNTAIN_COAST_SHARE = 0.25;
+/** Greatest share of a mountain or lake colour's outline that may be coast. */
+const MAX_INLAND_COAST_SHARE = 0.25;
 /** Greatest share of the land that one mountain colour may cover. */
 const MAX_MOUNTAIN_LAND_SHARE = 0.25;
 /** A cluster with a smaller share of the samples is left out of the legend. */
@@ -39,6 +41,11 @@ const MIN_CLUSTER_SHARE = 0.0005;
 const MAX_AREA_CONTACT_COUNT = 3;
 /** Oklab chroma that such a colour does not reach, whereas a thin band of a tint scale does. */
 const MAX_BLEND_CHROMA = 0.13;
+
+interface HueRange {
+  min: number;
+  max: number;
+}
 
 interface Cluster {
   index: number;
@@ -87,8 +94,12 @@ function measureClusters({ width, height, colors }: ColorSamples, centers: LabCo
   return clusters;
 }
 
-function hasHue({ hue, chroma }: Cluster, hues: { min: number; max: number }): boolean {
+function hasHue({ hue, chroma }: Cluster, hues: HueRange): boolean {
   return chroma > MAX_GREY_CHROMA && hue >= hues.min && hue < hues.max;
+}
+
+function hasVividHue(cluster: Cluster, hues: HueRange): boolean {
+  return hasHue(cluster, hues) && cluster.chroma >= MIN_VIVID_CHROMA;
 }
 
 /** Whether the colour fills areas, unlike those of lettering and antialiased edges. */
@@ -97,9 +108,29 @@ function isAreaColor({ share, chroma, contactCounts }: Cluster, sampleCount: num
   return share >= MIN_CLUSTER_SHARE && !(isScattered && chroma < MAX_BLEND_CHROMA);
 }
 
+function sumCounts(counts: number[], clusters: Cluster[]): number {
+  return sumBy(clusters, ({ index }) => counts[index]);
+}
+
 /** The part of `counts` that belongs to the given clusters, from 0 to 1. */
 function getCountShare(counts: number[], clusters: Cluster[]): number {
-  return sumBy(clusters, ({ index }) => counts[index]) / Math.max(1, sum(counts));
+  return sumCounts(counts, clusters) / Math.max(1, sum(counts));
+}
+
+function hasSoftEdge({ gradientCounts, contactCounts }: Cluster, seaClusters: Cluster[]): boolean {
+  return (
+    sumCounts(gradientCounts, seaClusters) >
+    sumCounts(contactCounts, seaClusters) * MIN_SOFT_EDGE_SHARE
+  );
+}
+
+function isBlendedWith(cluster: Cluster, seaClusters: Cluster[]): boolean {
+  if (getCountShare(cluster.gradientCounts, seaClusters) >= MIN_SEA_GRADIENT_SHARE) return true;
+  // Noise can split one colour into two clusters, whose gradients then lead mostly to each other.
+  return (
+    hasSoftEdge(cluster, seaClusters) &&
+    seaClusters.some(({ color }) => getColorDistance(color, cluster.color) <= MAX_GRADIENT_DISTANCE)
+  );
 }
 
 /** The sea is the dominant colour, blue by preference, with the depth tints that blend into it. */
@@ -115,11 +146,14 @@ function findSeaClusters(clusters: Cluster[]): Cluster[] {
 
   const isSeaTint = (cluster: Cluster): boolean => {
     if (seaClusters.includes(cluster)) return false;
-    const isBlended = getCountShare(cluster.gradientCounts, seaClusters) >= MIN_SEA_GRADIENT_SHARE;
+    const isBlended = isBlendedWith(cluster, seaClusters);
     if (isBlueSea && hasHue(cluster, WATER_HUES)) {
       const isGreyer = cluster.chroma < MIN_TINT_CHROMA && mainSea.chroma >= MIN_VIVID_CHROMA;
       return (isBlended && !isGreyer) || cluster.chroma >= MIN_VIVID_CHROMA;
     }
+    // A physical map on a white or transparent background still has blue lakes.
+    if (hasVividHue(cluster, WATER_HUES))
+      return isPhysicalMap(clusters) && isInland(cluster, [mainSea]);
     return isBlended && getColorDistance(cluster.color, mainSea.color) <= MAX_GRADIENT_DISTANCE;
   };
   for (let tint = clusters.find(isSeaTint); tint; tint = clusters.find(isSeaTint)) {
@@ -128,19 +162,24 @@ function findSeaClusters(clusters: Cluster[]): Cluster[] {
   return seaClusters;
 }
 
+function isPhysicalMap(clusters: Cluster[]): boolean {
+  return clusters.some((cluster) => hasVividHue(cluster, VEGETATION_HUES));
+}
+
+function isInland(cluster: Cluster, seaClusters: Cluster[]): boolean {
+  return getCountShare(cluster.contactCounts, seaClusters) <= MAX_INLAND_COAST_SHARE;
+}
+
 /** On a map with green lowlands, mountains are the brown, red, grey and white areas inland. */
 function findMountainClusters(landClusters: Cluster[], seaClusters: Cluster[]): Cluster[] {
   const landShare = sumBy(landClusters, ({ share }) => share);
-  const isPhysicalMap = landClusters.some(
-    (cluster) => hasHue(cluster, VEGETATION_HUES) && cluster.chroma >= MIN_VIVID_CHROMA,
-  );
-  if (!isPhysicalMap) return [];
+  if (!isPhysicalMap(landClusters)) return [];
   return landClusters.filter((cluster) => {
     const isRock = hasHue(cluster, ROCK_HUES) && cluster.color.l <= MAX_ROCK_LIGHTNESS;
     return (
       (isRock || cluster.chroma <= MAX_GREY_CHROMA) &&
       cluster.share <= landShare * MAX_MOUNTAIN_LAND_SHARE &&
-      getCountShare(cluster.contactCounts, seaClusters) <= MAX_MOUNTAIN_COAST_SHARE
+      isInland(cluster, seaClusters)
     );
   });
 }
