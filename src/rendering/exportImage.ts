@@ -6,7 +6,7 @@ import type { WorldMap } from '@model/worldMap';
 
 import type { DrawOptions } from './drawMap';
 import type { LegendKey } from './legend';
-import { renderImage, renderImageAsync, type RenderControls } from './renderImage';
+import { renderImageAsync, type RenderControls } from './renderImage';
 import type { Scene } from './scene';
 
 /** Pixels per cell. */
@@ -53,12 +53,10 @@ export function renderExportImage(
 /** The picture that `renderExportImage` makes, reduced to `widthPixels`. The caller disposes it. */
 export function renderExportPreview(
   scene: Scene,
-  options: ExportOptions,
+  options: ExportOptions & RenderControls,
   widthPixels: number,
-): SkImage {
+): Promise<SkImage> {
   const drawOptions = getDrawOptions(options);
-  return renderImage(scene, {
-    ...drawOptions,
-    pixelRatio: widthPixels / drawOptions.viewport.width,
-  });
+  const pixelRatio = widthPixels / drawOptions.viewport.width;
+  return renderImageAsync(scene, { ...drawOptions, pixelRatio }, options);
 }

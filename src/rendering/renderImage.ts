@@ -28,7 +28,7 @@ export function renderImage(scene: Scene, options: DrawOptions): SkImage {
   const size = getPixelSize(options);
   return withDisposables((track) => {
     const target = track(createTargetSurface(scene.skia, size));
-    getTiles(size).forEach((tile) => drawTile(target, scene, options, tile));
+    getTiles(size, options.pixelRatio).forEach((tile) => drawTile(target, scene, options, tile));
     return target.makeImageSnapshot();
   });
 }
@@ -40,7 +40,7 @@ export async function renderImageAsync(
   { onProgress, signal, waitForGpu }: RenderControls,
 ): Promise<SkImage> {
   const size = getPixelSize(options);
-  const tiles = getTiles(size);
+  const tiles = getTiles(size, options.pixelRatio);
   const target = createTargetSurface(scene.skia, size);
   try {
     for (const [index, tile] of tiles.entries()) {

@@ -9,8 +9,10 @@ import { drawMap, type DrawOptions } from './drawMap';
 import type { Scene } from './scene';
 import { AlphaType, ColorType, type SkiaApi } from './skiaApi';
 
-/** In pixels. Every GPU allows it, and one tile holds up the JavaScript thread only briefly. */
+/** In pixels. Every GPU allows it. */
 const TILE_SIZE = 1024;
+/** In screen points. It bounds the lines and labels of a tile, and so its JavaScript time. */
+const MAX_TILE_POINTS = 640;
 const PROBE_INFO = {
   width: 1,
   height: 1,
@@ -35,13 +37,14 @@ function discardTileSurface(skia: SkiaApi): void {
 }
 
 /** The pixel rectangles that cover an image of `size`, row by row. */
-export function getTiles({ width, height }: GridSize): Rect[] {
-  return range(0, height, TILE_SIZE).flatMap((y) =>
-    range(0, width, TILE_SIZE).map((x) => ({
+export function getTiles({ width, height }: GridSize, pixelRatio: number): Rect[] {
+  const side = Math.min(TILE_SIZE, Math.ceil(MAX_TILE_POINTS * pixelRatio));
+  return range(0, height, side).flatMap((y) =>
+    range(0, width, side).map((x) => ({
       x,
       y,
-      width: Math.min(TILE_SIZE, width - x),
-      height: Math.min(TILE_SIZE, height - y),
+      width: Math.min(side, width - x),
+      height: Math.min(side, height - y),
     })),
   );
 }

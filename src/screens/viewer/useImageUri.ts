@@ -14,18 +14,24 @@ export function convertToUri(image: SkImage): string {
 }
 
 /** The address of a small preview. It keeps the last one until a new `renderImage` has run. */
-export function useImageUri(renderImage: () => SkImage): string | undefined {
+export function useImageUri(
+  renderImage: (signal: AbortSignal) => SkImage | Promise<SkImage>,
+): string | undefined {
   const [uri, setUri] = useState<string>();
   useEffect(() => {
-    const timer = setTimeout(() => {
+    const controller = new AbortController();
+    const timer = setTimeout(async () => {
       try {
-        setUri(convertToUri(renderImage()));
+        setUri(convertToUri(await renderImage(controller.signal)));
       } catch (error) {
         // The sheet is usable without its preview.
         recordUnexpectedError(error);
       }
     }, RENDER_DELAY_MS);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
   }, [renderImage]);
   return uri;
 }

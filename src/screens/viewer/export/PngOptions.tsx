@@ -35,7 +35,10 @@ export function PngOptions({ scene, options, onChangeScale }: PngOptionsProps): 
   const aspectRatio = size.width / size.height;
   const maxWidth = useWindowDimensions().height * MAX_PREVIEW_HEIGHT_SHARE * aspectRatio;
   const uri = useImageUri(
-    useCallback(() => renderExportPreview(scene, options, PREVIEW_WIDTH), [scene, options]),
+    useCallback(
+      (signal: AbortSignal) => renderExportPreview(scene, { ...options, signal }, PREVIEW_WIDTH),
+      [scene, options],
+    ),
   );
 
   return (
