@@ -41,7 +41,7 @@ function createEntries(candidates: Candidate[], featureIndex: number): GridEntry
 export function createCandidateGrid(
   visitFeatures: FeatureIndex,
   context: LayoutContext,
-): (box: Box) => GridEntry[] {
+): (box: Box, maxPriority?: number) => GridEntry[] {
   const { scale } = context;
   const bucketSize = BUCKET_SIZE / scale;
   const entriesByFeature = new Map<number, GridEntry[]>();
@@ -70,21 +70,27 @@ export function createCandidateGrid(
   }
   const getRow = memoize((row: number) => memoize((column: number) => createBucket(column, row)));
 
-  return (box) => {
+  return (box, maxPriority) => {
     const entries: GridEntry[] = [];
     const firstColumn = Math.floor(box.minX / bucketSize);
     for (let row = Math.floor(box.minY / bucketSize); row * bucketSize < box.maxY; row++) {
       const getBucket = getRow(row);
       for (let column = firstColumn; column * bucketSize < box.maxX; column++) {
-        appendOverlapping(getBucket(column), box, entries);
+        appendOverlapping(getBucket(column), box, entries, maxPriority);
       }
     }
     return entries;
   };
 }
 
-function appendOverlapping(entries: GridEntry[], box: Box, target: GridEntry[]): void {
-  for (let index = 0; index < entries.length; index++) {
-    if (doBoxesOverlap(entries[index].candidate.bounds, box)) target.push(entries[index]);
+function appendOverlapping(
+  entries: GridEntry[],
+  box: Box,
+  target: GridEntry[],
+  maxPriority = Infinity,
+): void {
+  for (let index = 0, entryCount = entries.length; index < entryCount; index++) {
+    const { priority, bounds } = entries[index].candidate;
+    if (priority <= maxPriority && doBoxesOverlap(bounds, box)) target.push(entries[index]);
   }
 }

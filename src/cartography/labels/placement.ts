@@ -18,11 +18,17 @@ function isPlacedBefore(first: GridEntry, second: GridEntry): boolean {
   return order < 0;
 }
 
+function doesOverlapAny(obstacle: Box, boxes: Box[]): boolean {
+  return boxes.some((box) => doBoxesOverlap(obstacle, box));
+}
+
 function doAnyOverlap(obstacles: Box[], boxes: Box[], union: Box): boolean {
-  return obstacles.some(
-    (obstacle) =>
-      doBoxesOverlap(obstacle, union) && boxes.some((box) => doBoxesOverlap(obstacle, box)),
-  );
+  for (let index = 0; index < obstacles.length; index++) {
+    if (doBoxesOverlap(obstacles[index], union) && doesOverlapAny(obstacles[index], boxes)) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /**
@@ -43,7 +49,7 @@ export function createPlacement(
     if (entry.candidate.part === 'label' && !isBoxInside(union, space.bounds)) return false;
     if (doAnyOverlap(space.reservedBoxes, boxes, union)) return false;
 
-    const nearbyEntries = findEntries(union);
+    const nearbyEntries = findEntries(union, entry.candidate.priority);
     for (let index = 0; index < nearbyEntries.length; index++) {
       const placement =
         isPlacedBefore(nearbyEntries[index], entry) && resolveEntry(nearbyEntries[index]);
