@@ -28,15 +28,17 @@ export async function chooseStyle(page: Page, styleName: MapStyleName): Promise<
   await closeSheet(page);
 }
 
-/** Where the view puts a place that was chosen from a list: midway between the header and its card. */
+/** Where the view puts a place that was chosen from a list: amid the map that its card leaves. */
 export async function findSelection(page: Page): Promise<ScreenPoint> {
   await page.getByTestId('card-title').waitFor();
   await waitForCamera(page);
   const header = await getBoundingRect(page.getByTestId('status-card'));
   const card = await getBoundingRect(page.getByRole('dialog'));
+  const isCardBesideMap = card.x + card.width <= header.x;
+  const mapBottom = isCardBesideMap ? card.y + card.height : card.y - SHEET_HANDLE_HEIGHT;
   return {
     x: header.x + header.width / 2,
-    y: (header.y + header.height + card.y - SHEET_HANDLE_HEIGHT) / 2,
+    y: (header.y + header.height + mapBottom) / 2,
   };
 }
 

@@ -54,7 +54,12 @@ export function TextField({
         </Text>
       )}
       <View
-        style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}
+        style={[
+          styles.box,
+          !trailing && styles.textOnlyBox,
+          isFocused && styles.focusedBox,
+          Boolean(error) && styles.invalidBox,
+        ]}
       >
         {icon && <Icon name={icon} color="textMuted" />}
         <Input
@@ -107,6 +112,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.button,
     backgroundColor: colors.surface,
   },
+  textOnlyBox: { paddingRight: SPACING.lg },
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.danger },
   input: {

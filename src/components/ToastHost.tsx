@@ -46,7 +46,8 @@ export function ToastHost(): ReactElement | null {
         {tone && (
           <Icon name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'} color={tone} />
         )}
-        <Text variant="label" style={styles.message}>
+        {/* A toast with an action stays long and covers controls, so a tap dismisses it. */}
+        <Text variant="label" onPress={action && hideToast} style={styles.message}>
           {message}
         </Text>
         {action && (

@@ -58,11 +58,13 @@ export function GridCell({ item, onOpenSheet }: GridCellProps): ReactElement {
     );
   }
 
+  // A region's label names its planet, and fills a line by itself.
+  const separator = project.parentPlanetId ? '\n' : ' · ';
   return (
     <MapCard
       picture={<MapThumbnail project={project} />}
       title={project.name}
-      caption={`${kindLabel} · ${formatDate(project.updatedAt)}`}
+      caption={`${kindLabel}${separator}${formatDate(project.updatedAt)}`}
       onPress={() => navigation.navigate(getViewerRouteName(project), { projectId: project.id })}
       onOpenOptions={() => onOpenSheet({ kind: 'actions', entry: item })}
     />

@@ -25,7 +25,7 @@ export type ToolbarAction = (typeof TOOLBAR_ITEMS)[number]['action'];
 
 /** On a lower screen, a panel at the bottom would cover the frame, so it moves to the side. */
 const MIN_HEIGHT_FOR_BOTTOM_PANEL = 520;
-const SIDE_PANEL_WIDTH = 320;
+const SIDE_PANEL_WIDTH = 276;
 
 interface PlanetControlsProps {
   name: string;
