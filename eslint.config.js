@@ -37,7 +37,7 @@ function createImportRule(directory, higherDirectories) {
   }
   if (PLAIN_DIRECTORIES.includes(directory)) {
     patterns.push({
-      regex: '^(react|expo|@expo|@react-|@shopify/|@rendering/|zustand|i18next)',
+      regex: '^(react|expo|@expo[-/]|@react-|@shopify/|@rendering/|zustand|i18next)',
       message: `src/${directory} runs without React, Expo and Skia.`,
     });
   }

@@ -31,16 +31,14 @@ describe.each([
   });
 
   test('has no line or ring that crosses the antimeridian', () => {
-    const lines = ['nations', 'roads', 'rivers']
-      .flatMap(getLayer)
-      .flatMap(
-        ({ geometry: { type, coordinates } }) =>
-          ({
-            LineString: [coordinates],
-            MultiLineString: coordinates,
-            MultiPolygon: coordinates.flat(),
-          })[type],
-      );
+    const lines = ['nations', 'roads', 'rivers'].flatMap(getLayer).flatMap(
+      ({ geometry: { type, coordinates } }) =>
+        ({
+          LineString: [coordinates],
+          MultiLineString: coordinates,
+          MultiPolygon: coordinates.flat(),
+        })[type],
+    );
     const crossingLines = lines.filter((line) =>
       line.some(([lon]) => Math.abs(lon) > 180 || Math.abs(lon - line[0][0]) > 180),
     );

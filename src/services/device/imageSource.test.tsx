@@ -82,12 +82,10 @@ test('the limit also holds when the picker reports no size', async () => {
 });
 
 test('a file that the platform cannot decode is not an image', async () => {
-  jest
-    .mocked(ImageManipulator.manipulate)
-    .mockReturnValue({
-      renderAsync: () => Promise.reject(new Error('Could not load the image')),
-      release: jest.fn(),
-    });
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue({
+    renderAsync: () => Promise.reject(new Error('Could not load the image')),
+    release: jest.fn(),
+  });
   await expect(imageSource.pickPhoto()).rejects.toMatchObject({ code: 'notAnImage' });
 });
 
