@@ -113,6 +113,13 @@ test('a coast of straight lines is not erased as compass lines', () => {
   expect(measureLandIou(mask, SIZE, (x, y) => getCoastDistance(x, y) > 0)).toBeGreaterThan(MIN_IOU);
 });
 
+test('a gentle curve that points at a compass rose is not erased', () => {
+  const getCoastDistance = (x, y) => 105 - Math.hypot((x - 200) / 1.75, y - 185);
+  const isRay = (x, y) => isCompassLine(x, y) && (x > 400 || y < 240);
+  const mask = extractMask(drawInk((x, y) => Math.abs(getCoastDistance(x, y)) < 1 || isRay(x, y)));
+  expect(measureLandIou(mask, SIZE, (x, y) => getCoastDistance(x, y) > 0)).toBeGreaterThan(MIN_IOU);
+});
+
 test('an isthmus across the page has sea on both sides', () => {
   const getCoastDistance = (x, y) => 45 - Math.abs(220 + 40 * Math.sin(y / 30) - x);
   const mask = extractMask(drawInk((x, y) => Math.abs(getCoastDistance(x, y)) < 2));

@@ -13,7 +13,7 @@ import { visitDisc } from '@grid/disc';
 import type { Point } from '@model/geometry';
 
 import type { GreyImage } from './greyImage';
-import { findLineSegments, type LineSegment, MAX_CURVE_SAMPLE_COUNT } from './lineSegments';
+import { findLineSegments, type LineSegment, MIN_STRAIGHT_SAMPLE_COUNT } from './lineSegments';
 import { eraseLine } from './ruledLines';
 import { type Axis, getAxes } from './straightLines';
 
@@ -92,7 +92,7 @@ function measureDistanceToRay({ axis, slope, start, end }: Ray, [x, y]: Point): 
 
 /** The rose with the most directions, followed by any others. */
 function findRoses(rays: Ray[]): Rose[] {
-  const longRays = rays.filter(({ sampleCount }) => sampleCount > MAX_CURVE_SAMPLE_COUNT);
+  const longRays = rays.filter(({ sampleCount }) => sampleCount >= MIN_STRAIGHT_SAMPLE_COUNT);
   const candidates = sortBy(longRays, ['sampleCount', 'distance']).slice(-MAX_CANDIDATE_COUNT);
   const countDirectionsAt = (point: Point): number =>
     countDirections(listRaysThrough(longRays, point, CENTER_TOLERANCE));

@@ -1,4 +1,4 @@
-import { maxBy, range } from 'es-toolkit';
+import { maxBy, mean, range } from 'es-toolkit';
 
 import type { GreyImage } from './greyImage';
 import { type Axis, listRuns, type Span, type StraightLine } from './straightLines';
@@ -12,13 +12,15 @@ const MIN_CLEARANCE = 4;
 const MAX_DEVIATION = 1.5;
 /** Greatest distance from a segment of the stroke that continues it on the next scan line. */
 const MAX_BEND = 4;
+/** The bulge that rounding to pixels can give a straight segment. */
+const MAX_BULGE = 0.5;
 /** A little over 45 degrees, so that the two axes together cover every direction. */
 const MAX_SLOPE = 1.15;
 /** Consecutive scan lines on which a crossing stroke or a label may hide a segment. */
 const MAX_MISSED_SCAN_COUNT = 4;
 const MIN_SAMPLE_COUNT = 5;
-/** A segment with at most this many samples may be a nearly straight part of a coast. */
-export const MAX_CURVE_SAMPLE_COUNT = 8;
+/** With fewer samples, a curve cannot be told from a straight line by its bulge. */
+export const MIN_STRAIGHT_SAMPLE_COUNT = 9;
 
 export interface LineSegment extends StraightLine, Span {
   axis: Axis;
@@ -73,9 +75,23 @@ function followLine(crossings: number[][], first: Sample, second: Sample): Sampl
   return samples;
 }
 
+/** How much farther from the chord the middle half of the samples lies than the outer half. */
+function measureBulge(samples: Sample[]): number {
+  const deviations = samples.map(
+    ({ scanIndex, position }) => position - extrapolatePosition(samples, scanIndex),
+  );
+  const quarterCount = Math.round(samples.length / 4);
+  const outerDeviations = [
+    ...deviations.slice(0, quarterCount),
+    ...deviations.slice(-quarterCount),
+  ];
+  return Math.abs(mean(deviations.slice(quarterCount, -quarterCount)) - mean(outerDeviations));
+}
+
 /** Whether the stroke bends away beyond both ends, as a nearly straight part of a coast does. */
 function isPartOfCurve(crossings: number[][], samples: Sample[]): boolean {
-  if (samples.length > MAX_CURVE_SAMPLE_COUNT) return false;
+  if (samples.length >= MIN_STRAIGHT_SAMPLE_COUNT && measureBulge(samples) <= MAX_BULGE)
+    return false;
   const outerIndices = [samples[0].scanIndex - 1, samples[samples.length - 1].scanIndex + 1];
   return outerIndices.every((scanIndex) => {
     const expected = extrapolatePosition(samples, scanIndex);
