@@ -31,3 +31,8 @@ export async function causeRenderError(page: Page): Promise<void> {
   await page.evaluate(() => Object.assign(Intl, { NumberFormat: undefined }));
   await page.getByTestId('tab-Settings').click();
 }
+
+/** Makes every read of a stored file throw, until the page is reloaded. */
+export async function causeReadErrors(page: Page): Promise<void> {
+  await page.evaluate(() => void Object.assign(IDBObjectStore.prototype, { get: undefined }));
+}

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createRandomMap } from '../../browser/createMap';
-import { importBackupFile, writeStoredFiles } from '../../browser/library';
+import { causeReadErrors, importBackupFile, writeStoredFiles } from '../../browser/library';
 import type { Scenario } from '../scenario';
 
 async function chooseMapAction(page: Page, testId: string): Promise<void> {
@@ -61,6 +61,11 @@ export const LIBRARY_SCENARIOS: Scenario[] = [
       await page.getByTestId('library-query').fill('Atlantis');
       await page.getByRole('status').waitFor({ state: 'hidden' });
       await capture('no-results');
+      await page.getByTestId('library-query').clear();
+      await causeReadErrors(page);
+      await page.getByTestId('map-card').first().click();
+      await page.getByTestId('retry').waitFor();
+      await capture('open-error');
     },
   },
 ];

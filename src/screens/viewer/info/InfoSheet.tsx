@@ -32,6 +32,7 @@ export function InfoSheet({ onClose, onSelectCountry }: InfoSheetProps): ReactEl
   const { project } = openMap;
   const map = getVisibleMap(openMap.map, project.viewSettings);
   const [isRenaming, setIsRenaming] = useState(false);
+  const canRegenerate = project.mode !== 'planetRegion' || project.parentPlanetId !== undefined;
 
   function openParameters(): void {
     onClose();
@@ -70,16 +71,18 @@ export function InfoSheet({ onClose, onSelectCountry }: InfoSheetProps): ReactEl
       <Legend map={map} styleName={project.viewSettings.style} />
       <NationList map={map} onSelectCountry={onSelectCountry} />
       <ParameterList project={project} />
-      <RowGroup>
-        <Row
-          testID="regenerate"
-          icon="dice"
-          title={t('viewer.info.regenerate')}
-          description={t('viewer.info.regenerateDescription')}
-          hasChevron
-          onPress={openParameters}
-        />
-      </RowGroup>
+      {canRegenerate && (
+        <RowGroup>
+          <Row
+            testID="regenerate"
+            icon="dice"
+            title={t('viewer.info.regenerate')}
+            description={t('viewer.info.regenerateDescription')}
+            hasChevron
+            onPress={openParameters}
+          />
+        </RowGroup>
+      )}
     </Sheet>
   );
 }
