@@ -1,4 +1,5 @@
 import { connectNewSettlements } from '@generation/roads/updateRoads';
+import { trimLayers } from '@model/trimLayers';
 import type { WorldMap } from '@model/worldMap';
 
 import { updatePolitics, updateTerrain } from './updates';
@@ -22,12 +23,6 @@ export function trimForRouting(map: WorldMap): WorldMap {
   const settlements = map.politics.settlements.filter(
     ({ kind, isUserEdited }) => kind !== 'village' || isUserEdited,
   );
-  const layers = {
-    ...map.terrain.layers,
-    plateId: new Uint16Array(),
-    rockType: new Uint8Array(),
-    rainfall: new Float32Array(),
-    countyId: new Int32Array(),
-  };
+  const layers = trimLayers(map.terrain.layers, ['elevation', 'biome', 'flowAccum']);
   return updatePolitics(updateTerrain(map, { layers, rivers: [], lakes: [] }), { settlements });
 }

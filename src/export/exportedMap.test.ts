@@ -1,5 +1,7 @@
 import { createTinyMap } from '../../test/fakes/tinyMap';
 import { exportTestMap } from '../../test/fixtures/exportTestMap';
+import { generateTestMap } from '../../test/fixtures/generateTestMap';
+import { trimForExport } from './exportedMap';
 import { JSON_SECTIONS } from './formats';
 
 const TEXT_FORMATS = [
@@ -41,4 +43,9 @@ test.each(TEXT_FORMATS)("a game master's export as $format holds secrets and not
   const { content } = exportTestMap(createMapWithSecrets(), options);
   expect(content).toContain('Wyrm Hole');
   expect(content).toContain('The duke lies');
+});
+
+test.each(TEXT_FORMATS)('a trimmed map gives the same $format as the whole map', (options) => {
+  const map = generateTestMap();
+  expect(exportTestMap(trimForExport(map), options)).toEqual(exportTestMap(map, options));
 });

@@ -1,4 +1,5 @@
 import { applyPlayerView } from '@model/playerView';
+import { trimLayers } from '@model/trimLayers';
 import type { ViewSettings } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 
@@ -23,4 +24,11 @@ export function getExportedMap(fullMap: WorldMap, { isPlayerView }: ViewSettings
     },
     landmarks: renumberEntities(landmarks),
   };
+}
+
+/** Empties what no data export reads, so that it is not copied to the job. */
+export function trimForExport(map: WorldMap): WorldMap {
+  const layers = trimLayers(map.terrain.layers, ['elevation', 'biome', 'countyId']);
+  const rivers = map.terrain.rivers.map((river) => ({ ...river, pointDischarges: [] }));
+  return { ...map, terrain: { ...map.terrain, layers, rivers } };
 }

@@ -1,6 +1,7 @@
 import type { PathCommand, SkCanvas, SkPaint, SkPath, SkShader } from '@shopify/react-native-skia';
 
 import type { Line, Ring } from '@cartography/lines/projection';
+import { memoizeByIdentity } from '@model/memoize';
 
 import { type Disposables, withDisposables } from './disposables';
 import { getAreaCommands, getCurveCommands, getPolylineCommands } from './pathCommands';
@@ -20,6 +21,7 @@ export interface Painter {
   track: Disposables['track'];
   createCurves: (lines: readonly Line[]) => SkPath;
   createPolylines: (lines: readonly Line[]) => SkPath;
+  /** The same `rings` give the same object. */
   createArea: (rings: readonly Ring[]) => SkPath;
   /** Equal path data gives the same object. */
   getSvgPath: (pathData: string) => SkPath;
@@ -84,7 +86,7 @@ function createPainter(skia: SkiaApi, canvas: SkCanvas, track: Disposables['trac
     getStrokePaint,
     createCurves: (lines) => createPath(getCurveCommands(lines)),
     createPolylines: (lines) => createPath(getPolylineCommands(lines)),
-    createArea: (rings) => createPath(getAreaCommands(rings)),
+    createArea: memoizeByIdentity((rings) => createPath(getAreaCommands(rings))),
     getSvgPath: (pathData) =>
       getOrCreate(svgPaths, pathData, () => track(skia.Path.MakeFromSVGString(pathData))),
     fillPath: (path, fill) => canvas.drawPath(path, getFillPaint(fill)),

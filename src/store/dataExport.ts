@@ -1,3 +1,4 @@
+import { trimForExport } from '@export/exportedMap';
 import { getSafeFileName } from '@export/fileNames';
 import type { DataExportOptions } from '@export/formats';
 import { getGazetteerText } from '@i18n/gazetteerText';
@@ -17,7 +18,13 @@ export async function createDataExport(
   jobOptions: JobOptions<'exportData'>,
 ): Promise<ExportFile> {
   const { uiLanguage, distanceUnit } = useSettingsStore.getState();
-  const request = { project, map, options, distanceUnit, text: getGazetteerText(uiLanguage) };
+  const request = {
+    project,
+    map: trimForExport(map),
+    options,
+    distanceUnit,
+    text: getGazetteerText(uiLanguage),
+  };
   const { nameSuffix, mimeType, content } = await getServices().jobRunner.run(
     'exportData',
     request,

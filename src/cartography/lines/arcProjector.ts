@@ -68,7 +68,8 @@ export function createArcProjector(topology: Topology, viewport: Viewport): ArcP
 
   return {
     projectArcs: (signedArcs) => signedArcs.filter(isVisible).map(projectArc),
-    projectRings: (rings) =>
+    projectRings: memoizeByIdentity((rings) =>
       rings.filter((ring) => doBoxesOverlap(getRingBox(ring), cullBox)).map(projectRing),
+    ),
   };
 }
