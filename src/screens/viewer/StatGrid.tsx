@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.lg,
     padding: SPACING.sm,
     borderWidth: 1,
     borderColor: colors.outline,

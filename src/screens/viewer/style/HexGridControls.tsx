@@ -6,7 +6,8 @@ import { RowGroup } from '@components/RowGroup';
 import { SegmentedControl } from '@components/SegmentedControl';
 import { SliderField } from '@components/SliderField';
 import { SwitchRow } from '@components/SwitchRow';
-import { DISTANCE_UNITS, type HexGridSettings } from '@model/viewSettings';
+import { DEFAULT_VIEW_SETTINGS, DISTANCE_UNITS, type HexGridSettings } from '@model/viewSettings';
+import { useSettingsStore } from '@store/settingsStore';
 import { SPACING } from '@theme/tokens';
 
 import { findHexSizeIndex, getHexSizeKm, getHexSizeUnit, HEX_SIZES } from './hexSizes';
@@ -20,6 +21,15 @@ interface HexGridControlsProps {
 
 export function HexGridControls({ value, onChange }: HexGridControlsProps): ReactElement {
   const { t } = useTranslation();
+  const unit = useSettingsStore((state) => state.distanceUnit);
+
+  function changeVisibility(isVisible: boolean): void {
+    // Until the user chooses a size, it is a round number in the user's own unit.
+    const isDefaultSize = value.sizeKm === DEFAULT_VIEW_SETTINGS.hexGrid.sizeKm;
+    const roundSizeKm = getHexSizeKm(findHexSizeIndex(value.sizeKm, unit), unit);
+    onChange({ ...value, isVisible, sizeKm: isDefaultSize ? roundSizeKm : value.sizeKm });
+  }
+
   return (
     <RowGroup>
       <SwitchRow
@@ -27,7 +37,7 @@ export function HexGridControls({ value, onChange }: HexGridControlsProps): Reac
         icon="grid"
         title={t('viewer.hexGrid.title')}
         value={value.isVisible}
-        onChange={(isVisible) => onChange({ ...value, isVisible })}
+        onChange={changeVisibility}
       />
       {value.isVisible && (
         <View style={styles.controls}>
