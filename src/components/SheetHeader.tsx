@@ -11,6 +11,8 @@ import { Text } from './Text';
 interface SheetHeaderProps {
   title: string;
   subtitle?: string;
+  /** A button before the close button. */
+  action?: ReactNode;
   /** Takes the position of the close button. */
   accessory?: ReactNode;
   onClose?: () => void;
@@ -19,6 +21,7 @@ interface SheetHeaderProps {
 export function SheetHeader({
   title,
   subtitle,
+  action,
   accessory,
   onClose,
 }: SheetHeaderProps): ReactElement {
@@ -36,6 +39,7 @@ export function SheetHeader({
           </Text>
         ) : null}
       </View>
+      {action}
       {accessory ??
         (onClose && (
           <IconButton

@@ -31,6 +31,7 @@ export interface SheetPanelProps {
   onClose: () => void;
   title?: string;
   subtitle?: string;
+  headerAction?: ReactNode;
   headerAccessory?: ReactNode;
   /** A new value starts the content afresh, scrolled to its top. */
   contentKey?: string;
@@ -51,6 +52,7 @@ export function SheetPanel({
   onClose,
   title,
   subtitle,
+  headerAction,
   headerAccessory,
   contentKey,
   footer,
@@ -96,6 +98,7 @@ export function SheetPanel({
     <SheetHeader
       title={title}
       subtitle={subtitle}
+      action={headerAction}
       accessory={headerAccessory}
       onClose={isDismissible ? onClose : undefined}
     />

@@ -106,10 +106,10 @@ export const VIEWER_SCENARIOS: Scenario[] = [
       await capture('heightmap');
       await page.getByTestId('export-back').click();
       await page.getByTestId('export-scale-4').click();
-      await page.getByTestId('export-save').click();
-      await capture('progress');
       // The preview's exporter needs this function to offer the finished file.
       await page.evaluate(() => void Object.assign(URL, { createObjectURL: undefined }));
+      await page.getByTestId('export-save').click();
+      await capture('progress');
       await page.getByRole('alert').waitFor();
       await capture('error');
     },

@@ -82,7 +82,7 @@ export function ExportSheet({ onClose, scene }: ExportSheetProps): ReactElement 
       subtitle={t(
         project.viewSettings.isPlayerView ? 'exporting.playerView' : 'exporting.fullView',
       )}
-      headerAccessory={
+      headerAction={
         isMainFormat ? undefined : (
           <IconButton
             testID="export-back"

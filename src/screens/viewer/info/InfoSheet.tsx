@@ -49,21 +49,13 @@ export function InfoSheet({ onClose, onSelectCountry }: InfoSheetProps): ReactEl
         kind: t(`common.modes.${project.mode}`),
         seed: project.params.seed,
       })}
-      headerAccessory={
-        <>
-          <IconButton
-            testID="rename-map"
-            icon="pencil"
-            label={t('common.rename')}
-            onPress={() => setIsRenaming(true)}
-          />
-          <IconButton
-            testID="sheet-close"
-            icon="close"
-            label={t('common.close')}
-            onPress={onClose}
-          />
-        </>
+      headerAction={
+        <IconButton
+          testID="rename-map"
+          icon="pencil"
+          label={t('common.rename')}
+          onPress={() => setIsRenaming(true)}
+        />
       }
     >
       <MapFigures map={map} />
