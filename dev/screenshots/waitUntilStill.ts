@@ -2,11 +2,12 @@ import type { Page } from '@playwright/test';
 
 /** Longer than the pause between a sheet's layout and its slide. */
 const STILL_FRAME_COUNT = 5;
-/** A progress bar never stands still. */
 const TIMEOUT_MS = 5000;
 
 /** Waits until the page stops changing, which a fixed delay cannot ensure on a busy machine. */
 export async function waitUntilStill(page: Page): Promise<void> {
+  // A task in progress stands still only once it has ended.
+  if (await page.locator('[role=progressbar][aria-valuenow]').first().isVisible()) return;
   const deadline = Date.now() + TIMEOUT_MS;
   let previousMarkup = '';
   let stillFrameCount = 0;

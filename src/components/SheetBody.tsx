@@ -38,8 +38,10 @@ export function SheetBody({
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_left, top, _width, height) => {
-        const offset = Math.min(top, top + height + FIELD_CLEARANCE - viewportHeight);
-        const y = headerHeightRef.current + offset;
+        const fieldTop = headerHeightRef.current + top;
+        // Scrolling any further would hide the field's top, under the header if that is sticky.
+        const maxY = isHeaderSticky ? top : fieldTop;
+        const y = Math.min(maxY, fieldTop + height + FIELD_CLEARANCE - viewportHeight);
         if (y > 0) scrollViewRef.current?.scrollTo({ y, animated: false });
       },
     );

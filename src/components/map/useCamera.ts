@@ -1,7 +1,6 @@
 import type { Transforms3d } from '@shopify/react-native-skia';
 import { useMemo } from 'react';
 import {
-  Easing,
   useDerivedValue,
   useSharedValue,
   withTiming,
@@ -12,6 +11,7 @@ import {
 import type { Viewport } from '@cartography/viewport';
 import type { GridSize } from '@model/geometry';
 
+import { easeCameraMove } from './cameraEasing';
 import { getFitPose, type CameraPose, type Insets } from './cameraMath';
 
 interface CameraOptions {
@@ -49,7 +49,7 @@ const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
 /** The farthest zoom as a share of the scale that fits the content. */
 const MIN_FIT_SHARE = 0.8;
 export const MOVE_DURATION_MS = 360;
-const MOVE_TIMING = { duration: MOVE_DURATION_MS, easing: Easing.inOut(Easing.cubic) };
+const MOVE_TIMING = { duration: MOVE_DURATION_MS, easing: easeCameraMove };
 
 export function useCamera(options: CameraOptions): Camera {
   const { maxScale, minScale = Infinity, insets = NO_INSETS } = options;

@@ -2,7 +2,6 @@ import { clamp } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import {
-  Easing,
   useDerivedValue,
   useSharedValue,
   withTiming,
@@ -10,6 +9,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { easeCameraMove } from '@components/map/cameraEasing';
 import { useViewerInsets } from '@components/map/ViewerOverlay';
 import { wrapLongitude, type LonLat } from '@model/regionFrame';
 import type { PlanetView, ProjectionName } from '@rendering/planet/projection';
@@ -30,7 +30,7 @@ export interface PlanetCamera {
 
 /** A view is close when its radius exceeds this share of the screen's shorter side. */
 const CLOSE_RADIUS_SHARE = 0.7;
-const MOVE_TIMING = { duration: 480, easing: Easing.inOut(Easing.cubic) };
+const MOVE_TIMING = { duration: 480, easing: easeCameraMove };
 
 export function usePlanetCamera(projection: ProjectionName, initialPosition: LonLat): PlanetCamera {
   const size = useWindowDimensions();
