@@ -16,6 +16,8 @@ const BABEL_TRANSFORMS = [
 const TERSER_OPTIONS: MinifyOptions = {
   // A function that is inlined into a loop would be allocated in each iteration.
   compress: { reduce_funcs: false },
+  // Terser inlines a constant only if its name is longer than its value.
+  mangle: false,
   // Crash reports and profiles show function names.
   keep_fnames: true,
   // Hermes stores a string that is not ASCII in twice the memory.
