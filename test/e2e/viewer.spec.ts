@@ -13,26 +13,31 @@ import {
 import { exportJson } from './exportJson';
 import { expect, test } from './fixtures';
 
-/** Lands on a settlement's name, beyond the reach of its symbol. In points. */
-const LABEL_OFFSET = 26;
-/** Less than the span of any zoom level, so that none is skipped. */
-const ZOOM_OUT_FACTOR = 0.4;
+/** The four places where a settlement's name can lie, beyond the reach of its symbol. In points. */
+const LABEL_OFFSETS = [
+  [26, 0],
+  [-26, 0],
+  [18, -12],
+  [18, 12],
+];
+/** Each step enters the next zoom level at its near end, where names have the most room. */
+const ZOOM_OUT_FACTOR = 0.6;
 
 async function tapAndWait(page: Page, { x, y }: ScreenPoint) {
   await page.touchscreen.tap(x, y);
   await waitForCamera(page);
 }
 
-/** The name that is drawn beside `point`, read from the rename sheet that a tap on it opens. */
-async function readLabelBeside(page: Page, { x, y }: ScreenPoint) {
-  for (const offset of [LABEL_OFFSET, -LABEL_OFFSET]) {
-    await tapAndWait(page, { x: x + offset, y });
+/** Whether `name` is drawn beside the point, judged by the rename sheet that a tap on it opens. */
+async function isLabelBeside(page: Page, { x, y }: ScreenPoint, name: string) {
+  for (const [offsetX, offsetY] of LABEL_OFFSETS) {
+    await tapAndWait(page, { x: x + offsetX, y: y + offsetY });
     const [field] = await page.getByRole('dialog').getByRole('textbox').all();
-    const name = await field?.inputValue();
+    const tappedName = await field?.inputValue();
     if (await page.getByRole('dialog').isVisible()) await closeSheet(page);
-    if (name) return name;
+    if (tappedName === name) return true;
   }
-  return undefined;
+  return false;
 }
 
 test('acceptance 6: Geology shows deposits, and a tapped mine town lists its own', async ({
@@ -71,7 +76,7 @@ test('acceptance 7: a village is named only at the detail and village levels', a
   const isNamedByLevel: Record<string, boolean> = {};
   while (!('Overview' in isNamedByLevel)) {
     const level = await page.getByTestId('zoom-level').innerText();
-    isNamedByLevel[level] ??= (await readLabelBeside(page, point)) === village.name;
+    isNamedByLevel[level] ??= await isLabelBeside(page, point, village.name);
     await pinchFingers(page, point, ZOOM_OUT_FACTOR);
     await waitForCamera(page);
   }
