@@ -47,7 +47,9 @@ function createAppProject(platform, testMatch) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  // The first test of a cold run waits for Babel to transform React Native.
+  testTimeout: 300_000,
+  maxWorkers: '100%',
   projects: [
     logicProject,
     createAppProject('ios', ['<rootDir>/{src,test}/**/*.test.tsx']),
