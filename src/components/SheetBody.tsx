@@ -7,7 +7,7 @@ import { SPACING } from '@theme/tokens';
 
 /** In a shorter window, a sticky header, the footer and the keyboard leave no room for a field. */
 const MIN_WINDOW_HEIGHT_FOR_STICKY_HEADER = 500;
-/** Keeps the error message under a focused field in view, in points. */
+/** Keeps the label and the error message of a focused field in view, in points. */
 const FIELD_CLEARANCE = 32;
 
 interface SheetBodyProps {
@@ -39,8 +39,8 @@ export function SheetBody({
       contentRef.current,
       (_left, top, _width, height) => {
         const fieldTop = headerHeightRef.current + top;
-        // Scrolling any further would hide the field's top, under the header if that is sticky.
-        const maxY = isHeaderSticky ? top : fieldTop;
+        // Scrolling any further would hide the field's label, under the header if that is sticky.
+        const maxY = (isHeaderSticky ? top : fieldTop) - FIELD_CLEARANCE;
         const y = Math.min(maxY, fieldTop + height + FIELD_CLEARANCE - viewportHeight);
         if (y > 0) scrollViewRef.current?.scrollTo({ y, animated: false });
       },
