@@ -8,7 +8,6 @@ export async function exportText(page: Page, format: 'json' | 'gazetteer') {
   await page.getByTestId('toolbar-export').click();
   await page.getByTestId(`export-format-${format}`).click();
   const { bytes } = await downloadExport(page.getByTestId('export-share'));
-  if (format === 'gazetteer') await page.getByTestId('export-back').click();
   await closeSheet(page);
   return bytes.toString();
 }
