@@ -42,7 +42,7 @@ export function SheetBody({
         // Scrolling any further would hide the field's label, under the header if that is sticky.
         const maxY = (isHeaderSticky ? top : fieldTop) - FIELD_CLEARANCE;
         const y = Math.min(maxY, fieldTop + height + FIELD_CLEARANCE - viewportHeight);
-        if (y > 0) scrollViewRef.current?.scrollTo({ y, animated: false });
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
       },
     );
   }
