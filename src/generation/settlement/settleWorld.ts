@@ -46,8 +46,8 @@ export function settleWorld(
   };
   context.reportProgress(PROGRESS.topology);
 
-  const kept = inherited ? keepInheritedPolitics(geography, inherited) : NO_KEPT_POLITICS;
-  const { politics, grownCountries } = draftPolitics(geography, kept, random, context);
+  const keptPolitics = inherited ? keepInheritedPolitics(geography, inherited) : NO_KEPT_POLITICS;
+  const { politics, grownCountries } = draftPolitics(geography, keptPolitics, random, context);
   const draftMap = { ...geography, seed: params.seed, nameLanguage, politics, landmarks: [] };
   context.reportProgress(PROGRESS.units);
 

@@ -58,14 +58,14 @@ function convertChannels(channels: Channel[]): River[] {
   ).flatMap(({ river, cells, junction }): River[] => {
     const course = junction ? [...cells, junction] : cells;
     if (course.length < 2) return [];
-    const kept = course.filter(
+    const thinnedCourse = course.filter(
       (cell, position) =>
         position % 2 === 0 || position === course.length - 1 || junctions.has(cell),
     );
     const discharge = truncateDischarge(cells[cells.length - 1].discharge);
     const shape: Omit<River, 'id'> = {
-      points: kept.map(({ point }) => truncatePoint(point)),
-      pointDischarges: kept.map((cell) =>
+      points: thinnedCourse.map(({ point }) => truncatePoint(point)),
+      pointDischarges: thinnedCourse.map((cell) =>
         cell === junction ? discharge : truncateDischarge(cell.discharge),
       ),
       discharge,
