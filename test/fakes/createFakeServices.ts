@@ -1,5 +1,3 @@
-import './jobGlobals';
-
 import { randomUUID } from 'node:crypto';
 
 import { jobHost } from '@jobs/index';
