@@ -9,7 +9,7 @@ const moduleNameMapper = Object.fromEntries(
 
 /** Packages that ship only ES modules, which Jest has to transform. */
 const ES_MODULE_PACKAGES =
-  'flatqueue|flatbush|rbush|quickselect|kdbush|polylabel|tinyqueue|d3-|internmap|delaunator|robust-predicates|@exodus|es-hangul|culori';
+  'flatqueue|flatbush|rbush|quickselect|kdbush|polylabel|tinyqueue|d3-|internmap|delaunator|robust-predicates|fast-png|iobuffer|@exodus|es-hangul|culori';
 const NATIVE_PACKAGES =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|react-error-boundary';
 
