@@ -1,26 +1,12 @@
 import { isWrapped, type GridSize, type MapGrid } from '@model/geometry';
 
+import { findRunStarts } from './runs';
+
 export interface Component {
   /** The class that all cells of the component share. */
   value: number;
   cellCount: number;
   touchesEdge: boolean;
-}
-
-/** First cell of each horizontal run of one class, followed by the cell count. */
-function findRunStarts({ width, height }: GridSize, classes: Uint8Array): number[] {
-  const runStarts: number[] = [];
-  for (let row = 0; row < height; row++) {
-    const rowEnd = (row + 1) * width;
-    let runValue = -1;
-    for (let index = row * width; index < rowEnd; index++) {
-      if (classes[index] === runValue) continue;
-      runValue = classes[index];
-      runStarts.push(index);
-    }
-  }
-  runStarts.push(width * height);
-  return runStarts;
 }
 
 /** Union-find over the runs. Returns, for each run, the first run of its component. */

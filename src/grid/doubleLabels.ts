@@ -1,6 +1,7 @@
 import type { MapGrid } from '@model/geometry';
 
 import { resolveColumn } from './neighbors';
+import { findLastRunColumns } from './runs';
 
 /**
  * Doubles the width and height of a layer of categories, and rounds the corners of its borders.
@@ -14,6 +15,8 @@ export function doubleLabels(
 ): Uint16Array {
   const { width, height } = grid;
   const doubled = new Uint16Array(width * height * 4);
+  const lastRunColumns = findLastRunColumns(grid, labels);
+  const columnBeforeFirst = resolveColumn(grid, -1);
   const columnAfterLast = resolveColumn(grid, width);
   const chooseLabel = (
     own: number,
@@ -29,34 +32,35 @@ export function doubleLabels(
     const rowStart = row * width;
     const northStart = row > 0 ? rowStart - width : rowStart;
     const southStart = row < height - 1 ? rowStart + width : rowStart;
-    let west = labels[rowStart + resolveColumn(grid, -1)];
-    let own = labels[rowStart];
-    const topStart = 4 * rowStart;
-    const bottomStart = topStart + 2 * width;
-    // Runs of cells that lie on no border are filled at once, when the run ends.
-    let runStart = 0;
-    const fillRun = (label: number, runEnd: number): void => {
-      doubled.fill(label, topStart + 2 * runStart, topStart + 2 * runEnd);
-      doubled.fill(label, bottomStart + 2 * runStart, bottomStart + 2 * runEnd);
-    };
-    for (let column = 0; column < width; column++) {
+    let west = labels[rowStart + columnBeforeFirst];
+    let column = 0;
+    while (column < width) {
+      const own = labels[rowStart + column];
       const east = labels[rowStart + (column + 1 < width ? column + 1 : columnAfterLast)];
       const north = labels[northStart + column];
       const south = labels[southStart + column];
-      if (own !== west || own !== east || own !== north || own !== south) {
-        if (column > runStart) fillRun(west, column);
-        runStart = column + 1;
-        const top = topStart + 2 * column;
-        const bottom = bottomStart + 2 * column;
+      const top = 4 * rowStart + 2 * column;
+      const bottom = top + 2 * width;
+      if (own === west && own === east && own === north && own === south) {
+        // No cell lies on a border until the run ends in this row or in one beside it.
+        const nextColumn = Math.min(
+          lastRunColumns[rowStart + column],
+          lastRunColumns[northStart + column] + 1,
+          lastRunColumns[southStart + column] + 1,
+        );
+        const cellCount = Math.max(1, nextColumn - column);
+        doubled.fill(own, top, top + 2 * cellCount);
+        doubled.fill(own, bottom, bottom + 2 * cellCount);
+        column += cellCount;
+      } else {
         doubled[top] = chooseLabel(own, west, north, top);
         doubled[top + 1] = chooseLabel(own, east, north, top + 1);
         doubled[bottom] = chooseLabel(own, west, south, bottom);
         doubled[bottom + 1] = chooseLabel(own, east, south, bottom + 1);
+        column++;
       }
       west = own;
-      own = east;
     }
-    fillRun(west, width);
     throwIfCancelled?.();
   }
   return doubled;

@@ -9,6 +9,11 @@ test('doubling interpolates between cell centres', () => {
   expect([...doubleField(grid, field).subarray(0, 4)]).toEqual([0, 2, 6, 8]);
 });
 
+test('doubling interpolates between rows and extends the outermost ones', () => {
+  const firstColumn = doubleField(grid, field).filter((_, index) => index % 4 === 0);
+  expect([...firstColumn]).toEqual([0, 4, 12, 16]);
+});
+
 test('doubling a planet interpolates across the antimeridian', () => {
   expect([...doubleField({ ...grid, bounds: PLANET_BOUNDS }, field).subarray(0, 4)]).toEqual([
     2, 2, 6, 6,

@@ -1,5 +1,3 @@
-import { clamp } from 'es-toolkit';
-
 import type { MapGrid } from '@model/geometry';
 
 import { resolveColumn } from './neighbors';
@@ -24,27 +22,42 @@ export function doubleField(
   const doubled = new Float32Array(width * height * 4);
   const columnBeforeFirst = resolveColumn(grid, -1);
   const columnAfterLast = resolveColumn(grid, width);
-  let outputIndex = 0;
-  for (let outputRow = 0; outputRow < height * 2; outputRow++) {
+  // An output cell lies a quarter of a cell from one centre, hence the weights 3/4 and 1/4.
+  const blendRows = (nearStart: number, farStart: number, column: number): number =>
+    0.75 * field[nearStart + column] + 0.25 * field[farStart + column];
+  // Two output rows lie between the centres of `row - 1` and `row`. At an edge, they coincide.
+  for (let row = 0; row <= height; row++) {
     throwIfCancelled?.();
-    const row = outputRow >> 1;
-    const nearStart = row * width;
-    const farStart = clamp(outputRow % 2 ? row + 1 : row - 1, 0, height - 1) * width;
-    // An output cell lies a quarter of a cell from one centre, hence the weights 3/4 and 1/4.
-    let left = 0.75 * field[nearStart] + 0.25 * field[farStart];
-    const beforeFirst =
-      0.75 * field[nearStart + columnBeforeFirst] + 0.25 * field[farStart + columnBeforeFirst];
-    doubled[outputIndex++] = 0.75 * left + 0.25 * beforeFirst;
+    const northStart = Math.max(row - 1, 0) * width;
+    const southStart = Math.min(row, height - 1) * width;
+    let topIndex = Math.max(2 * row - 1, 0) * 2 * width;
+    let bottomIndex = Math.min(2 * row, 2 * height - 1) * 2 * width;
+    let topLeft = blendRows(northStart, southStart, 0);
+    let bottomLeft = blendRows(southStart, northStart, 0);
+    doubled[topIndex] =
+      0.75 * topLeft + 0.25 * blendRows(northStart, southStart, columnBeforeFirst);
+    doubled[bottomIndex] =
+      0.75 * bottomLeft + 0.25 * blendRows(southStart, northStart, columnBeforeFirst);
     for (let column = 1; column < width; column++) {
-      const right = 0.75 * field[nearStart + column] + 0.25 * field[farStart + column];
-      const quarterStep = 0.25 * (right - left);
-      doubled[outputIndex++] = left + quarterStep;
-      doubled[outputIndex++] = right - quarterStep;
-      left = right;
+      const north = field[northStart + column];
+      const south = field[southStart + column];
+      const topRight = 0.75 * north + 0.25 * south;
+      const bottomRight = 0.75 * south + 0.25 * north;
+      const topStep = 0.25 * (topRight - topLeft);
+      const bottomStep = 0.25 * (bottomRight - bottomLeft);
+      topIndex += 2;
+      bottomIndex += 2;
+      doubled[topIndex - 1] = topLeft + topStep;
+      doubled[topIndex] = topRight - topStep;
+      doubled[bottomIndex - 1] = bottomLeft + bottomStep;
+      doubled[bottomIndex] = bottomRight - bottomStep;
+      topLeft = topRight;
+      bottomLeft = bottomRight;
     }
-    const afterLast =
-      0.75 * field[nearStart + columnAfterLast] + 0.25 * field[farStart + columnAfterLast];
-    doubled[outputIndex++] = 0.75 * left + 0.25 * afterLast;
+    doubled[topIndex + 1] =
+      0.75 * topLeft + 0.25 * blendRows(northStart, southStart, columnAfterLast);
+    doubled[bottomIndex + 1] =
+      0.75 * bottomLeft + 0.25 * blendRows(southStart, northStart, columnAfterLast);
   }
   return doubled;
 }

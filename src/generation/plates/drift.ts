@@ -1,4 +1,5 @@
 import { blurField } from '@grid/blur';
+import { findRunStarts } from '@grid/runs';
 import type { MapGrid } from '@model/geometry';
 
 import { drawPlateFrame } from '../frames/plateFrame';
@@ -23,6 +24,11 @@ interface PlateShifts {
 
 type DriftFields = Pick<PlateState, 'plateId' | 'crust' | 'overlapCount'>;
 
+/** The plates before they move. `runStarts` holds the horizontal runs of `plateId`. */
+interface Footprints extends Pick<PlateState, 'plateId' | 'crust'> {
+  runStarts: number[];
+}
+
 /** `timeShare` is 0 when the footprints first touch and 1 at the end of the drift. */
 export function getPlateShifts(
   { coarseGrid, landformScale }: ModeSetup,
@@ -44,18 +50,22 @@ export function driftPlates(
 ): PlateState {
   const { coarseGrid } = context;
   const { plates } = layout;
-  const initial = { plateId: layout.plateId, crust: initialCrust };
+  const footprints = {
+    plateId: layout.plateId,
+    crust: initialCrust,
+    runStarts: findRunStarts(coarseGrid, layout.plateId),
+  };
   const fields = {
     plateId: layout.plateId.slice(),
     crust: initialCrust.slice(),
     overlapCount: new Float32Array(initialCrust.length),
   };
-  reportApproach(context, layout, initialCrust);
+  reportApproach(context, layout, footprints);
   for (let step = 1; step <= DRIFT_STEP_COUNT; step++) {
     const timeShare = step / DRIFT_STEP_COUNT;
     const isCovered = placeFootprints(
       coarseGrid,
-      initial,
+      footprints,
       getPlateShifts(context, layout, timeShare),
       fields,
     );
@@ -71,20 +81,16 @@ export function driftPlates(
 }
 
 /** Shows the oceans between the footprints closing. No crust changes before they touch. */
-function reportApproach(context: StageContext, layout: PlateLayout, crust: Float32Array): void {
+function reportApproach(context: StageContext, layout: PlateLayout, footprints: Footprints): void {
   const { coarseGrid } = context;
+  const { crust } = footprints;
   APPROACH_TIMES.forEach((timeShare, step) => {
     const fields = {
       plateId: layout.plateId.slice(),
       crust: new Float32Array(crust.length).fill(YOUNG_OCEAN_CRUST),
       overlapCount: new Float32Array(crust.length),
     };
-    placeFootprints(
-      coarseGrid,
-      { plateId: layout.plateId, crust },
-      getPlateShifts(context, layout, timeShare),
-      fields,
-    );
+    placeFootprints(coarseGrid, footprints, getPlateShifts(context, layout, timeShare), fields);
     fields.overlapCount.fill(0);
     context.reportProgress(step / FRAME_COUNT, drawPlateFrame(coarseGrid, fields));
   });
@@ -93,27 +99,41 @@ function reportApproach(context: StageContext, layout: PlateLayout, crust: Float
 /** Where footprints overlap, the more buoyant one stays on top. Returns the covered cells. */
 function placeFootprints(
   { width, height }: MapGrid,
-  { plateId: initialPlateId, crust: initialCrust }: Omit<DriftFields, 'overlapCount'>,
+  { plateId: initialPlateId, crust: initialCrust, runStarts }: Footprints,
   { columns: columnShifts, rows: rowShifts }: PlateShifts,
   { plateId, crust, overlapCount }: DriftFields,
 ): Uint8Array {
-  const cellCount = width * height;
-  const isCovered = new Uint8Array(cellCount);
-  for (let source = 0; source < cellCount; source++) {
-    const id = initialPlateId[source];
-    const column = (source % width) + columnShifts[id];
-    const target = source + rowShifts[id] * width + columnShifts[id];
-    if (column < 0 || column >= width || target < 0 || target >= cellCount) continue;
-    const buoyancy = initialCrust[source];
-    if (isCovered[target]) {
+  const isCovered = new Uint8Array(width * height);
+  const coverCells = (id: number, offset: number, start: number, end: number): void => {
+    isCovered.fill(1, start, end);
+    plateId.fill(id, start, end);
+    crust.set(initialCrust.subarray(start - offset, end - offset), start);
+  };
+  for (let run = 0; run < runStarts.length - 1; run++) {
+    const id = initialPlateId[runStarts[run]];
+    const row = Math.floor(runStarts[run] / width) + rowShifts[id];
+    if (row < 0 || row >= height) continue;
+    const offset = rowShifts[id] * width + columnShifts[id];
+    const end = Math.min(runStarts[run + 1] + offset, (row + 1) * width);
+    let target = Math.max(runStarts[run] + offset, row * width);
+    while (target < end) {
+      if (!isCovered[target]) {
+        const freeCount = isCovered.subarray(target, end).indexOf(1);
+        const freeEnd = freeCount < 0 ? end : target + freeCount;
+        coverCells(id, offset, target, freeEnd);
+        target = freeEnd;
+        continue;
+      }
+      const buoyancy = initialCrust[target - offset];
       if (buoyancy > CONTINENTAL_CRUST && crust[target] > CONTINENTAL_CRUST) {
         overlapCount[target] += 1 / DRIFT_STEP_COUNT;
       }
-      if (buoyancy < crust[target]) continue;
+      if (buoyancy >= crust[target]) {
+        plateId[target] = id;
+        crust[target] = buoyancy;
+      }
+      target++;
     }
-    isCovered[target] = 1;
-    plateId[target] = id;
-    crust[target] = buoyancy;
   }
   return isCovered;
 }

@@ -99,11 +99,12 @@ export function refineKeyedLabels(
   for (let scale = 2; scale <= finalScale; scale *= 2) {
     const hashCell = createCellHash(excerpt, 'borders', scale);
     const width = excerpt.grid.width * scale;
-    const shiftChance = scale < finalScale ? BORDER_SHIFT_CHANCE : 0;
+    const isLastDoubling = scale === finalScale;
     labels = doubleLabels(
       scaleGrid(excerpt.grid, scale / 2),
       labels,
-      (index) => hashCell(index % width, Math.floor(index / width)) < shiftChance,
+      (index) =>
+        !isLastDoubling && hashCell(index % width, Math.floor(index / width)) < BORDER_SHIFT_CHANCE,
     );
   }
   return resampleLabels(

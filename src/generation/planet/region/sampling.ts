@@ -1,4 +1,4 @@
-import { clamp, range } from 'es-toolkit';
+import { clamp, memoize, range } from 'es-toolkit';
 
 import { resolveColumn } from '@grid/neighbors';
 import { sampleField } from '@grid/resample';
@@ -65,9 +65,24 @@ export function resampleField(
 ): Float32Array {
   const { xs, ys } = getSamplePositions(rect, size);
   const { width, height } = size;
-  return new Float32Array(width * height).map((_, index) =>
-    sampleField(grid, field, xs[index % width], ys[(index / width) | 0]),
+  const resampled = new Float32Array(width * height);
+  // Many output rows lie between the same two rows of `field`, so each of those is sampled once.
+  const sampleRow = memoize((row: number) =>
+    new Float64Array(xs).map((x) => sampleField(grid, field, x, row + 0.5)),
   );
+  for (let row = 0; row < height; row++) {
+    const centerY = clamp(ys[row] - 0.5, 0, grid.height - 1);
+    const topRow = Math.floor(centerY);
+    const shareY = centerY - topRow;
+    const topSamples = sampleRow(topRow);
+    const bottomSamples = sampleRow(topRow + 1);
+    const start = row * width;
+    for (let column = 0; column < width; column++) {
+      const top = topSamples[column];
+      resampled[start + column] = top + (bottomSamples[column] - top) * shareY;
+    }
+  }
+  return resampled;
 }
 
 /** Copies the part `rect` of `labels` onto a grid of `size`, each cell from the nearest one. */
