@@ -1,7 +1,9 @@
 import type { RgbaImage } from '@model/generationRequest';
+import type { MapGrid } from '@model/geometry';
 import type { JobContext } from '@model/jobContext';
 import { MIN_SEA_LEVEL } from '@model/limits';
-import type { WorldMap } from '@model/worldMap';
+import type { Terrain } from '@model/terrain';
+import { trimLayers } from '@model/trimLayers';
 
 import { getBiomeColor, getCoverShares } from './biomeColors';
 import { packBiomeTexture, packLandformTexture } from './coarseTextures';
@@ -20,8 +22,19 @@ export interface RenderData {
   peaks: Peaks;
 }
 
+interface RenderSource {
+  grid: MapGrid;
+  terrain: Pick<Terrain, 'layers'>;
+}
+
+/** Drops what `prepareRenderData` does not read, so that it is not copied to the job. */
+export function trimForRendering({ grid, terrain }: RenderSource): RenderSource {
+  const layers = trimLayers(terrain.layers, ['elevation', 'rockType', 'biome']);
+  return { grid, terrain: { layers } };
+}
+
 export function prepareRenderData(
-  { grid, terrain: { layers } }: Pick<WorldMap, 'grid' | 'terrain'>,
+  { grid, terrain: { layers } }: RenderSource,
   context: JobContext,
 ): RenderData {
   return {

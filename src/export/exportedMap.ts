@@ -28,7 +28,8 @@ export function getExportedMap(fullMap: WorldMap, { isPlayerView }: ViewSettings
 
 /** Empties what no data export reads, so that it is not copied to the job. */
 export function trimForExport(map: WorldMap): WorldMap {
-  const layers = trimLayers(map.terrain.layers, ['elevation', 'biome', 'countyId']);
+  const layers = trimLayers(map.terrain.layers, ['elevation', 'countyId']);
   const rivers = map.terrain.rivers.map((river) => ({ ...river, pointDischarges: [] }));
-  return { ...map, terrain: { ...map.terrain, layers, rivers } };
+  const terrain = { ...map.terrain, layers, rivers, plateBoundaries: [], lakes: [], features: [] };
+  return { ...map, terrain };
 }

@@ -1,7 +1,7 @@
 import { debounce, last } from 'es-toolkit';
 import { create } from 'zustand';
 
-import type { RenderData } from '@cartography/renderData';
+import { trimForRendering, type RenderData } from '@cartography/renderData';
 import { createAppError } from '@model/errors';
 import { applyNames, findDifferingNames } from '@model/inheritedNames';
 import type { ChangeKind, MapProject } from '@model/project';
@@ -44,10 +44,7 @@ export async function loadMap(projectId: string): Promise<OpenMap> {
   const { project, map, renderData: storedRenderData } = await projectStore.get(projectId);
   if (storedRenderData) return { project, map, renderData: storedRenderData };
 
-  const renderData = await jobRunner.run('prepareRenderData', {
-    grid: map.grid,
-    terrain: map.terrain,
-  });
+  const renderData = await jobRunner.run('prepareRenderData', trimForRendering(map));
   // The map still opens on a full disk.
   await projectStore.update(projectId, {}, { renderData }).catch(recordUnexpectedError);
   return { project, map, renderData };
