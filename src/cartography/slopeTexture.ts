@@ -37,22 +37,30 @@ function packRow(
   const last = first + grid.width - 1;
   const afterLast = isWrapped(grid) ? first : last;
   for (let index = first; index <= last; index++) {
-    const northWest = elevation[index];
-    if (northWest < minElevation) continue;
-    const east = index < last ? index + 1 : afterLast;
-    const diagonal = elevation[east + southStep] - northWest;
-    const antidiagonal = elevation[east] - elevation[index + southStep];
-    const slopeX = (diagonal + antidiagonal) * factorX;
-    const slopeY = (diagonal - antidiagonal) / 2;
-    const steepness = sqrt(slopeX * slopeX + slopeY * slopeY);
-    const lift =
-      northWest < 0 ? 0 : northWest > FULL_TILT_ELEVATION ? FULL_TILT_ELEVATION : northWest;
-    const factor = (lowlandAmplitude + lift * amplitudePerMetre) / (steepness + midSlope);
-    texels[index] =
-      (CHANNEL_MIDPOINT + 0.5 + slopeX * factor) |
-      ((CHANNEL_MIDPOINT + 0.5 + slopeY * factor) << 8) |
-      ((0.5 + 2 * steepness * factor) << 16) |
-      OPAQUE_ALPHA;
+    if (elevation[index] < minElevation) continue;
+    // Along a run of cells, the eastern samples of one are the western samples of the next.
+    let northWest = elevation[index];
+    let southWest = elevation[index + southStep];
+    for (; index <= last && northWest >= minElevation; index++) {
+      const east = index < last ? index + 1 : afterLast;
+      const northEast = elevation[east];
+      const southEast = elevation[east + southStep];
+      const diagonal = southEast - northWest;
+      const antidiagonal = northEast - southWest;
+      const slopeX = (diagonal + antidiagonal) * factorX;
+      const slopeY = (diagonal - antidiagonal) / 2;
+      const steepness = sqrt(slopeX * slopeX + slopeY * slopeY);
+      const lift =
+        northWest < 0 ? 0 : northWest > FULL_TILT_ELEVATION ? FULL_TILT_ELEVATION : northWest;
+      const factor = (lowlandAmplitude + lift * amplitudePerMetre) / (steepness + midSlope);
+      texels[index] =
+        (CHANNEL_MIDPOINT + 0.5 + slopeX * factor) |
+        ((CHANNEL_MIDPOINT + 0.5 + slopeY * factor) << 8) |
+        ((0.5 + 2 * steepness * factor) << 16) |
+        OPAQUE_ALPHA;
+      northWest = northEast;
+      southWest = southEast;
+    }
   }
 }
 

@@ -11,22 +11,11 @@ export const MIN_PACKED_ELEVATION = -7000;
 export const ELEVATION_STEPS_PER_METRE = 4;
 /** The blue channel holds `rockType * ROCK_STRIDE + majority`. */
 export const ROCK_STRIDE = 16;
+/** The majority is by how many cells a cell's rock outnumbers the others in its 3 by 3 block. */
 const FULL_ROCK_MAJORITY = 9;
 
 const MAX_PACKED_VALUE = 0xffff;
 const ROWS_PER_CANCEL_CHECK = 256;
-
-/** By how many cells the cell's own rock outnumbers the others in its 3 by 3 block, or 0. */
-function measureRockMajority(rockType: Uint8Array, index: number, width: number): number {
-  const rock = rockType[index];
-  let majority = -FULL_ROCK_MAJORITY;
-  for (let center = index - width; center <= index + width; center += width) {
-    if (rockType[center - 1] === rock) majority += 2;
-    if (rockType[center] === rock) majority += 2;
-    if (rockType[center + 1] === rock) majority += 2;
-  }
-  return majority > 0 ? majority : 0;
-}
 
 function packRow(layers: TerrainLayers, row: number, width: number, texels: Int32Array): void {
   const { elevation, rockType } = layers;
@@ -37,21 +26,26 @@ function packRow(layers: TerrainLayers, row: number, width: number, texels: Int3
   const end = (row + 1) * width;
   for (let index = row * width; index < end; index++) {
     // Truncating the distance from the top rounds up, without a call to Math.ceil.
-    const stepsBelowTop = (topSteps - elevation[index] * ELEVATION_STEPS_PER_METRE) | 0;
-    if (stepsBelowTop > MAX_PACKED_VALUE) continue;
-    const value = stepsBelowTop > 0 ? MAX_PACKED_VALUE - stepsBelowTop : MAX_PACKED_VALUE;
+    let value = MAX_PACKED_VALUE - ((topSteps - elevation[index] * ELEVATION_STEPS_PER_METRE) | 0);
     if (value <= lowestLandValue) {
-      texels[index] = value | OPAQUE_ALPHA;
+      if (value > 0) texels[index] = value | OPAQUE_ALPHA;
       continue;
     }
-    // Most cells lie well inside a unit, where the count is known without visiting the block.
+    if (value > MAX_PACKED_VALUE) value = MAX_PACKED_VALUE;
     const rock = rockType[index];
-    const isInterior =
-      rockType[index + northWest] === rock &&
-      rockType[index - northWest] === rock &&
-      rockType[index + northEast] === rock &&
-      rockType[index - northEast] === rock;
-    const majority = isInterior ? FULL_ROCK_MAJORITY : measureRockMajority(rockType, index, width);
+    let majority = FULL_ROCK_MAJORITY;
+    if (rockType[index + northWest] !== rock) majority -= 2;
+    if (rockType[index - northWest] !== rock) majority -= 2;
+    if (rockType[index + northEast] !== rock) majority -= 2;
+    if (rockType[index - northEast] !== rock) majority -= 2;
+    // Most cells lie well inside a unit, so four equal corners count as a full block.
+    if (majority < FULL_ROCK_MAJORITY) {
+      if (rockType[index - 1] !== rock) majority -= 2;
+      if (rockType[index + 1] !== rock) majority -= 2;
+      if (rockType[index - width] !== rock) majority -= 2;
+      if (rockType[index + width] !== rock) majority -= 2;
+      if (majority < 0) majority = 0;
+    }
     texels[index] = value | ((rock * ROCK_STRIDE + majority) << 16) | OPAQUE_ALPHA;
   }
 }

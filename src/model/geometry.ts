@@ -1,4 +1,4 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 
 import { asin, cos, RADIANS_PER_DEGREE, sin } from './portableMath';
 
@@ -52,10 +52,10 @@ export function isInsideGrid({ width, height }: GridSize, point: Point, marginCe
 }
 
 /** Layer index of the cell that contains the position. Positions outside the grid are clamped. */
-export function getCellIndex(grid: GridSize, x: number, y: number): number {
-  const column = clamp(Math.floor(x), 0, grid.width - 1);
-  const row = clamp(Math.floor(y), 0, grid.height - 1);
-  return row * grid.width + column;
+export function getCellIndex({ width, height }: GridSize, x: number, y: number): number {
+  const column = x < 1 ? 0 : x >= width ? width - 1 : Math.floor(x);
+  const row = y < 1 ? 0 : y >= height ? height - 1 : Math.floor(y);
+  return row * width + column;
 }
 
 export function getCellCenter({ width }: GridSize, cellIndex: number): Point {

@@ -1,3 +1,4 @@
+import { groupByNumber } from './grouping';
 import { getById, memoizeByIdentity } from './memoize';
 import type { Commandery, Country, County, Politics, Province, UnitLevel } from './politics';
 
@@ -69,16 +70,9 @@ export function getUnitCountry(politics: Politics, level: UnitLevel, unitId: num
   return getCountyOwners(politics, getUnit(politics, level, unitId).seatCountyId).country;
 }
 
-/** Fills a Map and not the object of `groupBy`, whose numeric keys are slow on Hermes. */
-const groupCountyIds = memoizeByIdentity((ownerIds: Int32Array) => {
-  const groups = new Map<number, number[]>();
-  ownerIds.forEach((ownerId, countyId) => {
-    const group = groups.get(ownerId);
-    if (group) group.push(countyId);
-    else groups.set(ownerId, [countyId]);
-  });
-  return groups;
-});
+const groupCountyIds = memoizeByIdentity((ownerIds: Int32Array) =>
+  groupByNumber(Array.from(ownerIds.keys()), (countyId) => ownerIds[countyId]),
+);
 
 /** In ascending order, counties under water included. */
 export function getUnitCountyIds(politics: Politics, level: UnitLevel, unitId: number): number[] {

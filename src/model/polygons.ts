@@ -19,9 +19,10 @@ export function getArcIndex(signedArc: number): number {
 
 export function getArcPoints({ coordinates, arcOffsets }: Topology, signedArc: number): Point[] {
   const arcIndex = getArcIndex(signedArc);
-  const points: Point[] = [];
-  for (let index = arcOffsets[arcIndex]; index < arcOffsets[arcIndex + 1]; index++) {
-    points.push([coordinates[2 * index], coordinates[2 * index + 1]]);
+  const pointCount = arcOffsets[arcIndex + 1] - arcOffsets[arcIndex];
+  const points = new Array<Point>(pointCount);
+  for (let index = 0, offset = 2 * arcOffsets[arcIndex]; index < pointCount; index++, offset += 2) {
+    points[index] = [coordinates[offset], coordinates[offset + 1]];
   }
   return signedArc < 0 ? points.reverse() : points;
 }

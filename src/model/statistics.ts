@@ -1,6 +1,7 @@
-import { groupBy, maxBy, sumBy, uniq } from 'es-toolkit';
+import { maxBy, sumBy } from 'es-toolkit';
 
 import { getCellIndex } from './geometry';
+import { groupByNumber } from './grouping';
 import { indexById, memoizeByIdentity } from './memoize';
 import { getCountyOwnerIds, getUnitCountyIds } from './ownership';
 import { ECONOMIES, type Economy, type Road, type Settlement, type UnitLevel } from './politics';
@@ -21,13 +22,13 @@ export interface Statistics {
 }
 
 const groupSettlementsByCounty = memoizeByIdentity((settlements: Settlement[]) =>
-  groupBy(settlements, (settlement) => settlement.countyId),
+  groupByNumber(settlements, (settlement) => settlement.countyId),
 );
 
 /** The settlements of the counties, flooded ones included. */
 export function getCountySettlements(map: WorldMap, countyIds: readonly number[]): Settlement[] {
   const settlementsByCounty = groupSettlementsByCounty(map.politics.settlements);
-  return countyIds.flatMap((countyId) => settlementsByCounty[countyId] ?? []);
+  return countyIds.flatMap((countyId) => settlementsByCounty.get(countyId) ?? []);
 }
 
 function getMinedKinds(map: WorldMap, settlements: Settlement[]): DepositKind[] {
@@ -70,9 +71,12 @@ export function getMapStatistics(map: WorldMap): Statistics {
 
 /** The countries that the road crosses, in order from `fromId` to `toId`. */
 export function getRoadCountryIds({ grid, terrain, politics }: WorldMap, road: Road): number[] {
-  const countryIds = getCountyOwnerIds(politics, 'country');
-  const countyIds = road.points.map(
-    (point) => terrain.layers.countyId[getCellIndex(grid, point[0], point[1])],
-  );
-  return uniq(countyIds.filter((id) => id !== NO_COUNTY).map((id) => countryIds[id]));
+  const ownerIds = getCountyOwnerIds(politics, 'country');
+  const countryIds: number[] = [];
+  road.points.forEach((point) => {
+    const countyId = terrain.layers.countyId[getCellIndex(grid, point[0], point[1])];
+    if (countyId === NO_COUNTY || countryIds.includes(ownerIds[countyId])) return;
+    countryIds.push(ownerIds[countyId]);
+  });
+  return countryIds;
 }

@@ -25,35 +25,32 @@ export function createClearanceMask(viewport: Viewport, bucketSize: number): Cle
   const rowCount = getRow(viewport.height + MARGIN) + 1;
   const isBlocked = new Uint8Array(columnCount * rowCount);
 
-  /** Whether every bucket under `box` was free. Blocks them all if `shouldBlock`. */
+  /** Blocks the buckets under `box` if `shouldBlock`; otherwise returns whether all are free. */
   function scanBox(box: Box, shouldBlock: boolean): boolean {
     const firstColumn = box.minX > -MARGIN ? getColumn(box.minX) : 0;
-    const lastColumn = getColumn(box.maxX);
+    const firstRow = box.minY > -MARGIN ? getRow(box.minY) : 0;
+    const lastColumn = Math.min(getColumn(box.maxX), columnCount - 1);
     const lastRow = getRow(box.maxY);
-    let blockedCount = 0;
-    for (
-      let row = box.minY > -MARGIN ? getRow(box.minY) : 0;
-      row <= lastRow && row < rowCount;
-      row++
-    ) {
-      for (let column = firstColumn; column <= lastColumn && column < columnCount; column++) {
-        blockedCount += isBlocked[row * columnCount + column];
-        if (shouldBlock) isBlocked[row * columnCount + column] = 1;
+    for (let row = firstRow; row <= lastRow && row < rowCount; row++) {
+      const lastIndex = row * columnCount + lastColumn;
+      for (let index = row * columnCount + firstColumn; index <= lastIndex; index++) {
+        if (shouldBlock) isBlocked[index] = 1;
+        else if (isBlocked[index]) return false;
       }
-      if (blockedCount > 0 && !shouldBlock) break;
     }
-    return blockedCount === 0;
+    return true;
   }
 
   function blockLine(line: Line): void {
-    for (let index = 1; index < line.length; index++) {
-      const from = line[index - 1];
-      const deltaX = line[index][0] - from[0];
-      const deltaY = line[index][1] - from[1];
+    for (let index = line.length - 1; index > 0; index--) {
+      const fromX = line[index - 1][0];
+      const fromY = line[index - 1][1];
+      const deltaX = line[index][0] - fromX;
+      const deltaY = line[index][1] - fromY;
       const stepShare = bucketSize / Math.sqrt(deltaX * deltaX + deltaY * deltaY);
       for (let share = 0; share < 1; share += stepShare) {
-        const column = getColumn(from[0] + deltaX * share);
-        const row = getRow(from[1] + deltaY * share);
+        const column = getColumn(fromX + deltaX * share);
+        const row = getRow(fromY + deltaY * share);
         const isInside = column >= 0 && column < columnCount && row >= 0 && row < rowCount;
         if (isInside) isBlocked[row * columnCount + column] = 1;
       }

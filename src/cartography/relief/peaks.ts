@@ -1,5 +1,6 @@
 import { clamp } from 'es-toolkit';
 
+import { NEIGHBOR_COUNT } from '@grid/neighbors';
 import type { GridSize } from '@model/geometry';
 import type { JobContext } from '@model/jobContext';
 import { rankByScore } from '@model/ranking';
@@ -53,27 +54,36 @@ export function getMountainWidth(zoomStep: number): number {
   return MOUNTAIN_WIDTH.atUnitScale * getZoomStepScale(zoomStep) ** MOUNTAIN_WIDTH.exponent;
 }
 
-function findHighestCell(elevation: Float32Array, width: number, center: number): number {
-  let highest = center;
-  for (let rowCenter = center - width; rowCenter <= center + width; rowCenter += width) {
-    for (let index = rowCenter - 1; index <= rowCenter + 1; index++) {
-      if (elevation[index] > elevation[highest]) highest = index;
-    }
+function findHighestCell(
+  elevation: Float32Array,
+  neighborOffsets: number[],
+  center: number,
+): number {
+  let highestIndex = center;
+  let maxElevation = elevation[center];
+  for (let neighbor = 0; neighbor < NEIGHBOR_COUNT; neighbor++) {
+    const index = center + neighborOffsets[neighbor];
+    if (elevation[index] <= maxElevation) continue;
+    highestIndex = index;
+    maxElevation = elevation[index];
   }
-  return highest;
+  return highestIndex;
 }
 
 /** How far the ground falls on both sides of the cell, along the axis where it falls most. */
 function measureRidgeHeight(elevation: Float32Array, axisSteps: number[], index: number): number {
-  let lowestFlank = elevation[index];
-  for (let axis = 0; axis < axisSteps.length; axis++) {
-    const before = elevation[index - axisSteps[axis]];
-    const after = elevation[index + axisSteps[axis]];
-    const isRidge = before < elevation[index] && after < elevation[index];
+  const top = elevation[index];
+  let lowestFlank = top;
+  for (let axis = axisSteps.length - 1; axis >= 0; axis--) {
+    const step = axisSteps[axis];
+    const before = elevation[index - step];
+    if (before >= top) continue;
+    const after = elevation[index + step];
+    if (after >= top) continue;
     const flank = (before + after) / 2;
-    if (isRidge && flank < lowestFlank) lowestFlank = flank > 0 ? flank : 0;
+    if (flank < lowestFlank) lowestFlank = flank > 0 ? flank : 0;
   }
-  return elevation[index] - lowestFlank;
+  return top - lowestFlank;
 }
 
 function findSummits(
@@ -84,13 +94,15 @@ function findSummits(
   const getAxisSteps = (radius: number): number[] =>
     [1, width, width + 1, width - 1].map((step) => step * radius);
   const [ridgeSteps, rangeSteps] = [getAxisSteps(RIDGE.radius), getAxisSteps(RANGE.radius)];
+  const neighborOffsets = [-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1];
   const margin = RANGE.radius + 1;
   const summits: Summit[] = [];
   for (let y = margin; y < height - margin; y += PEAK_BLOCK_CELLS) {
     context.throwIfCancelled();
-    for (let x = margin; x < width - margin; x += PEAK_BLOCK_CELLS) {
-      if (elevation[y * width + x] < MIN_SUMMIT_ELEVATION) continue;
-      const index = findHighestCell(elevation, width, y * width + x);
+    const rowEnd = (y + 1) * width - margin;
+    for (let center = y * width + margin; center < rowEnd; center += PEAK_BLOCK_CELLS) {
+      if (elevation[center] < MIN_SUMMIT_ELEVATION) continue;
+      const index = findHighestCell(elevation, neighborOffsets, center);
       const ridgeHeight = measureRidgeHeight(elevation, ridgeSteps, index);
       if (ridgeHeight < MIN_RIDGE_HEIGHT) continue;
       const rangeHeight = measureRidgeHeight(elevation, rangeSteps, index);

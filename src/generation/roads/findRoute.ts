@@ -92,6 +92,7 @@ export function createRouteFinder(lattice: RoadLattice, estimatedCostPerCell: nu
   const { grid, seaLevel, terrain } = lattice.geography;
   const cellAspects = getCellAspects(grid);
   const costs = new Float64Array(xs.length);
+  const goalDistances = new Float64Array(xs.length);
   const parents = new Int32Array(xs.length);
   // Each search has its own two marks, so the arrays are never cleared.
   const marks = new Int32Array(xs.length);
@@ -106,7 +107,8 @@ export function createRouteFinder(lattice: RoadLattice, estimatedCostPerCell: nu
       const deltaY = ys[node] - ys[other];
       return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
     };
-    const maxLength = maxDetour * (getDistance(start, goal) + lattice.strideCells);
+    goalDistances[start] = getDistance(start, goal);
+    const maxLength = maxDetour * (goalDistances[start] + lattice.strideCells);
     const middleCell = getCellIndex(grid, (xs[start] + xs[goal]) / 2, (ys[start] + ys[goal]) / 2);
     const altitude = Math.max(0, terrain.layers.elevation[middleCell] - seaLevel);
     const costPerCell = estimatedCostPerCell + altitude * ESTIMATED_COST_PER_METER;
@@ -116,20 +118,24 @@ export function createRouteFinder(lattice: RoadLattice, estimatedCostPerCell: nu
       if (node === goal) return true;
       if (marks[node] === closedMark) continue;
       marks[node] = closedMark;
-      if (getDistance(node, start) + getDistance(node, goal) > maxLength) continue;
+      if (getDistance(node, start) + goalDistances[node] > maxLength) continue;
+      const nodeCost = costs[node];
+      const roadMask = roadMasks[node];
+      const firstEdge = node * DIRECTION_COUNT;
       for (let direction = 0; direction < DIRECTION_COUNT; direction++) {
         const neighbor = node + offsets[direction];
-        if (marks[neighbor] === closedMark) continue;
+        const mark = marks[neighbor];
+        if (mark === closedMark) continue;
         const edgeCost =
-          edgeCosts[node * DIRECTION_COUNT + direction] ||
-          computeEdgeCost(lattice, node, direction);
+          edgeCosts[firstEdge + direction] || computeEdgeCost(lattice, node, direction);
         const cost =
-          costs[node] + edgeCost * (roadMasks[node] & (1 << direction) ? ROAD_COST_SHARE : 1);
-        if (cost >= (marks[neighbor] === openMark ? costs[neighbor] : Infinity)) continue;
+          nodeCost + (roadMask & (1 << direction) ? edgeCost * ROAD_COST_SHARE : edgeCost);
+        if (cost >= (mark === openMark ? costs[neighbor] : Infinity)) continue;
+        if (mark !== openMark) goalDistances[neighbor] = getDistance(neighbor, goal);
         marks[neighbor] = openMark;
         costs[neighbor] = cost;
         parents[neighbor] = node;
-        queue.push(neighbor, cost + costPerCell * getDistance(neighbor, goal));
+        queue.push(neighbor, cost + costPerCell * goalDistances[neighbor]);
       }
     }
     return false;

@@ -26,6 +26,9 @@ export function createSegmentCost({ grid, seaLevel, terrain }: Geography): Segme
   const navigableDischarge = getRiverDischarges(grid).navigable;
   const cellAspects = getCellAspects(grid);
   const lakeBiome = BIOME.lake;
+  // An object with numeric keys is several times slower to read than an array.
+  const biomeFactors: number[] = [];
+  for (const value of Object.values(BIOME)) biomeFactors[value] = BIOME_FACTORS[value] ?? 1;
 
   return (fromX, fromY, toX, toY) => {
     // Positions are not negative, so `| 0` is their floor.
@@ -40,15 +43,17 @@ export function createSegmentCost({ grid, seaLevel, terrain }: Geography): Segme
       (toX > fromX ? 1 - (fromX % 1) : fromX % 1) * spanY -
       (toY > fromY ? 1 - (fromY % 1) : fromY % 1) * spanX;
     let cell = (fromY | 0) * width + (fromX | 0);
+    const endCell = (toY | 0) * width + (toX | 0);
+    const rowOffset = rowStep * width;
     const startHeight = elevation[cell];
     let maxDischarge = 0;
-    while (columnCount + rowCount > 0) {
+    while (cell !== endCell) {
       if (rowCount === 0 || (columnCount > 0 && lead < 0)) {
         cell += columnStep;
         lead += spanY;
         columnCount--;
       } else {
-        cell += rowStep * width;
+        cell += rowOffset;
         lead -= spanX;
         rowCount--;
       }
@@ -64,6 +69,6 @@ export function createSegmentCost({ grid, seaLevel, terrain }: Geography): Segme
     const gradient = climb > 0 ? climb / (length * DOUBLING_GRADIENT) : 0;
     const terrainFactor =
       1 + (gradient * (1 + gradient)) / 2 + (height - seaLevel) / DOUBLING_ALTITUDE_M;
-    return length * terrainFactor * (BIOME_FACTORS[biome[cell]] ?? 1) + crossingCost;
+    return length * terrainFactor * biomeFactors[biome[cell]] + crossingCost;
   };
 }

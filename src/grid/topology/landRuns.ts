@@ -21,6 +21,17 @@ export interface LandScan {
   sampleCellIndices: number[];
 }
 
+/** The first index after `start` at which lake cells begin or end, or the length of `biome`. */
+function findLakeEdge(biome: Uint8Array, start: number): number {
+  if (biome[start] !== BIOME.lake) {
+    const lakeStart = biome.indexOf(BIOME.lake, start);
+    return lakeStart < 0 ? biome.length : lakeStart;
+  }
+  let lakeEnd = start;
+  while (biome[lakeEnd] === BIOME.lake) lakeEnd++;
+  return lakeEnd;
+}
+
 /** The only step of tracing that visits every cell. */
 export function scanLand(
   { width, height }: MapGrid,
@@ -28,32 +39,31 @@ export function scanLand(
   seaLevel: number,
   context: JobContext,
 ): LandScan {
-  const lakeBiome = BIOME.lake;
   const runs: LandRun[] = [];
   const sampleCellIndices: number[] = [];
   let sampledCountyId = NO_COUNTY;
+  let lakeEdge = 0;
+  let index = 0;
   for (let y = 0; y < height; y++) {
     context.throwIfCancelled();
     const rowStart = y * width;
     const rowEnd = rowStart + width;
-    for (let index = rowStart; index < rowEnd;) {
+    while (index < rowEnd) {
       const runStart = index++;
       const countyId = countyIds[runStart];
-      if (countyId < 0) continue;
+      if (countyId < 0) {
+        while (countyIds[index] < 0) index++;
+        continue;
+      }
       if (countyId !== sampledCountyId) {
         sampledCountyId = countyId;
         sampleCellIndices[countyId] = runStart;
       }
       if (elevation[runStart] <= seaLevel) continue;
-      const isLake = biome[runStart] === lakeBiome;
-      while (
-        index < rowEnd &&
-        countyIds[index] === countyId &&
-        elevation[index] > seaLevel &&
-        (biome[index] === lakeBiome) === isLake
-      ) {
-        index++;
-      }
+      if (runStart >= lakeEdge) lakeEdge = findLakeEdge(biome, runStart);
+      const limit = lakeEdge < rowEnd ? lakeEdge : rowEnd;
+      while (index < limit && countyIds[index] === countyId && elevation[index] > seaLevel) index++;
+      const isLake = biome[runStart] === BIOME.lake;
       runs.push({ countyId, x: runStart - rowStart, y, length: index - runStart, isLake });
     }
   }

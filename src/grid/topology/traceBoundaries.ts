@@ -45,10 +45,10 @@ function followBoundary(tracer: Tracer, startCorner: number, startDirection: num
   let direction = startDirection;
   let isRing = false;
 
-  while (!isRing) {
+  for (let edgeIndex = 0; !isRing; edgeIndex++) {
     const stepX = DIRECTION_X[direction];
     const stepY = DIRECTION_Y[direction];
-    midpoints.push({ x: x + stepX / 2, y: y + stepY / 2 });
+    midpoints[edgeIndex] = { x: x + stepX / 2, y: y + stepY / 2 };
     tracedEdges[corner] |= 1 << direction;
     corner += stepOffsets[direction];
     x += stepX;

@@ -1,3 +1,5 @@
+import { memoize } from 'es-toolkit';
+
 import { getCellWidthKm, type MapGrid } from '@model/geometry';
 import { SILENT_CONTEXT, type JobContext } from '@model/jobContext';
 import { GRID_EDGE_SIDE, SEA_SIDE, type Topology } from '@model/topology';
@@ -57,13 +59,17 @@ function getEdgeVertices(field: CoastField, { rightLabel, midpoints }: Boundary)
   return midpoints.map((midpoint) => moveMidpoint(field, midpoint));
 }
 
-function shapeArc(field: CoastField, labelGrid: LabelGrid, boundary: Boundary): Vertex[] {
+function shapeArc(
+  field: CoastField,
+  boundary: Boundary,
+  locateJunction: (corner: number) => Vertex,
+): Vertex[] {
   const edgeVertices = getEdgeVertices(field, boundary);
   const vertices = boundary.isRing
     ? edgeVertices.concat(edgeVertices[0])
-    : [getJunctionPosition(field, labelGrid, boundary.startCorner)].concat(
+    : [locateJunction(boundary.startCorner)].concat(
         edgeVertices,
-        getJunctionPosition(field, labelGrid, boundary.endCorner),
+        locateJunction(boundary.endCorner),
       );
   return boundary.rightLabel >= 0 ? smoothVertices(vertices) : simplifyVertices(vertices);
 }
@@ -80,6 +86,14 @@ function measureArcKm(grid: MapGrid, vertices: Vertex[]): number {
   return lengthKm;
 }
 
+function appendCoordinates(coordinates: number[], vertices: Vertex[]): void {
+  let offset = coordinates.length;
+  vertices.forEach(({ x, y }) => {
+    coordinates[offset++] = x;
+    coordinates[offset++] = y;
+  });
+}
+
 /** Traces the coast and the county borders. Lakes belong to their counties but add no area. */
 export function traceTopology(
   grid: MapGrid,
@@ -92,6 +106,7 @@ export function traceTopology(
   const field = { width: grid.width, height: grid.height, elevation: layers.elevation, seaLevel };
   const isLeftJoined: SaddleRule = (corner, rightLabel) =>
     rightLabel !== SEA_SIDE || isLandJoined(field, getCornerPosition(labelGrid, corner));
+  const locateJunction = memoize((corner: number) => getJunctionPosition(field, labelGrid, corner));
 
   const coordinates: number[] = [];
   const arcOffsets = [0];
@@ -101,8 +116,8 @@ export function traceTopology(
   traceBoundaries(labelGrid, changeIndices, isLeftJoined, (boundary) => {
     if (boundary.leftLabel === SEA_SIDE) return;
     context.throwIfCancelled();
-    const vertices = shapeArc(field, labelGrid, boundary);
-    vertices.forEach(({ x, y }) => coordinates.push(x, y));
+    const vertices = shapeArc(field, boundary, locateJunction);
+    appendCoordinates(coordinates, vertices);
     arcOffsets.push(coordinates.length / 2);
     arcLeftCountyIds.push(boundary.leftLabel);
     arcRightCountyIds.push(boundary.rightLabel);

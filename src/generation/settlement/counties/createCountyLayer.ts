@@ -20,6 +20,8 @@ const PLANET_TARGET_AREA = 250;
 const SLIVER_AREA_SHARE = 0.55;
 /** A prime, so that samples at this interval do not line up in columns. */
 const LAND_SAMPLE_INTERVAL = 101;
+/** The frontier gets at most one entry for a cell, and one each for its east and south edges. */
+const MAX_FRONTIER_ENTRIES_PER_CELL = 3;
 
 /** Counties grow with the land share, which keeps their number in a narrow range. */
 function chooseTargetArea({ grid, terrain }: PhysicalWorld): number {
@@ -33,33 +35,36 @@ function chooseTargetArea({ grid, terrain }: PhysicalWorld): number {
   return clamp(targetArea, MIN_TARGET_AREA, FULL_LAND_TARGET_AREA);
 }
 
-/** Turns the catchment labels of `cells` into county ids or `UNCLAIMED`. Returns the frontier. */
+/**
+ * Turns the catchment labels of `cells` into county ids or `UNCLAIMED`, and writes the claimed
+ * neighbours of unclaimed cells to `frontier`. Returns their count.
+ */
 function relabelCells(
-  { grid: { width }, countyIds: labels, throwIfCancelled }: CountyLayer,
+  { grid: { width }, countyIds: labels, frontier, throwIfCancelled }: CountyLayer,
   cells: Int32Array,
   idsByLabel: number[],
-): number[] {
-  const unclaimed = UNCLAIMED;
-  const frontier: number[] = [];
+): number {
+  let sourceCount = 0;
   for (let index = cells.length - 1; index >= 0; index--) {
     if ((index & POLL_INTERVAL_MASK) === 0) throwIfCancelled();
     const cell = cells[index];
-    if (labels[cell] >= 0) {
-      labels[cell] = idsByLabel[labels[cell]];
+    const label = labels[cell];
+    if (label >= 0) {
+      labels[cell] = idsByLabel[label];
       continue;
     }
-    labels[cell] = unclaimed;
-    if (labels[cell - 1] >= 0) frontier.push(cell - 1);
-    if (labels[cell + 1] >= 0) frontier.push(cell + 1);
-    if (labels[cell - width] >= 0) frontier.push(cell - width);
-    if (labels[cell + width] >= 0) frontier.push(cell + width);
+    labels[cell] = UNCLAIMED;
+    if (labels[cell - 1] >= 0) frontier[sourceCount++] = cell - 1;
+    if (labels[cell + 1] >= 0) frontier[sourceCount++] = cell + 1;
+    if (labels[cell - width] >= 0) frontier[sourceCount++] = cell - width;
+    if (labels[cell + width] >= 0) frontier[sourceCount++] = cell + width;
   }
-  return frontier;
+  return sourceCount;
 }
 
 /** Gives each bank or islet that deep water cuts off to the nearest county of its province. */
 function claimDetachedCells(layer: CountyLayer, counties: Catchment[]): void {
-  const { grid, countyIds, provinceIds } = layer;
+  const { grid, countyIds, provinceIds, frontier } = layer;
   const findNearest = createNearestFinder(counties);
   // A province that has no catchment in this map gets one county of its own.
   const extraCountyIds = new Map<number | undefined, number>();
@@ -77,7 +82,8 @@ function claimDetachedCells(layer: CountyLayer, counties: Catchment[]): void {
       countyIds[cell] = extraCountyIds.get(provinceId) ?? counties.length + extraCountyIds.size;
       extraCountyIds.set(provinceId, countyIds[cell]);
     }
-    spreadCounties(layer, [cell]);
+    frontier[0] = cell;
+    spreadCounties(layer, 1);
   }
 }
 
@@ -104,8 +110,15 @@ export function createCountyLayer(
   const idsByLabel = mergedCatchments.map((county) => idsByCounty.get(county) ?? NO_COUNTY);
   throwIfCancelled();
 
-  const layer = { grid: world.grid, countyIds: catchmentMap.labels, provinceIds, throwIfCancelled };
-  spreadCounties(layer, relabelCells(layer, world.drainage.order, idsByLabel));
+  const { order } = world.drainage;
+  const layer = {
+    grid: world.grid,
+    countyIds: catchmentMap.labels,
+    provinceIds,
+    frontier: new Int32Array(order.length * MAX_FRONTIER_ENTRIES_PER_CELL),
+    throwIfCancelled,
+  };
+  spreadCounties(layer, relabelCells(layer, order, idsByLabel));
   claimDetachedCells(layer, counties);
   return layer.countyIds;
 }

@@ -12,22 +12,23 @@ export interface CountyLayer {
   countyIds: Int32Array;
   /** Set in a region only. */
   provinceIds: Int32Array | undefined;
+  /** The queue of cells from which counties spread. */
+  frontier: Int32Array;
   throwIfCancelled: () => void;
 }
 
 /**
- * Grows counties from the cells of `frontier`, which it uses as its queue, over the adjoining
+ * Grows counties from the first `sourceCount` cells of `frontier` over the adjoining
  * `UNCLAIMED` cells of the same province. It takes cells from anywhere in the older half of the
  * queue, because a strict order leaves ruler-straight borders.
  */
 export function spreadCounties(
-  { grid, countyIds, provinceIds, throwIfCancelled }: CountyLayer,
-  frontier: number[],
+  { grid, countyIds, provinceIds, frontier, throwIfCancelled }: CountyLayer,
+  sourceCount: number,
 ): void {
   const { width } = grid;
   const seamOffset = isWrapped(grid) ? width - 1 : 0;
-  const unclaimed = UNCLAIMED;
-  let cellCount = frontier.length;
+  let cellCount = sourceCount;
   const claimCell = (source: number, cell: number): void => {
     if (provinceIds && provinceIds[cell] !== provinceIds[source]) return;
     countyIds[cell] = countyIds[source];
@@ -42,9 +43,9 @@ export function spreadCounties(
     const x = cell % width;
     const west = x > 0 ? cell - 1 : cell + seamOffset;
     const east = x < width - 1 ? cell + 1 : cell - seamOffset;
-    if (countyIds[west] === unclaimed) claimCell(cell, west);
-    if (countyIds[east] === unclaimed) claimCell(cell, east);
-    if (countyIds[cell - width] === unclaimed) claimCell(cell, cell - width);
-    if (countyIds[cell + width] === unclaimed) claimCell(cell, cell + width);
+    if (countyIds[west] === UNCLAIMED) claimCell(cell, west);
+    if (countyIds[east] === UNCLAIMED) claimCell(cell, east);
+    if (countyIds[cell - width] === UNCLAIMED) claimCell(cell, cell - width);
+    if (countyIds[cell + width] === UNCLAIMED) claimCell(cell, cell + width);
   }
 }
