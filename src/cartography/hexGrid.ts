@@ -6,7 +6,7 @@ import type { HexGridSettings } from '@model/viewSettings';
 import { type Line, projectPoint } from './lines/projection';
 import { getVisibleRect, type Viewport } from './viewport';
 
-interface HexGrid {
+export interface HexGrid {
   /** Distance between the centres of neighbouring hexes, in screen points. */
   spacing: number;
   /** The edges of one strip. Drawn at each of `stripOffsets`, they give every visible edge once. */

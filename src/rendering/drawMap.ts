@@ -88,7 +88,7 @@ function drawSeaAndLand(context: DrawContext, options: DrawOptions, marginalia: 
     painter.strokePath(painter.createCurves(lines.coast), style.coast, lineWeight);
 }
 
-/** `obstacles` are the boxes, in cells, that drawn relief leaves clear. */
+/** `obstacles` are the boxes, in cells, that drawn relief and hex numbers leave clear. */
 function drawFeatures(context: DrawContext, options: DrawOptions, obstacles: Box[]): void {
   const { style, viewSettings } = context;
   if (style.isHandDrawn) {
@@ -101,7 +101,7 @@ function drawFeatures(context: DrawContext, options: DrawOptions, obstacles: Box
   else if (viewSettings.overlays.borders) drawBorders(context);
   drawPlateBoundaries(context);
   drawMineLines(context);
-  if (viewSettings.hexGrid.isVisible) drawHexGrid(context);
+  if (viewSettings.hexGrid.isVisible) drawHexGrid(context, obstacles);
 }
 
 function drawSheet(context: DrawContext, options: DrawOptions): LabelLayout {

@@ -25,6 +25,12 @@ export function projectPoint(viewport: Viewport, x: number, y: number): Point {
   return [(x - viewport.x) * viewport.scale, (y - viewport.y) * viewport.scale];
 }
 
+export function projectBox(viewport: Viewport, box: Box): Box {
+  const [minX, minY] = projectPoint(viewport, box.minX, box.minY);
+  const [maxX, maxY] = projectPoint(viewport, box.maxX, box.maxY);
+  return { minX, minY, maxX, maxY };
+}
+
 /** Converts cells to screen points and drops the vertices that are too close to see. Ends stay. */
 export function projectLine(viewport: Viewport, points: readonly Point[]): Line {
   const minSpacing = MIN_VERTEX_SPACING / viewport.scale;

@@ -4,7 +4,7 @@ import type { WorldMap } from '@model/worldMap';
 
 import type { Box } from '../labels/types';
 import type { MapLines } from '../lines/mapLines';
-import { projectPoint } from '../lines/projection';
+import { projectBox, projectPoint } from '../lines/projection';
 import { getVisibleRect, type Viewport } from '../viewport';
 import { type ClearanceMask, createClearanceMask } from './clearanceMask';
 import { getCoverSites, isInCoverPatch } from './groundCover';
@@ -92,12 +92,6 @@ function getPeakSites({ map, peaks, viewport }: ReliefRequest): ReliefSite[] {
     sites.push({ x, y, variant, kinds: landforms.map(({ kind }) => kind) });
   }
   return sites;
-}
-
-function projectBox(viewport: Viewport, box: Box): Box {
-  const [minX, minY] = projectPoint(viewport, box.minX, box.minY);
-  const [maxX, maxY] = projectPoint(viewport, box.maxX, box.maxY);
-  return { minX, minY, maxX, maxY };
 }
 
 function getPartBox({ x, y }: ReliefSymbol, { width, height }: GridSize, part: SymbolPart): Box {

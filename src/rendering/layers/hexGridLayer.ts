@@ -1,25 +1,24 @@
-import { clamp } from 'es-toolkit';
-
 import { getHexGrid } from '@cartography/hexGrid';
+import { placeHexNumbers } from '@cartography/hexNumbers';
+import type { Box } from '@cartography/labels/types';
 
 import type { DrawContext } from '../drawContext';
 import { withOpacity } from '../painter';
 import { ClipOp } from '../skiaApi';
 
-/** The size of a number and its height above the centre, as shares of the hex spacing. */
-const NUMBER = { sizeShare: 0.2, riseShare: 0.3, minSize: 7, maxSize: 13, opacity: 0.7 };
+const NUMBER_OPACITY = 0.7;
 /** Smaller hexes get finer lines, so that they do not grey the map. In screen points. */
 const FULL_WEIGHT_SPACING = 10;
 
-export function drawHexGrid(context: DrawContext): void {
+/** `obstacles` are the boxes, in cells, that the numbers leave clear. */
+export function drawHexGrid(context: DrawContext, obstacles: Box[]): void {
   const { painter, scene, map, viewSettings, viewport, style, gridRect, lineWeight } = context;
   const hexGrid = getHexGrid(map.grid, viewSettings.hexGrid, viewport);
   if (!hexGrid) return;
-  const { spacing, stripLines, stripOffsets, numbers } = hexGrid;
+  const { spacing, stripLines, stripOffsets } = hexGrid;
   const strip = painter.createPolylines(stripLines);
   const weight = lineWeight * Math.min(1, spacing / FULL_WEIGHT_SPACING);
-  const fontSize = Math.round(clamp(spacing * NUMBER.sizeShare, NUMBER.minSize, NUMBER.maxSize));
-  const color = withOpacity(style.symbols.ink, NUMBER.opacity);
+  const color = withOpacity(style.symbols.ink, NUMBER_OPACITY);
   painter.isolateState(() => {
     painter.canvas.clipRect(gridRect, ClipOp.Intersect, true);
     for (const offset of stripOffsets) {
@@ -28,8 +27,7 @@ export function drawHexGrid(context: DrawContext): void {
         painter.strokePath(strip, style.hexGrid, weight);
       });
     }
-    for (const { text, center } of numbers) {
-      const [x, y] = [center[0], center[1] - spacing * NUMBER.riseShare];
+    for (const { text, x, y, fontSize } of placeHexNumbers(hexGrid, viewport, obstacles)) {
       scene.labelLayer.drawText(painter.canvas, text, { x, y, face: 'regular', fontSize, color });
     }
   });
