@@ -86,7 +86,7 @@ test('closing a drawing screen disposes every revision of its mask', async () =>
   expect(countLiveObjects()).toEqual({});
 });
 
-test('closing a planet leaves only its empty picture, the shared surface and the shader', async () => {
+test('closing a planet leaves only the shared empty picture, surface and shader', async () => {
   const map = { grid: { width: 64, height: 32 } };
   const options = {
     source: { scene: { skia }, map, look: 'terrain', pixelRatio: 0.25 },
@@ -98,5 +98,5 @@ test('closing a planet leaves only its empty picture, the shared surface and the
     () => usePlanetPicture(options),
     () => options.view.set((view) => ({ ...view, lon: view.lon + 1 })),
   );
-  expect(countLiveObjects()).toEqual({ Picture: VISIT_COUNT, Surface: 1, RuntimeEffect: 1 });
+  expect(countLiveObjects()).toEqual({ Picture: 1, Surface: 1, RuntimeEffect: 1 });
 });

@@ -18,7 +18,7 @@ export interface HexGrid {
 
 /** Below these spacings, in screen points, hexes and their numbers are too small to read. */
 const MIN_HEX_SPACING = 4;
-const MIN_NUMBERED_SPACING = 24;
+export const MIN_NUMBERED_SPACING = 24;
 const MIN_DIGIT_COUNT = 2;
 
 const CORNER_RADIUS = 1 / Math.sqrt(3);

@@ -1,4 +1,4 @@
-interface SkiaObject {
+export interface SkiaObject {
   dispose: () => void;
 }
 
@@ -28,6 +28,18 @@ export function withDisposables<Result>(run: (track: Disposables['track']) => Re
   const { track, dispose } = createDisposables();
   try {
     return run(track);
+  } finally {
+    dispose();
+  }
+}
+
+/** Disposes what `run` tracks as soon as its promise settles. */
+export async function withDisposablesAsync<Result>(
+  run: (track: Disposables['track']) => Promise<Result>,
+): Promise<Result> {
+  const { track, dispose } = createDisposables();
+  try {
+    return await run(track);
   } finally {
     dispose();
   }

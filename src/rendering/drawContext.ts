@@ -8,6 +8,7 @@ import type { WorldMap } from '@model/worldMap';
 import type { Painter } from './painter';
 import type { Scene } from './scene';
 import type { MapStyle } from './styles/types';
+import type { YieldIfDue } from './timeSlicing';
 
 /** What every layer of one `drawMap` call shares. The canvas is in screen points. */
 export interface DrawContext {
@@ -24,4 +25,6 @@ export interface DrawContext {
   gridRect: Rect;
   arcProjector: ArcProjector;
   lines: MapLines;
+  /** Awaited between any two steps that take some milliseconds each. */
+  yieldIfDue: YieldIfDue;
 }

@@ -12,6 +12,7 @@ import type { UnitLevel } from '@model/politics';
 import type { ViewSettings } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 
+import { withDisposablesAsync } from './disposables';
 import type { DrawContext } from './drawContext';
 import { drawHighlight, type Highlight } from './highlights';
 import { drawMineLines, drawPlateBoundaries } from './layers/geologyLines';
@@ -28,10 +29,10 @@ import { drawPointSymbols } from './layers/pointSymbols';
 import { drawReliefSymbols } from './layers/reliefLayer';
 import { layOutMarginalia, type Marginalia, type MarginaliaOptions } from './marginalia/marginalia';
 import { drawNeatline, hasNeatline } from './neatline';
-import { type Painter, withPainter } from './painter';
+import { createPainter, type Painter } from './painter';
 import type { Scene } from './scene';
-import { ClipOp } from './skiaApi';
 import { getMapStyle } from './styles/mapStyles';
+import type { YieldIfDue } from './timeSlicing';
 
 export interface DrawOptions extends MarginaliaOptions {
   map: WorldMap;
@@ -42,9 +43,7 @@ export interface DrawOptions extends MarginaliaOptions {
   highlights?: readonly Highlight[];
   /** Shows the borders down to this level strongly, at any zoom. */
   emphasizedLevel?: UnitLevel;
-  /** Set while the sea-level preview draws the coast. */
-  isCoastHidden?: boolean;
-  /** Leaves out every label and point symbol. */
+  /** Leaves out the labels, the point symbols and the hex grid. */
   isUnannotated?: boolean;
 }
 
@@ -53,7 +52,12 @@ const LINE_WEIGHT = { exponent: 0.24, min: 0.6, max: 1.8 };
 /** The many wide strokes along the coast follow a simpler line than its ink, in screen points. */
 const SHORE_VERTEX_SPACING = 2.6;
 
-function createContext(painter: Painter, scene: Scene, options: DrawOptions): DrawContext {
+function createContext(
+  painter: Painter,
+  scene: Scene,
+  options: DrawOptions,
+  yieldIfDue: YieldIfDue,
+): DrawContext {
   const { map, viewSettings, viewport, pixelRatio } = options;
   const { scale } = viewport;
   const style = getMapStyle(map.grid, viewSettings.style);
@@ -68,44 +72,62 @@ function createContext(painter: Painter, scene: Scene, options: DrawOptions): Dr
     pixelRatio,
     arcProjector,
     style,
+    yieldIfDue,
     lineWeight: clamp(scale ** LINE_WEIGHT.exponent, LINE_WEIGHT.min, LINE_WEIGHT.max),
     gridRect: { x, y, width: map.grid.width * scale, height: map.grid.height * scale },
     lines: getMapLines(map, viewSettings.overlays, viewport, arcProjector, style.river.density),
   };
 }
 
-function drawSeaAndLand(context: DrawContext, options: DrawOptions, marginalia: Marginalia): void {
-  const { painter, style, lines, lineWeight } = context;
-  const land = painter.createArea(lines.land);
-  const shore = painter.createCurves(generalizeLines(lines.coast, SHORE_VERTEX_SPACING));
+async function drawSeaAndLand(context: DrawContext, marginalia: Marginalia): Promise<void> {
+  const { painter, map, style, lines, lineWeight, yieldIfDue } = context;
+  const land = painter.createArea(lines.getLand());
+  await yieldIfDue();
+  const shore = painter.createCurves(generalizeLines(lines.getCoast(), SHORE_VERTEX_SPACING));
+  await yieldIfDue();
   drawSea(context, land);
   marginalia.drawUnderlays();
   style.shoreStrokes.forEach((stroke) => painter.strokePath(shore, stroke, lineWeight));
-  drawLand(context, land);
-  if (!style.isHandDrawn) drawBorderBands(context);
-  drawInlandWater(context, land, shore);
-  if (!options.isCoastHidden)
-    painter.strokePath(painter.createCurves(lines.coast), style.coast, lineWeight);
+  await yieldIfDue();
+  await drawLand(context, land);
+  if (!style.isHandDrawn) await drawBorderBands(context);
+  await drawInlandWater(context, land, shore);
+  // Where the edge of the grid cuts land, the land's outline is more than the coast.
+  const coast = hasNeatline(map) ? painter.createCurves(lines.getCoast()) : land;
+  painter.strokePath(coast, style.coast, lineWeight);
 }
 
 /** `obstacles` are the boxes, in cells, that drawn relief and hex numbers leave clear. */
-function drawFeatures(context: DrawContext, options: DrawOptions, obstacles: Box[]): void {
-  const { style, viewSettings } = context;
+async function drawFeatures(
+  context: DrawContext,
+  options: DrawOptions,
+  obstacles: Box[],
+): Promise<void> {
+  const { map, style, viewSettings, yieldIfDue } = context;
   if (style.isHandDrawn) {
-    drawReliefSymbols(context, obstacles);
+    await drawReliefSymbols(context, obstacles);
     // The band is a wash over the ink, so it tints the symbols that it crosses.
-    drawBorderBands(context);
+    await drawBorderBands(context);
   }
+  await yieldIfDue();
   drawRoads(context);
-  if (options.emphasizedLevel) drawEmphasizedBorders(context, options.emphasizedLevel);
-  else if (viewSettings.overlays.borders) drawBorders(context);
+  if (options.emphasizedLevel) await drawEmphasizedBorders(context, options.emphasizedLevel);
+  else if (viewSettings.overlays.borders) await drawBorders(context);
+  await yieldIfDue();
   drawPlateBoundaries(context);
   drawMineLines(context);
-  if (viewSettings.hexGrid.isVisible) drawHexGrid(context, obstacles);
+  if (viewSettings.hexGrid.isVisible && !options.isUnannotated) {
+    await drawHexGrid(context, obstacles);
+  }
+  if (hasNeatline(map) && !style.isHandDrawn) drawNeatline(context);
+  for (const highlight of options.highlights ?? []) {
+    await yieldIfDue();
+    drawHighlight(context, highlight);
+  }
 }
 
-function drawSheet(context: DrawContext, options: DrawOptions): LabelLayout {
-  const { painter, scene, map, style, viewSettings, viewport } = context;
+async function drawSheet(context: DrawContext, options: DrawOptions): Promise<LabelLayout> {
+  const { painter, scene, map, style, viewSettings, viewport, yieldIfDue } = context;
   const marginalia = layOutMarginalia(context, options);
   const { reservedRects } = marginalia;
   const layout = options.isUnannotated
@@ -114,27 +136,32 @@ function drawSheet(context: DrawContext, options: DrawOptions): LabelLayout {
   const obstacles = [...layout.labels, ...layout.symbols]
     .flatMap(({ boxes }) => boxes)
     .concat(reservedRects.map(convertRectToBox));
-  painter.isolateState(() => {
-    const { width, height } = viewport;
-    painter.canvas.clipRect({ x: 0, y: 0, width, height }, ClipOp.Intersect, false);
-    drawSeaAndLand(context, options, marginalia);
-    drawFeatures(context, options, obstacles);
-    if (hasNeatline(map) && !style.isHandDrawn) drawNeatline(context);
-    options.highlights?.forEach((highlight) => drawHighlight(context, highlight));
-    marginalia.draw();
-    drawPointSymbols(context, layout.symbols);
-    scene.labelLayer.drawLabels(painter.canvas, layout.labels, viewport, style.labels);
-    if (style.isHandDrawn) drawPaper(context);
-  });
+  await yieldIfDue();
+  await drawSeaAndLand(context, marginalia);
+  await drawFeatures(context, options, obstacles);
+  await yieldIfDue();
+  marginalia.draw();
+  drawPointSymbols(context, layout.symbols);
+  await yieldIfDue();
+  scene.labelLayer.drawLabels(painter.canvas, layout.labels, viewport, style.labels);
+  if (style.isHandDrawn) drawPaper(context);
   return layout;
 }
 
 /**
  * Draws a map for the screen, a thumbnail or an export, and returns the labels and symbols that it
- * drew. `canvas` is in screen points, with the viewport's top left corner at the origin.
+ * drew. `canvas` is in screen points, with the viewport's top left corner at the origin. The drawing
+ * spans several tasks, so nothing else may use `canvas` until it ends.
  */
-export function drawMap(canvas: SkCanvas, scene: Scene, options: DrawOptions): LabelLayout {
-  return withPainter(scene.skia, canvas, (painter) =>
-    drawSheet(createContext(painter, scene, options), options),
-  );
+export async function drawMap(
+  canvas: SkCanvas,
+  scene: Scene,
+  options: DrawOptions,
+  yieldIfDue: YieldIfDue,
+): Promise<LabelLayout> {
+  await yieldIfDue();
+  return withDisposablesAsync((track) => {
+    const painter = createPainter(scene.skia, canvas, track);
+    return drawSheet(createContext(painter, scene, options, yieldIfDue), options);
+  });
 }

@@ -6,11 +6,14 @@ import type { WorldMap } from '@model/worldMap';
 
 import type { DrawOptions } from './drawMap';
 import type { LegendKey } from './legend';
-import { renderImageAsync, type RenderControls } from './renderImage';
+import { disposeGpuSurface } from './rasterizer';
+import { type ImageControls, renderImage } from './renderImage';
 import type { Scene } from './scene';
 
 /** Pixels per cell. */
 export const EXPORT_SCALES = [1, 2, 4] as const;
+/** 100 MB. Encoding adds two copies of the PNG to the pixels. */
+const LARGE_IMAGE_PIXEL_COUNT = 25_000_000;
 
 export interface ExportOptions {
   map: WorldMap;
@@ -42,21 +45,29 @@ function getDrawOptions(options: ExportOptions): DrawOptions {
   };
 }
 
-/** The whole map as a raster image, which the caller disposes. Other work runs between tiles. */
-export function renderExportImage(
+/**
+ * The whole map as a raster image, which the caller disposes. After a large one, the textures and
+ * the GPU surface are freed until the next drawing, which leaves their memory to the PNG encoder.
+ */
+export async function renderExportImage(
   scene: Scene,
-  options: ExportOptions & RenderControls,
+  options: ExportOptions & ImageControls,
 ): Promise<SkImage> {
-  return renderImageAsync(scene, getDrawOptions(options), options);
+  const image = await renderImage(scene, getDrawOptions(options), options);
+  if (image.width() * image.height() >= LARGE_IMAGE_PIXEL_COUNT) {
+    scene.textures.dispose();
+    disposeGpuSurface(scene.skia);
+  }
+  return image;
 }
 
 /** The picture that `renderExportImage` makes, reduced to `widthPixels`. The caller disposes it. */
 export function renderExportPreview(
   scene: Scene,
-  options: ExportOptions & RenderControls,
+  options: ExportOptions & ImageControls,
   widthPixels: number,
 ): Promise<SkImage> {
   const drawOptions = getDrawOptions(options);
   const pixelRatio = widthPixels / drawOptions.viewport.width;
-  return renderImageAsync(scene, { ...drawOptions, pixelRatio }, options);
+  return renderImage(scene, { ...drawOptions, pixelRatio }, options);
 }

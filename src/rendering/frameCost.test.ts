@@ -16,9 +16,9 @@ const map = { ...continent, politics: fillVillages(continent, 'high', SILENT_CON
 const { countFrame } = createFrameCounter(prepareRenderData(map, SILENT_CONTEXT));
 
 describe.each(MAP_STYLE_NAMES)('%s on a continent full of villages', (style) => {
-  test.each(ZOOM_LEVELS)('a %s frame is within the limits', (level) => {
+  test.each(ZOOM_LEVELS)('a %s frame is within the limits', async (level) => {
     const viewSettings = { ...DEFAULT_VIEW_SETTINGS, style };
-    const cost = countFrame({
+    const cost = await countFrame({
       map,
       viewSettings,
       viewport: getWidestViewports(map)[level],

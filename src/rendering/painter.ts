@@ -14,7 +14,7 @@ export interface Stroke {
   dash?: readonly number[];
 }
 
-/** A canvas together with the Skia objects of one drawing, which it disposes at the end. */
+/** A canvas together with the Skia objects of one drawing, all of which `track` owns. */
 export interface Painter {
   skia: SkiaApi;
   canvas: SkCanvas;
@@ -46,7 +46,11 @@ function getOrCreate<Value>(cache: Map<string, Value>, key: string, create: () =
   return value;
 }
 
-function createPainter(skia: SkiaApi, canvas: SkCanvas, track: Disposables['track']): Painter {
+export function createPainter(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  track: Disposables['track'],
+): Painter {
   const paints = new Map<string, SkPaint>();
   const svgPaths = new Map<string, SkPath>();
   const createPath = (commands: PathCommand[]): SkPath => track(skia.Path.MakeFromCmds(commands));
@@ -99,7 +103,7 @@ function createPainter(skia: SkiaApi, canvas: SkCanvas, track: Disposables['trac
   };
 }
 
-/** A recorded picture keeps its own references, so it outlives the painter's objects. */
+/** Disposes the painter's objects as soon as `draw` returns or throws. */
 export function withPainter<Result>(
   skia: SkiaApi,
   canvas: SkCanvas,

@@ -11,7 +11,7 @@ interface SeaLevelPreviewState {
 
 /** The overlay's shader and its one child, which must be sampled with the nearest filter. */
 export function getSeaLevelPreview(scene: Scene): { effect: SkRuntimeEffect; image: SkImage } {
-  return { effect: scene.getEffect('seaLevel'), image: scene.images.terrain };
+  return { effect: scene.getEffect('seaLevel'), image: scene.textures.getImage('terrain') };
 }
 
 /** The colours are premultiplied, and chosen to stand out from the land and sea of every style. */

@@ -1,44 +1,22 @@
-import type { SkImage, SkSurface } from '@shopify/react-native-skia';
+import type { SkSurface } from '@shopify/react-native-skia';
 import { range } from 'es-toolkit';
 
 import { createAppError } from '@model/errors';
 import type { GridSize, Rect } from '@model/geometry';
 
-import { type Disposables, withDisposables } from './disposables';
-import { drawMap, type DrawOptions } from './drawMap';
+import type { DrawOptions } from './drawMap';
+import { MIN_SURFACE_SIDE } from './rasterizer';
+import { renderViewport } from './renderViewport';
 import type { Scene } from './scene';
-import { AlphaType, ColorType, type SkiaApi } from './skiaApi';
+import type { SkiaApi } from './skiaApi';
+import type { YieldIfDue } from './timeSlicing';
 
-/** In pixels. Every GPU allows it. */
-const TILE_SIZE = 1024;
-/** In screen points. It bounds the lines and labels of a tile, and so its JavaScript time. */
+/** In screen points. It bounds the lines and labels of a tile, and so its longest step. */
 const MAX_TILE_POINTS = 640;
-const PROBE_INFO = {
-  width: 1,
-  height: 1,
-  alphaType: AlphaType.Premul,
-  colorType: ColorType.RGBA_8888,
-};
-const OPAQUE_ALPHA = 255;
-
-/** One GPU surface serves every thumbnail, preview and export, because making one is slow. */
-const tileSurfaces = new WeakMap<SkiaApi, SkSurface>();
-
-function getTileSurface(skia: SkiaApi): SkSurface {
-  const surface = tileSurfaces.get(skia) ?? skia.Surface.MakeOffscreen(TILE_SIZE, TILE_SIZE);
-  if (!surface) throw createAppError('outOfMemory', `No GPU surface of ${TILE_SIZE} pixels a side`);
-  tileSurfaces.set(skia, surface);
-  return surface;
-}
-
-function discardTileSurface(skia: SkiaApi): void {
-  tileSurfaces.get(skia)?.dispose();
-  tileSurfaces.delete(skia);
-}
 
 /** The pixel rectangles that cover an image of `size`, row by row. */
 export function getTiles({ width, height }: GridSize, pixelRatio: number): Rect[] {
-  const side = Math.min(TILE_SIZE, Math.ceil(MAX_TILE_POINTS * pixelRatio));
+  const side = Math.min(MIN_SURFACE_SIDE, Math.ceil(MAX_TILE_POINTS * pixelRatio));
   return range(0, height, side).flatMap((y) =>
     range(0, width, side).map((x) => ({
       x,
@@ -49,58 +27,26 @@ export function getTiles({ width, height }: GridSize, pixelRatio: number): Rect[
   );
 }
 
-/** Undefined if the GPU drew nothing, as after it has lost its context. */
-function renderTile(
-  scene: Scene,
-  options: DrawOptions,
-  { x, y, width, height }: Rect,
-  track: Disposables['track'],
-): SkImage | undefined {
-  const { viewport, pixelRatio } = options;
-  const pixelsPerCell = viewport.scale * pixelRatio;
-  const tileViewport = {
-    x: viewport.x + x / pixelsPerCell,
-    y: viewport.y + y / pixelsPerCell,
-    scale: viewport.scale,
-    width: width / pixelRatio,
-    height: height / pixelRatio,
-  };
-  const surface = getTileSurface(scene.skia);
-  const canvas = surface.getCanvas();
-  const saveCount = canvas.save();
-  try {
-    canvas.clear(scene.skia.Color('transparent'));
-    canvas.scale(pixelRatio, pixelRatio);
-    drawMap(canvas, scene, { ...options, viewport: tileViewport });
-  } finally {
-    canvas.restoreToCount(saveCount);
-  }
-  surface.flush();
-  const tile = track(
-    surface.makeImageSnapshot({ x: 0, y: 0, width, height }),
-  ).makeNonTextureImage();
-  if (!tile) return undefined;
-  return track(tile).readPixels(0, 0, PROBE_INFO)?.[3] === OPAQUE_ALPHA ? tile : undefined;
-}
-
-/** Draws `tileRect` of the picture that `options` describe, and copies it to its place on `target`. */
-export function drawTile(
+/** Renders `tileRect` of the picture that `options` describe, at the same position on `target`. */
+export async function drawTile(
   target: SkSurface,
   scene: Scene,
   options: DrawOptions,
   tileRect: Rect,
-): void {
-  withDisposables((track) => {
-    let tile = renderTile(scene, options, tileRect, track);
-    if (!tile) {
-      discardTileSurface(scene.skia);
-      tile = renderTile(scene, options, tileRect, track);
-    }
-    if (!tile) {
-      throw createAppError('exportFailed', `The tile at ${tileRect.x}, ${tileRect.y} is blank`);
-    }
-    target.getCanvas().drawImage(tile, tileRect.x, tileRect.y);
-  });
+  yieldIfDue: YieldIfDue,
+): Promise<void> {
+  const { viewport, pixelRatio } = options;
+  const pixelsPerCell = viewport.scale * pixelRatio;
+  const tileViewport = {
+    x: viewport.x + tileRect.x / pixelsPerCell,
+    y: viewport.y + tileRect.y / pixelsPerCell,
+    scale: viewport.scale,
+    width: tileRect.width / pixelRatio,
+    height: tileRect.height / pixelRatio,
+  };
+  const tile = await renderViewport(scene, { ...options, viewport: tileViewport }, yieldIfDue);
+  target.getCanvas().drawImage(tile.pixels, tileRect.x, tileRect.y);
+  tile.pixels.dispose();
 }
 
 /** The CPU surface on which tiles are assembled. Unlike a GPU surface, it has no size limit. */

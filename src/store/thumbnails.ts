@@ -3,6 +3,7 @@ import { getVisibleMap } from '@model/playerView';
 import type { ViewSettings } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 import { renderThumbnail } from '@rendering/thumbnail';
+import { waitForForeground } from '@utils/foreground';
 
 import { loadScene } from './loadScene';
 
@@ -14,7 +15,8 @@ export async function createThumbnail(
 ): Promise<Uint8Array> {
   const scene = await loadScene(renderData);
   try {
-    return renderThumbnail(scene, getVisibleMap(map, viewSettings), viewSettings);
+    const controls = { waitForGpu: waitForForeground };
+    return await renderThumbnail(scene, getVisibleMap(map, viewSettings), viewSettings, controls);
   } finally {
     scene.dispose();
   }

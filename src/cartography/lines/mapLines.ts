@@ -1,3 +1,5 @@
+import { memoize, once } from 'es-toolkit';
+
 import { memoizeByIdentity } from '@model/memoize';
 import type { Road } from '@model/politics';
 import type { ViewSettings } from '@model/viewSettings';
@@ -11,13 +13,13 @@ import { type Line, projectVisibleLines, type Ring } from './projection';
 import { getRiverLines, type RiverLines } from './riverLines';
 import { getRoadStretches } from './roadStretches';
 
-/** The physical lines of one viewport, culled and simplified for its scale. */
+/** The physical lines of one viewport, culled and simplified for its scale, each on first use. */
 export interface MapLines {
-  land: Ring[];
-  coast: Line[];
-  lakeShores: Line[];
-  rivers: RiverLines[];
-  roads: Record<Road['rank'], Line[]>;
+  getLand: () => Ring[];
+  getCoast: () => Line[];
+  getLakeShores: () => Line[];
+  getRivers: () => RiverLines[];
+  getRoads: (rank: Road['rank']) => Line[];
 }
 
 /** In screen points per cell. Minor roads begin at the scale of the largest export. */
@@ -35,19 +37,18 @@ export function getMapLines(
   arcProjector: ArcProjector,
   riverDensity?: number,
 ): MapLines {
-  const { rings, coastArcs } = getLandOutline(topology);
-  const getRoadLines = (rank: Road['rank']): Line[] =>
-    overlays.roads && viewport.scale >= ROAD_MIN_SCALES[rank]
-      ? projectVisibleLines(viewport, getMemoizedRoadStretches(politics.roads)[rank])
-      : [];
   const lakeRings = terrain.lakes.flatMap((lake) => lake.rings);
   return {
-    land: arcProjector.projectRings(rings),
-    coast: arcProjector.projectArcs(coastArcs),
-    lakeShores: projectVisibleLines(viewport, lakeRings),
-    rivers: overlays.rivers
-      ? getRiverLines(terrain.rivers, grid.kmPerCell, viewport, riverDensity)
-      : [],
-    roads: { major: getRoadLines('major'), minor: getRoadLines('minor') },
+    getLand: () => arcProjector.projectRings(getLandOutline(topology).rings),
+    getCoast: once(() => arcProjector.projectArcs(getLandOutline(topology).coastArcs)),
+    getLakeShores: once(() => projectVisibleLines(viewport, lakeRings)),
+    getRivers: once(() =>
+      overlays.rivers ? getRiverLines(terrain.rivers, grid.kmPerCell, viewport, riverDensity) : [],
+    ),
+    getRoads: memoize((rank: Road['rank']) =>
+      overlays.roads && viewport.scale >= ROAD_MIN_SCALES[rank]
+        ? projectVisibleLines(viewport, getMemoizedRoadStretches(politics.roads)[rank])
+        : [],
+    ),
   };
 }

@@ -108,10 +108,10 @@ function createClearances({ viewport, lines, obstacles }: ReliefRequest): Cleara
   const bucketSize = getTreeWidth(getZoomStep(viewport.scale)) / BUCKETS_PER_TREE_WIDTH;
   const solids = createClearanceMask(viewport, bucketSize);
   obstacles.forEach((box) => solids.blockBox(projectBox(viewport, box)));
-  lines.coast.concat(lines.lakeShores).forEach(solids.blockLine);
+  lines.getCoast().concat(lines.getLakeShores()).forEach(solids.blockLine);
   const routes = createClearanceMask(viewport, bucketSize);
-  lines.rivers.forEach((reaches) => reaches.lines.forEach(routes.blockLine));
-  lines.roads.major.concat(lines.roads.minor).forEach(routes.blockLine);
+  lines.getRivers().forEach((reaches) => reaches.lines.forEach(routes.blockLine));
+  lines.getRoads('major').concat(lines.getRoads('minor')).forEach(routes.blockLine);
   return { solids, routes };
 }
 

@@ -9,12 +9,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { findHit, type MapHit } from '@cartography/hitTest';
 import { useTheme } from '@hooks/useTheme';
 import type { Point } from '@model/geometry';
+import type { MapDrawing } from '@rendering/frameRenderer';
 import { getBackgroundColor } from '@rendering/neatline';
 import type { Scene } from '@rendering/scene';
 
 import { LoadingState } from '../LoadingState';
 import { FrameCanvas } from './FrameCanvas';
-import type { MapDrawing } from './frameRenderer';
 import type { Camera } from './useCamera';
 import { useMapFrames } from './useMapFrames';
 import { useMapGestures, type StrokeHandlers } from './useMapGestures';
@@ -32,6 +32,8 @@ interface MapCanvasProps {
   drawing: MapDrawing;
   /** Read by screen readers. */
   label: string;
+  /** Called once the first frame of a new `drawing` shows. */
+  onDrawn?: (drawing: MapDrawing) => void;
   onTap?: (tap: MapTap) => void;
   onLongPress?: (point: Point) => void;
   /** When set, one finger strokes and two move the camera. */
@@ -53,6 +55,7 @@ export function MapCanvas({
   camera,
   drawing,
   label,
+  onDrawn,
   onTap,
   onLongPress,
   stroke,
@@ -62,7 +65,7 @@ export function MapCanvas({
 }: MapCanvasProps): ReactElement {
   const { colors } = useTheme();
   const isFocused = useIsFocused();
-  const { view, backdrop, hasDrawn, getLayout } = useMapFrames(scene, drawing, camera);
+  const { view, backdrop, hasDrawn, getLayout } = useMapFrames(scene, drawing, camera, onDrawn);
   const gesture = useMapGestures(camera, {
     onTap: (point) => onTap?.({ point, hit: findHit(getLayout(), point, camera.scale.get()) }),
     onLongPress,

@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import { createRedrawScheduler, SETTLE_DELAY_MS } from './redrawScheduler';
 
 const MARGIN = 100;
@@ -7,17 +9,17 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 /** A scheduler whose first frame was drawn a second ago. */
-function createIdleScheduler() {
+async function createIdleScheduler() {
   const draw = jest.fn();
   const scheduler = createRedrawScheduler(draw, MARGIN);
   scheduler.redrawNow(viewport);
-  jest.advanceTimersByTime(1000);
+  await jest.advanceTimersByTimeAsync(1000);
   draw.mockClear();
   return { draw, ...scheduler };
 }
 
-test('a pan within the margin draws once, where the camera settles', () => {
-  const { draw, handleCameraMove } = createIdleScheduler();
+test('a pan within the margin draws once, where the camera settles', async () => {
+  const { draw, handleCameraMove } = await createIdleScheduler();
   [10, 20, 30].forEach((x) => handleCameraMove({ ...viewport, x }));
   jest.advanceTimersByTime(SETTLE_DELAY_MS);
   expect(draw.mock.calls).toEqual([[{ ...viewport, x: 30 }]]);
@@ -27,30 +29,47 @@ test.each([
   ['a pan beyond the margin', { x: 60 }],
   ['a large zoom in', { scale: 4 }],
   ['a zoom out beyond the margin', { scale: 1 }],
-])('%s draws before the camera settles', (_description, change) => {
-  const { draw, handleCameraMove } = createIdleScheduler();
+])('%s draws before the camera settles', async (_description, change) => {
+  const { draw, handleCameraMove } = await createIdleScheduler();
   handleCameraMove({ ...viewport, ...change });
   expect(draw).toHaveBeenCalledTimes(1);
 });
 
-test('a slow frame postpones the next one of the same gesture', () => {
-  const { draw, handleCameraMove } = createIdleScheduler();
+test('a slow frame postpones the next one of the same gesture', async () => {
+  const { draw, handleCameraMove } = await createIdleScheduler();
   draw.mockImplementation(() => jest.advanceTimersByTime(200));
   handleCameraMove({ ...viewport, x: 60 });
-  jest.advanceTimersByTime(300);
+  await jest.advanceTimersByTimeAsync(300);
   handleCameraMove({ ...viewport, x: 200 });
   expect(draw).toHaveBeenCalledTimes(1);
 });
 
-test('a camera that has not moved draws nothing', () => {
-  const { draw, handleCameraMove } = createIdleScheduler();
+test('a moving camera lets the frame in progress finish', async () => {
+  const { draw, handleCameraMove } = await createIdleScheduler();
+  draw.mockReturnValue(new Promise(noop));
+  handleCameraMove({ ...viewport, x: 60 });
+  await jest.advanceTimersByTimeAsync(1000);
+  handleCameraMove({ ...viewport, x: 200 });
+  expect(draw).toHaveBeenCalledTimes(1);
+});
+
+test('a settled camera does not wait for the frame in progress', async () => {
+  const { draw, handleCameraMove } = await createIdleScheduler();
+  draw.mockReturnValue(new Promise(noop));
+  [60, 200].forEach((x) => handleCameraMove({ ...viewport, x }));
+  jest.advanceTimersByTime(SETTLE_DELAY_MS);
+  expect(draw).toHaveBeenLastCalledWith({ ...viewport, x: 200 });
+});
+
+test('a camera that has not moved draws nothing', async () => {
+  const { draw, handleCameraMove } = await createIdleScheduler();
   handleCameraMove({ ...viewport });
   jest.runAllTimers();
   expect(draw).not.toHaveBeenCalled();
 });
 
-test('nothing is drawn after cancel', () => {
-  const { draw, handleCameraMove, cancel } = createIdleScheduler();
+test('nothing is drawn after cancel', async () => {
+  const { draw, handleCameraMove, cancel } = await createIdleScheduler();
   handleCameraMove({ ...viewport, x: 10 });
   cancel();
   jest.runAllTimers();

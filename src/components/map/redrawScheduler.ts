@@ -27,22 +27,27 @@ function hasDrifted(drawn: Viewport, current: Viewport, margin: number): boolean
   return enlargement > MAX_ENLARGEMENT || Math.max(-left, -top, right, bottom) > margin;
 }
 
-/** Calls `draw` when the camera settles, and sooner when it drifts off the last frame. */
+/**
+ * Calls `draw` when the camera settles, and sooner when it drifts off the last frame. A new call
+ * cancels the one in progress, so a moving camera waits for that one to finish.
+ */
 export function createRedrawScheduler(
-  draw: (viewport: Viewport) => void,
+  draw: (viewport: Viewport) => Promise<void>,
   margin: number,
 ): RedrawScheduler {
   let drawnViewport: Viewport | undefined;
   let earliestRedrawTime = 0;
   let settleTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function redrawNow(viewport: Viewport): void {
+  async function redrawNow(viewport: Viewport): Promise<void> {
     clearTimeout(settleTimer);
+    drawnViewport = viewport;
+    earliestRedrawTime = Infinity;
     const startTime = performance.now();
-    draw(viewport);
+    await draw(viewport);
+    if (drawnViewport !== viewport) return;
     const duration = performance.now() - startTime;
     earliestRedrawTime = startTime + Math.max(MIN_REDRAW_INTERVAL_MS, duration / MAX_DRAWING_SHARE);
-    drawnViewport = viewport;
   }
 
   return {

@@ -1,18 +1,26 @@
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
-import { AppState, PixelRatio } from 'react-native';
+import { PixelRatio } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { LabelLayout } from '@cartography/labels/types';
 import type { Viewport } from '@cartography/viewport';
+import { useRenderSlot } from '@hooks/useRenderSlot';
+import type { SkiaSlot } from '@hooks/useSkiaSlot';
+import {
+  createFrameRenderer,
+  FRAME_MARGIN,
+  type MapDrawing,
+  type MapFrame,
+} from '@rendering/frameRenderer';
 import type { Scene } from '@rendering/scene';
-import { isInBackground } from '@utils/foreground';
 
-import { createFrameRenderer, FRAME_MARGIN, type MapDrawing } from './frameRenderer';
 import { createRedrawScheduler, type RedrawScheduler } from './redrawScheduler';
 import type { Camera } from './useCamera';
-import { useFrameSlot, type FrameSlot } from './useFrameSlot';
+
+/** The layout stays on the JavaScript thread, because a slot's content is copied to the UI thread. */
+type ShownFrame = Omit<MapFrame, 'layout'>;
+export type FrameSlot = SkiaSlot<ShownFrame>;
 
 interface MapFrames {
   view: FrameSlot;
@@ -26,14 +34,17 @@ interface MapFrames {
 const BACKDROP_DELAY_MS = 250;
 
 /** Keeps pictures of `drawing` up to date for the camera, without rendering anything in React. */
-export function useMapFrames(scene: Scene, drawing: MapDrawing, camera: Camera): MapFrames {
+export function useMapFrames(
+  scene: Scene,
+  drawing: MapDrawing,
+  camera: Camera,
+  onDrawn?: (drawing: MapDrawing) => void,
+): MapFrames {
   const { viewport } = camera;
   const { width, height } = camera.viewSize;
-  const { map, viewSettings } = drawing;
-  const { showBoundary } = useErrorBoundary();
-  const view = useFrameSlot();
-  const backdrop = useFrameSlot();
-  const [hasDrawn, setHasDrawn] = useState(false);
+  const view = useRenderSlot<ShownFrame>();
+  const backdrop = useRenderSlot<ShownFrame>();
+  const [shownDrawing, setShownDrawing] = useState<MapDrawing>();
   const layoutRef = useRef<LabelLayout>({ symbols: [], labels: [] });
   const schedulerRef = useRef<RedrawScheduler>(undefined);
   const renderer = useMemo(
@@ -41,58 +52,42 @@ export function useMapFrames(scene: Scene, drawing: MapDrawing, camera: Camera):
     [scene, width, height],
   );
 
-  // Frames are drawn from timers, where an uncaught error would terminate the app.
-  const runDraw = (draw: () => void): void => {
-    if (isInBackground()) return;
-    try {
-      draw();
-    } catch (error) {
-      showBoundary(error);
-    }
-  };
   const drawView = useEffectEvent((currentViewport: Viewport) =>
-    runDraw(() => {
-      const { image, rect, layout } = renderer.renderView(drawing, currentViewport);
+    view.redraw(async (controls) => {
+      const { layout, ...frame } = await renderer.renderView(drawing, currentViewport, controls);
       layoutRef.current = layout;
-      view.showImage(image, rect);
-      if (!hasDrawn) setHasDrawn(true);
-    }),
-  );
-  const drawBackdrop = useEffectEvent(() =>
-    runDraw(() => {
-      const { image, rect } = renderer.renderBackdrop({ map, viewSettings });
-      backdrop.showImage(image, rect);
+      if (drawing !== shownDrawing) {
+        setShownDrawing(drawing);
+        onDrawn?.(drawing);
+      }
+      return frame;
     }),
   );
 
   useEffect(() => {
     const scheduler = createRedrawScheduler((next) => drawView(next), FRAME_MARGIN);
     schedulerRef.current = scheduler;
+    scheduler.redrawNow(viewport.get());
     return () => {
       schedulerRef.current = undefined;
       scheduler.cancel();
     };
-  }, []);
-
-  useEffect(() => {
-    // Deferred, so that the control which caused the change responds first.
-    const timer = setTimeout(() => schedulerRef.current?.redrawNow(viewport.get()));
-    return () => clearTimeout(timer);
   }, [renderer, drawing, viewport]);
 
+  const { map, viewSettings } = shownDrawing ?? {};
   useEffect(() => {
-    const timer = setTimeout(() => drawBackdrop(), BACKDROP_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [renderer, map, viewSettings]);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') return;
-      schedulerRef.current?.redrawNow(viewport.get());
-      drawBackdrop();
-    });
-    return () => subscription.remove();
-  }, [viewport]);
+    if (!map || !viewSettings) return;
+    const drawBackdrop = (): Promise<void> =>
+      backdrop.redraw(async (controls) => {
+        const { pixels, rect } = await renderer.renderBackdrop({ map, viewSettings }, controls);
+        return { pixels, rect };
+      });
+    const timer = setTimeout(drawBackdrop, BACKDROP_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      backdrop.cancelRedraw();
+    };
+  }, [renderer, map, viewSettings, backdrop]);
 
   const handleCameraMove = useCallback((next: Viewport) => {
     schedulerRef.current?.handleCameraMove(next);
@@ -102,5 +97,10 @@ export function useMapFrames(scene: Scene, drawing: MapDrawing, camera: Camera):
     (next) => scheduleOnRN(handleCameraMove, next),
   );
 
-  return { view, backdrop, hasDrawn, getLayout: () => layoutRef.current };
+  return {
+    view: view.content,
+    backdrop: backdrop.content,
+    hasDrawn: shownDrawing !== undefined,
+    getLayout: () => layoutRef.current,
+  };
 }

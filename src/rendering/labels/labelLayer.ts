@@ -6,7 +6,7 @@ import type { Viewport } from '@cartography/viewport';
 
 import type { SkiaApi } from '../skiaApi';
 import type { MapFonts } from './mapFonts';
-import { createTextPainter, type TextStyle } from './textPainter';
+import { createTextPainter, type TextPainter, type TextStyle } from './textPainter';
 
 /** The colours of a style's names. */
 export interface LabelPalette {
@@ -29,7 +29,7 @@ interface TextOptions extends TextStyle {
 }
 
 /** Lays out and draws the names of a map. Canvases are in screen points. */
-export interface LabelLayer {
+export interface LabelLayer extends TextPainter {
   getLayout: (request: LayoutRequest) => LabelLayout;
   drawLabels: (
     canvas: SkCanvas,
@@ -39,7 +39,6 @@ export interface LabelLayer {
   ) => void;
   /** One horizontal line, for titles, legends and scale bars. */
   drawText: (canvas: SkCanvas, text: string, options: TextOptions) => void;
-  dispose: () => void;
 }
 
 const LABEL_COLORS: Record<LabelClass, keyof LabelPalette> = {
@@ -84,6 +83,7 @@ export function createLabelLayer(skia: SkiaApi, fonts: MapFonts): LabelLayer {
       const width = fonts.measureText(text, style.face) * style.fontSize;
       drawRuns(canvas, [{ text, x: x + ALIGNMENT_SHIFTS[align] * width, y, angle: 0 }], style);
     },
+    drawRuns,
     dispose,
   };
 }

@@ -20,7 +20,7 @@ export function drawSea(context: DrawContext, land: SkPath): void {
 }
 
 /** Fills the traced coast rather than the cells above sea level, so that the two never disagree. */
-export function drawLand(context: DrawContext, land: SkPath): void {
+export async function drawLand(context: DrawContext, land: SkPath): Promise<void> {
   const { painter } = context;
   const landStyle = context.style.land;
   if (landStyle.kind === 'flat') return painter.fillPath(land, landStyle.color);

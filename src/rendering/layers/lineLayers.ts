@@ -34,8 +34,16 @@ function strokeLines(context: DrawContext, lines: Line[], strokes: Stroke[]): vo
   strokes.forEach((stroke) => context.painter.strokePath(path, stroke, context.lineWeight));
 }
 
-function strokeBorders(context: DrawContext, level: BorderLevel, strokes: Stroke[]): void {
-  const lines = context.arcProjector.projectArcs(getBorderArcs(context.map)[level]);
+async function strokeBorders(
+  context: DrawContext,
+  level: BorderLevel,
+  strokes: Stroke[],
+): Promise<void> {
+  const { map, arcProjector, yieldIfDue } = context;
+  if (strokes.length === 0) return;
+  await yieldIfDue();
+  const lines = arcProjector.projectArcs(getBorderArcs(map)[level]);
+  await yieldIfDue();
   strokeLines(context, lines, strokes);
 }
 
@@ -44,9 +52,14 @@ function isBorderLevelShown({ viewport }: DrawContext, level: BorderLevel): bool
 }
 
 /** The clip ends each river exactly at the current coast, and hides lakes that the sea covers. */
-export function drawInlandWater(context: DrawContext, land: SkPath, shore: SkPath): void {
-  const { painter, style, lines, lineWeight } = context;
-  const rivers = lines.rivers.map((reaches) => ({
+export async function drawInlandWater(
+  context: DrawContext,
+  land: SkPath,
+  shore: SkPath,
+): Promise<void> {
+  const { painter, style, lines, lineWeight, yieldIfDue } = context;
+  await yieldIfDue();
+  const rivers = lines.getRivers().map((reaches) => ({
     path: painter.createCurves(reaches.lines),
     width: reaches.width * style.river.weight,
   }));
@@ -56,7 +69,7 @@ export function drawInlandWater(context: DrawContext, land: SkPath, shore: SkPat
     rivers.forEach(({ path, width }) =>
       painter.strokePath(path, { color: style.river.color, width }),
     );
-    const lakes = painter.createCurves(lines.lakeShores);
+    const lakes = painter.createCurves(lines.getLakeShores());
     painter.fillPath(lakes, style.lakeColor);
     painter.strokePath(lakes, style.lakeShore, lineWeight);
     // A wide river shows open water between its banks, which also opens it into a lake.
@@ -71,28 +84,32 @@ export function drawRoads(context: DrawContext): void {
   const { painter, map, style, lines } = context;
   painter.isolateState(() => {
     if (hasSeaRisen(map))
-      painter.canvas.clipPath(painter.createArea(lines.land), ClipOp.Intersect, true);
-    strokeLines(context, lines.roads.minor, style.roads.minor);
-    strokeLines(context, lines.roads.major, style.roads.major);
+      painter.canvas.clipPath(painter.createArea(lines.getLand()), ClipOp.Intersect, true);
+    strokeLines(context, lines.getRoads('minor'), style.roads.minor);
+    strokeLines(context, lines.getRoads('major'), style.roads.major);
   });
 }
 
-export function drawBorders(context: DrawContext): void {
-  UNIT_LEVELS.filter((level) => isBorderLevelShown(context, level))
-    .reverse()
-    .forEach((level) => strokeBorders(context, level, context.style.borders[level]));
+export async function drawBorders(context: DrawContext): Promise<void> {
+  const shownLevels = UNIT_LEVELS.filter((level) => isBorderLevelShown(context, level));
+  for (const level of shownLevels.reverse()) {
+    await strokeBorders(context, level, context.style.borders[level]);
+  }
 }
 
 /** Solid borders down to `emphasizedLevel` at any zoom, over the hairlines of the counties. */
-export function drawEmphasizedBorders(context: DrawContext, emphasizedLevel: UnitLevel): void {
+export async function drawEmphasizedBorders(
+  context: DrawContext,
+  emphasizedLevel: UnitLevel,
+): Promise<void> {
   const { ink } = context.style.symbols;
   const levelCount = UNIT_LEVELS.indexOf(emphasizedLevel) + 1;
   if (isBorderLevelShown(context, 'county')) {
     const hairline = { color: withOpacity(ink, COUNTY_BORDER.opacity), width: COUNTY_BORDER.width };
     const lowerLevels: BorderLevel[] = [...UNIT_LEVELS.slice(levelCount), 'county'];
-    lowerLevels.forEach((level) => strokeBorders(context, level, [hairline]));
+    for (const level of lowerLevels) await strokeBorders(context, level, [hairline]);
   }
   for (const level of UNIT_LEVELS.slice(0, levelCount)) {
-    strokeBorders(context, level, [{ color: ink, width: EMPHASIZED_BORDER_WIDTHS[level] }]);
+    await strokeBorders(context, level, [{ color: ink, width: EMPHASIZED_BORDER_WIDTHS[level] }]);
   }
 }

@@ -28,10 +28,11 @@ const getNationColors = memoize((countryColor: string) => {
   };
 });
 
-export function fillNations(context: DrawContext, reliefStrength: number): void {
-  const { painter, map, arcProjector } = context;
+export async function fillNations(context: DrawContext, reliefStrength: number): Promise<void> {
+  const { painter, map, arcProjector, yieldIfDue } = context;
   const getRgb = (color: string): number[] => Array.from(painter.skia.Color(color)).slice(0, 3);
   for (const { color, rings } of getCountryOutlines(map)) {
+    await yieldIfDue();
     const visibleRings = arcProjector.projectRings(rings);
     if (visibleRings.length === 0) continue;
     const { shadow } = getNationColors(color);
@@ -44,11 +45,13 @@ export function fillNations(context: DrawContext, reliefStrength: number): void 
 }
 
 /** A deeper shade of each nation's colour along the inside of its border. */
-export function drawBorderBands(context: DrawContext): void {
-  const { painter, map, style, viewSettings, arcProjector, lineWeight } = context;
+export async function drawBorderBands(context: DrawContext): Promise<void> {
+  const { painter, map, style, viewSettings, arcProjector, lineWeight, yieldIfDue } = context;
   const { borderBand } = style;
   if (!borderBand || !viewSettings.overlays.borders) return;
+  await yieldIfDue();
   for (const { color, rings, borderArcs } of getCountryOutlines(map)) {
+    await yieldIfDue();
     const borderLines = arcProjector.projectArcs(borderArcs);
     if (borderLines.length === 0) continue;
     const border = painter.createCurves(borderLines);

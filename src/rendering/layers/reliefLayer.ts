@@ -4,11 +4,13 @@ import { placeReliefSymbols } from '@cartography/relief/reliefSymbols';
 
 import type { DrawContext } from '../drawContext';
 
-export function drawReliefSymbols(context: DrawContext, obstacles: Box[]): void {
-  const { painter, scene, map, style, viewport, pixelRatio, lines } = context;
+export async function drawReliefSymbols(context: DrawContext, obstacles: Box[]): Promise<void> {
+  const { painter, scene, map, style, viewport, pixelRatio, lines, yieldIfDue } = context;
+  await yieldIfDue();
   const symbols = placeReliefSymbols({ map, peaks: scene.peaks, viewport, lines, obstacles });
   if (symbols.length === 0) return;
 
+  await yieldIfDue();
   const { image, rows } = scene.getReliefAtlas(getZoomStep(viewport.scale), pixelRatio);
   const sprites = symbols.map(({ kind, variant }) => rows[kind].rects[variant]);
   // Sprites start on whole pixels, so that they are copied without being blurred.

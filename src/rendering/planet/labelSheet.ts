@@ -2,12 +2,13 @@ import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
 import type { Rect } from '@model/geometry';
 
-import { withDisposables } from '../disposables';
+import { withDisposablesAsync } from '../disposables';
 import type { TextStyle } from '../labels/textPainter';
 import { withPainter } from '../painter';
 import type { Scene } from '../scene';
 import { getMapStyle } from '../styles/mapStyles';
 import { createTargetSurface } from '../tileRenderer';
+import { type RenderControls, startTimeSlicing } from '../timeSlicing';
 import type { PlanetLabel } from './planetLabels';
 import { getLabelStyles, REGION_TAG_COLOR, SETTLEMENT_DOTS } from './planetStyle';
 import type { TextureSource } from './planetTextures';
@@ -34,8 +35,14 @@ const TEXT_PADDING = 3;
 const TAG_PADDING = 7;
 const DOT_WIDTH = 10;
 
-export function renderLabelSheet(source: TextureSource, labels: PlanetLabel[]): LabelSheet {
+export async function renderLabelSheet(
+  source: TextureSource,
+  labels: PlanetLabel[],
+  controls: RenderControls,
+): Promise<LabelSheet> {
   const { scene, pixelRatio } = source;
+  const yieldIfDue = startTimeSlicing(controls);
+  await yieldIfDue();
   const styles = getLabelStyles(getMapStyle(source.map.grid, source.look).labels);
   const cursor = { x: 0, y: 0, bottom: 1 };
   const sprites = labels.map((label): LabelSprite => {
@@ -47,18 +54,19 @@ export function renderLabelSheet(source: TextureSource, labels: PlanetLabel[]): 
     cursor.bottom = Math.max(cursor.bottom, cursor.y + Math.ceil(height) + 1);
     return { ...size, source: rect, position: label.position, minRadius: label.minRadius };
   });
-  const pixels = withDisposables((track) => {
+  const pixels = await withDisposablesAsync(async (track) => {
     const sheetSize = { width: SHEET_WIDTH_PIXELS, height: cursor.bottom };
     const surface = track(createTargetSurface(scene.skia, sheetSize));
     const canvas = surface.getCanvas();
     canvas.clear(scene.skia.Color('transparent'));
-    sprites.forEach((sprite, index) => {
+    for (const [index, sprite] of sprites.entries()) {
+      await yieldIfDue();
       canvas.save();
       canvas.translate(sprite.source.x, sprite.source.y);
       canvas.scale(pixelRatio, pixelRatio);
       drawLabel(canvas, scene, labels[index], sprite, styles[labels[index].kind]);
       canvas.restore();
-    });
+    }
     return surface.makeImageSnapshot();
   });
   return { pixels, sprites };

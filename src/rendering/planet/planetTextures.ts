@@ -5,11 +5,12 @@ import { wrapLongitude } from '@model/regionFrame';
 import { DEFAULT_VIEW_SETTINGS } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 
-import { createDisposables } from '../disposables';
-import { renderImageAsync, type RenderControls } from '../renderImage';
+import { withDisposablesAsync } from '../disposables';
+import { renderImage } from '../renderImage';
 import type { Scene } from '../scene';
 import { FilterMode, MipmapMode, TileMode } from '../skiaApi';
 import { createTargetSurface } from '../tileRenderer';
+import type { RenderControls } from '../timeSlicing';
 import type { PlanetLook } from './planetStyle';
 import { getVisibleBounds, type PlanetView } from './projection';
 
@@ -77,7 +78,7 @@ function getTexturePixelRatio({ pixelRatio }: TextureSource): number {
 }
 
 /** Draws `pixelRect` of a map that is `equatorPixels` wide and has lines for `equatorPoints`. */
-async function renderTexture(
+function renderTexture(
   { scene, map, look }: TextureSource,
   { x, y, width, height }: Rect,
   equatorPixels: number,
@@ -105,8 +106,7 @@ async function renderTexture(
     height: (2 * height) / equatorPixels,
   };
 
-  const { track, dispose } = createDisposables();
-  try {
+  return withDisposablesAsync(async (track) => {
     const surface = track(createTargetSurface(scene.skia, { width, height }));
     for (const { mapX, textureX, partWidth } of parts) {
       const viewport = {
@@ -117,7 +117,7 @@ async function renderTexture(
         height: height / pixelRatio,
       };
       const options = { map, viewSettings, viewport, pixelRatio, isUnannotated: true };
-      const part = track(await renderImageAsync(scene, options, controls));
+      const part = track(await renderImage(scene, options, controls));
       surface.getCanvas().drawImage(part, textureX, 0);
     }
     const tileX = width === equatorPixels ? TileMode.Repeat : TileMode.Clamp;
@@ -129,7 +129,5 @@ async function renderTexture(
       MipmapMode.None,
     );
     return { pixels, rect, width, height };
-  } finally {
-    dispose();
-  }
+  });
 }

@@ -30,7 +30,7 @@ export function createShader(
   name: ShaderName,
   { uniforms, palette = [] }: { uniforms?: UniformValues; palette?: readonly string[] } = {},
 ): SkShader {
-  const { skia, samplers, getEffect } = context.scene;
+  const { skia, textures, getEffect } = context.scene;
   const { track } = context.painter;
   const effect = getEffect(name);
   const valuesByName = { ...getViewUniforms(context), ...uniforms };
@@ -38,7 +38,7 @@ export function createShader(
     (index) => valuesByName[effect.getUniformName(index)],
   );
   const children = getChildNames(SHADERS[name].source).map((childName) => {
-    if (childName !== 'palette') return samplers[childName];
+    if (childName !== 'palette') return textures.getSampler(childName);
     const image = track(createImage(skia, createPaletteTexture(skia, palette)));
     return track(createSampler(image, FilterMode.Linear));
   });

@@ -1,10 +1,11 @@
 import { debounce } from 'es-toolkit';
-import { useEffect, useMemo, useRef } from 'react';
-import { useErrorBoundary } from 'react-error-boundary';
-import { useAnimatedReaction, type DerivedValue, type SharedValue } from 'react-native-reanimated';
+import { useEffect, useMemo } from 'react';
+import { useAnimatedReaction, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SETTLE_DELAY_MS } from '@components/map/redrawScheduler';
+import { useRenderSlot } from '@hooks/useRenderSlot';
+import type { SkiaSlot } from '@hooks/useSkiaSlot';
 import {
   renderDetailTexture,
   renderOverviewTexture,
@@ -12,65 +13,27 @@ import {
   type TextureSource,
 } from '@rendering/planet/planetTextures';
 import type { PlanetView } from '@rendering/planet/projection';
-import type { RenderControls } from '@rendering/renderImage';
-import { waitForForeground } from '@utils/foreground';
 
-import { useOwnedValue } from './useOwnedValue';
+type TextureSlot = SkiaSlot<PlanetTexture>;
 
-interface TextureSlot {
-  texture: SharedValue<PlanetTexture | undefined>;
-  /** Cancels the redraw in progress, and shows the result of `renderTexture` once it is ready. */
-  redrawTexture: (
-    renderTexture: (controls: RenderControls) => Promise<PlanetTexture | undefined>,
-  ) => void;
-  cancelRedraw: () => void;
-  clearTexture: () => void;
-}
-
-function useTextureSlot(): TextureSlot {
-  const { showBoundary } = useErrorBoundary();
-  const [texture, replaceTexture] = useOwnedValue<PlanetTexture>();
-  const controllerRef = useRef<AbortController>(undefined);
-  return useMemo(
-    () => ({
-      texture,
-      redrawTexture(renderTexture) {
-        controllerRef.current?.abort();
-        controllerRef.current = new AbortController();
-        const { signal } = controllerRef.current;
-        renderTexture({ signal, waitForGpu: waitForForeground }).then(
-          replaceTexture,
-          (error: unknown) => {
-            if (!signal.aborted) showBoundary(error);
-          },
-        );
-      },
-      cancelRedraw: () => controllerRef.current?.abort(),
-      clearTexture: () => replaceTexture(undefined),
-    }),
-    [texture, replaceTexture, showBoundary],
-  );
-}
-
-export function useOverviewTexture(source: TextureSource): TextureSlot['texture'] {
-  const slot = useTextureSlot();
+export function useOverviewTexture(source: TextureSource): TextureSlot {
+  const slot = useRenderSlot<PlanetTexture>();
   useEffect(() => {
-    slot.redrawTexture((controls) => renderOverviewTexture(source, controls));
-    return slot.cancelRedraw;
+    slot.redraw((controls) => renderOverviewTexture(source, controls));
   }, [source, slot]);
-  return slot.texture;
+  return slot.content;
 }
 
 /** A sharper texture of what the view shows, redrawn whenever the camera has settled. */
 export function useDetailTexture(
   source: TextureSource,
   view: DerivedValue<PlanetView>,
-): TextureSlot['texture'] {
-  const slot = useTextureSlot();
+): TextureSlot {
+  const slot = useRenderSlot<PlanetTexture>();
   const scheduleRedraw = useMemo(
     () =>
       debounce(
-        () => slot.redrawTexture((controls) => renderDetailTexture(source, view.get(), controls)),
+        () => slot.redraw((controls) => renderDetailTexture(source, view.get(), controls)),
         SETTLE_DELAY_MS,
       ),
     [source, view, slot],
@@ -80,12 +43,12 @@ export function useDetailTexture(
     () => scheduleOnRN(scheduleRedraw),
   );
   useEffect(() => {
-    slot.clearTexture();
+    slot.clearContent();
     scheduleRedraw();
     return () => {
       scheduleRedraw.cancel();
       slot.cancelRedraw();
     };
   }, [scheduleRedraw, slot]);
-  return slot.texture;
+  return slot.content;
 }

@@ -1,7 +1,9 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 
+import type { RenderControls } from '@rendering/timeSlicing';
 import { recordUnexpectedError } from '@store/crashReportStore';
+import { waitForForeground } from '@utils/foreground';
 
 /** Lets a sheet measure itself and begin to open before the JavaScript thread draws. */
 const RENDER_DELAY_MS = 120;
@@ -15,14 +17,15 @@ export function convertToUri(image: SkImage): string {
 
 /** The address of a small preview. It keeps the last one until a new `renderImage` has run. */
 export function useImageUri(
-  renderImage: (signal: AbortSignal) => SkImage | Promise<SkImage>,
+  renderImage: (controls: RenderControls) => Promise<SkImage>,
 ): string | undefined {
   const [uri, setUri] = useState<string>();
   useEffect(() => {
     const controller = new AbortController();
+    const controls = { signal: controller.signal, waitForGpu: waitForForeground };
     const timer = setTimeout(async () => {
       try {
-        setUri(convertToUri(await renderImage(controller.signal)));
+        setUri(convertToUri(await renderImage(controls)));
       } catch (error) {
         // The sheet is usable without its preview.
         recordUnexpectedError(error);

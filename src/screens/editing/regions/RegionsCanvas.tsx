@@ -1,28 +1,21 @@
-import { useMemo, type ReactElement } from 'react';
+import { union } from 'es-toolkit';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LoadingState } from '@components/LoadingState';
 import { MapCanvas } from '@components/map/MapCanvas';
 import type { Camera } from '@components/map/useCamera';
 import { useMapScene } from '@components/map/useMapScene';
-import { listTargetIds, type ToolState } from '@editing/tools';
+import type { ToolState } from '@editing/tools';
 import type { Point } from '@model/geometry';
-import { getCountyOwnerIds, getUnitCountry, getUnitCountyIds, getUnits } from '@model/ownership';
+import { getCountyOwnerIds, getUnitCountry, getUnitCountyIds } from '@model/ownership';
 import { getVisibleMap } from '@model/playerView';
-import { DEFAULT_VIEW_SETTINGS, type ViewSettings } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
-import type { Highlight } from '@rendering/highlights';
 import { useOpenMap } from '@store/mapStore';
 
 import { BrushedCounty } from './BrushedCounty';
+import { createRegionsDrawing } from './regionsDrawing';
 import { useBrushStroke } from './useBrushStroke';
-
-/** Roads would be mistaken for borders. */
-const EDITING_VIEW: ViewSettings = {
-  ...DEFAULT_VIEW_SETTINGS,
-  style: 'political',
-  overlays: { ...DEFAULT_VIEW_SETTINGS.overlays, roads: false },
-};
 
 interface RegionsCanvasProps {
   /** With the pending edits. */
@@ -33,23 +26,16 @@ interface RegionsCanvasProps {
   onStroke: (countyIds: number[]) => void;
 }
 
-/** Dims what the tool cannot use, and outlines the selection and the units that can take its land. */
-function listHighlights(map: WorldMap, toolState: ToolState): Highlight[] {
-  const { level, selectedId } = toolState;
-  const targetIds = listTargetIds(map, toolState);
-  const highlights: Highlight[] = [];
-  if (targetIds) {
-    const usableIds = new Set([...targetIds, selectedId]);
-    const countyIds = getUnits(map.politics, level)
-      .filter(({ id }) => !usableIds.has(id))
-      .flatMap(({ id }) => getUnitCountyIds(map.politics, level, id));
-    highlights.push({ kind: 'counties', role: 'dimmed', countyIds });
-  }
-  if (selectedId !== undefined) {
-    targetIds?.forEach((id) => highlights.push({ kind: 'unit', role: 'target', level, id }));
-    highlights.push({ kind: 'unit', role: 'selected', level, id: selectedId });
-  }
-  return highlights;
+/** The counties that the selected unit has in `map` but not yet in `shownMap`. */
+function listUnshownCountyIds(
+  map: WorldMap,
+  shownMap: WorldMap,
+  { level, selectedId }: ToolState,
+): number[] {
+  if (selectedId === undefined) return [];
+  const shownOwnerIds = getCountyOwnerIds(shownMap.politics, level);
+  const countyIds = getUnitCountyIds(map.politics, level, selectedId);
+  return countyIds.filter((countyId) => shownOwnerIds[countyId] !== selectedId);
 }
 
 export function RegionsCanvas({
@@ -62,14 +48,11 @@ export function RegionsCanvas({
   const { t } = useTranslation();
   const { project, renderData } = useOpenMap();
   const scene = useMapScene(renderData);
+  const [shownMap, setShownMap] = useState(map);
   const { level, tool, selectedId } = toolState;
   const drawing = useMemo(
-    () => ({
-      map: getVisibleMap(map, project.viewSettings),
-      viewSettings: EDITING_VIEW,
-      emphasizedLevel: level,
-      highlights: listHighlights(map, { level, tool, selectedId }),
-    }),
+    () =>
+      createRegionsDrawing(getVisibleMap(map, project.viewSettings), { level, tool, selectedId }),
     [map, project.viewSettings, level, tool, selectedId],
   );
   const isPaintable = (countyId: number): boolean =>
@@ -79,6 +62,8 @@ export function RegionsCanvas({
     tool === 'paint' && selectedId !== undefined
       ? getUnitCountry(map.politics, level, selectedId).color
       : undefined;
+  // A finished stroke keeps its tint until the frame that includes it shows.
+  const tintedIds = union(brushedIds, listUnshownCountyIds(map, shownMap, toolState));
 
   if (!scene) return <LoadingState />;
   return (
@@ -88,11 +73,12 @@ export function RegionsCanvas({
       scene={scene}
       camera={camera}
       drawing={drawing}
+      onDrawn={(shown) => setShownMap(shown.map)}
       onTap={({ point }) => onTap(point)}
       stroke={brushColor ? handlers : undefined}
     >
       {brushColor &&
-        brushedIds.map((countyId) => (
+        tintedIds.map((countyId) => (
           <BrushedCounty
             key={countyId}
             topology={map.topology}

@@ -12,6 +12,7 @@ import {
   type ExportOptions,
 } from '@rendering/exportImage';
 import type { Scene } from '@rendering/scene';
+import type { RenderControls } from '@rendering/timeSlicing';
 import { RADIUS, SPACING } from '@theme/tokens';
 
 import { useImageUri } from '../useImageUri';
@@ -36,7 +37,8 @@ export function PngOptions({ scene, options, onChangeScale }: PngOptionsProps): 
   const maxWidth = useWindowDimensions().height * MAX_PREVIEW_HEIGHT_SHARE * aspectRatio;
   const uri = useImageUri(
     useCallback(
-      (signal: AbortSignal) => renderExportPreview(scene, { ...options, signal }, PREVIEW_WIDTH),
+      (controls: RenderControls) =>
+        renderExportPreview(scene, { ...options, ...controls }, PREVIEW_WIDTH),
       [scene, options],
     ),
   );

@@ -2,19 +2,18 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
 
+import { IconLabel } from '@components/IconLabel';
 import { ScalePressable } from '@components/ScalePressable';
-import { Text } from '@components/Text';
 import { createThemedStyles } from '@hooks/useTheme';
-import { DEFAULT_VIEW_SETTINGS, MAP_STYLE_NAMES, type MapStyleName } from '@model/viewSettings';
+import { MAP_STYLE_NAMES, type MapStyleName } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 import type { Scene } from '@rendering/scene';
-import { renderPreviewImage } from '@rendering/thumbnail';
+import { renderStylePreview } from '@rendering/thumbnail';
+import type { RenderControls } from '@rendering/timeSlicing';
 import { RADIUS, SPACING } from '@theme/tokens';
 
 import { useImageUri } from '../useImageUri';
 
-/** Drawn larger than shown, so that lines stay fine. In pixels. */
-const PREVIEW_SIZE = 192;
 /** The selection ring and the gap inside it, in points. */
 const RING_WIDTH = 2;
 
@@ -48,14 +47,7 @@ function StyleOption({
   const styles = useStyles();
   const isSelected = styleName === value;
   const renderPreview = useCallback(
-    () =>
-      renderPreviewImage(scene, {
-        map,
-        viewSettings: { ...DEFAULT_VIEW_SETTINGS, style: styleName },
-        width: PREVIEW_SIZE,
-        height: PREVIEW_SIZE,
-        pixelRatio: 1,
-      }),
+    (controls: RenderControls) => renderStylePreview(scene, map, styleName, controls),
     [scene, map, styleName],
   );
   const uri = useImageUri(renderPreview);
@@ -73,15 +65,7 @@ function StyleOption({
           {uri && <Image aria-hidden source={{ uri }} style={styles.image} />}
         </View>
       </View>
-      <Text
-        variant="micro"
-        color={isSelected ? 'primary' : 'text'}
-        isCentered
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {t(`terms.styles.${styleName}`)}
-      </Text>
+      <IconLabel label={t(`terms.styles.${styleName}`)} color={isSelected ? 'primary' : 'text'} />
     </ScalePressable>
   );
 }
