@@ -21,7 +21,10 @@ const placesScenario: Scenario = {
     await capture('landmark');
     await page.getByTestId('action-note').click();
     await capture('note');
+    await page.getByTestId('note-text').fill('The wyrm sleeps. '.repeat(240));
+    await capture('note-too-long');
     await page.getByTestId('form-cancel').click();
+    await page.getByTestId('dialog-choice-0').click();
 
     const { x, y } = await goToFirstCapital(page);
     await capture('settlement');
@@ -42,6 +45,8 @@ const placesScenario: Scenario = {
     await page.getByTestId('player-view').click();
     await page.getByTestId('export-preview').waitFor();
     await capture('player-export');
+    await closeSheet(page);
+    await capture('player-view');
   },
 };
 

@@ -40,8 +40,20 @@ export const CREATE_SCENARIOS: Scenario[] = [
       await page.getByTestId('retry').waitFor();
       await capture('memory');
       await page.reload();
+      await page.getByTestId('map-card').waitFor();
+      await capture('card');
       await page.getByTestId('map-card').click();
       await capture('in-library');
+    },
+  },
+  {
+    name: 'create-disk-full',
+    query: 'disk=full',
+    async run(page, capture) {
+      await chooseMode(page, 'random');
+      await startGenerating(page, { size: 'small' });
+      await page.getByTestId('retry').waitFor();
+      await capture('error');
     },
   },
 ];

@@ -1,4 +1,6 @@
-import { createRandomMap } from '../../browser/createMap';
+import type { Page } from '@playwright/test';
+
+import { chooseMode, createRandomMap, submitParameters } from '../../browser/createMap';
 import {
   dragSeaLevel,
   openCountryRename,
@@ -7,9 +9,32 @@ import {
   selectUnit,
   tapMap,
 } from '../../browser/editMap';
-import { dragFinger } from '../../browser/gestures';
-import { closeSheet, waitForCamera } from '../../browser/viewer';
+import { getCenter } from '../../browser/elements';
+import { dragFinger, type ScreenPoint } from '../../browser/gestures';
+import { waitForUsableMask } from '../../browser/input';
+import { closeSheet, findSelection, waitForCamera } from '../../browser/viewer';
 import type { Scenario } from '../scenario';
+
+/** Opens the cards of the capitals in turn, until one warns that it is under water. */
+async function openFloodedSettlement(page: Page): Promise<void> {
+  for (let index = 0; ; index++) {
+    await page.getByTestId('open-search').click();
+    await page.getByTestId('settlement-row').nth(index).click();
+    await findSelection(page);
+    if (await page.getByRole('alert').isVisible()) return;
+    await closeSheet(page);
+  }
+}
+
+/** Removes whichever country owns `point`, until the owner has no neighbour to take its land. */
+async function removeUntilRefused(page: Page, point: ScreenPoint): Promise<void> {
+  while (await page.getByTestId('regions-clear-selection').isVisible()) {
+    await tapMap(page, point);
+    await waitForCamera(page);
+    await tapMap(page, point);
+    await waitForCamera(page);
+  }
+}
 
 export const EDITING_SCENARIOS: Scenario[] = [
   {
@@ -51,11 +76,20 @@ export const EDITING_SCENARIOS: Scenario[] = [
       await page.getByTestId('toolbar-settlements').click();
       await capture('flooded-settlements');
       await closeSheet(page);
+      await openFloodedSettlement(page);
+      await capture('flooded-card');
+      await closeSheet(page);
+      await page.getByTestId('toolbar-info').click();
+      await capture('undo-in-info');
+      await closeSheet(page);
       await openSeaLevel(page);
       await dragSeaLevel(page, 0);
       await capture('returning');
       await dragSeaLevel(page, 350);
       await capture('highest');
+      await page.getByTestId('sea-level-regenerate').click();
+      await page.getByTestId('sea-level-apply').click();
+      await capture('re-place');
     },
   },
   {
@@ -70,6 +104,15 @@ export const EDITING_SCENARIOS: Scenario[] = [
       await page.getByTestId('fill-villages').click();
       await page.getByTestId('toast-action').waitFor();
       await capture('filled');
+      await page.getByTestId('toolbar-settlements').click();
+      await page.getByTestId('fill-villages').click();
+      await page.getByTestId('toast-action').waitFor({ state: 'detached' });
+      await page.getByRole('status').waitFor();
+      await capture('unchanged');
+      await page.getByTestId('village-density-low').click();
+      await page.getByTestId('fill-villages').click();
+      await page.getByTestId('toast-action').waitFor();
+      await capture('lowered');
     },
   },
   {
@@ -94,12 +137,15 @@ export const EDITING_SCENARIOS: Scenario[] = [
       await capture('refused');
       await selectUnit(page, 'province', 'remove');
       await capture('remove');
-      const { x, y } = await selectUnit(page, 'country', 'paint');
+      const { x, y } = await selectUnit(page, 'commandery', 'paint');
+      await capture('paint');
+
       await dragFinger(
         page,
-        [0, 1, 2, 3].map((step) => ({ x: x - 20 * step, y: y + 30 * step })),
+        [-60, -20, 20, 60].map((offset) => ({ x: x + offset, y: y - 50 })),
       );
-      await capture('paint');
+      await page.getByTestId('regions-feedback').waitFor();
+      await capture('disconnected');
       await page.getByTestId('regions-revert').click();
       await capture('revert');
       await page.getByTestId('dialog-cancel').click();
@@ -110,6 +156,41 @@ export const EDITING_SCENARIOS: Scenario[] = [
       await page.getByTestId('regions-map').waitFor();
       await page.getByTestId('regions-hint').waitFor();
       await capture('restored');
+      await removeUntilRefused(page, await selectUnit(page, 'country', 'remove'));
+      await capture('no-neighbor');
+      await page.getByTestId('regions-done').click();
+      await page.getByTestId('toast-action').waitFor();
+      await waitForCamera(page);
+      await capture('saved');
+    },
+  },
+  {
+    name: 'low-island',
+    async run(page, capture) {
+      await chooseMode(page, 'outline');
+      await page.getByTestId('source-draw').click();
+      const { x, y } = await getCenter(page, 'mask-canvas');
+      await page.getByTestId('brush-size-medium').click();
+      await dragFinger(
+        page,
+        [-130, 0, 130].map((offset) => ({ x: x + offset, y: y + offset / 3 })),
+      );
+      await waitForUsableMask(page);
+      await page.getByTestId('input-continue').click();
+      for (const testId of ['massifStrength', 'inlandRanges']) {
+        await page.getByTestId(testId).click({ position: { x: 1, y: 20 } });
+      }
+      await submitParameters(page, { seed: 42 });
+      await openSeaLevel(page);
+      await dragSeaLevel(page, 200);
+      await capture('flooded');
+      await page.getByTestId('sea-level-regenerate').click();
+      await page.getByTestId('sea-level-apply').click();
+      await page.getByTestId('dialog-choice-0').click();
+      await page.getByTestId('toast-action').waitFor();
+      await openSeaLevel(page);
+      await dragSeaLevel(page, 400);
+      await capture('too-little-land');
     },
   },
 ];

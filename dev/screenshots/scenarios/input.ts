@@ -30,8 +30,12 @@ export const INPUT_SCENARIOS: Scenario[] = [
       await capture('island');
       await pinchFingers(page, { x: x + 60, y }, 3.5);
       await capture('zoomed');
-      await page.getByTestId('back').click();
+      await page.reload();
+      await chooseMode(page, 'outline');
       await capture('resume');
+      await page.getByTestId('source-resume').click();
+      await capture('restored');
+      await page.getByTestId('back').click();
       await pickImageFile(page, await convertToSharp(drawSampleSketch()).png().toBuffer());
       await page.getByRole('alertdialog').waitFor();
       await capture('start-over');

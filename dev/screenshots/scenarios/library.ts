@@ -35,9 +35,9 @@ export const LIBRARY_SCENARIOS: Scenario[] = [
   {
     name: 'library-maps',
     async run(page, capture) {
-      for (const seed of [42, 7, 2027]) {
+      for (const seed of [42, 7]) {
         await createRandomMap(page, { seed });
-        await page.reload();
+        await page.getByTestId('back').click();
       }
       await page.getByTestId('map-card').first().waitFor();
       await capture('grid');
@@ -45,7 +45,10 @@ export const LIBRARY_SCENARIOS: Scenario[] = [
       await capture('actions');
       await page.getByTestId('rename-map').click();
       await capture('rename');
-      await page.getByTestId('save-map-name').click();
+      await page.getByTestId('map-name').clear();
+      await capture('rename-empty');
+      await page.getByTestId('form-cancel').click();
+      await page.getByTestId('dialog-choice-0').click();
       await chooseMapAction(page, 'delete-map');
       await capture('delete');
       await page.getByTestId('dialog-cancel').click();
@@ -53,7 +56,10 @@ export const LIBRARY_SCENARIOS: Scenario[] = [
       await capture('options');
       await page.getByTestId('back-up-library').click();
       await capture('backup');
-      await page.getByTestId('sheet-close').click();
+      await page.getByTestId('share-backup').click();
+      await page.getByRole('progressbar').waitFor();
+      await capture('backup-progress');
+
       await chooseMapAction(page, 'duplicate-map');
       await page.getByRole('status').waitFor();
       await capture('duplicated');

@@ -8,6 +8,7 @@ import {
   returnToPlanet,
   tapPlanet,
 } from '../../browser/createPlanet';
+import { openEditRegions } from '../../browser/editMap';
 import { pinchFingers } from '../../browser/gestures';
 import { closeSheet } from '../../browser/viewer';
 import type { Scenario } from '../scenario';
@@ -37,6 +38,13 @@ export const PLANET_SCENARIOS: Scenario[] = [
       const nearPoleOffset = -0.45 * getViewPoint(page).x;
       await tapPlanet(page, 0, nearPoleOffset);
       await capture('frame-near-pole');
+      await page.getByTestId('frame-close').click();
+      await pressCameraControl(page, 'planet-fit');
+      await tapPlanet(page, 0.88 * getViewPoint(page).x, 20);
+      await dragOnPlanet(page, { x: 0, y: 0 }, { x: NEW_FRAME_WIDTH, y: 0 });
+      await capture('frame-on-antimeridian');
+      await page.getByTestId('planet-projection').click();
+      await capture('globe-antimeridian');
     },
   },
   {
@@ -50,6 +58,9 @@ export const PLANET_SCENARIOS: Scenario[] = [
       await capture('parameters');
       await submitParameters(page);
       await capture('map');
+      await openEditRegions(page);
+      await capture('edit');
+      await page.getByTestId('regions-back').click();
       await returnToPlanet(page);
       await tapPlanet(page, -0.8 * NEW_FRAME_WIDTH);
       await capture('frame-snapped');

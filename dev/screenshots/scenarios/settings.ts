@@ -25,6 +25,7 @@ export const SETTINGS_SCENARIOS: Scenario[] = [
       await page.getByTestId('about').click();
       await capture('about');
       await page.getByTestId('library-licenses').click();
+      await capture('licenses');
       await page.getByTestId('library-license').first().click();
       await capture('license');
     },

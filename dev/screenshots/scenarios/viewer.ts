@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 
-import type { NameLanguage } from '@model/project';
 import { MAP_STYLE_NAMES } from '@model/viewSettings';
 
 import { createRandomMap } from '../../browser/createMap';
@@ -20,11 +19,11 @@ async function zoomToNextLevel(page: Page, focalPoint?: ScreenPoint): Promise<vo
   }
 }
 
-function createZoomScenario(nameLanguage: NameLanguage): Scenario {
-  return {
-    name: `viewer-zoom-${nameLanguage}`,
-    run: async (page, capture) => {
-      await createRandomMap(page, { size: 'medium', nameLanguage });
+export const VIEWER_SCENARIOS: Scenario[] = [
+  {
+    name: 'viewer-zoom',
+    async run(page, capture) {
+      await createRandomMap(page, { size: 'medium' });
       await capture('overview');
       await page.getByTestId('hint-dismiss').click();
       await zoomToNextLevel(page);
@@ -35,12 +34,7 @@ function createZoomScenario(nameLanguage: NameLanguage): Scenario {
       await zoomToNextLevel(page, capitalPoint);
       await capture('village');
     },
-  };
-}
-
-export const VIEWER_SCENARIOS: Scenario[] = [
-  createZoomScenario('en'),
-  createZoomScenario('ko'),
+  },
   {
     name: 'viewer-style',
     run: async (page, capture) => {
@@ -62,6 +56,8 @@ export const VIEWER_SCENARIOS: Scenario[] = [
   {
     name: 'viewer-cards',
     run: async (page, capture) => {
+      await page.getByTestId('tab-Settings').click();
+      await page.getByTestId('distance-unit-mi').click();
       await createRandomMap(page, { nameLanguage: 'en' });
       await chooseStyle(page, 'geology');
       await page.getByTestId('open-search').click();
@@ -72,6 +68,9 @@ export const VIEWER_SCENARIOS: Scenario[] = [
       await closeSheet(page);
       await goToSettlement(page, '');
       await capture('settlement');
+      await page.getByTestId('province-link').click();
+      await waitForCamera(page);
+      await capture('province');
       await closeSheet(page);
       await page.getByTestId('toolbar-info').click();
       await capture('info');
@@ -86,6 +85,17 @@ export const VIEWER_SCENARIOS: Scenario[] = [
       await page.getByTestId('deposit-row').first().click();
       await waitForCamera(page);
       await capture('deposit');
+      for (const [kind, query] of [
+        ['river', 'River'],
+        ['sea', 'Sea'],
+      ]) {
+        await closeSheet(page);
+        await page.getByTestId('open-search').click();
+        await page.getByTestId('search-field').fill(query);
+        await page.getByTestId(`${kind}-row`).first().click();
+        await waitForCamera(page);
+        await capture(kind);
+      }
       await closeSheet(page);
       await page.getByTestId('toolbar-info').click();
       await page.getByTestId('regenerate').click();
@@ -102,6 +112,10 @@ export const VIEWER_SCENARIOS: Scenario[] = [
       await capture('png');
       await page.getByTestId('export-format-json').click();
       await capture('json');
+      for (const checkbox of await page.getByRole('checkbox').all()) await checkbox.click();
+      await capture('json-empty');
+      await page.getByTestId('export-format-unrealRaw').scrollIntoViewIfNeeded();
+      await capture('more');
       await page.getByTestId('export-format-unityRaw').click();
       await capture('heightmap');
       await page.getByTestId('export-back').click();
