@@ -32,13 +32,17 @@ export async function chooseStyle(page: Page, styleName: MapStyleName): Promise<
 export async function findSelection(page: Page): Promise<ScreenPoint> {
   await page.getByTestId('card-title').waitFor();
   await waitForCamera(page);
-  const header = await getBoundingRect(page.getByTestId('status-card'));
   const card = await getBoundingRect(page.getByRole('dialog'));
-  const isCardBesideMap = card.x + card.width <= header.x;
-  const mapBottom = isCardBesideMap ? card.y + card.height : card.y - SHEET_HANDLE_HEIGHT;
+  const statusCard = page.getByTestId('status-card').filter({ visible: true });
+  if (!(await statusCard.isVisible())) {
+    // In landscape, the map lies between the card and the round buttons.
+    const button = await getBoundingRect(page.getByTestId('fit-map'));
+    return { x: (card.x + card.width + button.x) / 2, y: (card.y + card.height) / 2 };
+  }
+  const header = await getBoundingRect(statusCard);
   return {
     x: header.x + header.width / 2,
-    y: (header.y + header.height + mapBottom) / 2,
+    y: (header.y + header.height + card.y - SHEET_HANDLE_HEIGHT) / 2,
   };
 }
 

@@ -3,11 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@theme/tokens';
 
+import { CompactFontScale } from './fontScale';
+
 /** Lays buttons out side by side with equal widths. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      <CompactFontScale>
+        {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      </CompactFontScale>
     </View>
   );
 }

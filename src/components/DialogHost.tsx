@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { useBackHandler } from '@hooks/useBackHandler';
@@ -10,6 +10,7 @@ import { RADIUS, SPACING, TRANSITION_DURATION_MS } from '@theme/tokens';
 
 import { Button } from './Button';
 import { Card } from './Card';
+import { CompactFontScale } from './fontScale';
 import { Text } from './Text';
 
 /**
@@ -39,30 +40,32 @@ function DialogPanel({ dialog }: { dialog: Dialog }): ReactElement {
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={styles.text}
         >
           <Text role="heading" aria-live="polite" variant="heading">
             {dialog.title}
           </Text>
-          <Text color="textMuted" style={styles.message}>
-            {dialog.message}
-          </Text>
-          {dialog.choices.map(({ label, variant }, index) => (
-            <Button
-              key={label}
-              testID={`dialog-choice-${index}`}
-              label={label}
-              variant={variant}
-              onPress={() => answerDialog(index)}
-            />
-          ))}
-          <Button
-            testID="dialog-cancel"
-            variant="secondary"
-            label={t(dialog.choices.length > 0 ? 'common.cancel' : 'common.ok')}
-            onPress={cancelDialog}
-          />
+          <Text color="textMuted">{dialog.message}</Text>
         </ScrollView>
+        <View style={styles.buttons}>
+          <CompactFontScale>
+            {dialog.choices.map(({ label, variant }, index) => (
+              <Button
+                key={label}
+                testID={`dialog-choice-${index}`}
+                label={label}
+                variant={variant}
+                onPress={() => answerDialog(index)}
+              />
+            ))}
+            <Button
+              testID="dialog-cancel"
+              variant="secondary"
+              label={t(dialog.choices.length > 0 ? 'common.cancel' : 'common.ok')}
+              onPress={cancelDialog}
+            />
+          </CompactFontScale>
+        </View>
       </Card>
     </Animated.View>
   );
@@ -77,6 +80,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.scrim,
   },
   dialog: { width: '100%', maxWidth: 360, maxHeight: '90%', borderRadius: RADIUS.sheet },
-  content: { gap: SPACING.sm, padding: SPACING.xl },
-  message: { marginBottom: SPACING.md },
+  text: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xl },
+  buttons: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.lg },
 }));

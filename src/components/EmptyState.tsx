@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tone } from '@theme/tokens';
 
+import { useHasLargeText } from './fontScale';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -25,10 +26,11 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.state}>
-      {illustration}
-      {icon && <IconTile icon={icon} tone={tone} size={72} />}
+      {!hasLargeText && illustration}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={tone} size={72} />}
       <View role={tone === 'danger' ? 'alert' : undefined} style={styles.column}>
         <Text role="heading" variant="heading" isCentered>
           {title}

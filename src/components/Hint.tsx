@@ -42,6 +42,7 @@ export function Hint({ id, message, style }: HintProps): ReactElement | null {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   hint: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.md,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@hooks/useTheme';
 import { getTint, RADIUS, SPACING, type Tone } from '@theme/tokens';
 
+import { useHasLargeText } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -18,11 +19,12 @@ interface NoticeProps {
 /** An inline explanation or warning. */
 export function Notice({ icon, message, tone = 'primary', children }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const isAlert = tone === 'danger' || tone === 'warning';
   return (
     <View style={[styles.notice, { backgroundColor: getTint(colors[tone]) }]}>
       <View style={styles.row}>
-        <Icon name={icon} color={tone} />
+        {!hasLargeText && <Icon name={icon} color={tone} />}
         <Text
           variant="caption"
           role={isAlert ? 'alert' : undefined}

@@ -4,10 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING, type Tone } from '@theme/tokens';
 
 import { Card } from './Card';
+import { useHasLargeText } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
+
+/** In points. */
+const TILE_SIZE = 56;
 
 interface OptionCardProps {
   icon: IconName;
@@ -27,6 +31,12 @@ export function OptionCard({
   onPress,
   testID,
 }: OptionCardProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const descriptionText = (
+    <Text variant="caption" color="textMuted">
+      {description}
+    </Text>
+  );
   return (
     <ScalePressable
       testID={testID}
@@ -35,20 +45,22 @@ export function OptionCard({
       onPress={() => onPress()}
     >
       <Card style={styles.card}>
-        <IconTile icon={icon} tone={tone} size={56} />
-        <View style={styles.text}>
-          <Text variant="row">{title}</Text>
-          <Text variant="caption" color="textMuted">
-            {description}
-          </Text>
+        <View style={styles.row}>
+          <IconTile icon={icon} tone={tone} size={hasLargeText ? undefined : TILE_SIZE} />
+          <View style={styles.text}>
+            <Text variant="row">{title}</Text>
+            {!hasLargeText && descriptionText}
+          </View>
+          <Icon name="chevron-forward" color={tone} />
         </View>
-        <Icon name="chevron-forward" color={tone} />
+        {hasLargeText && descriptionText}
       </Card>
     </ScalePressable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1, gap: 2 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { SPACING, type Tone } from '@theme/tokens';
 
+import { useHasLargeText } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { ScalePressable } from './ScalePressable';
@@ -44,10 +45,11 @@ export function Row({
   testID,
   ...accessibilityProps
 }: RowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {leading}
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />}
+      {icon && !hasLargeText && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />}
       <View style={styles.text}>
         <Text variant="row" color={isDestructive ? 'danger' : 'text'}>
           {title}

@@ -1,11 +1,18 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { playHaptic } from '@store/haptics';
 import { DISABLED_OPACITY } from '@theme/tokens';
 
 const PRESSED_SCALE = 0.96;
+const PRESSED_OPACITY = 0.6;
 const PRESS_TIMING = { duration: 90 };
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -14,7 +21,7 @@ interface ScalePressableProps extends Omit<PressableProps, 'style' | 'onPressIn'
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every tappable control: it shrinks while pressed and gives a light haptic. */
+/** The base of every tappable control: a press shrinks it, or dims it under reduced motion. */
 export function ScalePressable({
   style,
   onPress,
@@ -22,16 +29,22 @@ export function ScalePressable({
   disabled = false,
   ...pressableProps
 }: ScalePressableProps): ReactElement {
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const isMotionReduced = useReducedMotion();
+  const pressShare = useSharedValue(0);
+  const pressStyle = useAnimatedStyle(() => {
+    const restingOpacity = disabled ? DISABLED_OPACITY : 1;
+    return isMotionReduced
+      ? { opacity: interpolate(pressShare.get(), [0, 1], [restingOpacity, PRESSED_OPACITY]) }
+      : { transform: [{ scale: interpolate(pressShare.get(), [0, 1], [1, PRESSED_SCALE]) }] };
+  });
   return (
     <AnimatedPressable
       role="button"
       {...pressableProps}
       disabled={disabled}
-      style={[style, disabled && { opacity: DISABLED_OPACITY }, scaleStyle]}
-      onPressIn={() => scale.set(withTiming(PRESSED_SCALE, PRESS_TIMING))}
-      onPressOut={() => scale.set(withTiming(1, PRESS_TIMING))}
+      style={[style, disabled && { opacity: DISABLED_OPACITY }, pressStyle]}
+      onPressIn={() => pressShare.set(withTiming(1, PRESS_TIMING))}
+      onPressOut={() => pressShare.set(withTiming(0, PRESS_TIMING))}
       onPress={(event) => {
         playHaptic('press');
         onPress?.(event);

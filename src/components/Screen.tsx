@@ -1,10 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsScrolled } from '@hooks/useIsScrolled';
 import { createThemedStyles } from '@hooks/useTheme';
 import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
+
+import { Divider } from './Divider';
+import { CompactFontScale } from './fontScale';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -27,29 +31,46 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const [isScrolled, onScroll] = useIsScrolled();
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
+  // Without a footer, the content scrolls under the home indicator.
+  const scrollInset = isScrollable && !footer ? bottomInset : 0;
   const columnStyle = [styles.column, { maxWidth }];
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: hasTabBar ? 0 : insets.bottom,
+    paddingBottom: bottomInset - scrollInset,
   };
   return (
     <View style={[styles.screen, safeAreaStyle]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header ? <View style={[columnStyle, styles.bar]}>{header}</View> : null}
+        {header ? (
+          <View style={[columnStyle, styles.bar]}>
+            <CompactFontScale>{header}</CompactFontScale>
+          </View>
+        ) : null}
+        <Divider isVisible={isScrollable && isScrolled} />
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[columnStyle, styles.scrollContent]}
+            contentContainerStyle={[
+              columnStyle,
+              styles.scrollContent,
+              { paddingBottom: SPACING.xxl + scrollInset },
+            ]}
+            onScroll={onScroll}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={[columnStyle, styles.fill]}>{children}</View>
         )}
+        {footer ? <Divider isVisible={isScrollable} /> : null}
         {footer ? (
-          <View style={[columnStyle, styles.bar, isScrollable && styles.divider]}>{footer}</View>
+          <View style={[columnStyle, styles.bar]}>
+            <CompactFontScale>{footer}</CompactFontScale>
+          </View>
         ) : null}
       </KeyboardAvoidingView>
     </View>
@@ -66,6 +87,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.gutter,
   },
   bar: { gap: SPACING.md, paddingVertical: SPACING.md },
-  divider: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.outline },
-  scrollContent: { flexGrow: 1, paddingTop: SPACING.xs, paddingBottom: SPACING.xxl },
+
+  scrollContent: { flexGrow: 1, paddingTop: SPACING.xs },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@hooks/useTheme';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
+import { COMPACT_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
 
 import { getLabelFitProps } from './labelFit';
 import { ScalePressable } from './ScalePressable';
@@ -17,6 +17,8 @@ export interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string; isDisabled?: boolean }[];
   value: Value | undefined;
   onChange: (value: Value) => void;
+  /** Widths follow the labels, for a bar in which equal shares are too narrow. */
+  isProportional?: boolean;
   /** Each segment gets `<testID>-<value>`. */
   testID?: string;
 }
@@ -26,6 +28,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  isProportional,
   testID,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -41,11 +44,12 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             disabled={option.isDisabled}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isProportional && styles.equalTarget]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <Text
                 variant="label"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 color={isSelected ? 'primary' : 'textMuted'}
                 isCentered
                 {...getLabelFitProps(option.label)}
@@ -66,11 +70,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.tile + SEGMENT_INSET,
     backgroundColor: colors.surfaceSunken,
   },
-  target: { flex: 1, minHeight: TOUCH_TARGET, padding: SEGMENT_INSET },
+  equalTarget: { flexBasis: 0 },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    padding: SEGMENT_INSET,
+  },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
     paddingVertical: SPACING.xs,
+    paddingHorizontal: 2,
     borderRadius: RADIUS.tile,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -3,7 +3,11 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsScrolled } from '@hooks/useIsScrolled';
 import { SPACING } from '@theme/tokens';
+
+import { Divider } from './Divider';
+import { CompactFontScale } from './fontScale';
 
 /** In a shorter window, a sticky header, the footer and the keyboard leave no room for a field. */
 const MIN_WINDOW_HEIGHT_FOR_STICKY_HEADER = 500;
@@ -13,6 +17,8 @@ const FIELD_CLEARANCE = 32;
 interface SheetBodyProps {
   header?: ReactElement;
   footer?: ReactNode;
+  /** Content that scrolls ends at a line above the footer. */
+  isOverflowing: boolean;
   onContentHeightChange: (height: number) => void;
   onFooterHeightChange: (height: number) => void;
   children: ReactNode;
@@ -22,10 +28,12 @@ interface SheetBodyProps {
 export function SheetBody({
   header,
   footer,
+  isOverflowing,
   onContentHeightChange,
   onFooterHeightChange,
   children,
 }: SheetBodyProps): ReactElement {
+  const [isScrolled, onScroll] = useIsScrolled();
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   const isHeaderSticky = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_STICKY_HEADER;
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
@@ -54,6 +62,7 @@ export function SheetBody({
         keyboardShouldPersistTaps="handled"
         stickyHeaderIndices={isHeaderSticky ? [0] : undefined}
         onLayout={({ nativeEvent }) => revealFocusedInput(nativeEvent.layout.height)}
+        onScroll={onScroll}
         onContentSizeChange={(_width: number, height: number) => onContentHeightChange(height)}
       >
         <View
@@ -61,18 +70,19 @@ export function SheetBody({
             headerHeightRef.current = nativeEvent.layout.height;
           }}
         >
-          {header}
+          <CompactFontScale>{header}</CompactFontScale>
+          <Divider isVisible={isHeaderSticky && isScrolled} />
         </View>
         <View ref={contentRef} style={[styles.content, !footer && { paddingBottom }]}>
           {children}
         </View>
       </BottomSheetScrollView>
       {footer ? (
-        <View
-          onLayout={({ nativeEvent }) => onFooterHeightChange(nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom }]}
-        >
-          {footer}
+        <View onLayout={({ nativeEvent }) => onFooterHeightChange(nativeEvent.layout.height)}>
+          <Divider isVisible={isOverflowing} />
+          <View style={[styles.footer, { paddingBottom }]}>
+            <CompactFontScale>{footer}</CompactFontScale>
+          </View>
         </View>
       ) : null}
     </>
@@ -80,6 +90,6 @@ export function SheetBody({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter },
-  footer: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.lg },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs },
+  footer: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
 });

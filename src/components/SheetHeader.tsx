@@ -30,7 +30,7 @@ export function SheetHeader({
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text role="heading" aria-live="polite" variant="heading" numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

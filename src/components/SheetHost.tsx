@@ -25,7 +25,7 @@ function BlockableLayer({
 /** Shows every `Sheet` above `children`. */
 export function SheetHost({ children }: PropsWithChildren): ReactElement {
   const hasDialog = useDialogStore((state) => state.dialog !== undefined);
-  const hasModalSheet = useSheetStore((counts) => counts.modal > 0);
+  const hasModalSheet = useSheetStore(({ sheets }) => sheets.some(({ isModal }) => isModal));
   return (
     <BlockableLayer isBlocked={hasDialog}>
       <PortalProvider>

@@ -64,15 +64,16 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { placement, maxHeight, margins } = useSheetLayout(hasBackdrop, maxHeightShare);
+  const { maxHeight, margins } = useSheetLayout(hasBackdrop, maxHeightShare);
   const sheetRef = useRef<BottomSheet>(null);
   const [contentHeight, setContentHeight] = useState(0);
   const [hasOpened, setHasOpened] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const height = Math.min(HANDLE_HEIGHT + contentHeight + (footer ? footerHeight : 0), maxHeight);
+  const fullHeight = HANDLE_HEIGHT + contentHeight + (footer ? footerHeight : 0);
+  const height = Math.min(fullHeight, maxHeight);
   useHeightReport(height, onHeightChange);
-  useEffect(() => registerSheet(placement), [placement]);
+  useEffect(() => registerSheet({ isModal: hasBackdrop, height }), [hasBackdrop, height]);
   // The keyboard of a field behind the sheet would cover it.
   useEffect(() => Keyboard.dismiss(), []);
 
@@ -145,6 +146,7 @@ export function SheetPanel({
               key={contentKey}
               header={header}
               footer={footer}
+              isOverflowing={fullHeight > maxHeight}
               onContentHeightChange={setContentHeight}
               onFooterHeightChange={setFooterHeight}
             >

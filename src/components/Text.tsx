@@ -1,13 +1,14 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useTheme } from '@hooks/useTheme';
 import { TYPOGRAPHY, type ColorName, type TextVariant } from '@theme/tokens';
 
-/** System text scaling stops at 200%, and sooner for text that would exceed this size in points. */
+import { MaxFontScaleContext } from './fontScale';
+
+/** System text scaling stops at this size, in points. */
 const MAX_SCALED_FONT_SIZE = 36;
-export const MAX_FONT_SCALE = 2;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,13 +24,14 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   const typography = TYPOGRAPHY[variant];
   const { 'aria-live': ariaLive, children } = textProps;
   // The native Text ignores aria-live, and iOS has no live regions at all.
   useAnnouncement(ariaLive === 'polite' && typeof children === 'string' ? children : undefined);
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography.fontSize)}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_SCALED_FONT_SIZE / typography.fontSize)}
       lineBreakStrategyIOS="hangul-word"
       style={[typography, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}

@@ -6,9 +6,10 @@ import { createThemedStyles, useTheme } from '@hooks/useTheme';
 import { useTypedText } from '@hooks/useTypedText';
 import { RADIUS, SPACING, TYPOGRAPHY } from '@theme/tokens';
 
+import { MAX_FONT_SCALE } from './fontScale';
 import { Icon, type IconName } from './Icon';
 import { SheetPhaseContext } from './SheetPhaseContext';
-import { MAX_FONT_SCALE, Text } from './Text';
+import { Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
   label: string;

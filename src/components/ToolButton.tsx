@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { createThemedStyles } from '@hooks/useTheme';
-import { FLOATING_FONT_SCALE, getTint, RADIUS, SPACING } from '@theme/tokens';
+import { getTint, RADIUS, SPACING } from '@theme/tokens';
 
 import { Icon, type IconName } from './Icon';
+import { IconLabel } from './IconLabel';
 import { ScalePressable } from './ScalePressable';
-import { Text } from './Text';
 
 export interface ToolAppearance {
   label: string;
@@ -38,9 +38,7 @@ export function ToolButton({
       style={[styles.button, isChecked && styles.checkedButton]}
     >
       {typeof icon === 'string' ? <Icon name={icon} size={22} color={color} /> : icon}
-      <Text variant="micro" color={color} maxFontSizeMultiplier={FLOATING_FONT_SCALE}>
-        {label}
-      </Text>
+      <IconLabel label={label} color={color} />
     </ScalePressable>
   );
 }

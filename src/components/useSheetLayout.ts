@@ -1,14 +1,13 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { SheetPlacement } from '@store/sheetStore';
 import { MAX_CONTENT_WIDTH, SPACING } from '@theme/tokens';
 
-/** In points. A sheet goes to the side only if at least as much is left for the map. */
-const SIDE_SHEET_WIDTH = 350;
+/** In points. A sheet beside the map takes at most half of the safe area's width. */
+const MIN_SIDE_SHEET_WIDTH = 290;
+const MAX_SIDE_SHEET_WIDTH = 350;
 
 interface SheetLayout {
-  placement: SheetPlacement;
   maxHeight: number;
   margins: { marginLeft: number; marginRight: number };
 }
@@ -17,8 +16,8 @@ interface SheetLayout {
 export function useSideSheetEdge(): number | undefined {
   const { width, height } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
-  const hasRoom = width > height && width - left - right >= 2 * SIDE_SHEET_WIDTH;
-  return hasRoom ? left + SIDE_SHEET_WIDTH : undefined;
+  const sheetWidth = Math.min((width - left - right) / 2, MAX_SIDE_SHEET_WIDTH);
+  return width > height && sheetWidth >= MIN_SIDE_SHEET_WIDTH ? left + sheetWidth : undefined;
 }
 
 /** In landscape, a sheet without a backdrop goes beside the map, as it would hide it from below. */
@@ -29,11 +28,10 @@ export function useSheetLayout(hasBackdrop: boolean, maxHeightShare: number): Sh
   const fullHeight = height - top - SPACING.sm;
   if (!hasBackdrop && sideEdge !== undefined) {
     const margins = { marginLeft: left, marginRight: width - sideEdge };
-    return { placement: 'side', maxHeight: fullHeight, margins };
+    return { maxHeight: fullHeight, margins };
   }
   const margin = Math.max((width - MAX_CONTENT_WIDTH) / 2, left, right);
   return {
-    placement: hasBackdrop ? 'modal' : 'bottom',
     maxHeight: Math.min(height * maxHeightShare, fullHeight),
     margins: { marginLeft: margin, marginRight: margin },
   };

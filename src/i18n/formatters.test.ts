@@ -13,6 +13,15 @@ test.each([
   expect(createFormatters(language, unit).formatDistance(distanceKm)).toBe(expectedText);
 });
 
+test.each([
+  ['en', 'km', 3048.4, '3,048 m'],
+  ['en', 'km', -0.2, '0 m'],
+  ['en', 'mi', 3048, '10,000 ft'],
+  ['ja', 'mi', 3048, '10,000フィート'],
+])('a height in %s and %s of %d m reads %s', (language, unit, heightM, expectedText) => {
+  expect(createFormatters(language, unit).formatHeight(heightM)).toBe(expectedText);
+});
+
 test('an area converts by the square of the unit', () => {
   expect(createFormatters('en', 'mi').formatArea(259)).toBe('100 sq mi');
 });

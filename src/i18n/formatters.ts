@@ -11,12 +11,16 @@ const BYTE_UNIT_FACTOR = 1000;
 /** Smaller quantities are shown with one decimal. */
 const MIN_ROUNDED_QUANTITY = 10;
 
+/** Heights are in metres beside kilometres, and in feet beside miles. */
+const METERS_PER_HEIGHT_UNIT: Record<DistanceUnit, number> = { km: 1, mi: 0.3048 };
+
 export interface Formatters {
   distanceUnit: DistanceUnit;
   formatNumber: (value: number, maxFractionDigits?: number) => string;
   formatPercent: (fraction: number) => string;
   formatDistance: (distanceKm: number) => string;
   formatArea: (areaKm2: number) => string;
+  formatHeight: (heightM: number) => string;
   formatBytes: (byteCount: number) => string;
   /** "Today", "Yesterday" or a short date, with the year unless it is the current one. */
   formatDate: (isoDate: string) => string;
@@ -66,6 +70,10 @@ export function createFormatters(language: UiLanguage, distanceUnit: DistanceUni
     formatPercent: (fraction) => `${formatNumber(fraction * 100)}%`,
     formatDistance: (distanceKm) =>
       t(`common.distance.${distanceUnit}`, { value: formatQuantity(distanceKm / kmPerUnit) }),
+    formatHeight: (heightM) =>
+      t(`common.height.${distanceUnit}`, {
+        value: formatNumber(Math.round(heightM / METERS_PER_HEIGHT_UNIT[distanceUnit]) || 0),
+      }),
     formatArea: (areaKm2) =>
       t(`common.area.${distanceUnit}`, { value: formatQuantity(areaKm2 / kmPerUnit ** 2) }),
   };

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ParametersScreen } from '@screens/create/ParametersScreen';
 import { ProgressScreen } from '@screens/create/ProgressScreen';
@@ -17,9 +18,12 @@ import type { RootStackParamList } from './types';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactElement {
+  const animation = useReducedMotion() ? 'fade' : 'default';
   return (
     // iOS 26 lets the back swipe start anywhere by default, where it would compete with sliders.
-    <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="OutlineInput" component={InputScreen} />
       <Stack.Screen name="FromMapInput" component={InputScreen} />

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
 import { Icon } from '@components/Icon';
+import { IconLabel } from '@components/IconLabel';
 import { ScalePressable } from '@components/ScalePressable';
-import { Text } from '@components/Text';
 import { createThemedStyles } from '@hooks/useTheme';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@theme/tokens';
 
@@ -18,7 +18,7 @@ const TABS = [
 /** In points. */
 const ICON_SIZE = 24;
 const RAISED_BUTTON_SIZE = 60;
-const MAX_LABEL_SCALE = 1.4;
+
 /** iOS has no trait for the tab role: VoiceOver would read a tab as plain text. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -54,9 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             ) : (
               <Icon name={isSelected ? icon : `${icon}-outline`} size={ICON_SIZE} color={color} />
             )}
-            <Text variant="micro" color={color} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-              {t(titleKey)}
-            </Text>
+            <IconLabel label={t(titleKey)} color={color} />
           </ScalePressable>
         );
       })}

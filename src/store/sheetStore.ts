@@ -1,21 +1,22 @@
 import { create } from 'zustand';
 
-/** A modal sheet blocks the screen behind it. The others leave the map usable above or beside them. */
-export type SheetPlacement = 'modal' | 'bottom' | 'side';
-
-/** The number of open sheets in each placement. */
-export const useSheetStore = create<Record<SheetPlacement, number>>(() => ({
-  modal: 0,
-  bottom: 0,
-  side: 0,
-}));
-
-function changeSheetCount(placement: SheetPlacement, change: number): void {
-  useSheetStore.setState((counts) => ({ [placement]: counts[placement] + change }));
+interface OpenSheet {
+  /** A modal sheet blocks the screen. Any other leaves the map usable above or beside it. */
+  isModal: boolean;
+  /** In points. */
+  height: number;
 }
 
-/** Counts an open sheet until the returned function is called. */
-export function registerSheet(placement: SheetPlacement): () => void {
-  changeSheetCount(placement, 1);
-  return () => changeSheetCount(placement, -1);
+export const useSheetStore = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
+
+/** Lists `sheet` as open until the returned function is called. */
+export function registerSheet(sheet: OpenSheet): () => void {
+  useSheetStore.setState(({ sheets }) => ({ sheets: [...sheets, sheet] }));
+  return () =>
+    useSheetStore.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== sheet) }));
+}
+
+/** The height of the sheet that shares the screen with a map, in points; 0 if there is none. */
+export function useMapSheetHeight(): number {
+  return useSheetStore(({ sheets }) => sheets.find(({ isModal }) => !isModal)?.height ?? 0);
 }

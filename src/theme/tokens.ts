@@ -7,8 +7,8 @@ export const RADIUS = { badge: 8, tile: 12, button: 16, card: 18, sheet: 24, rou
 export const TOUCH_TARGET = 44;
 /** Forms, sheets and dialogs grow no wider than this on tablets and in landscape, in points. */
 export const MAX_CONTENT_WIDTH = 560;
-/** Floating text grows less than other text, so that it does not cover the map. */
-export const FLOATING_FONT_SCALE = 1.3;
+/** The largest system text scale of text that stays on screen: bars, tools and whatever floats. */
+export const COMPACT_FONT_SCALE = 1.3;
 export const DISABLED_OPACITY = 0.4;
 export const TRANSITION_DURATION_MS = 180;
 

@@ -8,9 +8,10 @@ import { getScaleBar } from '@cartography/scaleBar';
 import { useFormatters } from '@hooks/useFormatters';
 import { createThemedStyles } from '@hooks/useTheme';
 import type { MapGrid } from '@model/geometry';
-import { FLOATING_FONT_SCALE, RADIUS, SPACING } from '@theme/tokens';
+import { RADIUS, SPACING } from '@theme/tokens';
 
 import { Text } from '../Text';
+
 import type { Camera } from './useCamera';
 
 /** In screen points. */
@@ -54,9 +55,7 @@ export function ScaleBar({ camera, grid }: { camera: Camera; grid: MapGrid }): R
   return (
     <View accessible aria-label={t('viewer.scaleBar', { distance: text })} style={styles.panel}>
       <Animated.View style={[styles.bar, lengthStyle]} />
-      <Text variant="micro" maxFontSizeMultiplier={FLOATING_FONT_SCALE}>
-        {text}
-      </Text>
+      <Text variant="micro">{text}</Text>
     </View>
   );
 }
@@ -65,8 +64,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
     alignSelf: 'flex-start',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.badge,

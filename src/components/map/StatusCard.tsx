@@ -3,58 +3,79 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@hooks/useTheme';
-import { FLOATING_FONT_SCALE, RADIUS, SPACING } from '@theme/tokens';
+import { RADIUS, SPACING } from '@theme/tokens';
 
 import { IconButton } from '../IconButton';
+import { getLabelFitProps } from '../labelFit';
 import { Text } from '../Text';
 
-/** In points, at the default text size. */
-export const STATUS_CARD_HEIGHT = 56;
+import { STATUS_CARD_HEIGHT } from './viewerLayout';
 
 interface StatusCardProps {
   title: string;
   subtitle: string;
   onBack: () => void;
   trailing?: ReactNode;
+  /** Puts the text below the Back button, for a narrow column. */
+  isStacked?: boolean;
 }
 
 /** The floating header of a viewer. */
-export function StatusCard({ title, subtitle, onBack, trailing }: StatusCardProps): ReactElement {
+export function StatusCard({
+  title,
+  subtitle,
+  onBack,
+  trailing,
+  isStacked,
+}: StatusCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: FLOATING_FONT_SCALE };
+  const text = (
+    <View style={isStacked ? styles.stackedText : styles.text}>
+      <Text
+        role="heading"
+        variant="row"
+        {...(isStacked ? { numberOfLines: 3, ...getLabelFitProps(title) } : { numberOfLines: 1 })}
+      >
+        {title}
+      </Text>
+      <Text variant="caption" color="textMuted" numberOfLines={2}>
+        {subtitle}
+      </Text>
+    </View>
+  );
   return (
     <View testID="status-card" style={styles.card}>
-      <IconButton
-        testID="back"
-        icon="chevron-back"
-        variant="plain"
-        label={t('common.back')}
-        onPress={onBack}
-      />
-      <View style={styles.text}>
-        <Text role="heading" variant="row" {...lineProps}>
-          {title}
-        </Text>
-        <Text variant="caption" color="textMuted" {...lineProps}>
-          {subtitle}
-        </Text>
+      <View style={styles.row}>
+        <IconButton
+          testID="back"
+          icon="chevron-back"
+          variant="plain"
+          label={t('common.back')}
+          onPress={onBack}
+        />
+        {!isStacked && text}
+        {trailing}
       </View>
-      {trailing}
+      {isStacked && text}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
-  card: {
+  row: {
     minHeight: STATUS_CARD_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.md,
+  },
+  card: {
     borderRadius: RADIUS.card,
     backgroundColor: colors.floatingSurface,
     boxShadow: floatingShadow,
   },
   text: { flex: 1, paddingRight: SPACING.sm, paddingVertical: SPACING.xs },
+  stackedText: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 }));

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@hooks/useTheme';
-import { FLOATING_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
+import { RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
 
 import { Icon, type IconName } from '../Icon';
+import { IconLabel } from '../IconLabel';
 import { ScalePressable } from '../ScalePressable';
-import { Text } from '../Text';
 
-/** In points, at the default text size. */
-export const TOOLBAR_HEIGHT = 64;
+import { SIDE_TOOLBAR_WIDTH, TOOLBAR_HEIGHT, useHasSideBars } from './viewerLayout';
 
 interface ToolbarItem {
   icon: IconName;
@@ -18,11 +17,12 @@ interface ToolbarItem {
   testID?: string;
 }
 
-/** The floating row of a viewer's actions. */
+/** A viewer's actions: a floating row, or a column where the bars stand beside the map. */
 export function Toolbar({ items }: { items: ToolbarItem[] }): ReactElement {
   const styles = useStyles();
+  const isVertical = useHasSideBars();
   return (
-    <View role="toolbar" style={styles.toolbar}>
+    <View role="toolbar" style={[styles.toolbar, isVertical ? styles.column : styles.row]}>
       {items.map(({ icon, label, onPress, testID }) => (
         <ScalePressable
           key={label}
@@ -32,15 +32,7 @@ export function Toolbar({ items }: { items: ToolbarItem[] }): ReactElement {
           style={styles.item}
         >
           <Icon name={icon} size={22} />
-          <Text
-            variant="micro"
-            isCentered
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={FLOATING_FONT_SCALE}
-          >
-            {label}
-          </Text>
+          <IconLabel label={label} />
         </ScalePressable>
       ))}
     </View>
@@ -48,8 +40,9 @@ export function Toolbar({ items }: { items: ToolbarItem[] }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
+  row: { height: TOOLBAR_HEIGHT, flexDirection: 'row' },
+  column: { width: SIDE_TOOLBAR_WIDTH, paddingVertical: SPACING.xs },
   toolbar: {
-    flexDirection: 'row',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.card,
     backgroundColor: colors.floatingSurface,
@@ -60,7 +53,7 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     flexGrow: 1,
     flexShrink: 1,
     minWidth: TOUCH_TARGET,
-    minHeight: TOOLBAR_HEIGHT,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,

@@ -1,3 +1,5 @@
+import { mapValues } from 'es-toolkit';
+
 import type { Viewport } from '@cartography/viewport';
 import type { GridSize, Point, Rect } from '@model/geometry';
 
@@ -14,6 +16,12 @@ export interface Insets {
   right: number;
   bottom: number;
   left: number;
+}
+
+/** A view, and the strips of it that are covered. */
+export interface ViewArea {
+  size: GridSize;
+  insets: Insets;
 }
 
 /** How far the view's centre may leave the content, as a share of the view. */
@@ -44,6 +52,12 @@ export function getCenteredPose([x, y]: Point, scale: number, insets: Insets): C
     centerY: y + (insets.bottom - insets.top) / 2 / scale,
     scale,
   };
+}
+
+/** The pose that moves what `pose` shows in the middle of `from` to the middle of `to`. */
+export function getShiftedPose(pose: CameraPose, from: Insets, to: Insets): CameraPose {
+  const change = mapValues(to, (inset, side) => inset - from[side]);
+  return getCenteredPose([pose.centerX, pose.centerY], pose.scale, change);
 }
 
 /** The closest pose, up to `maxScale`, that shows all of `rect` clear of `insets`. */

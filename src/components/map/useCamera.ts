@@ -1,5 +1,5 @@
 import type { Transforms3d } from '@shopify/react-native-skia';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import {
   useDerivedValue,
   useSharedValue,
@@ -7,6 +7,7 @@ import {
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Viewport } from '@cartography/viewport';
 import type { GridSize } from '@model/geometry';
@@ -41,15 +42,17 @@ export interface Camera {
   minScale: number;
   maxScale: number;
   getPose: () => CameraPose;
+  /** The pose that the camera has, or is moving to. */
+  getTargetPose: () => CameraPose;
   moveTo: (pose: CameraPose) => void;
+  jumpTo: (pose: CameraPose) => void;
   fitContent: () => void;
 }
 
 const NO_INSETS: Insets = { top: 0, right: 0, bottom: 0, left: 0 };
 /** The farthest zoom as a share of the scale that fits the content. */
 const MIN_FIT_SHARE = 0.8;
-export const MOVE_DURATION_MS = 360;
-const MOVE_TIMING = { duration: MOVE_DURATION_MS, easing: easeCameraMove };
+const MOVE_DURATION_MS = 360;
 
 export function useCamera(options: CameraOptions): Camera {
   const { maxScale, minScale = Infinity, insets = NO_INSETS } = options;
@@ -78,11 +81,24 @@ export function useCamera(options: CameraOptions): Camera {
     return [{ scale: current.scale }, { translateX: -current.x }, { translateY: -current.y }];
   });
 
+  const moveRef = useRef<{ id: number; target?: CameraPose }>({ id: 0 });
+
   return useMemo(() => {
-    const moveTo = (pose: CameraPose): void => {
-      centerX.set(withTiming(pose.centerX, MOVE_TIMING));
-      centerY.set(withTiming(pose.centerY, MOVE_TIMING));
-      unitsPerPoint.set(withTiming(1 / pose.scale, MOVE_TIMING));
+    const getPose = (): CameraPose => ({
+      centerX: centerX.get(),
+      centerY: centerY.get(),
+      scale: 1 / unitsPerPoint.get(),
+    });
+    const endMove = (id: number): void => {
+      if (moveRef.current.id === id) moveRef.current = { id };
+    };
+    const startMove = (target: CameraPose, duration: number): void => {
+      const id = moveRef.current.id + 1;
+      const timing = { duration, easing: easeCameraMove };
+      moveRef.current = { id, target };
+      centerX.set(withTiming(target.centerX, timing));
+      centerY.set(withTiming(target.centerY, timing));
+      unitsPerPoint.set(withTiming(1 / target.scale, timing, () => scheduleOnRN(endMove, id)));
     };
     return {
       centerX,
@@ -95,9 +111,11 @@ export function useCamera(options: CameraOptions): Camera {
       viewSize: { width, height },
       minScale: Math.min(minScale, fitPose.scale * MIN_FIT_SHARE),
       maxScale,
-      getPose: () => ({ centerX: centerX.get(), centerY: centerY.get(), scale: scale.get() }),
-      moveTo,
-      fitContent: () => moveTo(fitPose),
+      getPose,
+      getTargetPose: () => moveRef.current.target ?? getPose(),
+      moveTo: (pose) => startMove(pose, MOVE_DURATION_MS),
+      jumpTo: (pose) => startMove(pose, 0),
+      fitContent: () => startMove(fitPose, MOVE_DURATION_MS),
     };
   }, [
     centerX,

@@ -5,7 +5,7 @@ import type { Viewport } from '@cartography/viewport';
 
 import type { CameraPose, Insets } from './cameraMath';
 import type { Camera } from './useCamera';
-import { useInsetsWithSheet } from './ViewerOverlay';
+import { useViewerArea } from './viewerLayout';
 
 interface RevealOptions<Target> {
   /** Each new value is revealed, so memoize it. */
@@ -21,17 +21,17 @@ export function useRevealAboveSheet<Target>(
   camera: Camera,
   { target, clearance, getPose }: RevealOptions<Target>,
 ): (sheetHeight: number) => void {
-  const getInsets = useInsetsWithSheet();
   const [sheetHeight, setSheetHeight] = useState(0);
+  const area = useViewerArea(sheetHeight);
 
-  const revealTarget = useEffectEvent((currentTarget: Target, height: number) => {
-    const insets = mapValues(getInsets(height), (inset) => inset + clearance);
+  const revealTarget = useEffectEvent((currentTarget: Target) => {
+    const insets = mapValues(area.insets, (inset) => inset + clearance);
     const pose = getPose(currentTarget, camera.viewport.get(), insets);
     if (pose) camera.moveTo(pose);
   });
   useEffect(() => {
-    if (target && sheetHeight > 0) revealTarget(target, sheetHeight);
-  }, [target, sheetHeight]);
+    if (target && sheetHeight > 0) revealTarget(target);
+  }, [target, sheetHeight, area.size.width]);
 
   return setSheetHeight;
 }

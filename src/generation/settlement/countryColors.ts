@@ -4,7 +4,7 @@ import type { Random } from '@generation/random';
 import { rankByScore } from '@model/ranking';
 
 /** Atlas tints, the palest first. None is blue, which would read as water. */
-const PALETTE = {
+export const COUNTRY_PALETTE = {
   butter: '#f8ecaa',
   rose: '#f7cdd6',
   lime: '#c8dd92',
@@ -18,9 +18,9 @@ const PALETTE = {
   mauve: '#d3a0c4',
   sage: '#a3bd8f',
 };
-type ColorName = keyof typeof PALETTE;
+type ColorName = keyof typeof COUNTRY_PALETTE;
 
-export const COUNTRY_COLORS: readonly string[] = Object.values(PALETTE);
+export const COUNTRY_COLORS: readonly string[] = Object.values(COUNTRY_PALETTE);
 
 /**
  * The pairs that protanopia, deuteranopia or tritanopia brings within 8 CIEDE2000 units. They are
@@ -64,12 +64,12 @@ function getClashPenalty(first: ColorName, second: ColorName): number {
   return SIMILAR_HUES.some(hasBoth) ? SIMILAR_HUE_PENALTY : 0;
 }
 
-const COLOR_NAMES = Object.keys(PALETTE) as ColorName[];
+const COLOR_NAMES = Object.keys(COUNTRY_PALETTE) as ColorName[];
 /** By colour, the penalty for each colour beside it. */
 const CLASH_PENALTIES = new Map(
   COLOR_NAMES.map((first) => [
-    PALETTE[first],
-    new Map(COLOR_NAMES.map((second) => [PALETTE[second], getClashPenalty(first, second)])),
+    COUNTRY_PALETTE[first],
+    new Map(COLOR_NAMES.map((second) => [COUNTRY_PALETTE[second], getClashPenalty(first, second)])),
   ]),
 );
 

@@ -28,6 +28,7 @@ export const common = {
   yesterday: 'Yesterday',
   distanceUnits: { km: 'Kilometers', mi: 'Miles' },
   distance: { km: '{{value}} km', mi: '{{value}} mi' },
+  height: { km: '{{value}} m', mi: '{{value}} ft' },
   area: { km: '{{value}} km²', mi: '{{value}} sq mi' },
   modes: {
     random: 'Random',

@@ -30,7 +30,7 @@ export const create = {
     massifStrength: 'How high land rises where plates collide.',
     inlandRanges: 'Extra mountain chains across the interior.',
     wind: 'Rain falls on slopes facing {{windward}}. Deserts form behind the ranges.',
-    placeNames: 'The language that nations, towns and rivers are named in.',
+    placeNames: 'For the names of nations, towns and rivers.',
   },
   rollSeed: 'Roll a new seed',
   seedProblems: {

@@ -51,5 +51,4 @@ export const terms = {
     detail: 'Detail',
     village: 'Village',
   },
-  meters: '{{value, number}} m',
 };

@@ -31,6 +31,7 @@ export const common: Translation<typeof english> = {
   yesterday: '昨日',
   distanceUnits: { km: 'キロメートル', mi: 'マイル' },
   distance: { km: '{{value}} km', mi: '{{value}}マイル' },
+  height: { km: '{{value}} m', mi: '{{value}}フィート' },
   area: { km: '{{value}} km²', mi: '{{value}}平方マイル' },
   modes: {
     random: 'ランダム',

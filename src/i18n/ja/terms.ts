@@ -54,5 +54,4 @@ export const terms: Translation<typeof english> = {
     detail: '詳細',
     village: '村',
   },
-  meters: '{{value, number}} m',
 };

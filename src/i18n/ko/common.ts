@@ -31,6 +31,7 @@ export const common: Translation<typeof english> = {
   yesterday: '어제',
   distanceUnits: { km: '킬로미터', mi: '마일' },
   distance: { km: '{{value}}km', mi: '{{value}}마일' },
+  height: { km: '{{value}}m', mi: '{{value}}피트' },
   area: { km: '{{value}}km²', mi: '{{value}}제곱마일' },
   modes: {
     random: '무작위',

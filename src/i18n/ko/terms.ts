@@ -54,5 +54,4 @@ export const terms: Translation<typeof english> = {
     detail: '상세',
     village: '마을',
   },
-  meters: '{{value, number}}m',
 };

@@ -26,6 +26,9 @@ import { PlaceKindPicker } from './PlaceKindPicker';
 import { SecretSwitch } from './SecretSwitch';
 import { usePlaceChange } from './usePlaceChange';
 
+/** Leaves room above the sheet for the site. */
+const MAX_HEIGHT_SHARE = 0.68;
+
 interface AddPlaceSheetProps {
   point: Point;
   camera: Camera;
@@ -75,6 +78,7 @@ export function AddPlaceSheet({
   return (
     <FormSheet
       hasBackdrop={false}
+      maxHeightShare={MAX_HEIGHT_SHARE}
       onHeightChange={setSheetHeight}
       title={t('campaign.add.title')}
       submitLabel={t('campaign.add.submit')}

@@ -1,4 +1,4 @@
-import { partition, sumBy } from 'es-toolkit';
+import { compact, partition, sumBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ export function JourneySummary({
   journey: Journey;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatters();
+  const { formatDistance, formatHeight } = useFormatters();
   const [roadKm, offRoadKm] = partition(legs, ({ isRoad }) => isRoad).map((group) =>
     sumBy(group, ({ lengthKm }) => lengthKm),
   );
@@ -30,7 +30,7 @@ export function JourneySummary({
       offRoadKm > 0 &&
       t('campaign.travel.offRoad', { distance: formatDistance(offRoadKm) }),
     t('campaign.travel.straight', { distance: formatDistance(straightKm) }),
-    ascentM > 0 && t('campaign.travel.ascent', { height: t('terms.meters', { value: ascentM }) }),
+    ascentM > 0 && t('campaign.travel.ascent', { height: formatHeight(ascentM) }),
   ];
   const stats = TRAVEL_MODES.map((mode) => ({
     label: t(`campaign.travel.modes.${mode}`),
@@ -54,7 +54,7 @@ export function JourneySummary({
         isCentered
         aria-live="polite"
       >
-        {facts.filter(Boolean).join(' · ')}
+        {compact(facts).join(' · ')}
       </Text>
     </>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CompactFontScale } from '@components/fontScale';
 import { FormSheet } from '@components/FormSheet';
 import { Notice } from '@components/Notice';
 import { findSiteProblem, movePlace, type PlaceRef } from '@editing/places/placement';
@@ -38,15 +39,17 @@ export function MovePlaceSheet({ entity, point, onClose }: MovePlaceSheetProps):
         )
       }
     >
-      {problem ? (
-        <Notice
-          icon="alert-circle"
-          tone="warning"
-          message={t(`campaign.siteProblems.${problem}`)}
-        />
-      ) : (
-        <Notice icon="locate" message={t(`campaign.move.hint.${entity.kind}`)} />
-      )}
+      <CompactFontScale>
+        {problem ? (
+          <Notice
+            icon="alert-circle"
+            tone="warning"
+            message={t(`campaign.siteProblems.${problem}`)}
+          />
+        ) : (
+          <Notice icon="locate" message={t(`campaign.move.hint.${entity.kind}`)} />
+        )}
+      </CompactFontScale>
     </FormSheet>
   );
 }

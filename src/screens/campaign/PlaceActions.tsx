@@ -14,7 +14,7 @@ import { isFlooded } from '@model/water';
 import type { EntityRef, WorldMap } from '@model/worldMap';
 import { requestConfirmation } from '@store/dialogStore';
 import { useOpenMap } from '@store/mapStore';
-import { SPACING, TOUCH_TARGET } from '@theme/tokens';
+import { COMPACT_FONT_SCALE, SPACING, TOUCH_TARGET } from '@theme/tokens';
 
 import type { CampaignTool } from './useCampaignTools';
 import { usePlaceChange } from './usePlaceChange';
@@ -113,7 +113,7 @@ export function PlaceActions({ map, entity, onOpenTool }: PlaceActionsProps): Re
             icon={ACTION_ICONS[action.name]}
             tone={action.name === 'delete' ? 'danger' : 'primary'}
           />
-          <Text variant="micro" isCentered>
+          <Text variant="micro" isCentered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t(`campaign.actions.${action.name}`)}
           </Text>
         </ScalePressable>

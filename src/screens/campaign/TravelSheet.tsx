@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { convertBoxToRect, getBoundingBox } from '@cartography/labels/boxes';
 import type { Journey } from '@cartography/travel/journey';
+import { CompactFontScale } from '@components/fontScale';
 import { IconButton } from '@components/IconButton';
 import { getFitPose, isPointClear } from '@components/map/cameraMath';
 import type { Camera } from '@components/map/useCamera';
@@ -100,17 +101,19 @@ export function TravelSheet({
       onClose={onClose}
       onHeightChange={setSheetHeight}
     >
-      <View style={styles.ends}>
-        {renderEnd('from')}
-        <IconButton
-          icon="swap-horizontal"
-          variant="plain"
-          label={t('campaign.travel.swap')}
-          isDisabled={!journey}
-          onPress={() => onChange({ ...tool, from: tool.to, to: tool.from })}
-        />
-        {renderEnd('to')}
-      </View>
+      <CompactFontScale>
+        <View style={styles.ends}>
+          {renderEnd('from')}
+          <IconButton
+            icon="swap-horizontal"
+            variant="plain"
+            label={t('campaign.travel.swap')}
+            isDisabled={!journey}
+            onPress={() => onChange({ ...tool, from: tool.to, to: tool.from })}
+          />
+          {renderEnd('to')}
+        </View>
+      </CompactFontScale>
       {journey && <JourneySummary journey={journey} />}
     </Sheet>
   );

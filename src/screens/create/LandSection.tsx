@@ -27,6 +27,7 @@ export function LandSection({ params, onChange }: LandSectionProps): ReactElemen
         {SLIDERS.map(({ name, max }) => (
           <SliderField
             key={name}
+            testID={name}
             label={t(`create.parameters.${name}`)}
             description={t(`create.effects.${name}`)}
             value={params[name]}

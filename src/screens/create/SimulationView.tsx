@@ -1,5 +1,5 @@
 import { Canvas, Image, MitchellCubicSampling } from '@shopify/react-native-skia';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -10,8 +10,8 @@ import type { RgbaImage } from '@model/generationRequest';
 import type { GridSize } from '@model/geometry';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@theme/tokens';
 
-/** Frames arrive in bursts. Each stays this long, so that the plates are seen to move. */
-const FRAME_DURATION_MS = 90;
+import { useCurrentFrame } from './useCurrentFrame';
+
 /** Of the window's longer side. On a short phone the picture is cropped to leave the stages in view. */
 const MAX_HEIGHT_SHARE = 0.31;
 
@@ -26,17 +26,6 @@ function FrameImage({ frame, size }: { frame: RgbaImage; size: GridSize }): Reac
       sampling={MitchellCubicSampling}
     />
   );
-}
-
-function useCurrentFrame(frames: RgbaImage[]): RgbaImage | undefined {
-  const [frameIndex, setFrameIndex] = useState(0);
-  const hasNextFrame = frameIndex + 1 < frames.length;
-  useEffect(() => {
-    if (!hasNextFrame) return undefined;
-    const timer = setTimeout(() => setFrameIndex(frameIndex + 1), FRAME_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [frameIndex, hasNextFrame]);
-  return frames[frameIndex];
 }
 
 interface SimulationViewProps {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@components/Card';
+import { useHasLargeText } from '@components/fontScale';
 import { Icon } from '@components/Icon';
 import { Text } from '@components/Text';
 import { GENERATION_STAGES, type GenerationStage } from '@model/generationRequest';
@@ -26,6 +27,7 @@ function getStageState(stage: GenerationStage, doneCount: number): keyof typeof 
 /** The eight stages, of which the first `doneCount` are complete. */
 export function StageList({ doneCount }: { doneCount: number }): ReactElement {
   const { t } = useTranslation();
+  const columns = useHasLargeText() ? [GENERATION_STAGES] : STAGE_COLUMNS;
 
   function renderStage(stage: GenerationStage): ReactElement {
     const state = getStageState(stage, doneCount);
@@ -54,7 +56,7 @@ export function StageList({ doneCount }: { doneCount: number }): ReactElement {
 
   return (
     <Card role="list" style={styles.card}>
-      {STAGE_COLUMNS.map((stages) => (
+      {columns.map((stages) => (
         <View key={stages[0]} style={styles.column}>
           {stages.map(renderStage)}
         </View>

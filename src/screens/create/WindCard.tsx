@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@components/Badge';
 import { Card } from '@components/Card';
+import { useHasLargeText } from '@components/fontScale';
 import { Text } from '@components/Text';
 import { SPACING } from '@theme/tokens';
 import { getCompassPoint } from '@utils/compass';
@@ -19,9 +20,10 @@ export function WindCard({ directionDeg, onChange }: WindCardProps): ReactElemen
   const { t } = useTranslation();
   const compassPoint = getCompassPoint(directionDeg);
   const title = t(`create.windFrom.${compassPoint}`);
+  const hasLargeText = useHasLargeText();
   return (
-    <Card style={styles.card}>
-      <View style={styles.text}>
+    <Card style={hasLargeText ? styles.stackedCard : styles.card}>
+      <View style={[styles.text, hasLargeText ? styles.stackedText : styles.sideText]}>
         <Badge label={`${directionDeg}°`} />
         <Text variant="row">{title}</Text>
         <Text variant="caption" color="textMuted">
@@ -45,5 +47,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingRight: SPACING.sm,
   },
-  text: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
+  stackedCard: { flexDirection: 'column-reverse', alignItems: 'center' },
+  text: { alignItems: 'flex-start', gap: SPACING.xs },
+  sideText: { flex: 1 },
+  stackedText: { alignSelf: 'stretch' },
 });

@@ -1,48 +1,43 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@components/Button';
 import { ButtonRow } from '@components/ButtonRow';
-import { Icon } from '@components/Icon';
 import { IconButton } from '@components/IconButton';
-import { useMapCamera } from '@components/map/useMapCamera';
-import { ViewerOverlay } from '@components/map/ViewerOverlay';
 import { createThemedStyles } from '@hooks/useTheme';
 import type { RootScreenProps } from '@navigation/types';
 import { addPendingEdit, undoPendingEdit } from '@store/editSessionStore';
 import { useOpenMap } from '@store/mapStore';
-import { SPACING } from '@theme/tokens';
 
+import { EditorMessage } from './regions/EditorMessage';
 import { FloatingNote } from './regions/FloatingNote';
+import { LevelBar } from './regions/LevelBar';
 import { RegionsCanvas } from './regions/RegionsCanvas';
-import { RegionsHeader } from './regions/RegionsHeader';
+import { RegionsOverlay, useRegionsArea } from './regions/RegionsOverlay';
 import { ToolHint } from './regions/ToolHint';
 import { ToolPanel } from './regions/ToolPanel';
 import { useEditSession } from './regions/useEditSession';
 import { useRegionEditor } from './regions/useRegionEditor';
+import { useRegionsCamera } from './regions/useRegionsCamera';
 import { RenameForm } from './rename/RenameForm';
-
-const FEEDBACK_ICONS = {
-  success: 'checkmark-circle',
-  warning: 'warning',
-  danger: 'alert-circle',
-} as const;
 
 /** Edits the countries, provinces and commanderies of the open map. Only Done changes the map. */
 export function EditRegionsScreen({ route }: RootScreenProps<'EditRegions'>): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { left, right } = useSafeAreaInsets();
+
   const openMap = useOpenMap();
-  const { history, isSaving, confirmRevert, finishEditing } = useEditSession(openMap.project.id);
+  const { history, restoredCount, isSaving, confirmRevert, finishEditing } = useEditSession(
+    openMap.project.id,
+  );
   const map = history?.map ?? openMap.map;
   const { toolState, feedback, ...editor } = useRegionEditor(map);
   const [isRenaming, setIsRenaming] = useState(false);
-  const camera = useMapCamera(map.grid, route.params.pose);
-  const isLandscape = camera.viewSize.width > camera.viewSize.height;
-  const hasEdits = Boolean(history?.entries.length);
+  const [panelHeight, setPanelHeight] = useState<number>();
+  const camera = useRegionsCamera(useRegionsArea(panelHeight), route.params.pose);
+  const editCount = history?.entries.length ?? 0;
+  const hasEdits = editCount > 0;
 
   return (
     <View style={[styles.screen, (!history || isSaving) && styles.lockedScreen]}>
@@ -53,9 +48,17 @@ export function EditRegionsScreen({ route }: RootScreenProps<'EditRegions'>): Re
         onTap={editor.handleTap}
         onStroke={editor.handleStroke}
       />
-      <ViewerOverlay
-        header={<RegionsHeader toolState={toolState} onLevelChange={editor.chooseLevel} />}
-        controls={
+      <RegionsOverlay
+        header={<LevelBar level={toolState.level} onChange={editor.chooseLevel} />}
+        message={
+          <EditorMessage
+            feedback={feedback}
+            tool={toolState.tool}
+            editCount={editCount}
+            restoredCount={restoredCount}
+          />
+        }
+        fitButton={
           <IconButton
             testID="regions-fit"
             icon="scan-outline"
@@ -64,17 +67,8 @@ export function EditRegionsScreen({ route }: RootScreenProps<'EditRegions'>): Re
             onPress={camera.fitContent}
           />
         }
-      />
-      <View style={[styles.footer, { left, right }]}>
-        <View style={[styles.notes, isLandscape && styles.sideNotes]}>
-          {feedback && (
-            <FloatingNote
-              testID="regions-feedback"
-              leading={<Icon name={FEEDBACK_ICONS[feedback.tone]} color={feedback.tone} />}
-              message={feedback.message}
-            />
-          )}
-          {history ? (
+        hint={
+          history ? (
             <ToolHint
               map={map}
               toolState={toolState}
@@ -87,33 +81,39 @@ export function EditRegionsScreen({ route }: RootScreenProps<'EditRegions'>): Re
               leading={<ActivityIndicator />}
               message={t('common.loading')}
             />
-          )}
-        </View>
-        <ToolPanel tool={toolState.tool} onChange={editor.chooseTool}>
-          <ButtonRow>
-            <Button
-              testID="regions-undo"
-              variant="secondary"
-              label={t('common.undo')}
-              isDisabled={!hasEdits || isSaving}
-              onPress={undoPendingEdit}
-            />
-            <Button
-              testID="regions-revert"
-              variant="secondary"
-              label={t('editing.regions.revert')}
-              isDisabled={!hasEdits || isSaving}
-              onPress={confirmRevert}
-            />
-            <Button
-              testID="regions-done"
-              label={t('common.done')}
-              isBusy={isSaving}
-              onPress={finishEditing}
-            />
-          </ButtonRow>
-        </ToolPanel>
-      </View>
+          )
+        }
+        panel={
+          <ToolPanel
+            onHeightChange={setPanelHeight}
+            tool={toolState.tool}
+            onChange={editor.chooseTool}
+          >
+            <ButtonRow>
+              <Button
+                testID="regions-undo"
+                variant="secondary"
+                label={t('common.undo')}
+                isDisabled={!hasEdits || isSaving}
+                onPress={undoPendingEdit}
+              />
+              <Button
+                testID="regions-revert"
+                variant="secondary"
+                label={t('editing.regions.revert')}
+                isDisabled={!hasEdits || isSaving}
+                onPress={confirmRevert}
+              />
+              <Button
+                testID="regions-done"
+                label={t('common.done')}
+                isBusy={isSaving}
+                onPress={finishEditing}
+              />
+            </ButtonRow>
+          </ToolPanel>
+        }
+      />
       {isRenaming && toolState.selectedId !== undefined && (
         <RenameForm
           map={map}
@@ -129,14 +129,4 @@ export function EditRegionsScreen({ route }: RootScreenProps<'EditRegions'>): Re
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   lockedScreen: { pointerEvents: 'none' },
-  notes: { alignSelf: 'stretch', alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
-  // In landscape, centred notes would cover most of the map's height.
-  sideNotes: { width: '34%', alignItems: 'flex-start' },
-  footer: {
-    position: 'absolute',
-    bottom: 0,
-    alignItems: 'center',
-    gap: SPACING.sm,
-    pointerEvents: 'box-none',
-  },
 }));

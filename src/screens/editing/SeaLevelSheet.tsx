@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { CompactFontScale } from '@components/fontScale';
 import { FormSheet } from '@components/FormSheet';
 import { RowGroup } from '@components/RowGroup';
 import { SwitchRow } from '@components/SwitchRow';
@@ -17,11 +18,13 @@ import { SeaLevelSlider } from './seaLevel/SeaLevelSlider';
 import { SeaLevelSummary } from './seaLevel/SeaLevelSummary';
 import { useSeaLevelProfile } from './seaLevel/useSeaLevelProfile';
 
+/** Leaves the coast in view when large text lengthens the sheet. */
+const MAX_HEIGHT_SHARE = 0.6;
+
 interface SeaLevelSheetProps {
   onClose: () => void;
   /** The level that the map's shader previews: the slider's while the sheet is open, else null. */
   previewSeaLevel: SharedValue<number | null>;
-  onHeightChange?: (height: number) => void;
 }
 
 function compareWithOriginal(seaLevel: number): 'at' | 'above' | 'below' {
@@ -29,11 +32,7 @@ function compareWithOriginal(seaLevel: number): 'at' | 'above' | 'below' {
   return seaLevel > 0 ? 'above' : 'below';
 }
 
-export function SeaLevelSheet({
-  onClose,
-  previewSeaLevel,
-  onHeightChange,
-}: SeaLevelSheetProps): ReactElement {
+export function SeaLevelSheet({ onClose, previewSeaLevel }: SeaLevelSheetProps): ReactElement {
   const { t } = useTranslation();
   const openMap = useOpenMap();
   const { project, map } = openMap;
@@ -57,7 +56,7 @@ export function SeaLevelSheet({
     <FormSheet
       hasBackdrop={false}
       onClose={onClose}
-      onHeightChange={onHeightChange}
+      maxHeightShare={MAX_HEIGHT_SHARE}
       title={t('editing.seaLevel.title')}
       subtitle={t(`editing.seaLevel.original.${compareWithOriginal(seaLevel)}`, {
         count: Math.abs(seaLevel),
@@ -73,30 +72,32 @@ export function SeaLevelSheet({
       isBusy={isBusy}
       onSubmit={handleApply}
     >
-      <View style={{ pointerEvents: isBusy ? 'none' : 'auto' }}>
-        <SeaLevelSummary
-          prompt={t(project.parentPlanetId ? 'editing.regionOnly' : 'editing.seaLevel.prompt')}
-          levelChange={levelChange}
-          impact={impact}
-          error={error}
-        />
-        <SeaLevelSlider
-          currentLevel={map.seaLevel}
-          value={seaLevel}
-          onChange={setSeaLevel}
-          previewSeaLevel={previewSeaLevel}
-        />
-      </View>
-      <RowGroup>
-        <SwitchRow
-          testID="sea-level-regenerate"
-          title={t('editing.regenerate.title')}
-          description={t('editing.regenerate.shortDescription')}
-          isDisabled={isBusy}
-          value={shouldRegeneratePolitics}
-          onChange={setShouldRegeneratePolitics}
-        />
-      </RowGroup>
+      <CompactFontScale>
+        <View style={{ pointerEvents: isBusy ? 'none' : 'auto' }}>
+          <SeaLevelSummary
+            prompt={t(project.parentPlanetId ? 'editing.regionOnly' : 'editing.seaLevel.prompt')}
+            levelChange={levelChange}
+            impact={impact}
+            error={error}
+          />
+          <SeaLevelSlider
+            currentLevel={map.seaLevel}
+            value={seaLevel}
+            onChange={setSeaLevel}
+            previewSeaLevel={previewSeaLevel}
+          />
+        </View>
+        <RowGroup>
+          <SwitchRow
+            testID="sea-level-regenerate"
+            title={t('editing.regenerate.title')}
+            description={t('editing.regenerate.shortDescription')}
+            isDisabled={isBusy}
+            value={shouldRegeneratePolitics}
+            onChange={setShouldRegeneratePolitics}
+          />
+        </RowGroup>
+      </CompactFontScale>
     </FormSheet>
   );
 }

@@ -42,6 +42,7 @@ export function ContinueFooter({
   const hasFailed = useInputDraft(mode, (draft) => draft.hasDetectionFailed);
 
   const landShare = mask?.landShare ?? 0;
+  const isBlankDrawing = useInputDraft(mode, (draft) => !draft.source) && landShare === 0;
   const maskProblem = findMaskProblem(landShare);
   const problem =
     stepProblem ??
@@ -79,7 +80,7 @@ export function ContinueFooter({
       <Text
         testID="mask-status"
         variant="caption"
-        color={problem && !isUpdating ? 'warning' : 'textMuted'}
+        color={problem && !isUpdating && !isBlankDrawing ? 'warning' : 'textMuted'}
         isCentered
         aria-live="polite"
       >

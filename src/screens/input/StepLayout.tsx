@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CompactFontScale } from '@components/fontScale';
 import type { Insets } from '@components/map/cameraMath';
 import { StatusCard } from '@components/map/StatusCard';
 import { createThemedStyles } from '@hooks/useTheme';
@@ -77,8 +78,14 @@ export function StepLayout({
             if (layout.width > 0) setHeaderHeight(layout.height);
           }}
         >
-          <StatusCard title={title} subtitle={subtitle} onBack={() => returnToPreviousStep(mode)} />
-          {hint}
+          <CompactFontScale>
+            <StatusCard
+              title={title}
+              subtitle={subtitle}
+              onBack={() => returnToPreviousStep(mode)}
+            />
+            {hint}
+          </CompactFontScale>
         </View>
       </View>
       <View
@@ -88,10 +95,12 @@ export function StepLayout({
           { paddingBottom: safeArea.bottom },
         ]}
       >
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.settings}>
-          {children}
-        </ScrollView>
-        <View style={styles.footer}>{footer}</View>
+        <CompactFontScale>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.settings}>
+            {children}
+          </ScrollView>
+          <View style={styles.footer}>{footer}</View>
+        </CompactFontScale>
       </View>
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useHasLargeText } from '@components/fontScale';
 import { Hint } from '@components/Hint';
 import { SPACING } from '@theme/tokens';
 
@@ -13,7 +14,6 @@ import { CARD_MARGIN } from './MapCard';
 /** In points. */
 export const MAX_GRID_WIDTH = 1100;
 const MIN_COLUMN_WIDTH = 220;
-const MIN_COLUMN_COUNT = 2;
 
 interface MapGridProps {
   items: GridItem[];
@@ -23,11 +23,12 @@ interface MapGridProps {
 export function MapGrid({ items, onOpenSheet }: MapGridProps): ReactElement {
   const { t } = useTranslation();
   const gridWidth = Math.min(useWindowDimensions().width, MAX_GRID_WIDTH);
+  const minColumnCount = useHasLargeText() ? 1 : 2;
   return (
     <View style={styles.grid}>
       <FlashList
         data={items}
-        numColumns={Math.max(MIN_COLUMN_COUNT, Math.floor(gridWidth / MIN_COLUMN_WIDTH))}
+        numColumns={Math.max(minColumnCount, Math.floor(gridWidth / MIN_COLUMN_WIDTH))}
         keyExtractor={(item) => ('project' in item ? item.project.id : item.id)}
         renderItem={({ item }) => <GridCell item={item} onOpenSheet={onOpenSheet} />}
         // A new or edited map moves to the top, where it must come into view.

@@ -13,7 +13,7 @@ import { createThemedStyles } from '@hooks/useTheme';
 import { getFrameSizeKm, MAX_FRAME_WIDTH_KM, MIN_FRAME_WIDTH_KM } from '@model/regionFrame';
 import { KM_PER_UNIT } from '@model/viewSettings';
 import { playHaptic } from '@store/haptics';
-import { FLOATING_FONT_SCALE, RADIUS, SPACING, type Tone } from '@theme/tokens';
+import { RADIUS, SPACING, type Tone } from '@theme/tokens';
 
 import type { CheckedDraft } from './useFrameDraft';
 
@@ -62,7 +62,7 @@ export function FramePanel({ draft, onScale, onSubmit, onClose }: FramePanelProp
           testID="frame-size"
           role="heading"
           variant="row"
-          maxFontSizeMultiplier={FLOATING_FONT_SCALE}
+
           style={styles.text}
         >
           {`${formatNumber(widthKm / KM_PER_UNIT[distanceUnit])} × ${formatDistance(heightKm)}`}
@@ -97,7 +97,7 @@ export function FramePanel({ draft, onScale, onSubmit, onClose }: FramePanelProp
           variant="caption"
           color={tone}
           aria-live="polite"
-          maxFontSizeMultiplier={FLOATING_FONT_SCALE}
+
           style={styles.text}
         >
           {t(`planet.frame.status.${status}`, { name: draft.overlappedRegionName ?? '' })}

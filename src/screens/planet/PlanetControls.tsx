@@ -1,13 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge } from '@components/Badge';
+import { CompactFontScale } from '@components/fontScale';
 import { Hint } from '@components/Hint';
 import { IconButton } from '@components/IconButton';
 import { StatusCard } from '@components/map/StatusCard';
 import { Toolbar } from '@components/map/Toolbar';
+import { useHasSideBars } from '@components/map/viewerLayout';
 import { ViewerOverlay } from '@components/map/ViewerOverlay';
 import { useGoBack } from '@hooks/useGoBack';
 import type { PlanetLook } from '@rendering/planet/planetStyle';
@@ -23,8 +25,7 @@ const TOOLBAR_ITEMS = [
 
 export type ToolbarAction = (typeof TOOLBAR_ITEMS)[number]['action'];
 
-/** On a lower screen, a panel at the bottom would cover the frame, so it moves to the side. */
-const MIN_HEIGHT_FOR_BOTTOM_PANEL = 520;
+/** In points. */
 const SIDE_PANEL_WIDTH = 276;
 
 interface PlanetControlsProps {
@@ -46,7 +47,7 @@ export function PlanetControls(props: PlanetControlsProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { left, bottom } = useSafeAreaInsets();
-  const hasSidePanel = useWindowDimensions().height < MIN_HEIGHT_FOR_BOTTOM_PANEL;
+  const hasSideBars = useHasSideBars();
   const toolbarItems = TOOLBAR_ITEMS.map(({ action, icon, labelKey }) => ({
     icon,
     label: t(labelKey),
@@ -63,19 +64,19 @@ export function PlanetControls(props: PlanetControlsProps): ReactElement {
             trailing={
               regionCount > 0 && <Badge label={t('planet.regionCount', { count: regionCount })} />
             }
+            isStacked={hasSideBars}
             onBack={goBack}
           />
         }
         controls={<ViewButtons {...props} />}
-        footer={
-          <>
-            {!hasSidePanel && framePanel}
-            {!framePanel && <Hint id="planetViewer" message={t('planet.hint')} />}
-            {!framePanel && <Toolbar items={toolbarItems} />}
-          </>
-        }
+        hint={!framePanel && <Hint id="planetViewer" message={t('planet.hint')} />}
+        toolbar={framePanel ? !hasSideBars && framePanel : <Toolbar items={toolbarItems} />}
       />
-      {hasSidePanel && <View style={[styles.sidePanel, { left, bottom }]}>{framePanel}</View>}
+      {hasSideBars && (
+        <View style={[styles.sidePanel, { left, bottom }]}>
+          <CompactFontScale>{framePanel}</CompactFontScale>
+        </View>
+      )}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { clamp } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import {
   useDerivedValue,
   useSharedValue,
@@ -10,7 +9,7 @@ import {
 } from 'react-native-reanimated';
 
 import { easeCameraMove } from '@components/map/cameraEasing';
-import { useViewerInsets } from '@components/map/ViewerOverlay';
+import { useViewerArea } from '@components/map/viewerLayout';
 import { wrapLongitude, type LonLat } from '@model/regionFrame';
 import type { PlanetView, ProjectionName } from '@rendering/planet/projection';
 
@@ -33,8 +32,7 @@ const CLOSE_RADIUS_SHARE = 0.7;
 const MOVE_TIMING = { duration: 480, easing: easeCameraMove };
 
 export function usePlanetCamera(projection: ProjectionName, initialPosition: LonLat): PlanetCamera {
-  const size = useWindowDimensions();
-  const insets = useViewerInsets();
+  const { size, insets } = useViewerArea();
   const { width, height } = size;
   const centerX = (width + insets.left - insets.right) / 2;
   const centerY = (height + insets.top - insets.bottom) / 2;

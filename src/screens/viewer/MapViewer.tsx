@@ -1,18 +1,21 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { MapCanvas } from '@components/map/MapCanvas';
 import { useMapCamera } from '@components/map/useMapCamera';
-import { useViewerInsets } from '@components/map/ViewerOverlay';
+import { useViewerArea } from '@components/map/viewerLayout';
 import { getVisibleMap } from '@model/playerView';
 import type { Scene } from '@rendering/scene';
 import { useResumeEditing } from '@screens/editing/useResumeEditing';
 import type { OpenMap } from '@store/mapStore';
+import { useMapSheetHeight } from '@store/sheetStore';
 
-import { getOpeningPose } from './openingPose';
+import { getOverviewPose } from './overviewPose';
+import { useReturnedPose } from './returnedPose';
 import { SeaLevelPreview } from './SeaLevelPreview';
+import { useAdaptivePose } from './useAdaptivePose';
 import { useViewerState } from './useViewerState';
 import { ViewerControls } from './ViewerControls';
 import { ViewerSheets } from './ViewerSheets';
@@ -22,16 +25,19 @@ export function MapViewer({ openMap, scene }: { openMap: OpenMap; scene: Scene }
   const { project } = openMap;
   const { name, viewSettings } = project;
   const map = getVisibleMap(openMap.map, viewSettings);
-  const viewSize = useWindowDimensions();
-  const insets = useViewerInsets();
-  const [openingPose] = useState(() => getOpeningPose(map, viewSettings.style, viewSize, insets));
-  const camera = useMapCamera(map.grid, openingPose);
+  const fullArea = useViewerArea();
+  const areaWithSheet = useViewerArea(useMapSheetHeight());
+  const [openingPose] = useState(() => getOverviewPose(map, viewSettings.style, fullArea));
+  const camera = useMapCamera(map.grid, areaWithSheet, openingPose);
   const state = useViewerState(map, camera);
   const previewSeaLevel = useSharedValue<number | null>(null);
   const drawing = useMemo(
     () => ({ map, viewSettings, title: name, highlights: state.highlights }),
     [map, viewSettings, name, state.highlights],
   );
+  // A card or a campaign tool moves the camera to its own subject.
+  useAdaptivePose(camera, map, viewSettings.style, state.sheetName ? areaWithSheet : fullArea);
+  useReturnedPose(camera);
   useResumeEditing(project.id);
 
   return (

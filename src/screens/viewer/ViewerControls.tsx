@@ -9,16 +9,21 @@ import { ScaleBar } from '@components/map/ScaleBar';
 import { StatusCard } from '@components/map/StatusCard';
 import { Toolbar } from '@components/map/Toolbar';
 import type { Camera } from '@components/map/useCamera';
+import { useHasSideBars, useViewerArea } from '@components/map/viewerLayout';
 import { ViewerOverlay } from '@components/map/ViewerOverlay';
 import { ZoomIndicator } from '@components/map/ZoomIndicator';
 import { useGoBack } from '@hooks/useGoBack';
 import type { MapGrid } from '@model/geometry';
 import type { MapProject } from '@model/project';
 import { useHintStore } from '@store/hintStore';
+import { useMapSheetHeight } from '@store/sheetStore';
 
 import type { SheetName } from './useViewerState';
 
 const TAP_HINT_ID = 'mapViewer';
+
+/** Four round buttons with their margins, in points. Above a taller sheet, only Fit remains. */
+const CONTROL_COLUMN_HEIGHT = 224;
 
 const TOOLBAR_ACTIONS = [
   { action: 'seaLevel', icon: 'water-outline' },
@@ -54,6 +59,10 @@ export function ViewerControls({
     useHintStore.getState().dismissedIds.includes(TAP_HINT_ID),
   );
 
+  const hasSideBars = useHasSideBars();
+  const { size, insets } = useViewerArea(useMapSheetHeight());
+  const hasRoomForAllControls = size.height - insets.top - insets.bottom >= CONTROL_COLUMN_HEIGHT;
+
   const toolbarItems = TOOLBAR_ACTIONS.map(({ action, icon }) => ({
     icon,
     label: t(`viewer.toolbar.${action}`),
@@ -71,32 +80,37 @@ export function ViewerControls({
           title={project.name}
           subtitle={isPlayerView ? `${styleName} · ${t('viewer.style.playerView')}` : styleName}
           trailing={<ZoomIndicator camera={camera} />}
+          isStacked={hasSideBars}
           onBack={goBack}
         />
       }
       controls={
         <>
-          <IconButton
-            testID="open-style"
-            variant="floating"
-            icon="layers-outline"
-            label={t('viewer.style.open')}
-            onPress={() => onOpenSheet('style')}
-          />
-          <IconButton
-            testID="open-search"
-            variant="floating"
-            icon="search"
-            label={t('common.search')}
-            onPress={() => onOpenSheet('search')}
-          />
-          <IconButton
-            testID="open-travel"
-            variant="floating"
-            icon="walk-outline"
-            label={t('campaign.actions.travel')}
-            onPress={onOpenTravel}
-          />
+          {hasRoomForAllControls && (
+            <>
+              <IconButton
+                testID="open-style"
+                variant="floating"
+                icon="layers-outline"
+                label={t('viewer.style.open')}
+                onPress={() => onOpenSheet('style')}
+              />
+              <IconButton
+                testID="open-search"
+                variant="floating"
+                icon="search"
+                label={t('common.search')}
+                onPress={() => onOpenSheet('search')}
+              />
+              <IconButton
+                testID="open-travel"
+                variant="floating"
+                icon="walk-outline"
+                label={t('campaign.actions.travel')}
+                onPress={onOpenTravel}
+              />
+            </>
+          )}
           <IconButton
             testID="fit-map"
             variant="floating"
@@ -107,13 +121,13 @@ export function ViewerControls({
         </>
       }
       scaleBar={<ScaleBar camera={camera} grid={grid} />}
-      footer={
+      hint={
         <>
           <Hint id={TAP_HINT_ID} message={t('viewer.hint')} />
           {hadSeenTapHint && <Hint id="addPlace" message={t('campaign.hint')} />}
-          <Toolbar items={toolbarItems} />
         </>
       }
+      toolbar={<Toolbar items={toolbarItems} />}
     />
   );
 }

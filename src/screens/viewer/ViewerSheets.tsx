@@ -15,7 +15,6 @@ import { ExportSheet } from './export/ExportSheet';
 import { InfoSheet } from './info/InfoSheet';
 import { SearchSheet } from './search/SearchSheet';
 import { MapStyleSheet } from './style/MapStyleSheet';
-import { useSheetOffset } from './useSheetOffset';
 import type { ViewerState } from './useViewerState';
 
 interface ViewerSheetsProps {
@@ -39,7 +38,6 @@ export function ViewerSheets({
 }: ViewerSheetsProps): ReactElement {
   const { sheetName, selection, campaign, showEntity, closeSheet } = state;
   const { entity, isRenaming } = selection;
-  const offsetView = useSheetOffset(camera);
 
   return (
     <>
@@ -66,7 +64,7 @@ export function ViewerSheets({
           project={project}
           map={map}
           scene={scene}
-          onHeightChange={offsetView}
+
           onClose={closeSheet}
         />
       )}
@@ -76,7 +74,7 @@ export function ViewerSheets({
       {sheetName === 'seaLevel' && (
         <SeaLevelSheet
           previewSeaLevel={previewSeaLevel}
-          onHeightChange={offsetView}
+
           onClose={closeSheet}
         />
       )}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@components/Text';
 import { createThemedStyles } from '@hooks/useTheme';
-import { FLOATING_FONT_SCALE, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@theme/tokens';
+import { RADIUS, SPACING } from '@theme/tokens';
 
 interface FloatingNoteProps {
   message: string;
@@ -27,16 +27,11 @@ export function FloatingNote({
     <View style={[styles.note, trailing ? styles.noteWithButtons : styles.noteWithoutButtons]}>
       {leading}
       <View style={styles.text}>
-        <Text
-          testID={testID}
-          aria-live="polite"
-          variant="label"
-          maxFontSizeMultiplier={FLOATING_FONT_SCALE}
-        >
+        <Text testID={testID} aria-live="polite" variant="label">
           {message}
         </Text>
         {detail ? (
-          <Text variant="caption" color="textMuted" maxFontSizeMultiplier={FLOATING_FONT_SCALE}>
+          <Text variant="caption" color="textMuted">
             {detail}
           </Text>
         ) : null}
@@ -48,8 +43,7 @@ export function FloatingNote({
 
 const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   note: {
-    maxWidth: MAX_CONTENT_WIDTH,
-    marginHorizontal: SPACING.md,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

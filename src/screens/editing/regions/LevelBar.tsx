@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@components/IconButton';
-import { STATUS_CARD_HEIGHT } from '@components/map/StatusCard';
+import { STATUS_CARD_HEIGHT } from '@components/map/viewerLayout';
 import { SegmentedControl } from '@components/SegmentedControl';
+import { useGoBack } from '@hooks/useGoBack';
 import { createThemedStyles } from '@hooks/useTheme';
 import { UNIT_LEVELS, type UnitLevel } from '@model/politics';
 import { RADIUS, SPACING } from '@theme/tokens';
@@ -12,13 +13,13 @@ import { RADIUS, SPACING } from '@theme/tokens';
 interface LevelBarProps {
   level: UnitLevel;
   onChange: (level: UnitLevel) => void;
-  onBack: () => void;
 }
 
 /** The floating header of Edit Regions. */
-export function LevelBar({ level, onChange, onBack }: LevelBarProps): ReactElement {
+export function LevelBar({ level, onChange }: LevelBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const goBack = useGoBack();
   return (
     <View style={styles.bar}>
       <IconButton
@@ -26,7 +27,7 @@ export function LevelBar({ level, onChange, onBack }: LevelBarProps): ReactEleme
         icon="chevron-back"
         variant="plain"
         label={t('common.back')}
-        onPress={onBack}
+        onPress={goBack}
       />
       <View style={styles.selector}>
         <SegmentedControl
@@ -36,6 +37,7 @@ export function LevelBar({ level, onChange, onBack }: LevelBarProps): ReactEleme
             value,
             label: t(`editing.regions.levels.${value}`),
           }))}
+          isProportional
           value={level}
           onChange={onChange}
         />

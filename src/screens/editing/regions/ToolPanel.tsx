@@ -16,18 +16,24 @@ const TOOL_ICONS: Record<RegionTool, IconName> = {
   paint: 'brush-outline',
   split: 'git-branch-outline',
 };
-/** In points. Where two of these fit, as in landscape, the tools and buttons share a row. */
+/** In points. Where two of these fit, as on a tablet, the tools and buttons share a row. */
 const GROUP_WIDTH = 290;
 const MAX_PANEL_WIDTH = 720;
 
 interface ToolPanelProps {
   tool: RegionTool;
   onChange: (tool: RegionTool) => void;
+  onHeightChange: (height: number) => void;
   /** The session's buttons. */
   children: ReactNode;
 }
 
-export function ToolPanel({ tool, onChange, children }: ToolPanelProps): ReactElement {
+export function ToolPanel({
+  tool,
+  onChange,
+  onHeightChange,
+  children,
+}: ToolPanelProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -37,7 +43,10 @@ export function ToolPanel({ tool, onChange, children }: ToolPanelProps): ReactEl
     label: t(`editing.regions.tools.${value}`),
   }));
   return (
-    <View style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }]}>
+    <View
+      onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+      style={[styles.panel, { paddingBottom: insets.bottom + SPACING.md }]}
+    >
       <View style={styles.group}>
         <ToolPicker
           testID="regions-tool"
@@ -61,7 +70,7 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     alignItems: 'center',
     gap: SPACING.md,
     paddingTop: SPACING.md,
-    paddingHorizontal: SPACING.gutter,
+    paddingHorizontal: SPACING.lg,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { t } from 'i18next';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { EditHistory } from '@editing/history';
 import { useExclusiveTask } from '@hooks/useExclusiveTask';
@@ -17,13 +17,15 @@ import {
   revertPendingEdits,
   useEditSessionStore,
 } from '@store/editSessionStore';
-import { hideToast, showErrorToast, showToast } from '@store/toastStore';
+import { hideToast, showErrorToast } from '@store/toastStore';
 
 import { showChangeToast } from '../changeToasts';
 
 interface EditSessionControls {
   /** Undefined while stored edits are restored. */
   history?: EditHistory;
+  /** How many edits of an interrupted session were restored. */
+  restoredCount: number;
   isSaving: boolean;
   confirmRevert: () => Promise<void>;
   finishEditing: () => Promise<void>;
@@ -65,6 +67,7 @@ export function useEditSession(projectId: string): EditSessionControls {
   const goBack = useGoBack();
   const history = useEditSessionStore(({ session }) => session?.history);
   const { isBusy: isSaving, runTask } = useExclusiveTask();
+  const [restoredCount, setRestoredCount] = useState(0);
 
   // The viewer reopens this screen while edits are stored, so keeping them means closing the map.
   async function handleRestoreFailure(error: unknown): Promise<void> {
@@ -82,8 +85,7 @@ export function useEditSession(projectId: string): EditSessionControls {
       await openEditSession(projectId, signal);
       // The Undo of an earlier toast would change the map under the session.
       hideToast();
-      const count = countPendingEdits();
-      if (count > 0) showToast({ message: t('editing.regions.restored', { count }) });
+      setRestoredCount(countPendingEdits());
     } catch (error) {
       if (!signal.aborted) await handleRestoreFailure(error);
     }
@@ -119,5 +121,5 @@ export function useEditSession(projectId: string): EditSessionControls {
     if (countPendingEdits() === 0) goBack();
   }
 
-  return { history, isSaving, confirmRevert, finishEditing };
+  return { history, restoredCount, isSaving, confirmRevert, finishEditing };
 }

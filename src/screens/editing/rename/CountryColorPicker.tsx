@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { findKey, union } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { ScalePressable } from '@components/ScalePressable';
 import { Section } from '@components/Section';
 import { Text } from '@components/Text';
-import { COUNTRY_COLORS } from '@generation/settlement/countryColors';
+import { COUNTRY_COLORS, COUNTRY_PALETTE } from '@generation/settlement/countryColors';
 import { createThemedStyles } from '@hooks/useTheme';
 import { getUnitBorders } from '@model/adjacency';
 import { getUnit } from '@model/ownership';
@@ -21,6 +21,10 @@ interface CountryColorPickerProps {
   countryId: number;
   value: string;
   onChange: (color: string) => void;
+}
+
+function getColorName(color: string): keyof typeof COUNTRY_PALETTE | 'other' {
+  return findKey(COUNTRY_PALETTE, (paletteColor) => paletteColor === color) ?? 'other';
 }
 
 export function CountryColorPicker({
@@ -43,13 +47,13 @@ export function CountryColorPicker({
   return (
     <Section title={t('editing.rename.color')}>
       <View role="radiogroup" aria-label={t('editing.rename.color')} style={styles.grid}>
-        {colors.map((color, index) => (
+        {colors.map((color) => (
           <View key={color} style={styles.cell}>
             <ScalePressable
               testID="country-color"
               role="radio"
               aria-checked={color === value}
-              aria-label={t('editing.rename.colorOption', { number: index + 1 })}
+              aria-label={t(`editing.rename.colors.${getColorName(color)}`)}
               onPress={() => onChange(color)}
               style={[styles.option, color === value && styles.chosenOption]}
             >

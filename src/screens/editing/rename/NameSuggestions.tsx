@@ -59,9 +59,10 @@ export function NameSuggestions({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chip: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,

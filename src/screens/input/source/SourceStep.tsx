@@ -75,7 +75,7 @@ export function SourceStep({ mode }: { mode: InputMode }): ReactElement {
       {renderCard(mode === 'outline' ? 'photos' : 'image', () => openPhoto('photos'))}
       {renderCard('camera', () => openPhoto('camera'))}
       {mode === 'outline' && renderCard('draw', openDrawing)}
-      <Notice icon="lock-closed" message={t('input.source.privacy')} />
+      <Notice icon="lock-closed" tone="textMuted" message={t('input.source.privacy')} />
     </Screen>
   );
 }

@@ -38,6 +38,7 @@ export function CardHeader({
         <Text
           testID="card-title"
           role="heading"
+          aria-live="polite"
           variant="heading"
           style={hasFonts && getTitleStyle(title)}
         >

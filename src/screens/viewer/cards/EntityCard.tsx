@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@components/Button';
+import { CompactFontScale } from '@components/fontScale';
 import { IconButton } from '@components/IconButton';
 import { Notice } from '@components/Notice';
 import { Sheet } from '@components/Sheet';
@@ -18,6 +19,7 @@ import { showErrorToast } from '@store/toastStore';
 
 import { describeEntity, describeEconomy } from '../describeEntity';
 import { StatGrid } from '../StatGrid';
+
 import { CardHeader } from './CardHeader';
 import { CountryLinks, DepositLinks, SettlementLinks } from './EntityLinks';
 import { listEntityStats } from './entityStats';
@@ -65,17 +67,24 @@ export function EntityCard({
       onClose={onClose}
       onHeightChange={onHeightChange}
     >
-      <CardHeader {...summary} description={description}>
-        {kind !== 'deposit' && (
+      <CompactFontScale>
+        <CardHeader {...summary} description={description}>
+          {kind !== 'deposit' && (
+            <IconButton
+              testID="card-rename"
+              icon="pencil"
+              label={t('common.rename')}
+              onPress={onRename}
+            />
+          )}
           <IconButton
-            testID="card-rename"
-            icon="pencil"
-            label={t('common.rename')}
-            onPress={onRename}
+            testID="sheet-close"
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
           />
-        )}
-        <IconButton testID="sheet-close" icon="close" label={t('common.close')} onPress={onClose} />
-      </CardHeader>
+        </CardHeader>
+      </CompactFontScale>
       {record && 'x' in record && isFlooded(map, record) && (
         <Notice icon="water" tone="warning" message={t('viewer.card.flooded')} />
       )}

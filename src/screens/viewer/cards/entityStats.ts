@@ -38,11 +38,15 @@ function listOwnerStats(map: WorldMap, { x, y }: { x: number; y: number }): Stat
   ];
 }
 
-function getElevationStat(map: WorldMap, { x, y }: { x: number; y: number }): Stat {
+function getElevationStat(
+  map: WorldMap,
+  { x, y }: { x: number; y: number },
+  formatters: Formatters,
+): Stat {
   const elevation = map.terrain.layers.elevation[getCellIndex(map.grid, x, y)] - map.seaLevel;
   return {
     label: t('viewer.card.elevation'),
-    value: t('terms.meters', { value: Math.round(elevation) }),
+    value: formatters.formatHeight(elevation),
   };
 }
 
@@ -89,7 +93,7 @@ export function listEntityStats(map: WorldMap, entity: EntityRef, formatters: Fo
     }
     case 'landmark': {
       const landmark = getById(map.landmarks, id);
-      return [getElevationStat(map, landmark), ...listOwnerStats(map, landmark)];
+      return [getElevationStat(map, landmark, formatters), ...listOwnerStats(map, landmark)];
     }
     case 'lake': {
       const value = formatters.formatArea(getById(map.terrain.lakes, id).areaKm2);

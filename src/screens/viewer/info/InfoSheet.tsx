@@ -15,6 +15,7 @@ import { RenameMapSheet } from '@screens/library/RenameMapSheet';
 import { useOpenMap } from '@store/mapStore';
 
 import { StatGrid } from '../StatGrid';
+
 import { Legend } from './Legend';
 import { NationList } from './NationList';
 import { ParameterList } from './ParameterList';
@@ -81,13 +82,13 @@ export function InfoSheet({ onClose, onSelectCountry }: InfoSheetProps): ReactEl
 
 function MapFigures({ map }: { map: WorldMap }): ReactElement {
   const { t } = useTranslation();
-  const { formatArea, formatNumber } = useFormatters();
+  const { formatArea, formatHeight, formatNumber } = useFormatters();
   const { areaKm2, population } = getMapStatistics(map);
-  const peakHeight = Math.round(map.terrain.highestPeak.elevation - map.seaLevel);
+  const peakHeight = map.terrain.highestPeak.elevation - map.seaLevel;
   const stats = [
     { label: t('viewer.info.landArea'), value: formatArea(areaKm2) },
     { label: t('viewer.card.population'), value: formatNumber(population) },
-    { label: t('viewer.info.highestPeak'), value: t('terms.meters', { value: peakHeight }) },
+    { label: t('viewer.info.highestPeak'), value: formatHeight(peakHeight) },
   ];
   return <StatGrid stats={stats} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@components/Card';
+import { useHasLargeText } from '@components/fontScale';
 import { Section } from '@components/Section';
 import { Text } from '@components/Text';
 import type { MapStyleName } from '@model/viewSettings';
@@ -20,12 +21,13 @@ export function Legend({
   styleName: MapStyleName;
 }): ReactElement {
   const { t } = useTranslation();
+  const width = useHasLargeText() ? '100%' : '50%';
   const entries = useMemo(() => getLegend(map, styleName), [map, styleName]);
   return (
     <Section title={t('viewer.info.legend', { style: t(`terms.styles.${styleName}`) })}>
       <Card style={styles.entries}>
         {entries.map(({ key, swatch }) => (
-          <View key={key} style={styles.entry}>
+          <View key={key} style={[styles.entry, { width }]}>
             <SwatchImage styleName={styleName} swatch={swatch} />
             <Text variant="caption" style={styles.name}>
               {t(`legend.${key}`)}
@@ -40,7 +42,6 @@ export function Legend({
 const styles = StyleSheet.create({
   entries: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
   entry: {
-    width: '50%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

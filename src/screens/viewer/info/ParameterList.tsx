@@ -47,6 +47,11 @@ export function ParameterList({ project }: { project: MapProject }): ReactElemen
 
 const styles = StyleSheet.create({
   rows: { gap: SPACING.md },
-  row: { flexDirection: 'row', gap: SPACING.md },
-  value: { flex: 1, textAlign: 'right' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  value: { flexShrink: 1 },
 });

@@ -15,6 +15,7 @@ import { showErrorToast } from '@store/toastStore';
 import { SPACING } from '@theme/tokens';
 
 import { PlayerViewSwitch } from '../PlayerViewSwitch';
+
 import { HexGridControls } from './HexGridControls';
 import { StylePicker } from './StylePicker';
 
@@ -31,7 +32,7 @@ const OVERLAY_ICONS: Record<OverlayName, IconName> = {
 
 interface MapStyleSheetProps {
   onClose: () => void;
-  onHeightChange: (height: number) => void;
+
   project: MapProject;
   map: WorldMap;
   scene: Scene;
@@ -40,7 +41,7 @@ interface MapStyleSheetProps {
 /** The style switcher, the layer switches, the hex grid and player view. */
 export function MapStyleSheet({
   onClose,
-  onHeightChange,
+
   project,
   map,
   scene,
@@ -55,7 +56,7 @@ export function MapStyleSheet({
   return (
     <Sheet
       onClose={onClose}
-      onHeightChange={onHeightChange}
+
       title={t('viewer.style.title')}
       subtitle={t(`viewer.style.descriptions.${style}`)}
       hasBackdrop={false}

@@ -1,0 +1,62 @@
+import { mapValues, range } from 'es-toolkit';
+
+import { convertBoxToRect, getBoundingBox } from '@cartography/labels/boxes';
+import {
+  getFitPose,
+  getShiftedPose,
+  type CameraPose,
+  type ViewArea,
+} from '@components/map/cameraMath';
+import type { Point, Rect } from '@model/geometry';
+import { memoizeByIdentity } from '@model/memoize';
+import type { Topology } from '@model/topology';
+import type { MapStyleName } from '@model/viewSettings';
+import type { WorldMap } from '@model/worldMap';
+import { MAP_STYLES } from '@rendering/styles/mapStyles';
+
+/** Between the coast and the edge of the view, in points. */
+const COAST_CLEARANCE = 10;
+/** Keeps a lone islet in its surroundings, in points per cell. */
+const MAX_OVERVIEW_SCALE = 2;
+/** A view is still an overview when it is closer by up to this factor. */
+const OVERVIEW_TOLERANCE = 1.25;
+
+const getLandRect = memoizeByIdentity(({ coordinates }: Topology): Rect => {
+  const points = range(0, coordinates.length, 2).map((index): Point => [
+    coordinates[index],
+    coordinates[index + 1],
+  ]);
+  return convertBoxToRect(getBoundingBox(points));
+});
+
+function getLandPose({ topology }: WorldMap, { size, insets }: ViewArea): CameraPose {
+  return getFitPose(
+    getLandRect(topology),
+    size,
+    mapValues(insets, (inset) => inset + COAST_CLEARANCE),
+    MAX_OVERVIEW_SCALE,
+  );
+}
+
+/** Fills `area` with the land, or with the whole sheet in a style that has a frame and a title. */
+export function getOverviewPose(
+  map: WorldMap,
+  styleName: MapStyleName,
+  area: ViewArea,
+): CameraPose {
+  if (!MAP_STYLES[styleName].isHandDrawn) return getLandPose(map, area);
+  return getFitPose({ x: 0, y: 0, ...map.grid }, area.size, area.insets);
+}
+
+/** Converts `pose` to another area. An overview is fitted again; a closer view is only shifted. */
+export function adaptPose(
+  map: WorldMap,
+  styleName: MapStyleName,
+  pose: CameraPose,
+  { from, to }: Record<'from' | 'to', ViewArea>,
+): CameraPose {
+  const isOverview = pose.scale <= getLandPose(map, from).scale * OVERVIEW_TOLERANCE;
+  return isOverview
+    ? getOverviewPose(map, styleName, to)
+    : getShiftedPose(pose, from.insets, to.insets);
+}
