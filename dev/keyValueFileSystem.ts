@@ -72,5 +72,6 @@ export function createKeyValueFileSystem(table: FileTable): FileSystem {
       return sum(await Promise.all(paths.map(async (path) => (await read(path)).length)));
     },
     getAvailableBytes: async () => Infinity,
+    yieldToEvents: async () => undefined,
   };
 }

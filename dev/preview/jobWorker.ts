@@ -1,19 +1,19 @@
 import { jobHost } from '@jobs/index';
-import type { PackedValue, TypedArray } from '@jobs/packedValue';
+import type { EncodedAttachment, PackedValue } from '@jobs/packedValue';
 
 export type WorkerRequest =
-  | { call: 'putArray'; index: number; array: TypedArray }
-  | { call: 'takeArray'; index: number }
+  | { call: 'putAttachment'; index: number; attachment: EncodedAttachment }
+  | { call: 'takeAttachment'; index: number }
   | { call: 'runJob'; name: string; inputJson: string };
 
 export type WorkerResponse = { progress: PackedValue } | { result: unknown };
 
 function handleRequest(request: WorkerRequest): unknown {
   switch (request.call) {
-    case 'putArray':
-      return jobHost.putArray(request.index, request.array);
-    case 'takeArray':
-      return jobHost.takeArray(request.index);
+    case 'putAttachment':
+      return jobHost.putAttachment(request.index, request.attachment);
+    case 'takeAttachment':
+      return jobHost.takeAttachment(request.index);
     case 'runJob':
       return jobHost.runJob(request.name, request.inputJson, {
         onProgress: (progress) => postMessage({ progress } satisfies WorkerResponse),

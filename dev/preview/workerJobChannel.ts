@@ -31,8 +31,8 @@ export function createWorkerJobChannel(): JobChannel {
   }
 
   return {
-    putArray: (index, array) => callWorker({ call: 'putArray', index, array }),
-    takeArray: (index) => callWorker({ call: 'takeArray', index }),
+    putAttachment: (index, attachment) => callWorker({ call: 'putAttachment', index, attachment }),
+    takeAttachment: (index) => callWorker({ call: 'takeAttachment', index }),
     runJob: (name, inputJson, options) => callWorker({ call: 'runJob', name, inputJson }, options),
   };
 }

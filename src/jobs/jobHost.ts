@@ -1,7 +1,15 @@
 import { createAppError, getErrorCode, type ErrorCode } from '@model/errors';
 import type { JobContext } from '@model/jobContext';
 
-import { packValue, unpackValue, type PackedValue, type TypedArray } from './packedValue';
+import {
+  decodeAttachment,
+  encodeAttachment,
+  packValue,
+  unpackValue,
+  type Attachment,
+  type EncodedAttachment,
+  type PackedValue,
+} from './packedValue';
 
 export interface JobFailure {
   code?: ErrorCode;
@@ -9,7 +17,7 @@ export interface JobFailure {
   stack?: string;
 }
 
-export type JobResult = { json: string; arrayCount: number } | { failure: JobFailure };
+export type JobResult = { json: string; attachmentCount: number } | { failure: JobFailure };
 
 export interface JobCallbacks {
   onProgress: (progress: PackedValue) => void;
@@ -17,13 +25,13 @@ export interface JobCallbacks {
 }
 
 /**
- * The background runtime's side of a job. Typed arrays are copied when they cross, so they cross
- * one at a time: `putArray` for each input array, `runJob`, then `takeArray` for each output array.
+ * The background runtime's side of a job. The calls are `putAttachment` for each attachment of the
+ * input, `runJob`, then `takeAttachment` for each attachment of the output.
  */
 export interface JobHost {
-  putArray: (index: number, array: TypedArray) => void;
+  putAttachment: (index: number, attachment: EncodedAttachment) => void;
   runJob: (name: string, inputJson: string, callbacks: JobCallbacks) => JobResult;
-  takeArray: (index: number) => TypedArray;
+  takeAttachment: (index: number) => EncodedAttachment;
 }
 
 type Job = (input: never, context: JobContext<unknown>) => unknown;
@@ -49,27 +57,27 @@ function createJobContext({ onProgress, isCancelled }: JobCallbacks): JobContext
 }
 
 export function createJobHost(jobs: Record<string, Job>): JobHost {
-  let arrays: TypedArray[] = [];
+  let attachments: Attachment[] = [];
   return {
-    putArray(index, array) {
-      arrays[index] = array;
+    putAttachment(index, attachment) {
+      attachments[index] = decodeAttachment(attachment);
     },
     runJob(name, inputJson, callbacks) {
       try {
-        const input = unpackValue<never>({ json: inputJson, arrays });
+        const input = unpackValue<never>({ json: inputJson, attachments });
         const output = packValue(jobs[name](input, createJobContext(callbacks)));
-        arrays = output.arrays;
-        return { json: output.json, arrayCount: arrays.length };
+        attachments = output.attachments;
+        return { json: output.json, attachmentCount: attachments.length };
       } catch (error) {
-        arrays = [];
+        attachments = [];
         return { failure: describeFailure(error) };
       }
     },
-    takeArray(index) {
-      const array = arrays[index];
-      // Releases the array now, while the later ones are still being copied.
-      delete arrays[index];
-      return array;
+    takeAttachment(index) {
+      const attachment = attachments[index];
+      // Releases the attachment now, while the later ones are still being copied.
+      delete attachments[index];
+      return encodeAttachment(attachment);
     },
   };
 }

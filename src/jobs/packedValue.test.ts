@@ -1,4 +1,8 @@
-import { packValue, unpackValue } from './packedValue';
+import { range } from 'es-toolkit';
+
+import { decodeAttachment, encodeAttachment, packValue, unpackValue } from './packedValue';
+
+const LONG_LIST = range(1200).map((id) => ({ id }));
 
 test.each([
   [
@@ -21,9 +25,17 @@ test.each([
       ],
     },
   ],
+  ['a long list', { settlements: LONG_LIST }],
+  ['a long text', { content: '"'.repeat(200_000) }],
   ['undefined', undefined],
 ])('packing and unpacking preserves %s', (_description, value) => {
-  expect(unpackValue(packValue(value))).toEqual(value);
+  const { json, attachments } = packValue(value);
+  const copies = attachments.map(encodeAttachment).map(decodeAttachment);
+  expect(unpackValue({ json, attachments: copies })).toEqual(value);
+});
+
+test('a long list is attached in chunks', () => {
+  expect(packValue(LONG_LIST).attachments.map(({ length }) => length)).toEqual([500, 500, 200]);
 });
 
 test('packing leaves its input unchanged', () => {

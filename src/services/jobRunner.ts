@@ -1,5 +1,13 @@
 import { describeFailure, type JobFailure, type JobResult } from '@jobs/jobHost';
-import { packValue, unpackValue, type PackedValue, type TypedArray } from '@jobs/packedValue';
+import {
+  decodeAttachment,
+  encodeAttachment,
+  packValue,
+  unpackValue,
+  type Attachment,
+  type EncodedAttachment,
+  type PackedValue,
+} from '@jobs/packedValue';
 import { createAppError, throwIfAborted } from '@model/errors';
 import { createSerialQueue } from '@storage/serialQueue';
 
@@ -12,9 +20,9 @@ export interface JobChannelOptions {
 
 /** The calls of a `JobHost`, made from another thread. */
 export interface JobChannel {
-  putArray(index: number, array: TypedArray): Promise<void>;
+  putAttachment(index: number, attachment: EncodedAttachment): Promise<void>;
   runJob(name: string, inputJson: string, options: JobChannelOptions): Promise<JobResult>;
-  takeArray(index: number): Promise<TypedArray>;
+  takeAttachment(index: number): Promise<EncodedAttachment>;
 }
 
 function createJobError({ code, message, stack }: JobFailure): Error {
@@ -27,16 +35,18 @@ async function runPackedJob(
   input: PackedValue,
   options: JobChannelOptions,
 ): Promise<PackedValue> {
-  for (const [index, array] of input.arrays.entries()) await channel.putArray(index, array);
+  for (const [index, attachment] of input.attachments.entries()) {
+    await channel.putAttachment(index, encodeAttachment(attachment));
+  }
   throwIfAborted(options.signal);
   const result = await channel.runJob(name, input.json, options);
   if ('failure' in result) throw createJobError(result.failure);
 
-  const arrays: TypedArray[] = [];
-  for (let index = 0; index < result.arrayCount; index++) {
-    arrays.push(await channel.takeArray(index));
+  const attachments: Attachment[] = [];
+  for (let index = 0; index < result.attachmentCount; index++) {
+    attachments.push(decodeAttachment(await channel.takeAttachment(index)));
   }
-  return { json: result.json, arrays };
+  return { json: result.json, attachments };
 }
 
 export function createJobRunner(channel: JobChannel): JobRunner {

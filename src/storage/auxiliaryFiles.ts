@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { RENDER_DATA_VERSION, type RenderData } from '@cartography/renderData';
 import type { EditOperation } from '@editing/operations';
 import { editOperationSchema } from '@editing/operationSchema';
-import { packValue, unpackValue, type TypedArray } from '@jobs/packedValue';
+import { isTypedArray, packValue, unpackValue, type TypedArray } from '@jobs/packedValue';
 import type { InputMask } from '@model/project';
 
 import { encodeArrays, type FileSource, type PartFiles } from './mapFiles';
@@ -31,7 +31,9 @@ const renderIndexSchema = z.object({
 });
 
 export function encodeRenderData(renderData: RenderData): PartFiles {
-  const { json, arrays } = packValue(renderData);
+  const { json, attachments: arrays } = packValue(renderData);
+  if (!arrays.every(isTypedArray))
+    throw new Error('A long list in renderData is not a typed array');
   const index: z.infer<typeof renderIndexSchema> = {
     version: RENDER_DATA_VERSION,
     json,
@@ -54,7 +56,7 @@ export async function readRenderData(
     const bytes = await source.read(`${directory}/${arrayIndex}.bin`);
     arrays.push(new ARRAY_TYPES[type](bytes.buffer, 0, length));
   }
-  return unpackValue({ json: index.json, arrays });
+  return unpackValue({ json: index.json, attachments: arrays });
 }
 
 export function encodeOperations(stack: EditOperation[]): PartFiles {

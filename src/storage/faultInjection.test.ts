@@ -56,7 +56,8 @@ async function runWithFaults(operation, isFaultyStep) {
     if (callName === 'write') await call(path, argument.slice(0, argument.length / 2));
     throw new Error(`Injected fault in ${callName}`);
   });
-  const [{ status }] = await Promise.allSettled([operation(openStore(faultyFileSystem))]);
+  const store = openStore({ ...faultyFileSystem, yieldToEvents: fileSystem.yieldToEvents });
+  const [{ status }] = await Promise.allSettled([operation(store)]);
   await openStore(fileSystem).list();
   return { status, stepCount, stateHash: getStateHash(files) };
 }

@@ -23,7 +23,8 @@ export interface FileDescription {
 
 /**
  * The file operations under the project store. Paths are relative to the store's root and use `/`.
- * Only `move` is atomic: an interrupted `write` can leave a partial file.
+ * Only `move` is atomic: an interrupted `write` can leave a partial file. The calls that read, write,
+ * copy or hash content end the current task of the JavaScript thread.
  */
 export interface FileSystem {
   /** A missing directory has no entries. */
@@ -44,4 +45,6 @@ export interface FileSystem {
   getUri(path: string): Promise<string>;
   getUsedBytes(): Promise<number>;
   getAvailableBytes(): Promise<number>;
+  /** Only ends the current task, for a caller that has more work on a file than one task should do. */
+  yieldToEvents(): Promise<void>;
 }

@@ -14,7 +14,7 @@ import { worldSchema } from './schemas/worldSchema';
 
 /** File contents by file name. */
 export type PartFiles = Record<string, Uint8Array | string>;
-export type FileSource = Pick<FileSystem, 'read' | 'readText'>;
+export type FileSource = Pick<FileSystem, 'read' | 'readText' | 'yieldToEvents'>;
 
 /** A map without its typed arrays: the content of its two JSON files. */
 export type MapDocuments = Omit<WorldMap, 'terrain' | 'topology'> & {
@@ -84,20 +84,21 @@ async function readArrays<Arrays>(
   return arrays as Arrays;
 }
 
+/** Parsing a continent's document takes as long as validating it, so each has a task of its own. */
+async function readJson(source: FileSource, path: string): Promise<unknown> {
+  const json: unknown = JSON.parse(await readTextWithRetry(source, path));
+  await source.yieldToEvents();
+  return json;
+}
+
 export async function readMapDocuments(
   source: FileSource,
   record: ProjectRecord,
 ): Promise<MapDocuments> {
-  const terrainText = await readTextWithRetry(
-    source,
-    `${getPartDirectory(record, 'terrain')}/terrain.json`,
-  );
-  const terrain = terrainSchema.parse(JSON.parse(terrainText));
-  const worldText = await readTextWithRetry(
-    source,
-    `${getPartDirectory(record, 'world')}/world.json`,
-  );
-  return { ...getCompiledWorldSchema().parse(JSON.parse(worldText)), terrain };
+  const terrainJson = await readJson(source, `${getPartDirectory(record, 'terrain')}/terrain.json`);
+  const terrain = terrainSchema.parse(terrainJson);
+  const worldJson = await readJson(source, `${getPartDirectory(record, 'world')}/world.json`);
+  return { ...getCompiledWorldSchema().parse(worldJson), terrain };
 }
 
 function checkArrayLengths({ grid, terrain, topology, politics }: WorldMap): void {

@@ -53,11 +53,9 @@ export async function stageNames(
 ): Promise<ProjectRecord> {
   if (names.length === 0) return record;
   const renamed = applyNames(documents, names);
-  return stageParts(
-    context,
-    { ...record, previous: undefined },
-    { terrain: encodeTerrain(renamed), world: encodeWorld(renamed) },
-  );
+  const withTerrain = await stageParts(context, record, { terrain: encodeTerrain(renamed) });
+  const withWorld = await stageParts(context, withTerrain, { world: encodeWorld(renamed) });
+  return { ...withWorld, previous: undefined };
 }
 
 /** Writes the names that `selectNames` returns to a region's planet, and returns those replaced. */

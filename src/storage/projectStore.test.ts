@@ -1,7 +1,6 @@
-import { isEqual } from 'es-toolkit';
+import { isDeepStrictEqual } from 'node:util';
 
 import { prepareRenderData } from '@cartography/renderData';
-import { packValue } from '@jobs/packedValue';
 import { SILENT_CONTEXT } from '@model/jobContext';
 
 import { createTestProject, generateTestMap } from '../../test/fixtures/generateTestMap';
@@ -18,6 +17,12 @@ import {
 const removeOperation = { type: 'remove', payload: { unitLevel: 'country', unitId: 0 } };
 let files, fileSystem, store;
 
+// Jest's own comparison takes seconds on a map's layers.
+expect.addEqualityTesters([
+  (actual, expected) =>
+    ArrayBuffer.isView(actual) ? isDeepStrictEqual(actual, expected) : undefined,
+]);
+
 beforeEach(async () => {
   ({ files, fileSystem, store } = await createTestLibrary());
 });
@@ -27,11 +32,7 @@ describe('saving', () => {
     const map = generateTestMap();
     await store.save(createTestProject({ id: 'generated' }), { map });
     const stored = await openStore(fileSystem).get('generated');
-    expect(JSON.parse(packValue(stored.map).json).value).toEqual(
-      JSON.parse(packValue(map).json).value,
-    );
-    expect(isEqual(stored.map.terrain.layers, map.terrain.layers)).toBe(true);
-    expect(isEqual(stored.map.topology, map.topology)).toBe(true);
+    expect(stored.map).toEqual(map);
   });
 
   test('the render data reads back', async () => {

@@ -1,4 +1,4 @@
-import { difference, union } from 'es-toolkit';
+import { chunk, difference, union } from 'es-toolkit';
 
 import { createAppError, getErrorCode } from '@model/errors';
 import type { MapProject } from '@model/project';
@@ -17,6 +17,8 @@ import type { UnreadableProject } from './types';
 const RECORDS_DIRECTORY = 'records';
 const MAPS_DIRECTORY = 'maps';
 const RECORD_EXTENSION = '.json';
+/** Starting the reads of a whole large library at once would be one long task. */
+const MAX_CONCURRENT_READ_COUNT = 50;
 
 export const MASK_FILE_NAME = 'mask.bin';
 export const THUMBNAIL_FILE_NAME = 'thumbnail.png';
@@ -92,18 +94,23 @@ export async function listProjectIds(fileSystem: FileSystem): Promise<string[]> 
   );
 }
 
+function readRecordOrReason(
+  fileSystem: FileSystem,
+  id: string,
+): Promise<ProjectRecord | UnreadableProject> {
+  return readRecord(fileSystem, id).catch((error: unknown) => ({
+    id,
+    reason: getErrorCode(error) === 'newerVersion' ? 'newerVersion' : 'damagedMap',
+  }));
+}
+
 export async function readAllRecords(
   fileSystem: FileSystem,
 ): Promise<{ records: ProjectRecord[]; unreadableProjects: UnreadableProject[] }> {
-  const ids = await listProjectIds(fileSystem);
-  const results = await Promise.all(
-    ids.map((id) =>
-      readRecord(fileSystem, id).catch((error: unknown): UnreadableProject => ({
-        id,
-        reason: getErrorCode(error) === 'newerVersion' ? 'newerVersion' : 'damagedMap',
-      })),
-    ),
-  );
+  const results: (ProjectRecord | UnreadableProject)[] = [];
+  for (const ids of chunk(await listProjectIds(fileSystem), MAX_CONCURRENT_READ_COUNT)) {
+    results.push(...(await Promise.all(ids.map((id) => readRecordOrReason(fileSystem, id)))));
+  }
   return {
     records: results.filter((result) => 'project' in result),
     unreadableProjects: results.filter((result) => 'reason' in result),

@@ -62,11 +62,11 @@ async function stageMap(
   map: WorldMap,
   change: ProjectContent['change'],
 ): Promise<ProjectRecord> {
-  const changedParts = MAP_PARTS.filter((part) => !isPartStored(record, map, part));
-  const filesByPart = Object.fromEntries(
-    changedParts.map((part) => [part, MAP_PART_ENCODERS[part](map)]),
-  );
-  const newRecord = await stageParts(context, record, filesByPart);
+  let newRecord = record;
+  // Each part is encoded after the write of the one before it, and so in a task of its own.
+  for (const part of MAP_PARTS.filter((candidate) => !isPartStored(record, map, candidate))) {
+    newRecord = await stageParts(context, newRecord, { [part]: MAP_PART_ENCODERS[part](map) });
+  }
   trackStoredMap(newRecord, map);
   return {
     ...newRecord,

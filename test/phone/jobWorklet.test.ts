@@ -12,14 +12,16 @@ const GENERATE_SOURCE = `(function (host, inputJson) {
   var result = host.runJob('generateMap', inputJson, { onProgress: function () {}, isCancelled: function () { return false; } });
   if (result.failure) throw new Error(result.failure.stack);
   var output = JSON.parse(result.json);
-  var hashes = {};
-  output.arrayPaths.forEach(function (path, arrayIndex) {
-    var bytes = new Uint8Array(host.takeArray(arrayIndex).slice().buffer);
+  var attachments = output.attachmentPaths.map(function (path, index) {
+    var attachment = host.takeAttachment(index);
+    if (path[1] !== 'map') return null;
+    if (!ArrayBuffer.isView(attachment)) return attachment;
+    var bytes = new Uint8Array(attachment.slice().buffer);
     var hash = 0;
-    for (var index = 0; index < bytes.length; index++) hash = (Math.imul(hash, 16777619) ^ bytes[index]) >>> 0;
-    if (path[1] === 'map') hashes[path.join('.')] = hash;
+    for (var offset = 0; offset < bytes.length; offset++) hash = (Math.imul(hash, 16777619) ^ bytes[offset]) >>> 0;
+    return { path: path, hash: hash };
   });
-  return JSON.stringify({ name: output.value.name, map: output.value.map, hashes: hashes });
+  return JSON.stringify({ name: output.value.name, map: output.value.map, attachments: attachments });
 })`;
 
 /** Compiles the generated module as Metro does, and returns its worklet. */

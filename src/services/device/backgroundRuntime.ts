@@ -8,21 +8,21 @@ import {
 } from 'react-native-worklets';
 
 import type { JobResult } from '@jobs/jobHost';
-import type { PackedValue, TypedArray } from '@jobs/packedValue';
+import { copyAttachment, type EncodedAttachment, type PackedValue } from '@jobs/packedValue';
 import { createAppError } from '@model/errors';
 
 import type { JobChannel } from '../jobRunner';
 import type { PngEncoder } from '../types';
 import { loadJobHost } from './loadJobHost.generated';
 
-function putArray(index: number, array: TypedArray): void {
+function putAttachment(index: number, attachment: EncodedAttachment): void {
   'worklet';
-  loadJobHost().putArray(index, array);
+  loadJobHost().putAttachment(index, attachment);
 }
 
-function takeArray(index: number): TypedArray {
+function takeAttachment(index: number): EncodedAttachment {
   'worklet';
-  return loadJobHost().takeArray(index);
+  return loadJobHost().takeAttachment(index);
 }
 
 function runJob(
@@ -51,8 +51,9 @@ function encodePng(image: SkImage): Uint8Array | null {
 export function createWorkletJobChannel(runtime: WorkletRuntime): JobChannel {
   return {
     // Worklets cache the clone of an array for as long as the array lives, so a copy is sent.
-    putArray: (index, array) => runOnRuntimeAsync(runtime, putArray, index, array.slice()),
-    takeArray: (index) => runOnRuntimeAsync(runtime, takeArray, index),
+    putAttachment: (index, attachment) =>
+      runOnRuntimeAsync(runtime, putAttachment, index, copyAttachment(attachment)),
+    takeAttachment: (index) => runOnRuntimeAsync(runtime, takeAttachment, index),
     async runJob(name, inputJson, { onProgress, signal }) {
       const cancelFlag = createSynchronizable(false);
       const cancelJob = (): void => cancelFlag.setBlocking(true);

@@ -4,6 +4,7 @@ import { createAppError } from '@model/errors';
 
 import type { FilePicker } from '../types';
 import { resetCacheDirectory } from './cacheDirectory';
+import { yieldToEvents } from './yieldToEvents';
 
 const CACHE_DIRECTORY_NAME = 'imports';
 
@@ -33,7 +34,10 @@ export const deviceFilePicker: FilePicker = {
       size: file.size,
       async read(offset, length) {
         handle.offset = offset;
-        return handle.readBytes(length);
+        const bytes = handle.readBytes(length);
+        // The read is synchronous, so whatever the caller does with the bytes gets another task.
+        await yieldToEvents();
+        return bytes;
       },
       close() {
         handle.close();

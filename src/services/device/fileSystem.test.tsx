@@ -1,4 +1,5 @@
 import { Directory, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 import { AppState } from 'react-native';
 
 import { createTinyMap } from '../../../test/fakes/tinyMap';
@@ -9,6 +10,8 @@ import {
   renameFirstCountry,
 } from '../../../test/fixtures/testLibrary';
 import { createDeviceFileSystem } from './fileSystem';
+
+jest.mock('expo-file-system/legacy', () => ({ getInfoAsync: jest.fn() }));
 
 // These tests run on the in-memory native module that expo-file-system ships for Jest.
 const fileSystem = createDeviceFileSystem('library');
@@ -34,6 +37,20 @@ test('a large write finishes in the background, where Android runs no timers', a
   AppState.currentState = 'background';
   await fileSystem.write('maps/large.bin', new Uint8Array(9_000_000));
   expect(await fileSystem.getUsedBytes()).toBe(9_000_000);
+});
+
+test('a file is described by its size and MD5', async () => {
+  getInfoAsync.mockImplementation(async (_uri, { md5 }) => ({
+    exists: true,
+    size: 3,
+    md5: md5 && 'ab12',
+  }));
+  expect(await fileSystem.describe('maps/mask.bin')).toEqual({ size: 3, md5: 'ab12' });
+});
+
+test('describing a missing file fails', async () => {
+  getInfoAsync.mockResolvedValue({ exists: false, isDirectory: false });
+  await expect(fileSystem.describe('maps/mask.bin')).rejects.toThrow('cannot be read');
 });
 
 test('a map that is saved, edited and duplicated reads back', async () => {

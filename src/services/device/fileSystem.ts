@@ -1,8 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { getInfoAsync } from 'expo-file-system/legacy';
 
 import type { FileSystem } from '@storage/fileSystem';
 
 import { writeFile } from './fileWriter';
+import { yieldToEvents } from './yieldToEvents';
 
 /** The files under `rootName` in the app's document directory. */
 export function createDeviceFileSystem(rootName: string): FileSystem {
@@ -38,9 +40,10 @@ export function createDeviceFileSystem(rootName: string): FileSystem {
       if (exists) (isDirectory ? getDirectory(path) : getFile(path)).delete();
     },
     async describe(path) {
-      const { size, md5 } = getFile(path);
-      if (md5 === null) throw new Error(`File ${path} cannot be read`);
-      return { size, md5 };
+      // `File.md5` would read and hash the whole file on the JavaScript thread.
+      const info = await getInfoAsync(getFile(path).uri, { md5: true });
+      if (!info.exists || !info.md5) throw new Error(`File ${path} cannot be read`);
+      return { size: info.size, md5: info.md5 };
     },
     getUri: async (path) => getFile(path).uri,
     async getUsedBytes() {
@@ -48,5 +51,6 @@ export function createDeviceFileSystem(rootName: string): FileSystem {
       return root.exists ? (root.size ?? 0) : 0;
     },
     getAvailableBytes: async () => Paths.availableDiskSpace,
+    yieldToEvents,
   };
 }

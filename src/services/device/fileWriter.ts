@@ -1,24 +1,12 @@
 import { FileMode, type File } from 'expo-file-system';
-import { AppState } from 'react-native';
 
 import { createAppError } from '@model/errors';
 import type { FileWriter } from '@storage/fileSystem';
-import { isInBackground } from '@utils/foreground';
+
+import { yieldToEvents } from './yieldToEvents';
 
 /** Native writes are synchronous. A chunk of this size blocks the thread for a few milliseconds. */
 const CHUNK_BYTES = 4 * 1024 * 1024;
-
-/** Android runs no timers in the background, where a save must finish before the app is killed. */
-async function yieldToEvents(): Promise<void> {
-  if (isInBackground()) return;
-  await new Promise<void>((resolve) => {
-    const subscription = AppState.addEventListener('change', () => resolve());
-    setTimeout(() => {
-      subscription.remove();
-      resolve();
-    }, 0);
-  });
-}
 
 /** Creates `file` and writes it through a handle: Android's `File.write` ignores a short write. */
 export async function writeFile(
@@ -35,7 +23,7 @@ export async function writeFile(
       } catch (error) {
         throw createAppError('storageFull', `writeBytes failed at offset ${offset}`, error);
       }
-      if (bytes.length > CHUNK_BYTES / 2) await yieldToEvents();
+      await yieldToEvents();
     }
   }
 

@@ -59,6 +59,7 @@ async function stageEntries(
   return {
     read: (path) => fileSystem.read(stagedPaths.get(path) ?? path),
     readText: (path) => fileSystem.readText(stagedPaths.get(path) ?? path),
+    yieldToEvents: fileSystem.yieldToEvents,
   };
 }
 
