@@ -1,7 +1,12 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { sumBy } from 'es-toolkit';
+
+import { getSignedArea } from '@grid/polyline';
+import { getCountyOwnerIds } from '@model/ownership';
 
 import { createTinyMap } from '../../test/fakes/tinyMap';
 import { exportTestMap } from '../../test/fixtures/exportTestMap';
+import { generateTestMap } from '../../test/fixtures/generateTestMap';
 import { JSON_SECTIONS } from './formats';
 
 function readExport(map, sections = JSON_SECTIONS) {
@@ -44,6 +49,19 @@ test("a nation's polygons contain its own cities only", () => {
   const { nations, cities } = readExport(createTinyMap());
   const territory = { type: 'MultiPolygon', coordinates: nations[0].polygons };
   expect(cities.map(({ x, y }) => booleanPointInPolygon([x, y], territory))).toEqual([true, false]);
+});
+
+test("the area of each nation's polygons is within 3% of its cell count", () => {
+  const map = generateTestMap();
+  const { elevation, countyId } = map.terrain.layers;
+  const ownerIds = getCountyOwnerIds(map.politics, 'country');
+  const relativeErrors = readExport(map, ['nations']).nations.map(({ id, polygons }) => {
+    const cells = elevation.filter(
+      (height, index) => height > 0 && ownerIds[countyId[index]] === id,
+    );
+    return Math.abs(sumBy(polygons.flat(), getSignedArea) / cells.length - 1);
+  });
+  expect(Math.max(...relativeErrors)).toBeLessThan(0.03);
 });
 
 test('a city under the current sea level is flagged', () => {

@@ -32,10 +32,10 @@ export function getStartOffset({ arcOffsets }: Topology, signedArc: number): num
   return 2 * (signedArc < 0 ? arcOffsets[~signedArc + 1] - 1 : arcOffsets[signedArc]);
 }
 
-function getRightSide(topology: Topology, signedArc: number): number {
+function getLeftCountyId(topology: Topology, signedArc: number): number {
   return signedArc < 0
-    ? topology.arcLeftCountyIds[~signedArc]
-    : topology.arcRightCountyIds[signedArc];
+    ? topology.arcRightCountyIds[~signedArc]
+    : topology.arcLeftCountyIds[signedArc];
 }
 
 /** By county id, the signed arcs that have the county on their left. */
@@ -54,7 +54,7 @@ const getNextArcLookup = memoizeByIdentity((topology: Topology) => {
   const countyArcs = getCountyArcs(topology);
   return memoize((signedArc: number): number | undefined => {
     const end = getStartOffset(topology, ~signedArc);
-    return countyArcs[getRightSide(topology, ~signedArc)].find((candidate) => {
+    return countyArcs[getLeftCountyId(topology, signedArc)].find((candidate) => {
       const start = getStartOffset(topology, candidate);
       return (
         coordinates[start] === coordinates[end] && coordinates[start + 1] === coordinates[end + 1]
@@ -74,8 +74,9 @@ export function getBoundaryRings(topology: Topology, countyIds: readonly number[
   countyIds.forEach((countyId) => {
     isMember[countyId] = 1;
   });
+  const { arcLeftCountyIds, arcRightCountyIds } = topology;
   const isInnerBorder = (arc: number): boolean => {
-    const rightSide = getRightSide(topology, arc);
+    const rightSide = arc < 0 ? arcLeftCountyIds[~arc] : arcRightCountyIds[arc];
     return rightSide >= 0 && isMember[rightSide] === 1;
   };
   const getNextOutlineArc = (arc: number): number | undefined => {
@@ -90,7 +91,6 @@ export function getBoundaryRings(topology: Topology, countyIds: readonly number[
   const usedArcs = new Set<number>();
   const rings: number[][] = [];
   const traceRingFrom = (firstArc: number): void => {
-    if (isInnerBorder(firstArc) || usedArcs.has(firstArc)) return;
     const ring: number[] = [];
     for (
       let arc: number | undefined = firstArc;
@@ -102,13 +102,35 @@ export function getBoundaryRings(topology: Topology, countyIds: readonly number[
     }
     rings.push(ring);
   };
-  countyIds.forEach((countyId) => countyArcs[countyId].forEach(traceRingFrom));
+  countyIds.forEach((countyId) => {
+    const arcs = countyArcs[countyId];
+    for (let index = 0; index < arcs.length; index++) {
+      if (!isInnerBorder(arcs[index]) && !usedArcs.has(arcs[index])) traceRingFrom(arcs[index]);
+    }
+  });
   return rings;
 }
 
 /** The points of a ring of signed arcs. The last repeats the first. */
 export function getRingPoints(topology: Topology, ring: readonly number[]): Point[] {
   return ring.flatMap((arc, index) => getArcPoints(topology, arc).slice(index === 0 ? 0 : 1));
+}
+
+/** Cuts a ring at each junction that it passes twice: GIS tools refuse a ring that touches itself. */
+function splitIntoSimpleRings(topology: Topology, ring: readonly number[]): number[][] {
+  const { coordinates } = topology;
+  const loops: number[][] = [];
+  const remainingArcs: number[] = [];
+  const indicesByJunction = new Map<string, number>();
+  ring.forEach((arc) => {
+    const offset = getStartOffset(topology, arc);
+    const junction = `${coordinates[offset]},${coordinates[offset + 1]}`;
+    const loopStartIndex = indicesByJunction.get(junction);
+    if (loopStartIndex !== undefined) loops.push(remainingArcs.splice(loopStartIndex));
+    indicesByJunction.set(junction, remainingArcs.length);
+    remainingArcs.push(arc);
+  });
+  return [remainingArcs, ...loops];
 }
 
 /** The unit's land, largest polygon first. Exteriors run counterclockwise on screen. */
@@ -118,6 +140,7 @@ export function getUnitPolygons(
   unitId: number,
 ): Polygon[] {
   const rings = getBoundaryRings(topology, getUnitCountyIds(politics, level, unitId))
+    .flatMap((ring) => splitIntoSimpleRings(topology, ring))
     .map((ring, index) => {
       const points = getRingPoints(topology, ring);
       return { points, index, area: getSignedArea(points) };
