@@ -1,7 +1,13 @@
 import { maxBy } from 'es-toolkit';
 
 import { hasDryLand } from '@model/adjacency';
-import { getCountyOwnerIds, getUnitCountyIds, getUnits, type UnitByLevel } from '@model/ownership';
+import {
+  getCountyOwnerIds,
+  getUnit,
+  getUnitCountyIds,
+  getUnits,
+  type UnitByLevel,
+} from '@model/ownership';
 import { UNIT_LEVELS, type Politics, type UnitLevel } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
 
@@ -15,7 +21,13 @@ import { updatePolitics } from './updates';
 function releaseFloodedCounties(before: Politics, map: WorldMap, level: UnitLevel): WorldMap {
   const isDry = (countyId: number): boolean => hasDryLand(map.topology, countyId);
   const movedIds = getMovedCountyIds(before, map.politics, level).filter(isDry);
+  const ownerIds = getCountyOwnerIds(map.politics, level);
+  const hasDrySeat = (unitId: number): boolean => {
+    const { seatCountyId } = getUnit(before, level, unitId);
+    return ownerIds[seatCountyId] === unitId && isDry(seatCountyId);
+  };
   const floodedIds = listOwnerIds(before, level, movedIds)
+    .filter((unitId) => !hasDrySeat(unitId))
     .map((unitId) => getUnitCountyIds(map.politics, level, unitId))
     .filter((remainingIds) => !remainingIds.some(isDry))
     .flat();

@@ -24,5 +24,6 @@ export function trimForRouting(map: WorldMap): WorldMap {
     ({ kind, isUserEdited }) => kind !== 'village' || isUserEdited,
   );
   const layers = trimLayers(map.terrain.layers, ['elevation', 'biome', 'flowAccum']);
-  return updatePolitics(updateTerrain(map, { layers, rivers: [], lakes: [] }), { settlements });
+  const trimmed = updateTerrain(map, { layers, plateBoundaries: [], rivers: [], lakes: [] });
+  return updatePolitics(trimmed, { settlements, counties: [], commanderies: [], provinces: [] });
 }

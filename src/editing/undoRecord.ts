@@ -1,34 +1,46 @@
 import type { Politics } from '@model/politics';
 
-/** What turns a list back into its earlier value. */
+type IndexedItem<Item> = [index: number, item: Item];
+
+/** What turns a list back into its earlier value. The indices are those of the earlier list. */
 interface ListPatch<Item> {
-  length: number;
-  entries: [index: number, item: Item][];
+  /** The items after this many were appended. */
+  keptCount: number;
+  removed: IndexedItem<Item>[];
+  replaced: IndexedItem<Item>[];
 }
 
 type ListName = 'counties' | 'commanderies' | 'provinces' | 'countries' | 'settlements';
 
 /**
- * The items that one operation replaced. A long session keeps these instead of each `Politics`,
+ * The items that one operation changed. A long session keeps these instead of each `Politics`,
  * which would hold on to all of its lists and their memoized queries.
  */
 export type UndoRecord = { [Name in ListName]?: ListPatch<Politics[Name][number]> };
 
-function createPatch<Item>(before: Item[], after: Item[]): ListPatch<Item> | undefined {
+function createPatch<Item extends { id: number }>(
+  before: Item[],
+  after: Item[],
+): ListPatch<Item> | undefined {
   if (before === after) return undefined;
-  const entries: ListPatch<Item>['entries'] = [];
+  const patch: ListPatch<Item> = { keptCount: 0, removed: [], replaced: [] };
   before.forEach((item, index) => {
-    if (item !== after[index]) entries.push([index, item]);
+    const successor = after[patch.keptCount];
+    if (successor?.id !== item.id) {
+      patch.removed.push([index, item]);
+      return;
+    }
+    if (successor !== item) patch.replaced.push([index, item]);
+    patch.keptCount++;
   });
-  return { length: before.length, entries };
+  return patch;
 }
 
 function applyPatch<Item>(list: Item[], patch: ListPatch<Item> | undefined): Item[] {
   if (!patch) return list;
-  const restored = list.slice(0, patch.length);
-  patch.entries.forEach(([index, item]) => {
-    restored[index] = item;
-  });
+  const restored = list.slice(0, patch.keptCount);
+  for (const [index, item] of patch.removed) restored.splice(index, 0, item);
+  for (const [index, item] of patch.replaced) restored[index] = item;
   return restored;
 }
 

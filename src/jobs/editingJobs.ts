@@ -39,13 +39,7 @@ export const EDITING_JOBS = {
     return { politics: history.map.politics, entries: history.entries };
   },
 
-  connectNewSettlements({
-    map,
-    settlementIds,
-  }: {
-    map: WorldMap;
-    settlementIds: number[];
-  }): Road[] {
-    return connectNewSettlements(map, settlementIds);
+  routeNewRoads({ map, settlementIds }: { map: WorldMap; settlementIds: number[] }): Road[] {
+    return connectNewSettlements(map, settlementIds).slice(map.politics.roads.length);
   },
 };

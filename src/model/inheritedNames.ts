@@ -33,10 +33,6 @@ interface NamedEntity {
   color?: string;
 }
 
-function toEntityNames(kind: InheritedKind, entities: readonly NamedEntity[]): EntityName[] {
-  return entities.flatMap(({ id, name, color }) => (name ? [{ kind, id, name, color }] : []));
-}
-
 function indexNames(
   names: readonly EntityName[],
 ): (kind: InheritedKind, id: number) => EntityName | undefined {
@@ -44,23 +40,29 @@ function indexNames(
   return (kind, id) => namesByKey.get(`${kind}:${id}`);
 }
 
-/** Every name of a kind that a region can inherit, whether or not it is inherited. */
-export function listEntityNames({ terrain, politics }: NamedContent): EntityName[] {
-  return [
-    ...toEntityNames('country', politics.countries),
-    ...toEntityNames('province', politics.provinces),
-    ...toEntityNames('settlement', politics.settlements),
-    ...toEntityNames('river', terrain.rivers),
-    ...toEntityNames('lake', terrain.lakes),
-    ...terrain.features.flatMap((feature) => toEntityNames(feature.kind, [feature])),
-  ];
+/** The names of every kind that a region can inherit: all of them, or those of the selected ids. */
+export function listEntityNames(
+  { terrain, politics }: NamedContent,
+  isSelectedId: (id: number) => boolean = () => true,
+): EntityName[] {
+  const listNames = (kind: InheritedKind, entities: readonly NamedEntity[]): EntityName[] =>
+    entities
+      .filter(({ id }) => isSelectedId(id))
+      .flatMap(({ id, name, color }) => (name ? { kind, id, name, color } : []));
+  return listNames('country', politics.countries).concat(
+    listNames('province', politics.provinces),
+    listNames('settlement', politics.settlements),
+    listNames('river', terrain.rivers),
+    listNames('lake', terrain.lakes),
+    terrain.features.flatMap((feature) => listNames(feature.kind, [feature])),
+  );
 }
 
 /** The names and colours in `source` of the planet's entities that `target` has under others. */
 export function findDifferingNames(source: NamedContent, target: NamedContent): EntityName[] {
-  const findTargetName = indexNames(listEntityNames(target));
-  return listEntityNames(source).filter(({ kind, id, name, color }) => {
-    const targetName = isPlanetId(id) && findTargetName(kind, id);
+  const findTargetName = indexNames(listEntityNames(target, isPlanetId));
+  return listEntityNames(source, isPlanetId).filter(({ kind, id, name, color }) => {
+    const targetName = findTargetName(kind, id);
     return targetName && (targetName.name !== name || targetName.color !== color);
   });
 }

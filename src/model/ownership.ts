@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import { groupByNumber } from './grouping';
 import { getById, memoizeByIdentity } from './memoize';
 import type { Commandery, Country, County, Politics, Province, UnitLevel } from './politics';
@@ -71,7 +73,7 @@ export function getUnitCountry(politics: Politics, level: UnitLevel, unitId: num
 }
 
 const groupCountyIds = memoizeByIdentity((ownerIds: Int32Array) =>
-  groupByNumber(Array.from(ownerIds.keys()), (countyId) => ownerIds[countyId]),
+  groupByNumber(range(ownerIds.length), (countyId) => ownerIds[countyId]),
 );
 
 /** In ascending order, counties under water included. */

@@ -103,6 +103,12 @@ export async function stageDetachment(context: WriteContext, record: ProjectReco
   );
 }
 
+function listSiblingNames(content: NamedContent, entity: EntityRef): string[] {
+  return listEntityNames(content, (id) => id !== entity.id)
+    .filter(({ kind }) => kind === entity.kind)
+    .map(({ name }) => name);
+}
+
 /** The other names of an inherited entity's kind, on its planet and in all of the planet's regions. */
 export async function readRelatedNames(
   fileSystem: FileSystem,
@@ -112,13 +118,10 @@ export async function readRelatedNames(
   const planetId = project.mode === 'planet' ? project.id : project.parentPlanetId;
   if (!planetId || !isPlanetId(entity.id)) return [];
   const regionRecords = await readRegionRecords(fileSystem, planetId);
-  const nameLists: EntityName[][] = [];
-  for (const id of [planetId, ...regionRecords.map((record) => record.project.id)]) {
-    const stored = await findDocuments(fileSystem, id);
-    if (stored) nameLists.push(listEntityNames(stored.documents));
+  let names: string[] = [];
+  for (const projectId of [planetId, ...regionRecords.map((record) => record.project.id)]) {
+    const stored = await findDocuments(fileSystem, projectId);
+    if (stored) names = names.concat(listSiblingNames(stored.documents, entity));
   }
-  return nameLists
-    .flat()
-    .filter(({ kind, id }) => kind === entity.kind && id !== entity.id)
-    .map(({ name }) => name);
+  return names;
 }

@@ -2,10 +2,9 @@ import { create } from 'zustand';
 
 import { popOperation, pushOperation, type EditHistory } from '@editing/history';
 import type { EditOperation } from '@editing/operations';
-import { listFoundedSettlementIds, trimForRouting } from '@editing/routing';
-import { updatePolitics } from '@editing/updates';
 import { throwIfAborted } from '@model/errors';
 import type { WorldMap } from '@model/worldMap';
+import { connectFoundedCapitals } from '@services/capitalRoads';
 import { getServices } from '@services/registry';
 
 import { commitChange, getLatestMap } from './mapStore';
@@ -83,20 +82,10 @@ export function revertPendingEdits(): void {
   setHistory({ map: getSession().baseMap, entries: [] });
 }
 
-async function connectFoundedCapitals(baseMap: WorldMap, map: WorldMap): Promise<WorldMap> {
-  const settlementIds = listFoundedSettlementIds(baseMap, map);
-  if (settlementIds.length === 0) return map;
-  const roads = await getServices().jobRunner.run('connectNewSettlements', {
-    map: trimForRouting(map),
-    settlementIds,
-  });
-  return updatePolitics(map, { roads });
-}
-
 /** Saves the pending operations as one change. If that fails, they stay pending. */
 export async function commitPendingEdits(): Promise<void> {
   const { projectId, baseMap, history } = getSession();
-  const map = await connectFoundedCapitals(baseMap, history.map);
+  const map = await connectFoundedCapitals(getServices().jobRunner, baseMap, history.map);
   await commitChange(projectId, map, 'regions');
   useEditSessionStore.setState({
     session: { projectId, baseMap: map, history: { map, entries: [] } },

@@ -1,6 +1,7 @@
-import { mapValues, minBy, pick } from 'es-toolkit';
+import { clamp, mapValues, minBy, pick } from 'es-toolkit';
 
 import { findNearestCell } from '@grid/disc';
+import { resolveColumn } from '@grid/neighbors';
 import {
   findFrameProblem,
   MAX_REGION_LATITUDE,
@@ -18,11 +19,11 @@ import { listEntityNames } from '@model/inheritedNames';
 import { getGridSize } from '@model/limits';
 import type { ExcerptLayout, PlanetExcerpt, PlanetStream } from '@model/planetExcerpt';
 import { getFrameSizeKm } from '@model/regionFrame';
-import { BIOME, type River } from '@model/terrain';
+import { BIOME, type LayerName, type River, type TerrainLayers } from '@model/terrain';
 import { isDryLand } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
-import { convertToRegion, getMagnification, listPlanetIndices } from './sampling';
+import { convertToRegion, getMagnification } from './sampling';
 
 /** Nothing that a region inherits depends on planet cells farther away than this. */
 const MARGIN_CELLS = 5;
@@ -47,14 +48,11 @@ export function createPlanetExcerpt(planet: WorldMap, bounds: RegionRect): Plane
   }
   const { terrain, politics } = planet;
   const layout = layOutExcerpt(planet.grid, bounds);
-  const planetIndices = listPlanetIndices(layout);
   return {
     ...layout,
     ...pick(terrain, ['plates', 'plateBoundaries', 'features', 'deposits']),
     seed: planet.seed,
-    layers: mapValues(terrain.layers, (layer) =>
-      new Float32Array(planetIndices.length).map((_, index) => layer[planetIndices[index]]),
-    ),
+    layers: mapValues(terrain.layers, (layer) => cropLayer(layer, layout)),
     rivers: listRivers(planet, layout),
     lakes: listLakes(planet),
     politics: { ...politics, roads: [] },
@@ -82,6 +80,24 @@ function layOutExcerpt(planetGrid: MapGrid, bounds: RegionRect): ExcerptLayout {
     regionRect: { x: left - originX, y: top - originY, width: right - left, height: bottom - top },
     regionGrid: { ...size, bounds, kmPerCell: getFrameSizeKm(bounds).heightKm / size.height },
   };
+}
+
+/** Copies whole rows, since this runs on the JavaScript thread. A row can wrap at the antimeridian. */
+function cropLayer(
+  layer: TerrainLayers[LayerName],
+  { planetGrid, grid, originX, originY }: ExcerptLayout,
+): Float32Array {
+  const cropped = new Float32Array(grid.width * grid.height);
+  const firstColumn = resolveColumn(planetGrid, originX);
+  const westWidth = Math.min(grid.width, planetGrid.width - firstColumn);
+  for (let row = 0; row < grid.height; row++) {
+    const planetRow = layer.subarray(
+      clamp(originY + row, 0, planetGrid.height - 1) * planetGrid.width,
+    );
+    cropped.set(planetRow.subarray(firstColumn, firstColumn + westWidth), row * grid.width);
+    cropped.set(planetRow.subarray(0, grid.width - westWidth), row * grid.width + westWidth);
+  }
+  return cropped;
 }
 
 function listRivers(planet: WorldMap, layout: ExcerptLayout): PlanetStream[] {
