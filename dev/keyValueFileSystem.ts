@@ -1,6 +1,6 @@
 import { md5 } from '@noble/hashes/legacy';
 import { bytesToHex } from '@noble/hashes/utils';
-import { sum, uniqBy } from 'es-toolkit';
+import { sum, uniq } from 'es-toolkit';
 
 import type { FileSystem } from '@storage/fileSystem';
 
@@ -41,11 +41,8 @@ export function createKeyValueFileSystem(table: FileTable): FileSystem {
     read,
     copy,
     async list(directoryPath) {
-      const entries = (await listPaths(`${directoryPath}/`)).map((path) => {
-        const segments = path.slice(directoryPath.length + 1).split('/');
-        return { name: segments[0], isDirectory: segments.length > 1 };
-      });
-      return uniqBy(entries, (entry) => entry.name);
+      const prefix = `${directoryPath}/`;
+      return uniq((await listPaths(prefix)).map((path) => path.slice(prefix.length).split('/')[0]));
     },
     async readText(path) {
       const content = await getContent(path);

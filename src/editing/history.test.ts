@@ -21,3 +21,8 @@ test('a replay skips an operation that is now refused and keeps the later ones',
   const history = replayOperations(map, [rename, createRemoval(2)], SILENT_CONTEXT);
   expect(listUnitNames(history.map, 'country')).toEqual(['A', 'B']);
 });
+
+test('the undo record of a removal leaves out the units that only changed their index', () => {
+  const [{ undoRecord }] = pushOperation({ map, entries: [] }, createRemoval(0)).entries;
+  expect(undoRecord.countries).toMatchObject({ removed: [[0, { name: 'A' }]], replaced: [] });
+});

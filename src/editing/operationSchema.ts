@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { NAMED_ENTITY_KINDS } from '@model/entities';
-import { UNIT_LEVELS } from '@model/politics';
+import { HEX_COLOR_PATTERN, UNIT_LEVELS } from '@model/politics';
 
 import type { EditOperation } from './operations';
 
@@ -22,14 +22,12 @@ export const editOperationSchema: z.ZodType<EditOperation> = z.discriminatedUnio
   z.object({ type: z.literal('split'), payload: z.object({ unitLevel, unitId: id }) }),
   z.object({
     type: z.literal('rename'),
-    payload: z.object({
+    // Strict, or a misspelled `color` would be ignored.
+    payload: z.strictObject({
       unitLevel: z.enum(NAMED_ENTITY_KINDS),
       unitId: id,
       name: z.string(),
-      color: z
-        .string()
-        .regex(/^#[0-9a-f]{6}$/i, 'Expected a colour as #rrggbb')
-        .optional(),
+      color: z.string().regex(HEX_COLOR_PATTERN, 'Expected a colour as #rrggbb').optional(),
     }),
   }),
 ]);

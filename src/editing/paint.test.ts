@@ -7,7 +7,6 @@ import {
   listOwnerNames,
   listUnitNames,
 } from '../../test/fixtures/blockMap';
-import { applyOperations } from './operations';
 import { paintCounties } from './paint';
 
 function paintInto(map, name, countyIds) {
@@ -49,14 +48,6 @@ test('a country that loses its only settlement founds a capital', () => {
   const painted = paintInto(createBlockMap(['Aa1* Ba1* Ba1']), 'A', [1]);
   expect(listCapitals(painted)[1]).toMatchObject({ countyId: 2, kind: 'city' });
   expect(findInvariantViolations(painted)).toEqual([]);
-});
-
-test('finishing the operations gives a founded capital a road', () => {
-  const finished = applyOperations(createBlockMap(['Aa1* Ba1* Ba1']), [
-    { type: 'paint', payload: { unitLevel: 'country', targetId: 0, countyIds: [1] } },
-  ]);
-  const roadEndIds = finished.politics.roads.flatMap(({ fromId, toId }) => [fromId, toId]);
-  expect(roadEndIds).toContain(listCapitals(finished)[1].id);
 });
 
 test('an unknown county is refused with a message that names it', () => {

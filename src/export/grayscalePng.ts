@@ -42,7 +42,8 @@ function encodeScanline(samples: Uint16Array): Uint8Array {
 
 /**
  * A 16-bit grayscale PNG. It is encoded row by row, so that `getRow` can report progress and throw
- * to cancel; a PNG library's single call takes Hermes many seconds for a continent.
+ * to cancel. fast-png encodes a continent in one call of 34 baseline passes, even uncompressed,
+ * where Cancel must take effect within 3; this takes 12 in all.
  */
 export function encodeGrayscalePng(
   { width, height }: GridSize,

@@ -14,7 +14,7 @@ function exportSlope(width, height, format) {
   );
 }
 
-function toMetres(sample, nameSuffix) {
+function convertToMetres(sample, nameSuffix) {
   const [min, max] = /(-?\d+)m_to_(-?\d+)m/.exec(nameSuffix).slice(1).map(Number);
   return min + (sample / 0xffff) * (max - min);
 }
@@ -27,7 +27,10 @@ test('the PNG is 16-bit grey at the size of the grid', async () => {
 test('a PNG sample and the range in the file name give the elevation back', async () => {
   const { content, nameSuffix } = exportSlope(512, 384, 'heightmapPng');
   const samples = await sharp(content).toColourspace('grey16').raw({ depth: 'ushort' }).toBuffer();
-  expect(toMetres(samples.readUInt16LE(2 * (512 * 10 + 300)), nameSuffix)).toBeCloseTo(200, 1);
+  expect(convertToMetres(samples.readUInt16LE(2 * (512 * 10 + 300)), nameSuffix)).toBeCloseTo(
+    200,
+    1,
+  );
 });
 
 test.each([
@@ -44,14 +47,13 @@ test.each([
 test('a RAW row is little-endian and padded with zeros', () => {
   const { content, nameSuffix } = exportSlope(512, 384, 'unityRaw');
   const secondRow = Buffer.from(content.buffer, 2 * 1025);
-  expect(toMetres(secondRow.readUInt16LE(2 * 511), nameSuffix)).toBeCloseTo(411, 1);
+  expect(convertToMetres(secondRow.readUInt16LE(2 * 511), nameSuffix)).toBeCloseTo(411, 1);
   expect(secondRow.readUInt16LE(2 * 512)).toBe(0);
 });
 
 test('a grid wider than the square is reduced, not cropped', () => {
   const { content, nameSuffix } = exportSlope(1024, 8, 'unrealRaw');
-  expect(toMetres(Buffer.from(content.buffer).readUInt16LE(2 * 1008), nameSuffix)).toBeCloseTo(
-    923,
-    0,
-  );
+  expect(
+    convertToMetres(Buffer.from(content.buffer).readUInt16LE(2 * 1008), nameSuffix),
+  ).toBeCloseTo(923, 0);
 });

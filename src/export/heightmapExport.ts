@@ -19,13 +19,20 @@ interface HeightmapSource {
   elevation: Float32Array;
 }
 
-function getHeightRange(elevation: Float32Array): HeightRange {
-  const cellCount = elevation.length;
+function getHeightRange(
+  { grid, elevation }: HeightmapSource,
+  context: JobContext<number>,
+): HeightRange {
   let min = Infinity;
   let max = -Infinity;
-  for (let index = 0; index < cellCount; index++) {
-    if (elevation[index] < min) min = elevation[index];
-    if (elevation[index] > max) max = elevation[index];
+  for (let row = 0; row < grid.height; row++) {
+    context.throwIfCancelled();
+    const rowEnd = (row + 1) * grid.width;
+    for (let index = row * grid.width; index < rowEnd; index++) {
+      const height = elevation[index];
+      if (height < min) min = height;
+      if (height > max) max = height;
+    }
   }
   return { min: Math.floor(min), max: Math.floor(max) + 1 };
 }
@@ -68,7 +75,7 @@ export function exportHeightmap(
   const isPng = format === 'heightmapPng';
   const width = isPng ? source.grid.width : getRawHeightmapSize(source.grid, format);
   const height = isPng ? source.grid.height : width;
-  const range = getHeightRange(source.elevation);
+  const range = getHeightRange(source, context);
 
   function getRow(row: number): Uint16Array {
     context.throwIfCancelled();

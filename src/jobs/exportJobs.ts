@@ -1,5 +1,5 @@
 import { exportData } from '@export/dataExport';
-import { findStructuralDefects } from '@model/invariants';
+import { findStructuralDefects } from '@model/structuralDefects';
 
 /** The jobs behind exports and backups. */
 export const EXPORT_JOBS = { exportData, findMapDefects: findStructuralDefects };

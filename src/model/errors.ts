@@ -6,6 +6,7 @@ export type ErrorCode =
   | 'damagedMap'
   | 'newerVersion'
   | 'notABackup'
+  | 'zippedBackup'
   | 'damagedBackup'
   | 'backupTooLarge'
   | 'notAnImage'

@@ -1,5 +1,6 @@
 import { createBlockMap } from '../../test/fixtures/blockMap';
-import { findInvariantViolations, findStructuralDefects } from './invariants';
+import { findInvariantViolations } from './invariants';
+import { findStructuralDefects } from './structuralDefects';
 
 const createMap = () => createBlockMap(['Aa1* Ba1* Ba1_ ...']);
 
@@ -34,6 +35,7 @@ test.each([
   ['a cell has no valid county', ({ terrain }) => (terrain.layers.countyId[0] = -1)],
   ['an arc has an unknown county', ({ topology }) => (topology.arcLeftCountyIds[0] = 3)],
   ['county 2 has an unknown commandery', ({ politics }) => (politics.counties[2].commanderyId = 5)],
+  ['province 1 has an unknown seat', ({ politics }) => (politics.provinces[1].seatCountyId = 9)],
   ['settlement 0 has a duplicate id', (map) => addVillage(map, { id: 0 })],
 ])('structural defect: %s', (expected, damageMap) => {
   const map = createMap();

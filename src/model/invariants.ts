@@ -6,8 +6,6 @@ import { findTerrainViolations } from './terrainInvariants';
 import { createRepeatDetector, describeViolations } from './violations';
 import type { WorldMap } from './worldMap';
 
-export { findStructuralDefects };
-
 function findNameViolations(map: WorldMap): string[] {
   return NAMED_ENTITY_KINDS.flatMap((kind) => {
     const isRepeat = createRepeatDetector<string>();

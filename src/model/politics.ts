@@ -29,6 +29,8 @@ export interface Province extends PoliticalUnit {
   countryId: number;
 }
 
+export const HEX_COLOR_PATTERN = /^#[0-9a-f]{6}$/i;
+
 export interface Country extends PoliticalUnit {
   /** `#rrggbb`. */
   color: string;

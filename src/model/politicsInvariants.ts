@@ -10,7 +10,7 @@ import {
 } from './limits';
 import { getById } from './memoize';
 import { getCountyOwnerIds, getUnitCountyIds, getUnits } from './ownership';
-import { UNIT_LEVELS, type Settlement } from './politics';
+import { HEX_COLOR_PATTERN, UNIT_LEVELS, type Settlement } from './politics';
 import { describeViolations } from './violations';
 import { isDryLand } from './water';
 import type { WorldMap } from './worldMap';
@@ -31,7 +31,7 @@ function findUnitViolations({ politics }: WorldMap): string[] {
     ...describeViolations('country', politics.countries, {
       'has its capital outside it': ({ id, capitalSettlementId }) =>
         countryIds[getById(politics.settlements, capitalSettlementId).countyId] !== id,
-      'has an invalid color': ({ color }) => !/^#[0-9a-f]{6}$/i.test(color),
+      'has an invalid color': ({ color }) => !HEX_COLOR_PATTERN.test(color),
     }),
   ];
 }

@@ -4,6 +4,10 @@ import type { ViewSettings } from './viewSettings';
 export const MAP_MODES = ['random', 'outline', 'fromMap', 'planetRegion', 'planet'] as const;
 export type MapMode = (typeof MAP_MODES)[number];
 
+/** The modes that start from the user's mask. */
+export const INPUT_MODES = ['outline', 'fromMap'] as const satisfies MapMode[];
+export type InputMode = (typeof INPUT_MODES)[number];
+
 export const MAP_SIZES = ['small', 'medium', 'continent'] as const;
 export type MapSize = (typeof MAP_SIZES)[number];
 

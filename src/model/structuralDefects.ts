@@ -1,6 +1,9 @@
 import { getEntities, NAMED_ENTITY_KINDS } from './entities';
+import { SILENT_CONTEXT, type JobContext } from './jobContext';
 import { MAX_SEA_LEVEL, MIN_SEA_LEVEL } from './limits';
 import { indexById } from './memoize';
+import { getUnits } from './ownership';
+import { UNIT_LEVELS } from './politics';
 import { BIOME, NO_COUNTY, ROCK_TYPE } from './terrain';
 import { GRID_EDGE_SIDE } from './topology';
 import { createRepeatDetector, describeViolations } from './violations';
@@ -35,9 +38,6 @@ function findLayerDefects({ grid, terrain, politics, seaLevel }: WorldMap): stri
   return listDefects({
     'seaLevel is not an integer within its limits':
       !Number.isInteger(seaLevel) || seaLevel < MIN_SEA_LEVEL || seaLevel > MAX_SEA_LEVEL,
-    'a layer does not match the grid size': Object.values(terrain.layers).some(
-      (layer) => layer.length !== grid.width * grid.height,
-    ),
     'a cell has an unknown biome': biome.some((value) => value > highestBiome),
     'a cell has an unknown rockType': rockType.some((value) => value > highestRockType),
     'a cell has no valid county': countyId.some((id, cellIndex) =>
@@ -46,23 +46,35 @@ function findLayerDefects({ grid, terrain, politics, seaLevel }: WorldMap): stri
   });
 }
 
-function findTopologyDefects({ grid, topology, politics }: WorldMap): string[] {
+/** The check that is fast enough for every opened map. It finds a truncated file. */
+export function findArrayLengthDefects({ grid, terrain, topology, politics }: WorldMap): string[] {
   const { coordinates, arcOffsets, arcLeftCountyIds, arcRightCountyIds, arcLengthsKm } = topology;
-  const { countyAreasKm2, countyCenterCellIndices } = topology;
-  const countyCount = politics.counties.length;
-  const cellCount = grid.width * grid.height;
   const arcCount = arcOffsets.length - 1;
+  const hasOtherLength = (arrays: ArrayLike<number>[], expectedLength: number): boolean =>
+    arrays.some(({ length }) => length !== expectedLength);
   return listDefects({
-    'topology does not match the arc count': [
-      arcLeftCountyIds,
-      arcRightCountyIds,
-      arcLengthsKm,
-    ].some(({ length }) => length !== arcCount),
-    'topology does not match the county count': [countyAreasKm2, countyCenterCellIndices].some(
-      ({ length }) => length !== countyCount,
+    'a layer does not match the grid size': hasOtherLength(
+      Object.values(terrain.layers),
+      grid.width * grid.height,
+    ),
+    'topology does not match the arc count': hasOtherLength(
+      [arcLeftCountyIds, arcRightCountyIds, arcLengthsKm],
+      arcCount,
+    ),
+    'topology does not match the county count': hasOtherLength(
+      [topology.countyAreasKm2, topology.countyCenterCellIndices],
+      politics.counties.length,
     ),
     'arcOffsets do not span the coordinates':
       arcOffsets[0] !== 0 || 2 * arcOffsets[arcCount] !== coordinates.length,
+  });
+}
+
+function findTopologyDefects({ grid, topology, politics }: WorldMap): string[] {
+  const { arcOffsets, arcLeftCountyIds, arcRightCountyIds, countyCenterCellIndices } = topology;
+  const countyCount = politics.counties.length;
+  const cellCount = grid.width * grid.height;
+  return listDefects({
     'an arc has too few points': arcOffsets.some(
       (offset, index) => index > 0 && offset - arcOffsets[index - 1] < MIN_POLYLINE_LENGTH,
     ),
@@ -128,6 +140,11 @@ function findUnresolvedIds({ politics, terrain }: WorldMap): string[] {
     ...describeViolations('country', countries, {
       'has an unknown capital': (country) => isMissing(settlements, country.capitalSettlementId),
     }),
+    ...UNIT_LEVELS.flatMap((level) =>
+      describeViolations(level, getUnits(politics, level), {
+        'has an unknown seat': ({ seatCountyId }) => isMissing(counties, seatCountyId),
+      }),
+    ),
     ...describeViolations('settlement', settlements, {
       'has an unknown county': ({ countyId }) => isMissing(counties, countyId),
       'has an unknown deposit': ({ depositIds }) =>
@@ -143,13 +160,20 @@ function findUnresolvedIds({ politics, terrain }: WorldMap): string[] {
 }
 
 /** The violations that would make a query or the renderer fail. An imported map must have none. */
-export function findStructuralDefects(map: WorldMap): string[] {
+export function findStructuralDefects(
+  map: WorldMap,
+  context: JobContext = SILENT_CONTEXT,
+): string[] {
   return [
-    ...findNonFiniteValues(map),
-    ...findLayerDefects(map),
-    ...findTopologyDefects(map),
-    ...findPolylineDefects(map),
-    ...findDuplicateIds(map),
-    ...findUnresolvedIds(map),
-  ];
+    findNonFiniteValues,
+    findArrayLengthDefects,
+    findLayerDefects,
+    findTopologyDefects,
+    findPolylineDefects,
+    findDuplicateIds,
+    findUnresolvedIds,
+  ].flatMap((findDefects) => {
+    context.throwIfCancelled();
+    return findDefects(map);
+  });
 }

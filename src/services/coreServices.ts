@@ -20,7 +20,7 @@ export function createCoreServices(
     projectStore: createProjectStore({
       fileSystem,
       createId,
-      findMapDefects: (map) => jobRunner.run('findMapDefects', map),
+      findMapDefects: (map, signal) => jobRunner.run('findMapDefects', map, { signal }),
     }),
   };
 }

@@ -10,11 +10,6 @@ export interface FileReader {
   close(): void;
 }
 
-export interface DirectoryEntry {
-  name: string;
-  isDirectory: boolean;
-}
-
 export interface FileDescription {
   size: number;
   /** Lower-case hexadecimal. */
@@ -27,8 +22,8 @@ export interface FileDescription {
  * copy or hash content end the current task of the JavaScript thread.
  */
 export interface FileSystem {
-  /** A missing directory has no entries. */
-  list(directoryPath: string): Promise<DirectoryEntry[]>;
+  /** The names of the files and directories in it. A missing directory has none. */
+  list(directoryPath: string): Promise<string[]>;
   /** Resolves with an array that spans its whole buffer. */
   read(path: string): Promise<Uint8Array>;
   readText(path: string): Promise<string>;

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join, posix, sep } from 'node:path';
 
-import { findStructuralDefects } from '@model/invariants';
+import { findStructuralDefects } from '@model/structuralDefects';
 
 import { createKeyValueFileSystem } from '../../dev/keyValueFileSystem';
 import { createMemoryReader } from '../../test/fakes/memoryFiles';

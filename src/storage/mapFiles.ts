@@ -2,6 +2,7 @@ import { omit, once } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { TypedArray } from '@jobs/packedValue';
+import { findArrayLengthDefects } from '@model/structuralDefects';
 import type { TerrainLayers } from '@model/terrain';
 import type { Topology } from '@model/topology';
 import type { WorldMap } from '@model/worldMap';
@@ -101,26 +102,12 @@ export async function readMapDocuments(
   return { ...getCompiledWorldSchema().parse(worldJson), terrain };
 }
 
-function checkArrayLengths({ grid, terrain, topology, politics }: WorldMap): void {
-  const arcCount = topology.arcOffsets.length - 1;
-  const expectedLengths: [TypedArray[], number][] = [
-    [Object.values(terrain.layers), grid.width * grid.height],
-    [[topology.arcLeftCountyIds, topology.arcRightCountyIds, topology.arcLengthsKm], arcCount],
-    [[topology.countyAreasKm2, topology.countyCenterCellIndices], politics.counties.length],
-    [[topology.coordinates], 2 * topology.arcOffsets[arcCount]],
-  ];
-  for (const [arrays, expectedLength] of expectedLengths) {
-    const invalidArray = arrays.find((array) => array.length !== expectedLength);
-    if (invalidArray)
-      throw new Error(`An array has length ${invalidArray.length}, expected ${expectedLength}`);
-  }
-}
-
 export async function readMap(source: FileSource, record: ProjectRecord): Promise<WorldMap> {
   const documents = await readMapDocuments(source, record);
   const layers = await readArrays(source, getPartDirectory(record, 'layers'), LAYER_TYPES);
   const topology = await readArrays(source, getPartDirectory(record, 'topology'), TOPOLOGY_TYPES);
   const map = { ...documents, terrain: { ...documents.terrain, layers }, topology };
-  checkArrayLengths(map);
+  const [defect] = findArrayLengthDefects(map);
+  if (defect) throw new Error(defect);
   return map;
 }

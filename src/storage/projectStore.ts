@@ -6,6 +6,7 @@ import { encodeOperations, readMask, readOperations, readRenderData } from './au
 import { writeBackup } from './backup/exportBackup';
 import { stageImport } from './backup/importBackup';
 import type { MapValidator } from './backup/validation';
+import { readDraftMask, stageDraftMask } from './draftMasks';
 import type { FileSystem } from './fileSystem';
 import { readMap } from './mapFiles';
 import { readNewerPlanetNames, readRelatedNames } from './planetNames';
@@ -112,6 +113,9 @@ export function createProjectStore({
       runWrite((context) => stageProjectDeletion(context, id, options?.keepRegions ?? false)),
     undoLastChange: (id) => writeProject(id, stageUndo).then(() => readProject(id, readStoredMap)),
     getMask: (id) => readProject(id, readMask).catch(throwDamagedMap),
+    getDraftMask: (mode) => runRead(() => readDraftMask(fileSystem, mode)),
+    saveDraftMask: (mode, cells) =>
+      runWrite(({ transaction }) => stageDraftMask(transaction, mode, cells)),
     getThumbnailUri: async ({ thumbnailPath }) =>
       thumbnailPath ? fileSystem.getUri(thumbnailPath) : undefined,
     getEditSession: (id) => readProject(id, readEditSession),

@@ -67,7 +67,7 @@ async function stageCopy(
   };
   for (const part of PARTS.filter((candidate) => copy.revisions[candidate])) {
     const sourceDirectory = getPartDirectory(source, part);
-    for (const { name } of await fileSystem.list(sourceDirectory)) {
+    for (const name of await fileSystem.list(sourceDirectory)) {
       await transaction.copy(
         `${sourceDirectory}/${name}`,
         `${getPartDirectory(copy, part)}/${name}`,

@@ -5,7 +5,7 @@ import type { MapProject } from '@model/project';
 
 import type { FileSystem } from './fileSystem';
 import {
-  FORMAT_VERSION,
+  checkFormatVersion,
   PARTS,
   recordSchema,
   type Part,
@@ -63,12 +63,7 @@ export function throwDamagedMap(cause: unknown): never {
 
 function parseRecord(text: string): ProjectRecord {
   const json = JSON.parse(text);
-  if (json.formatVersion > FORMAT_VERSION) {
-    throw createAppError(
-      'newerVersion',
-      `formatVersion ${json.formatVersion} is above ${FORMAT_VERSION}`,
-    );
-  }
+  checkFormatVersion(json.formatVersion);
   return recordSchema.parse(json);
 }
 
@@ -86,11 +81,10 @@ export function readRecord(fileSystem: FileSystem, id: string): Promise<ProjectR
 
 /** Includes a map that has lost its record, so that it is reported as damaged. */
 export async function listProjectIds(fileSystem: FileSystem): Promise<string[]> {
-  const recordEntries = await fileSystem.list(RECORDS_DIRECTORY);
-  const mapEntries = await fileSystem.list(MAPS_DIRECTORY);
+  const recordNames = await fileSystem.list(RECORDS_DIRECTORY);
   return union(
-    recordEntries.map(({ name }) => name.slice(0, -RECORD_EXTENSION.length)),
-    mapEntries.map(({ name }) => name),
+    recordNames.map((name) => name.slice(0, -RECORD_EXTENSION.length)),
+    await fileSystem.list(MAPS_DIRECTORY),
   );
 }
 

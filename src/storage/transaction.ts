@@ -43,8 +43,8 @@ function parsePlan(text: string): Plan {
 
 /** Completes a committed transaction and discards any other. It is safe to repeat. */
 export async function recoverTransaction(fileSystem: FileSystem): Promise<void> {
-  const entries = await fileSystem.list(STAGING_DIRECTORY);
-  const stagedPaths = new Set(entries.map(({ name }) => `${STAGING_DIRECTORY}/${name}`));
+  const names = await fileSystem.list(STAGING_DIRECTORY);
+  const stagedPaths = new Set(names.map((name) => `${STAGING_DIRECTORY}/${name}`));
   if (stagedPaths.has(PLAN_PATH)) {
     const plan = parsePlan(await fileSystem.readText(PLAN_PATH));
     for (const [index, targetPath] of plan.targetPaths.entries()) {
@@ -54,7 +54,7 @@ export async function recoverTransaction(fileSystem: FileSystem): Promise<void> 
     }
     for (const path of plan.deletedPaths) await fileSystem.delete(path);
   }
-  if (entries.length > 0) await fileSystem.delete(STAGING_DIRECTORY);
+  if (names.length > 0) await fileSystem.delete(STAGING_DIRECTORY);
 }
 
 /** The file system has no error type for a full disk, which is why its writes fail in practice. */

@@ -1,6 +1,6 @@
 import type { RenderData } from '@cartography/renderData';
 import type { EditOperation } from '@editing/operations';
-import type { ChangeKind, InputMask, MapProject } from '@model/project';
+import type { ChangeKind, InputMask, InputMode, MapProject } from '@model/project';
 import type { EntityRef, WorldMap } from '@model/worldMap';
 
 import type { FileReader, FileWriter } from './fileSystem';
@@ -69,6 +69,10 @@ export interface ProjectStore {
   delete(id: string, options?: { keepRegions: boolean }): Promise<void>;
   undoLastChange(id: string): Promise<StoredMap>;
   getMask(id: string): Promise<InputMask>;
+  /** The cells of a mask that the user has drawn and not yet generated a map from. */
+  getDraftMask(mode: InputMode): Promise<Uint8Array | undefined>;
+  /** Without `cells`, deletes the draft. */
+  saveDraftMask(mode: InputMode, cells?: Uint8Array): Promise<void>;
   getThumbnailUri(project: MapProject): Promise<string | undefined>;
   getEditSession(id: string): Promise<EditSession | undefined>;
   /** An empty `stack` ends the session. */

@@ -11,6 +11,7 @@ import {
 } from './crashReportStore';
 import { useGenerationStore } from './generationStore';
 import { useHintStore } from './hintStore';
+import { persistInputDrafts } from './inputDraftPersistence';
 import { useLibraryStore } from './libraryStore';
 import { useMapStore } from './mapStore';
 import { useSettingsStore } from './settingsStore';
@@ -34,5 +35,6 @@ export async function startApp(services: Services): Promise<void> {
     useSettingsStore.persist.rehydrate(),
     useHintStore.persist.rehydrate(),
     loadCrashReport(),
+    persistInputDrafts(),
   ]);
 }

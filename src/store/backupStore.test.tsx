@@ -26,6 +26,7 @@ beforeEach(() => {
 
 test.each([
   ['notABackup', 'isn’t a Landfold backup'],
+  ['zippedBackup', 'Unzip it'],
   ['damagedBackup', 'incomplete or damaged'],
   ['newerVersion', 'newer version'],
   ['backupTooLarge', 'too large'],

@@ -5,16 +5,10 @@ import { findMissingClass } from '@imaging/colors/legend';
 import type { EditableMask } from '@imaging/maskGrid';
 import type { OutlineSettings } from '@imaging/outline/traceLand';
 import type { RgbaImage } from '@model/generationRequest';
-import type { ColorLegend } from '@model/project';
+import type { ColorLegend, InputMode } from '@model/project';
 import { getServices } from '@services/registry';
 
-import {
-  addRevision,
-  getDraft,
-  updateDraft,
-  type InputDraft,
-  type InputMode,
-} from './inputDraftStore';
+import { addRevision, getDraft, updateDraft, type InputDraft } from './inputDraftStore';
 import { showErrorToast, showToast } from './toastStore';
 
 const detectionControllers: Partial<Record<InputMode, AbortController>> = {};

@@ -6,10 +6,9 @@ import { createEmptyMask, type EditableMask } from '@imaging/maskGrid';
 import type { OutlineAnalysis } from '@imaging/outline/analyzeOutline';
 import type { OutlineSettings } from '@imaging/outline/traceLand';
 import type { RgbaImage } from '@model/generationRequest';
-import type { ColorLegend, InputMask } from '@model/project';
+import type { ColorLegend, InputMask, InputMode } from '@model/project';
 import type { Photo } from '@services/imageTypes';
 
-export type InputMode = 'outline' | 'fromMap';
 /** `detection` is the threshold step of Outline and the legend step of From Map. */
 export type InputStep = 'source' | 'crop' | 'detection' | 'editor';
 
@@ -22,7 +21,7 @@ interface MaskRevision {
   isManual: boolean;
 }
 
-/** The user's work on an input screen. It lives only in memory, and outlasts the screen. */
+/** The user's work on an input screen. It outlasts the screen, and its drawn mask a restart. */
 export interface InputDraft {
   step: InputStep;
   /** Absent for a drawing. `overview` is the whole photo, for the crop step. */
@@ -52,7 +51,7 @@ const EMPTY_DRAFT: InputDraft = {
   pendingEdits: [],
 };
 
-const useInputDraftStore = create<Record<InputMode, InputDraft>>(() => ({
+export const useInputDraftStore = create<Record<InputMode, InputDraft>>(() => ({
   outline: EMPTY_DRAFT,
   fromMap: EMPTY_DRAFT,
 }));

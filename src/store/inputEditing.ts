@@ -2,16 +2,11 @@ import { without } from 'es-toolkit';
 
 import type { MaskEdit } from '@imaging/maskEditing/applyMaskEdit';
 import type { Point } from '@model/geometry';
+import type { InputMode } from '@model/project';
 import { getServices } from '@services/registry';
 import { createSerialQueue } from '@storage/serialQueue';
 
-import {
-  addRevision,
-  getCurrentMask,
-  getDraft,
-  updateDraft,
-  type InputMode,
-} from './inputDraftStore';
+import { addRevision, getCurrentMask, getDraft, updateDraft } from './inputDraftStore';
 import { showErrorToast } from './toastStore';
 
 /** Each edit, and each undo, needs the result of the one before it. */

@@ -1,7 +1,7 @@
 import { getMinZoom } from '@generation/settlement/minZoom';
 import { MAX_SETTLEMENT_POPULATION, MIN_CITY_POPULATION } from '@model/limits';
 import { getById } from '@model/memoize';
-import { getCountyOwners } from '@model/ownership';
+import { getCapitalIds, getCountyOwners } from '@model/ownership';
 import type { Settlement, SettlementKind } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
 
@@ -15,7 +15,7 @@ export function getPopulationRange(kind: SettlementKind): { min: number; max: nu
 }
 
 export function isCapital({ politics }: WorldMap, settlementId: number): boolean {
-  return politics.countries.some((country) => country.capitalSettlementId === settlementId);
+  return getCapitalIds(politics).has(settlementId);
 }
 
 /** Applies `changes`, and derives the zoom level at which the settlement shows. */

@@ -9,6 +9,8 @@ export const errors = {
   damagedMap: 'This map’s files are damaged. If you have a backup, import it from the Library.',
   newerVersion: 'This was saved by a newer version of Landfold. Update the app to open it.',
   notABackup: 'This file isn’t a Landfold backup. Choose a file that ends in .landfold.',
+  zippedBackup:
+    'This is a ZIP archive. Unzip it in your Files app, then choose the .landfold file inside.',
   damagedBackup:
     'This backup is incomplete or damaged. Copy the file again, or use another backup.',
   backupTooLarge:

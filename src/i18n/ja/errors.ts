@@ -15,6 +15,8 @@ export const errors: Translation<typeof english> = {
   newerVersion: '新しいバージョンのランドフォールドで保存されています。アプリを更新してください。',
   notABackup:
     'ランドフォールドのバックアップではありません。拡張子が .landfold のファイルを選んでください。',
+  zippedBackup:
+    'これはZIPファイルです。ファイルアプリで展開してから、中の .landfold ファイルを選んでください。',
   damagedBackup:
     'バックアップが不完全か、破損しています。コピーし直すか、別のバックアップをお使いください。',
   backupTooLarge:

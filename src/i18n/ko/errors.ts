@@ -12,6 +12,8 @@ export const errors: Translation<typeof english> = {
   damagedMap: '지도 파일이 손상됐어요. 백업이 있다면 보관함에서 가져와 주세요.',
   newerVersion: '더 높은 버전의 랜드폴드에서 저장한 파일이에요. 앱을 업데이트해 주세요.',
   notABackup: '랜드폴드 백업 파일이 아니에요. 확장자가 .landfold인 파일을 선택해 주세요.',
+  zippedBackup:
+    'ZIP 압축 파일이에요. 파일 앱에서 압축을 푼 다음, 안에 있는 .landfold 파일을 선택해 주세요.',
   damagedBackup:
     '백업 파일이 불완전하거나 손상됐어요. 파일을 다시 복사하거나 다른 백업을 사용해 주세요.',
   backupTooLarge:

@@ -8,14 +8,9 @@ import { Text } from '@components/Text';
 import { useFormatters } from '@hooks/useFormatters';
 import { findMaskProblem } from '@imaging/maskGrid';
 import { MIN_MASK_SHARE } from '@model/limits';
+import type { InputMode } from '@model/project';
 import { detectMask } from '@store/inputDetection';
-import {
-  getCurrentMask,
-  getDraft,
-  updateDraft,
-  useInputDraft,
-  type InputMode,
-} from '@store/inputDraftStore';
+import { getCurrentMask, getDraft, updateDraft, useInputDraft } from '@store/inputDraftStore';
 import { setMaskDraft } from '@store/maskDraftStore';
 
 interface ContinueFooterProps {

@@ -7,7 +7,8 @@ import type { Insets } from '@components/map/cameraMath';
 import { StatusCard } from '@components/map/StatusCard';
 import { createThemedStyles } from '@hooks/useTheme';
 import type { GridSize } from '@model/geometry';
-import { returnToPreviousStep, type InputMode } from '@store/inputDraftStore';
+import type { InputMode } from '@model/project';
+import { returnToPreviousStep } from '@store/inputDraftStore';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
 
 /** In points. */

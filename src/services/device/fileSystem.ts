@@ -21,11 +21,7 @@ export function createDeviceFileSystem(rootName: string): FileSystem {
   return {
     async list(directoryPath) {
       const directory = getDirectory(directoryPath);
-      const entries = directory.exists ? directory.list() : [];
-      return entries.map((entry) => ({
-        name: entry.name,
-        isDirectory: entry instanceof Directory,
-      }));
+      return directory.exists ? directory.list().map(({ name }) => name) : [];
     },
     read: async (path) => getFile(path).bytes(),
     readText: async (path) => getFile(path).text(),

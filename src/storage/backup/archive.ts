@@ -7,7 +7,7 @@ import { MAX_BACKUP_BYTES, MAX_BACKUP_MAP_COUNT } from '@model/limits';
 
 import type { FileReader } from '../fileSystem';
 import { projectSchema } from '../schemas/projectSchema';
-import { entityNameSchema, FORMAT_VERSION, MAP_PARTS } from '../schemas/recordSchema';
+import { checkFormatVersion, entityNameSchema, MAP_PARTS } from '../schemas/recordSchema';
 
 /*
  * A backup is a marker that holds the format version, the entries' bytes, the JSON manifest, and a
@@ -15,6 +15,8 @@ import { entityNameSchema, FORMAT_VERSION, MAP_PARTS } from '../schemas/recordSc
  * entry, which takes seconds per map in JavaScript, whereas the file system computes MD5 natively.
  */
 const SIGNATURE = 'LANDFOLD';
+/** Cloud drives and mail apps wrap a large file in a ZIP archive. */
+const ZIP_SIGNATURE = 'PK\x03\x04';
 export const MARKER_SIZE = SIGNATURE.length + Uint32Array.BYTES_PER_ELEMENT;
 
 /** Five times the largest layer. It bounds the memory that one entry, or the manifest, can take. */
@@ -53,14 +55,22 @@ export function encodeMarker(value: number): Uint8Array {
   return marker;
 }
 
-async function readMarker(reader: FileReader, offset: number): Promise<number | undefined> {
-  const bytes = await reader.read(offset, MARKER_SIZE);
-  const isMarker =
-    bytes.length === MARKER_SIZE &&
-    strFromU8(bytes.subarray(0, SIGNATURE.length), true) === SIGNATURE;
-  return isMarker
-    ? new DataView(bytes.buffer, bytes.byteOffset).getUint32(SIGNATURE.length, true)
-    : undefined;
+function hasSignature(bytes: Uint8Array, signature: string): boolean {
+  return strFromU8(bytes.subarray(0, signature.length), true) === signature;
+}
+
+function decodeMarker(bytes: Uint8Array): number | undefined {
+  if (bytes.length < MARKER_SIZE || !hasSignature(bytes, SIGNATURE)) return undefined;
+  return new DataView(bytes.buffer, bytes.byteOffset).getUint32(SIGNATURE.length, true);
+}
+
+function checkHeader(header: Uint8Array): void {
+  if (hasSignature(header, ZIP_SIGNATURE))
+    throw createAppError('zippedBackup', 'The file is a ZIP archive');
+  const formatVersion = decodeMarker(header);
+  if (!formatVersion)
+    throw createAppError('notABackup', `The file does not start with ${SIGNATURE}`);
+  checkFormatVersion(formatVersion);
 }
 
 function checkLimit(quantity: string, value: number, limit: number): void {
@@ -70,19 +80,11 @@ function checkLimit(quantity: string, value: number, limit: number): void {
 
 /** Reads and validates everything in a backup but the entries' bytes. */
 export async function readManifest(reader: FileReader): Promise<Manifest> {
-  const formatVersion = await readMarker(reader, 0);
-  if (!formatVersion)
-    throw createAppError('notABackup', `The file does not start with ${SIGNATURE}`);
-  if (formatVersion > FORMAT_VERSION) {
-    throw createAppError(
-      'newerVersion',
-      `formatVersion ${formatVersion} is above ${FORMAT_VERSION}`,
-    );
-  }
+  checkHeader(await reader.read(0, MARKER_SIZE));
   checkLimit('The file size', reader.size, MAX_BACKUP_BYTES);
 
   const manifestEnd = reader.size - MARKER_SIZE;
-  const manifestSize = await readMarker(reader, manifestEnd);
+  const manifestSize = decodeMarker(await reader.read(manifestEnd, MARKER_SIZE));
   if (!manifestSize || manifestSize > manifestEnd - MARKER_SIZE)
     throw new Error('The file is truncated');
   checkLimit('The manifest size', manifestSize, MAX_ENTRY_BYTES);

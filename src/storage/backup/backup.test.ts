@@ -1,3 +1,5 @@
+import { zipSync } from 'fflate';
+
 import { MAX_BACKUP_BYTES } from '@model/limits';
 
 import { createMemoryReader } from '../../../test/fakes/memoryFiles';
@@ -94,7 +96,12 @@ function editFirstEntry(backup, changes) {
 
 test.each([
   ['an empty file', 'notABackup', () => Buffer.alloc(0)],
-  ['a foreign file', 'notABackup', () => Buffer.from('PK\x03\x04 some other archive')],
+  ['a foreign file', 'notABackup', () => Buffer.from('{"formatVersion":1,"map":{}}')],
+  [
+    'a zipped backup',
+    'zippedBackup',
+    (backup) => zipSync({ 'Maps.landfold': new Uint8Array(backup) }),
+  ],
   ['a truncated file', 'damagedBackup', (backup) => backup.subarray(0, -1)],
   [
     'a newer version',

@@ -6,14 +6,13 @@ import type { FileSystem, FileWriter } from '../fileSystem';
 import { readNewerPlanetNames } from '../planetNames';
 import { getPartDirectory, readAllRecords } from '../records';
 import { FORMAT_VERSION, type ProjectRecord } from '../schemas/recordSchema';
-import type { BackupSummary, TransferOptions } from '../types';
+import type { BackupSummary } from '../types';
 import { BACKUP_PARTS, encodeMarker, type ArchivedMap, type ArchiveEntry } from './archive';
-import { readValidatedMap, type MapValidator } from './validation';
+import { readValidatedMap, type ValidationContext } from './validation';
 
-interface ExportContext extends TransferOptions {
+interface ExportContext extends ValidationContext {
   fileSystem: FileSystem;
   writer: FileWriter;
-  findMapDefects: MapValidator;
 }
 
 async function writeEntries(
@@ -23,7 +22,7 @@ async function writeEntries(
   const entries: ArchiveEntry[] = [];
   for (const part of BACKUP_PARTS.filter((candidate) => record.revisions[candidate])) {
     const directory = getPartDirectory(record, part);
-    for (const { name } of await fileSystem.list(directory)) {
+    for (const name of await fileSystem.list(directory)) {
       throwIfAborted(signal);
       await writer.write(await fileSystem.read(`${directory}/${name}`));
       entries.push({ part, name, ...(await fileSystem.describe(`${directory}/${name}`)) });
@@ -32,18 +31,21 @@ async function writeEntries(
   return entries;
 }
 
-/** Undefined for a damaged map, which would make the import refuse the whole backup. */
-async function findPlanetNames(
-  { fileSystem, findMapDefects }: ExportContext,
+/** Writes nothing for a damaged map, which would make the import refuse the whole backup. */
+async function writeMapIfValid(
+  context: ExportContext,
   record: ProjectRecord,
-): Promise<ArchivedMap['planetNames'] | undefined> {
-  try {
-    const map = await readValidatedMap(fileSystem, record, findMapDefects);
-    return map ? await readNewerPlanetNames(fileSystem, record, map) : [];
-  } catch (error) {
-    if (getErrorCode(error) === 'outOfMemory') throw error;
-    return undefined;
-  }
+): Promise<ArchivedMap | undefined> {
+  const { fileSystem, signal } = context;
+  const planetNames = await readValidatedMap(fileSystem, record, context)
+    .then((map) => (map ? readNewerPlanetNames(fileSystem, record, map) : []))
+    .catch((error: unknown) => {
+      if (getErrorCode(error) === 'outOfMemory') throw error;
+      return undefined;
+    });
+  throwIfAborted(signal);
+  if (!planetNames) return undefined;
+  return { project: record.project, planetNames, entries: await writeEntries(context, record) };
 }
 
 /** Writes one entry at a time, so that memory does not grow with the library. */
@@ -58,16 +60,9 @@ export async function writeBackup(context: ExportContext, ids: string[]): Promis
 
   await writer.write(encodeMarker(FORMAT_VERSION));
   for (const [index, record] of records.entries()) {
-    const planetNames = await findPlanetNames(context, record);
-    if (planetNames) {
-      maps.push({
-        project: record.project,
-        planetNames,
-        entries: await writeEntries(context, record),
-      });
-    } else {
-      damagedMapNames.push(record.project.name);
-    }
+    const archivedMap = await writeMapIfValid(context, record);
+    if (archivedMap) maps.push(archivedMap);
+    else damagedMapNames.push(record.project.name);
     onProgress?.((index + 1) / records.length);
   }
   if (maps.length === 0)

@@ -8,13 +8,11 @@ import { stageNames } from '../planetNames';
 import { getPartDirectory, stageRecord } from '../records';
 import type { WriteContext } from '../revisions';
 import { FORMAT_VERSION, type ProjectRecord } from '../schemas/recordSchema';
-import type { TransferOptions } from '../types';
 import { MARKER_SIZE, readManifest, type ArchivedMap, type ArchiveEntry } from './archive';
-import { readValidatedMap, type MapValidator } from './validation';
+import { readValidatedMap, type ValidationContext } from './validation';
 
-interface ImportContext extends WriteContext, TransferOptions {
+interface ImportContext extends WriteContext, ValidationContext {
   reader: FileReader;
-  findMapDefects: MapValidator;
 }
 
 /** New ids keep an import from replacing any map. A region stays linked only to a planet beside it. */
@@ -70,7 +68,7 @@ async function stageArchivedMap(
   firstOffset: number,
 ): Promise<ProjectRecord> {
   const stagedFiles = await stageEntries(context, record, entries, firstOffset);
-  const map = await readValidatedMap(stagedFiles, record, context.findMapDefects);
+  const map = await readValidatedMap(stagedFiles, record, context);
   if (!map) return stageRecord(context.transaction, record);
   return stageRecord(
     context.transaction,

@@ -3,8 +3,13 @@ import type { WorldMap } from '@model/worldMap';
 import { readMask } from '../auxiliaryFiles';
 import { readMap, type FileSource } from '../mapFiles';
 import type { ProjectRecord } from '../schemas/recordSchema';
+import type { TransferOptions } from '../types';
 
-export type MapValidator = (map: WorldMap) => Promise<string[]>;
+export type MapValidator = (map: WorldMap, signal?: AbortSignal) => Promise<string[]>;
+
+export interface ValidationContext extends TransferOptions {
+  findMapDefects: MapValidator;
+}
 
 /**
  * Rejects unless the project's files are sound, and resolves with its map if it has been generated.
@@ -13,12 +18,12 @@ export type MapValidator = (map: WorldMap) => Promise<string[]>;
 export async function readValidatedMap(
   source: FileSource,
   record: ProjectRecord,
-  findMapDefects: MapValidator,
+  { findMapDefects, signal }: ValidationContext,
 ): Promise<WorldMap | undefined> {
   if (record.revisions.mask) await readMask(source, record);
   if (record.project.status !== 'ready') return undefined;
   const map = await readMap(source, record);
-  const [defect] = await findMapDefects(map);
+  const [defect] = await findMapDefects(map, signal);
   if (defect) throw new Error(defect);
   return map;
 }

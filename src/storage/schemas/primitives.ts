@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Point, RegionRect } from '@model/geometry';
+import { HEX_COLOR_PATTERN } from '@model/politics';
 
 /** Requires a schema for every key, optional ones too: zod would drop a key that has none. */
 export function createRecordSchema<Value>(shape: {
@@ -26,7 +27,7 @@ export const numbersSchema = z.custom<number[]>(
   (value) => Array.isArray(value) && value.every(Number.isFinite),
 );
 
-export const colorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
+export const colorSchema = z.string().regex(HEX_COLOR_PATTERN);
 
 /** Project and revision ids name directories, so they can hold no path separator or dot. */
 export const storageIdSchema = z.string().regex(/^[\w-]{1,64}$/);

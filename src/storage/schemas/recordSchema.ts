@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createAppError } from '@model/errors';
 import { INHERITED_KINDS, type EntityName } from '@model/inheritedNames';
 import { CHANGE_KINDS } from '@model/project';
 
@@ -8,6 +9,14 @@ import { projectSchema } from './projectSchema';
 
 /** The version of stored maps and backups. A later version must migrate every earlier one. */
 export const FORMAT_VERSION = 1;
+
+export function checkFormatVersion(formatVersion: number): void {
+  if (formatVersion > FORMAT_VERSION)
+    throw createAppError(
+      'newerVersion',
+      `formatVersion ${formatVersion} is above ${FORMAT_VERSION}`,
+    );
+}
 
 /** The parts of a `WorldMap`. An edit rewrites only those that it changes. */
 export const MAP_PARTS = ['layers', 'terrain', 'topology', 'world'] as const;

@@ -10,7 +10,8 @@ import type { Camera } from '@components/map/useCamera';
 import { useMapGestures, type StrokeHandlers } from '@components/map/useMapGestures';
 import { getImageRect, MASK_SIZE } from '@imaging/maskGrid';
 import { PREVIEW_CELL_SIZE } from '@imaging/outline/analyzeOutline';
-import { getCurrentMask, useInputDraft, type InputMode } from '@store/inputDraftStore';
+import type { InputMode } from '@model/project';
+import { getCurrentMask, useInputDraft } from '@store/inputDraftStore';
 import { MASK_COLORS } from '@theme/maskColors';
 
 import { StageControls } from '../StageControls';

@@ -14,15 +14,10 @@ import {
   type Framing,
 } from '@imaging/framing';
 import type { RgbaImage } from '@model/generationRequest';
+import type { InputMode } from '@model/project';
 import { requestConfirmation } from '@store/dialogStore';
 import { applyFraming, hasFramingChanged } from '@store/inputDetection';
-import {
-  getDraft,
-  hasManualWork,
-  updateDraft,
-  useInputDraft,
-  type InputMode,
-} from '@store/inputDraftStore';
+import { getDraft, hasManualWork, updateDraft, useInputDraft } from '@store/inputDraftStore';
 
 import { StageControls } from '../StageControls';
 import { StepLayout } from '../StepLayout';

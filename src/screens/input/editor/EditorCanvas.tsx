@@ -7,7 +7,8 @@ import type { StrokeHandlers } from '@components/map/useMapGestures';
 import type { Brush } from '@imaging/maskEditing/applyMaskEdit';
 import { isInsideGrid, MASK_SIZE } from '@imaging/maskGrid';
 import type { Point } from '@model/geometry';
-import { getCurrentMask, updateDraft, useInputDraft, type InputMode } from '@store/inputDraftStore';
+import type { InputMode } from '@model/project';
+import { getCurrentMask, updateDraft, useInputDraft } from '@store/inputDraftStore';
 import { editMask, extendStroke, finishStroke, undoEdit } from '@store/inputEditing';
 
 import { MaskCanvas } from '../canvas/MaskCanvas';

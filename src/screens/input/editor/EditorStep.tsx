@@ -5,7 +5,7 @@ import { Hint } from '@components/Hint';
 import type { IconName } from '@components/Icon';
 import { SegmentedControl } from '@components/SegmentedControl';
 import { ToolPicker } from '@components/ToolPicker';
-import type { InputMode } from '@store/inputDraftStore';
+import type { InputMode } from '@model/project';
 
 import { ContinueFooter } from '../ContinueFooter';
 import { PanelNote } from '../PanelNote';

@@ -1,7 +1,8 @@
 import { Circle, DashPathEffect, Group, Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
-import { useInputDraft, type InputMode } from '@store/inputDraftStore';
+import type { InputMode } from '@model/project';
+import { useInputDraft } from '@store/inputDraftStore';
 import { MASK_COLORS } from '@theme/maskColors';
 
 /** An island's coast that stops just short of its start, in cells. */

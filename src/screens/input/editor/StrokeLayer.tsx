@@ -2,7 +2,8 @@ import { Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
 
 import type { Point } from '@model/geometry';
-import { useInputDraft, type InputMode } from '@store/inputDraftStore';
+import type { InputMode } from '@model/project';
+import { useInputDraft } from '@store/inputDraftStore';
 import { MASK_COLORS } from '@theme/maskColors';
 
 const BRUSH_COLORS = {

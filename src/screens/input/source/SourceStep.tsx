@@ -9,8 +9,9 @@ import { OptionCard } from '@components/OptionCard';
 import { Screen } from '@components/Screen';
 import { ScreenHeader } from '@components/ScreenHeader';
 import { Text } from '@components/Text';
+import type { InputMode } from '@model/project';
 import { getServices } from '@services/registry';
-import { hasManualWork, resumeDraft, useInputDraft, type InputMode } from '@store/inputDraftStore';
+import { hasManualWork, resumeDraft, useInputDraft } from '@store/inputDraftStore';
 import { showErrorToast } from '@store/toastStore';
 import type { Tone } from '@theme/tokens';
 

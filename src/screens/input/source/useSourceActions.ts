@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import { getErrorMessage } from '@i18n/errorMessage';
+import type { InputMode } from '@model/project';
 import { getServices } from '@services/registry';
 import { recordUnexpectedError } from '@store/crashReportStore';
 import { requestConfirmation } from '@store/dialogStore';
@@ -12,7 +13,6 @@ import {
   resumeDraft,
   startDrawing,
   startFromPhoto,
-  type InputMode,
 } from '@store/inputDraftStore';
 
 type PhotoOrigin = 'photos' | 'camera';
