@@ -1,6 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { sumBy } from 'es-toolkit';
 
+import { movePlace } from '@editing/places/placement';
 import { getSignedArea } from '@grid/polyline';
 import { getCountyOwnerIds } from '@model/ownership';
 
@@ -67,4 +68,10 @@ test("the area of each nation's polygons is within 3% of its cell count", () => 
 test('a city under the current sea level is flagged', () => {
   const { cities } = readExport({ ...createTinyMap(), seaLevel: 500 });
   expect(cities.map(({ isFlooded }) => isFlooded)).toEqual([false, true]);
+});
+
+test('a road ends exactly at its city', () => {
+  const map = movePlace(createTinyMap(), { kind: 'settlement', id: 0 }, [12.3456, 12.5]);
+  const { roads, cities } = readExport(map);
+  expect(roads[0].points).toContainEqual([cities[0].x, cities[0].y]);
 });

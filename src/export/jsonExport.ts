@@ -61,11 +61,10 @@ function listCities(map: WorldMap): ExportSections['cities'] {
 }
 
 function listRoads(map: WorldMap): ExportSections['roads'] {
-  return map.politics.roads.map((road) => ({
-    ...pick(road, ['id', 'fromId', 'toId', 'rank']),
-    points: road.points.map(truncatePoint),
-    countryIds: getRoadCountryIds(map, road),
-  }));
+  return map.politics.roads.map((road) => {
+    const { id, fromId, toId, rank, points } = road;
+    return { id, fromId, toId, rank, points, countryIds: getRoadCountryIds(map, road) };
+  });
 }
 
 function listRivers(map: WorldMap): ExportSections['rivers'] {
@@ -74,7 +73,7 @@ function listRivers(map: WorldMap): ExportSections['rivers'] {
       id: river.id,
       name: river.name ?? null,
       discharge: river.discharge,
-      points: getRiverCourse(map, river).map(truncatePoint),
+      points: getRiverCourse(map, river),
     }))
     .filter(({ points }) => points.length > 0);
 }

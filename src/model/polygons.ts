@@ -48,18 +48,23 @@ const getCountyArcs = memoizeByIdentity((topology: Topology): number[][] => {
   return countyArcs;
 });
 
+/** So much larger than any y that x and y combine into one number without a collision. */
+const JUNCTION_KEY_FACTOR = 0x1000000;
+
+/** Equal for the arcs that start at the same junction. */
+function getJunctionKey(topology: Topology, signedArc: number): number {
+  const offset = getStartOffset(topology, signedArc);
+  return topology.coordinates[offset] * JUNCTION_KEY_FACTOR + topology.coordinates[offset + 1];
+}
+
 /** Gives the arc that follows a signed arc around the county on its left. */
 const getNextArcLookup = memoizeByIdentity((topology: Topology) => {
-  const { coordinates } = topology;
   const countyArcs = getCountyArcs(topology);
   return memoize((signedArc: number): number | undefined => {
-    const end = getStartOffset(topology, ~signedArc);
-    return countyArcs[getLeftCountyId(topology, signedArc)].find((candidate) => {
-      const start = getStartOffset(topology, candidate);
-      return (
-        coordinates[start] === coordinates[end] && coordinates[start + 1] === coordinates[end + 1]
-      );
-    });
+    const endKey = getJunctionKey(topology, ~signedArc);
+    return countyArcs[getLeftCountyId(topology, signedArc)].find(
+      (candidate) => getJunctionKey(topology, candidate) === endKey,
+    );
   });
 });
 
@@ -113,18 +118,17 @@ export function getBoundaryRings(topology: Topology, countyIds: readonly number[
 
 /** The points of a ring of signed arcs. The last repeats the first. */
 export function getRingPoints(topology: Topology, ring: readonly number[]): Point[] {
-  return ring.flatMap((arc, index) => getArcPoints(topology, arc).slice(index === 0 ? 0 : 1));
+  const [firstArcPoints, ...laterArcPoints] = ring.map((arc) => getArcPoints(topology, arc));
+  return firstArcPoints.concat(...laterArcPoints.map((points) => points.slice(1)));
 }
 
 /** Cuts a ring at each junction that it passes twice: GIS tools refuse a ring that touches itself. */
 function splitIntoSimpleRings(topology: Topology, ring: readonly number[]): number[][] {
-  const { coordinates } = topology;
   const loops: number[][] = [];
   const remainingArcs: number[] = [];
-  const indicesByJunction = new Map<string, number>();
+  const indicesByJunction = new Map<number, number>();
   ring.forEach((arc) => {
-    const offset = getStartOffset(topology, arc);
-    const junction = `${coordinates[offset]},${coordinates[offset + 1]}`;
+    const junction = getJunctionKey(topology, arc);
     const loopStartIndex = indicesByJunction.get(junction);
     if (loopStartIndex !== undefined) loops.push(remainingArcs.splice(loopStartIndex));
     indicesByJunction.set(junction, remainingArcs.length);

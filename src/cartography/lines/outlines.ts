@@ -9,8 +9,7 @@ import { SEA_SIDE, type Topology } from '@model/topology';
 
 export type BorderLevel = UnitLevel | 'county';
 
-interface CountryOutline {
-  color: string;
+interface Outline {
   rings: number[][];
   /** The arcs of `rings` that face another country. */
   borderArcs: number[];
@@ -22,15 +21,32 @@ export const getLandOutline = memoizeByIdentity((topology: Topology) => {
   return { rings, coastArcs };
 });
 
-export const getCountryOutlines = memoizeByIdentity(
-  ({ topology, politics }: PoliticalMap): CountryOutline[] =>
-    politics.countries.map(({ id, color }) => {
-      const rings = getBoundaryRings(topology, getUnitCountyIds(politics, 'country', id));
-      const borderArcs = rings
-        .flat()
-        .filter((arc) => topology.arcRightCountyIds[getArcIndex(arc)] >= 0);
-      return { color, rings, borderArcs };
-    }),
+function traceOutline(topology: Topology, countyIds: number[]): Outline {
+  const rings = getBoundaryRings(topology, countyIds);
+  const borderArcs = rings
+    .flat()
+    .filter((arc) => topology.arcRightCountyIds[getArcIndex(arc)] >= 0);
+  return { rings, borderArcs };
+}
+
+/** An edit changes few countries, so each keeps its last outline while its counties are the same. */
+const getOutlineTracer = memoizeByIdentity((topology: Topology) => {
+  const lastOutlines = new Map<number, { countyKey: string; outline: Outline }>();
+  return (countryId: number, countyIds: number[]): Outline => {
+    const countyKey = countyIds.join();
+    const last = lastOutlines.get(countryId);
+    const outline =
+      last?.countyKey === countyKey ? last.outline : traceOutline(topology, countyIds);
+    lastOutlines.set(countryId, { countyKey, outline });
+    return outline;
+  };
+});
+
+export const getCountryOutlines = memoizeByIdentity(({ topology, politics }: PoliticalMap) =>
+  politics.countries.map(({ id, color }) => ({
+    color,
+    ...getOutlineTracer(topology)(id, getUnitCountyIds(politics, 'country', id)),
+  })),
 );
 
 /** The arcs between counties, each under the highest level whose units it separates. */
