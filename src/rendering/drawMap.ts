@@ -51,6 +51,8 @@ export interface DrawOptions extends MarginaliaOptions {
 const LINE_WEIGHT = { exponent: 0.24, min: 0.6, max: 1.8 };
 /** The many wide strokes along the coast follow a simpler line than its ink, in screen points. */
 const SHORE_VERTEX_SPACING = 2.6;
+/** A mountain or hex number on the edge of a tile gives way to a label this far outside, in points. */
+const OBSTACLE_MARGIN = 32;
 
 function createContext(
   painter: Painter,
@@ -130,9 +132,10 @@ async function drawSheet(context: DrawContext, options: DrawOptions): Promise<La
   const { painter, scene, map, style, viewSettings, viewport, yieldIfDue } = context;
   const marginalia = layOutMarginalia(context, options);
   const { reservedRects } = marginalia;
+  const margin = style.isHandDrawn || viewSettings.hexGrid.isVisible ? OBSTACLE_MARGIN : 0;
   const layout = options.isUnannotated
     ? { labels: [], symbols: [] }
-    : scene.labelLayer.getLayout({ map, viewSettings, viewport, reservedRects });
+    : scene.labelLayer.getLayout({ map, viewSettings, viewport, reservedRects, margin });
   const obstacles = [...layout.labels, ...layout.symbols]
     .flatMap(({ boxes }) => boxes)
     .concat(reservedRects.map(convertRectToBox));

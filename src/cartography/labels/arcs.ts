@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 
 import type { Point } from '@model/geometry';
 
@@ -44,6 +44,12 @@ export function getOffsetFromArc({ x, y, angle, curvature }: Arc, point: Point):
 /** The direction of the line through two points in which text is not upside down. */
 export function getReadingAngle(from: Point, to: Point): number {
   return from[0] === to[0] ? -Math.PI / 2 : Math.atan((to[1] - from[1]) / (to[0] - from[0]));
+}
+
+/** At most `maxCount` of `points`, at even steps through the list. */
+export function subsamplePoints(points: readonly Point[], maxCount: number): Point[] {
+  const step = Math.ceil(points.length / maxCount);
+  return range(0, points.length, step).map((index) => points[index]);
 }
 
 export function getCentroid(points: readonly Point[]): Point {

@@ -1,8 +1,9 @@
-import { minBy, once } from 'es-toolkit';
+import { once, sortBy } from 'es-toolkit';
 
+import { getPointDistance } from '@grid/points';
 import type { Point } from '@model/geometry';
 
-import { advanceArc, fitArc, getCentroid, type Arc } from './arcs';
+import { advanceArc, fitArc, getCentroid, subsamplePoints, type Arc } from './arcs';
 
 /** The land of a political unit, as far as its label needs it. */
 export interface Area {
@@ -30,6 +31,9 @@ const ANCHOR_OFFSETS: Point[] = [
   [-0.15, -0.34],
   [0.15, 0.34],
 ];
+const MAX_COUNTY_ANCHOR_COUNT = 6;
+/** This many counties give an area's centre, direction and bend. */
+const MAX_SAMPLE_COUNT = 48;
 /** The step with which a chord is traced, as a share of the area's size. */
 const STEP_SHARE = 0.08;
 const MAX_STEP_COUNT = 12;
@@ -73,21 +77,22 @@ function traceChord(area: Area, arc: Arc): Chord {
  * and perhaps a tilted one through it. Most labels fit at the first point, so tracing is deferred.
  */
 export function listChordTracers(area: Area): (() => Chord[])[] {
-  const { countyCenters, size } = area;
+  const { size } = area;
+  const countyCenters = subsamplePoints(area.countyCenters, MAX_SAMPLE_COUNT);
   const centroid = getCentroid(countyCenters);
   const principalAngle = getPrincipalAngle(countyCenters, centroid);
   const tilt = Math.sign(principalAngle) * Math.min(Math.abs(principalAngle), MAX_TILT);
   const templates = (Math.abs(tilt) < MIN_TILT ? [0] : [0, tilt]).map((angle) =>
     fitArc(countyCenters, angle, MAX_TURN / size),
   );
-  // The centroid of a crescent or an archipelago lies outside it; a county's centre never does.
-  const centralCounty = minBy(countyCenters, (center) =>
-    Math.hypot(center[0] - centroid[0], center[1] - centroid[1]),
-  );
+  // The middle of a crescent or an archipelago lies outside it; a county's centre never does.
+  const countyAnchors = sortBy(subsamplePoints(countyCenters, MAX_COUNTY_ANCHOR_COUNT), [
+    (center) => getPointDistance(center, centroid),
+  ]);
   const anchors = ANCHOR_OFFSETS.map((offset): Point => [
     centroid[0] + offset[0] * size,
     centroid[1] + offset[1] * size,
-  ]).concat(centralCounty ? [centralCounty] : []);
+  ]).concat(countyAnchors);
 
   return anchors.map((anchor) =>
     once(() => {

@@ -12,6 +12,7 @@ import {
   getTrackingForWidth,
   halveText,
   hasEastAsianScript,
+  listAbbreviations,
   type TextLine,
 } from './text';
 import { setTextOnArc } from './textShapes';
@@ -120,24 +121,25 @@ interface AreaLabelSubject {
   avoidedBox?: Box;
 }
 
-/** Sets a unit's name in spaced capitals inside its land, as large and as central as fits. */
-export function fitAreaLabel(
+/** Tries each of `sizes`, in screen points, at each chord with each of `textBreakings`. */
+function fitText(
   { name, level, area, chordTracers, avoidedBox }: AreaLabelSubject,
+  { sizes, textBreakings }: { sizes: number[]; textBreakings: string[][] },
   { scale, measureText }: LayoutContext,
   isFree: IsFree,
 ): TextShape | undefined {
-  const { face, sizeCoefficient, minSize, maxSize, maxTracking } = AREA_FONTS[level];
-  const preferredSize = Math.min(Math.sqrt(area.size * scale) * sizeCoefficient, maxSize);
+  const { face, maxTracking } = AREA_FONTS[level];
   const scriptFactor = hasEastAsianScript(name) ? EAST_ASIAN_SIZE_FACTOR : 1;
-  const sizes = uniq(SIZE_FACTORS.map((factor) => Math.max(preferredSize * factor, minSize)));
-  const lineBreakings = listLineBreakings(name.toUpperCase()).map((texts) =>
+  const lineBreakings = textBreakings.map((texts) =>
     texts.map((text) => createTextLine(text, face, measureText)),
   );
   let fallbackShape: TextShape | undefined;
   const isAllowed = (shape: TextShape): boolean => {
+    const isAvoided = avoidedBox && shape.boxes.some((box) => doBoxesOverlap(box, avoidedBox));
+    if (isAvoided && fallbackShape) return false;
     if (!isShapeInside(shape, area) || !isFree(shape.boxes)) return false;
     fallbackShape ??= shape;
-    return !avoidedBox || !shape.boxes.some((box) => doBoxesOverlap(box, avoidedBox));
+    return !isAvoided;
   };
 
   for (const size of sizes) {
@@ -152,4 +154,31 @@ export function fitAreaLabel(
     }
   }
   return fallbackShape;
+}
+
+/**
+ * Sets a unit's name in spaced capitals inside its land, as large and as central as fits. A nation
+ * that is too small for its name gets an abbreviation.
+ */
+export function fitAreaLabel(
+  subject: AreaLabelSubject,
+  context: LayoutContext,
+  isFree: IsFree,
+): TextShape | undefined {
+  const { level, area } = subject;
+  const { sizeCoefficient, minSize, maxSize } = AREA_FONTS[level];
+  const preferredSize = Math.min(Math.sqrt(area.size * context.scale) * sizeCoefficient, maxSize);
+  const sizes = uniq(SIZE_FACTORS.map((factor) => Math.max(preferredSize * factor, minSize)));
+  const text = subject.name.toUpperCase();
+  let shape = fitText(subject, { sizes, textBreakings: listLineBreakings(text) }, context, isFree);
+  if (shape || level !== 'country') return shape;
+  for (const abbreviation of listAbbreviations(text)) {
+    shape ??= fitText(
+      subject,
+      { sizes: [minSize], textBreakings: [[abbreviation]] },
+      context,
+      isFree,
+    );
+  }
+  return shape;
 }

@@ -1,5 +1,3 @@
-import { memoize } from 'es-toolkit';
-
 import { createBox, doBoxesOverlap } from './boxes';
 import { MAX_REACH, type Candidate, type LayoutContext, type Placement } from './candidates';
 import type { FeatureIndex } from './featureIndex';
@@ -8,23 +6,38 @@ import type { Box } from './types';
 /** A candidate with the result of its placement, once that is known. */
 export interface GridEntry {
   candidate: Candidate;
-  /** These two break ties of priority. */
-  featureIndex: number;
-  candidateIndex: number;
+  priority: number;
+  /** Breaks ties of priority. */
+  order: number;
+  /** The candidate's bounds at first, and those of its placement once it is resolved. */
+  bounds: Box | undefined;
   /** The sibling without which the candidate is not shown. */
   requiredEntry: GridEntry | undefined;
   isResolved: boolean;
   placement: Placement | undefined;
 }
 
+/**
+ * Visits the entries up to `maxPriority` whose bounds overlap `box`, some of them more than once.
+ * It stops when `visit` returns true, and returns whether it did.
+ */
+type CandidateGrid = (
+  box: Box,
+  maxPriority: number,
+  visit: (entry: GridEntry) => boolean | void,
+) => boolean;
+
 /** In screen points. */
-const BUCKET_SIZE = 160;
+const BUCKET_SIZE = 144;
+/** Above the number of buckets across any map. */
+const KEY_STRIDE = 4096;
 
 function createEntries(candidates: Candidate[], featureIndex: number): GridEntry[] {
   const entries = candidates.map((candidate, candidateIndex): GridEntry => ({
     candidate,
-    featureIndex,
-    candidateIndex,
+    priority: candidate.priority,
+    order: featureIndex + candidateIndex / candidates.length,
+    bounds: candidate.bounds,
     requiredEntry: undefined,
     isResolved: false,
     placement: undefined,
@@ -34,17 +47,15 @@ function createEntries(candidates: Candidate[], featureIndex: number): GridEntry
   return entries;
 }
 
-/**
- * Returns a search for the entries whose bounds overlap a box; an entry can be listed more than
- * once. Buckets and candidates are made on first use, so a viewport costs only its surroundings.
- */
+/** Buckets and candidates are made on first use, so a viewport costs only its surroundings. */
 export function createCandidateGrid(
   visitFeatures: FeatureIndex,
   context: LayoutContext,
-): (box: Box, maxPriority?: number) => GridEntry[] {
+): CandidateGrid {
   const { scale } = context;
   const bucketSize = BUCKET_SIZE / scale;
   const entriesByFeature = new Map<number, GridEntry[]>();
+  const buckets = new Map<number, GridEntry[]>();
 
   function createBucket(column: number, row: number): GridEntry[] {
     const x = (column + 0.5) * bucketSize;
@@ -58,39 +69,33 @@ export function createCandidateGrid(
       halfSize + MAX_REACH.y / scale,
     );
     const bucket: GridEntry[] = [];
-    visitFeatures(surroundings, (feature, index) => {
-      let entries = entriesByFeature.get(index);
+    visitFeatures(surroundings, (feature, featureIndex) => {
+      let entries = entriesByFeature.get(featureIndex);
       if (!entries) {
-        entries = createEntries(feature.createCandidates(context), index);
-        entriesByFeature.set(index, entries);
+        entries = createEntries(feature.createCandidates(context), featureIndex);
+        entriesByFeature.set(featureIndex, entries);
       }
-      appendOverlapping(entries, bucketBox, bucket);
+      for (let index = 0; index < entries.length; index++) {
+        const { bounds } = entries[index];
+        if (bounds && doBoxesOverlap(bounds, bucketBox)) bucket.push(entries[index]);
+      }
     });
+    buckets.set(row * KEY_STRIDE + column, bucket);
     return bucket;
   }
-  const getRow = memoize((row: number) => memoize((column: number) => createBucket(column, row)));
 
-  return (box, maxPriority) => {
-    const entries: GridEntry[] = [];
+  return (box, maxPriority, visit) => {
     const firstColumn = Math.floor(box.minX / bucketSize);
     for (let row = Math.floor(box.minY / bucketSize); row * bucketSize < box.maxY; row++) {
-      const getBucket = getRow(row);
       for (let column = firstColumn; column * bucketSize < box.maxX; column++) {
-        appendOverlapping(getBucket(column), box, entries, maxPriority);
+        const bucket = buckets.get(row * KEY_STRIDE + column) ?? createBucket(column, row);
+        for (let index = 0, entryCount = bucket.length; index < entryCount; index++) {
+          const entry = bucket[index];
+          if (entry.priority > maxPriority || !entry.bounds) continue;
+          if (doBoxesOverlap(entry.bounds, box) && visit(entry)) return true;
+        }
       }
     }
-    return entries;
+    return false;
   };
-}
-
-function appendOverlapping(
-  entries: GridEntry[],
-  box: Box,
-  target: GridEntry[],
-  maxPriority = Infinity,
-): void {
-  for (let index = 0, entryCount = entries.length; index < entryCount; index++) {
-    const { priority, bounds } = entries[index].candidate;
-    if (priority <= maxPriority && doBoxesOverlap(bounds, box)) target.push(entries[index]);
-  }
 }

@@ -6,6 +6,8 @@ import type { Box, LabelClass, MeasureText, PlacedLabel, PlacedSymbol } from './
 export interface LayoutContext {
   /** Screen points per cell. */
   scale: number;
+  /** The scale that decides how much is named. */
+  detailScale: number;
   zoomLevel: ZoomLevel;
   styleName: MapStyleName;
   measureText: MeasureText;

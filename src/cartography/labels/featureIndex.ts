@@ -7,24 +7,22 @@ import type { Box } from './types';
 /** Calls `visit` once for each feature whose extent overlaps `box`, with its index in the list. */
 export type FeatureIndex = (box: Box, visit: (feature: MapFeature, index: number) => void) => void;
 
-/** In cells. */
-const BLOCK_SIZE = 48;
+/** On average. With few features, the blocks are as large as the searches of a distant view. */
+const FEATURES_PER_BLOCK = 4;
 
 /** A uniform grid. On Hermes, Flatbush spends a fifth of the layout budget on packing alone. */
 export function createFeatureIndex(features: readonly MapFeature[], grid: GridSize): FeatureIndex {
-  const columnCount = Math.floor(grid.width / BLOCK_SIZE) + 1;
-  const rowCount = Math.floor(grid.height / BLOCK_SIZE) + 1;
+  const blockCount = 1 + features.length / FEATURES_PER_BLOCK;
+  const blockSize = Math.sqrt((grid.width * grid.height) / blockCount);
+  const columnCount = Math.floor(grid.width / blockSize) + 1;
+  const rowCount = Math.floor(grid.height / blockSize) + 1;
   const blocks = Array.from({ length: columnCount * rowCount }, (): number[] => []);
 
   function visitBlocks({ minX, minY, maxX, maxY }: Box, visit: (block: number[]) => void): void {
-    const firstColumn = minX > 0 ? Math.floor(minX / BLOCK_SIZE) : 0;
-    const firstRow = minY > 0 ? Math.floor(minY / BLOCK_SIZE) : 0;
-    for (let row = firstRow; row < rowCount && row * BLOCK_SIZE <= maxY; row++) {
-      for (
-        let column = firstColumn;
-        column < columnCount && column * BLOCK_SIZE <= maxX;
-        column++
-      ) {
+    const firstColumn = minX > 0 ? (minX / blockSize) | 0 : 0;
+    const firstRow = minY > 0 ? (minY / blockSize) | 0 : 0;
+    for (let row = firstRow; row < rowCount && row * blockSize <= maxY; row++) {
+      for (let column = firstColumn; column < columnCount && column * blockSize <= maxX; column++) {
         visit(blocks[row * columnCount + column]);
       }
     }
@@ -38,11 +36,12 @@ export function createFeatureIndex(features: readonly MapFeature[], grid: GridSi
   return (box, visit) => {
     searchId += 1;
     visitBlocks(box, (block) => {
-      for (let position = 0; position < block.length; position++) {
+      for (let position = 0, count = block.length; position < count; position++) {
         const index = block[position];
-        if (lastSearchIds[index] === searchId) continue;
+        const feature = features[index];
+        if (!doBoxesOverlap(feature.extent, box) || lastSearchIds[index] === searchId) continue;
         lastSearchIds[index] = searchId;
-        if (doBoxesOverlap(features[index].extent, box)) visit(features[index], index);
+        visit(feature, index);
       }
     });
   };

@@ -3,7 +3,7 @@ import RBush from 'rbush';
 
 import { setVillageDensity } from '@editing/settlements';
 import { generateWorld } from '@generation/pipeline';
-import { getCellIndex } from '@model/geometry';
+import { getCellIndex, PLANET_BOUNDS } from '@model/geometry';
 import { SILENT_CONTEXT } from '@model/jobContext';
 import { MAX_NAME_LENGTH } from '@model/limits';
 import { getCountyOwnerIds } from '@model/ownership';
@@ -183,6 +183,27 @@ test('every nation is named at some level', () => {
     .flatMap((scale) => layOutMap(map, scale).labels)
     .flatMap(({ ref }) => (ref.kind === 'country' ? [ref.id] : []));
   expect(new Set(namedIds)).toEqual(new Set(map.politics.countries.map(({ id }) => id)));
+});
+
+test.each([
+  ['English', getEnglishMap],
+  ['Korean', getKoreanMap],
+  ['40-letter', () => renameEverything(getEnglishMap(), 'W')],
+])(
+  'every nation with %s names is named when the map is 300 points wide',
+  (_description, getMap) => {
+    const map = getMap();
+    const classes = listLabelClasses(map, 300 / map.grid.width);
+    expect(classes.filter((labelClass) => labelClass === 'country')).toHaveLength(
+      map.politics.countries.length,
+    );
+  },
+);
+
+test('at one point per cell, a planet shows fewer settlements than a flat map', () => {
+  const map = getEnglishMap();
+  const planet = { ...map, grid: { ...map.grid, bounds: PLANET_BOUNDS } };
+  expect(layOutMap(planet, 1).symbols.length).toBeLessThan(layOutMap(map, 1).symbols.length);
 });
 
 test.each(['river', 'range', 'sea', 'province'])('the regional level names a %s', (labelClass) => {

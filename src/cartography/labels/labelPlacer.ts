@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 
-import type { Rect } from '@model/geometry';
+import { isWrapped, type Rect } from '@model/geometry';
 import { memoizeByIdentity } from '@model/memoize';
 import type { ViewSettings, ZoomLevel } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
@@ -19,12 +19,16 @@ export interface LayoutRequest {
   viewport: Viewport;
   /** Areas that stay clear, such as a title, in cells. They must not move with the viewport. */
   reservedRects?: readonly Rect[];
+  /** How far beyond the viewport the layout must be complete, in screen points. */
+  margin?: number;
 }
 
 /** Layouts per doubling of the scale. Between two of them, text grows by at most 9%. */
 const SCALE_STEPS_PER_OCTAVE = 8;
 /** Keeps a scale that is exactly on a step from falling to the step below through rounding. */
 const STEP_TOLERANCE = 1e-9;
+/** A planet has more places per cell, so it is named like a map at a scale this many times smaller. */
+const PLANET_DENSITY = 1.4;
 
 /** Rounds down, so that a symbol of a fixed screen size stays within the room reserved for it. */
 function quantizeScale(scale: number): number {
@@ -49,9 +53,10 @@ export function createLabelPlacer(
   let current:
     { index: FeatureIndex; key: string; layOutArea: (area: Box) => LabelLayout } | undefined;
 
-  return ({ map, viewSettings, viewport, reservedRects = [] }) => {
+  return ({ map, viewSettings, viewport, reservedRects = [], margin }) => {
     const scale = quantizeScale(viewport.scale);
-    const zoomLevel = getZoomLevel(viewport.scale);
+    const density = isWrapped(map.grid) ? PLANET_DENSITY : 1;
+    const zoomLevel = getZoomLevel(viewport.scale / density);
     const index = getIndex(map)(viewSettings)(zoomLevel);
     const key = JSON.stringify([scale, reservedRects]);
     if (current?.index !== index || current.key !== key) {
@@ -59,9 +64,10 @@ export function createLabelPlacer(
         bounds: { minX: 0, minY: 0, maxX: map.grid.width, maxY: map.grid.height },
         reservedBoxes: reservedRects.map(convertRectToBox),
       };
-      const context = { scale, zoomLevel, measureText, styleName: viewSettings.style };
+      const detailScale = scale / density;
+      const context = { scale, detailScale, zoomLevel, measureText, styleName: viewSettings.style };
       current = { index, key, layOutArea: createPlacement(index, space, context) };
     }
-    return current.layOutArea(convertRectToBox(getVisibleRect(viewport)));
+    return current.layOutArea(convertRectToBox(getVisibleRect(viewport, margin)));
   };
 }

@@ -6,6 +6,7 @@ import { isFlooded } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
 import { getMemoizedBox } from '../lines/projection';
+import { subsamplePoints } from './arcs';
 import { getPriority, type Candidate, type LayoutContext, type MapFeature } from './candidates';
 import { createPointLabel } from './pointLabels';
 
@@ -15,10 +16,15 @@ const MIN_NAMED_SIZE = 14;
 const MIN_OPEN_WATER_RADIUS = 22;
 /** In cells. */
 const POLE_PRECISION = 1;
+/** Enough to find the middle of a lake. */
+const MAX_SHORE_POINT_COUNT = 32;
 
 /** The point farthest from the shore, with that distance. */
 const getPole = memoizeByIdentity((rings: Lake['rings']) =>
-  polylabel(rings as [number, number][][], POLE_PRECISION),
+  polylabel(
+    rings.map((ring) => subsamplePoints(ring, MAX_SHORE_POINT_COUNT)) as [number, number][][],
+    POLE_PRECISION,
+  ),
 );
 
 function createLakeCandidates(map: WorldMap, lake: Lake, context: LayoutContext): Candidate[] {

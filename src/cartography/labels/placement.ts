@@ -11,11 +11,7 @@ export interface LabelSpace {
 }
 
 function isPlacedBefore(first: GridEntry, second: GridEntry): boolean {
-  const order =
-    first.candidate.priority - second.candidate.priority ||
-    first.featureIndex - second.featureIndex ||
-    first.candidateIndex - second.candidateIndex;
-  return order < 0;
+  return (first.priority - second.priority || first.order - second.order) < 0;
 }
 
 function doesOverlapAny(obstacle: Box, boxes: Box[]): boolean {
@@ -41,7 +37,7 @@ export function createPlacement(
   space: LabelSpace,
   context: LayoutContext,
 ): (area: Box) => LabelLayout {
-  const findEntries = createCandidateGrid(featureIndex, context);
+  const visitEntries = createCandidateGrid(featureIndex, context);
 
   function isFreeFor(entry: GridEntry, boxes: Box[]): boolean {
     const union = uniteBoxes(boxes);
@@ -49,13 +45,10 @@ export function createPlacement(
     if (entry.candidate.part === 'label' && !isBoxInside(union, space.bounds)) return false;
     if (doAnyOverlap(space.reservedBoxes, boxes, union)) return false;
 
-    const nearbyEntries = findEntries(union, entry.candidate.priority);
-    for (let index = 0; index < nearbyEntries.length; index++) {
-      const placement =
-        isPlacedBefore(nearbyEntries[index], entry) && resolveEntry(nearbyEntries[index]);
-      if (placement && doAnyOverlap(placement.boxes, boxes, union)) return false;
-    }
-    return true;
+    return !visitEntries(union, entry.priority, (other) => {
+      const placement = isPlacedBefore(other, entry) ? resolveEntry(other) : undefined;
+      return placement !== undefined && doAnyOverlap(placement.boxes, boxes, union);
+    });
   }
 
   function isSiblingMissing({ requiredEntry }: GridEntry): boolean {
@@ -65,14 +58,20 @@ export function createPlacement(
   function resolveEntry(entry: GridEntry): Placement | undefined {
     if (entry.isResolved) return entry.placement;
     entry.isResolved = true;
-    if (entry.candidate.part === 'label' && isSiblingMissing(entry)) return undefined;
-    entry.placement = entry.candidate.place((boxes) => isFreeFor(entry, boxes));
+    if (entry.candidate.part === 'symbol' || !isSiblingMissing(entry)) {
+      entry.placement = entry.candidate.place((boxes) => isFreeFor(entry, boxes));
+    }
+    entry.bounds = entry.placement && uniteBoxes(entry.placement.boxes);
     return entry.placement;
   }
 
   return (area) => {
+    const entries = new Set<GridEntry>();
+    visitEntries(area, Infinity, (entry) => {
+      entries.add(entry);
+    });
     const layout: LabelLayout = { symbols: [], labels: [] };
-    new Set(findEntries(area)).forEach((entry) => {
+    entries.forEach((entry) => {
       const placement = resolveEntry(entry);
       if (!placement || isSiblingMissing(entry)) return;
       if ('runs' in placement) layout.labels.push(placement);

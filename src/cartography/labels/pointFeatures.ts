@@ -56,18 +56,18 @@ function createSettlementCandidates(
   context: LayoutContext,
 ): Candidate[] {
   const { id, name, x, y } = settlement;
-  const { scale, zoomLevel, styleName } = context;
+  const { scale, detailScale, zoomLevel, styleName } = context;
+  const isEssential = isCapital || (styleName === 'geology' && settlement.depositIds.length > 0);
+  // At the level that reveals it, a settlement shows only where its name fits too.
+  // From the next level on, every label gives way to its symbol.
+  const isOptional = !isEssential && zoomLevel !== 'village' && settlement.minZoom === zoomLevel;
+  if (isOptional && settlement.kind === 'town' && detailScale < MIN_TOWN_SCALE) return [];
+
   const ref = { kind: 'settlement', id } as const;
   const labelClass = isCapital ? 'capital' : settlement.kind;
   const styleFactor = styleName === 'sepia' ? SEPIA_SYMBOL_FACTOR : 1;
   const radius = SYMBOL_RADII[labelClass] * ZOOM_SYMBOL_FACTORS[zoomLevel] * styleFactor;
   const priority = getPriority(labelClass, settlement.population);
-  const isEssential = isCapital || (styleName === 'geology' && settlement.depositIds.length > 0);
-  // At the level that reveals it, a settlement shows only where its name fits too.
-  // From the next level on, every label gives way to its symbol.
-  const isOptional = !isEssential && zoomLevel !== 'village' && settlement.minZoom === zoomLevel;
-  if (isOptional && settlement.kind === 'town' && scale < MIN_TOWN_SCALE) return [];
-
   const symbol = createSymbol(map, ref, labelClass, settlement, {
     radius,
     scale,

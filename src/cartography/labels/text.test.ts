@@ -1,4 +1,4 @@
-import { createTextLine, wrapText } from './text';
+import { createTextLine, listAbbreviations, wrapText } from './text';
 
 const countUnits = (text: string) => text.length;
 
@@ -24,4 +24,13 @@ test.each([
   ['a surrogate pair', '𠮷野'],
 ])('text with %s stays in one piece', (_description, text) => {
   expect(createTextLine(text, 'regular', countUnits).pieces).toEqual([text]);
+});
+
+test.each([
+  ['HARROWMARK', ['HARRO.', 'HAR.', 'H.']],
+  ['KOLAND', ['KOL.', 'K.']],
+  ['가람누리', ['가람…', '가…']],
+  ['🐉🐉🐉🐉', []],
+])('%s has the abbreviations %j', (text, expected) => {
+  expect(listAbbreviations(text)).toEqual(expected);
 });

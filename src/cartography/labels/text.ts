@@ -20,6 +20,12 @@ export interface TextLine {
 const SEPARABLE_TEXT =
   /^[ -\u02ff\u0370-\u0482\u1e00-\u1eff\u2010-\u2027\u3001-\u3029\u3041-\u3096\u30a0-\u30ff\u4e00-\u9fff\uac00-\ud7a3]*$/;
 
+/** How many characters an abbreviation keeps, and what stands for the rest. */
+const ABBREVIATIONS = {
+  alphabetic: { lengths: [5, 3, 1], mark: '.' },
+  eastAsian: { lengths: [2, 1], mark: '…' },
+};
+
 export function hasEastAsianScript(text: string): boolean {
   return /[\u3041-\ud7a3]/.test(text);
 }
@@ -55,6 +61,15 @@ export function halveText(text: string): string[] {
   const breakIndex = findBreakIndex(text);
   if (breakIndex === undefined) return [text];
   return [text.slice(0, breakIndex), text.slice(breakIndex).trim()];
+}
+
+/** Shorter forms of a name, longest first. Text that is shaped in context has none. */
+export function listAbbreviations(text: string): string[] {
+  if (!SEPARABLE_TEXT.test(text)) return [];
+  const { lengths, mark } = ABBREVIATIONS[hasEastAsianScript(text) ? 'eastAsian' : 'alphabetic'];
+  return lengths
+    .filter((length) => length < text.length - 1)
+    .map((length) => text.slice(0, length).trim() + mark);
 }
 
 /** Halves `text` until each line that can be broken is at most `maxWidth` ems wide. */

@@ -1,9 +1,7 @@
-import { compact, once, sumBy } from 'es-toolkit';
+import { once } from 'es-toolkit';
 
-import { getCountyCenter } from '@model/adjacency';
-import { getCellAreaKm2 } from '@model/geometry';
-import { getById, memoizeByIdentity } from '@model/memoize';
-import { getCountyOwnerIds, getUnit, getUnitCountyIds, getUnits } from '@model/ownership';
+import { getById } from '@model/memoize';
+import { getUnit, getUnits } from '@model/ownership';
 import type { PoliticalUnit, UnitLevel } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
 
@@ -12,47 +10,20 @@ import { fitAreaLabel } from './areaLabels';
 import { createBox, expandBox, getBoundingBox } from './boxes';
 import { getPriority, type IsFree, type LayoutContext, type MapFeature } from './candidates';
 import type { Box, PlacedLabel } from './types';
+import { createAreaLookup } from './unitAreas';
 
 /**
  * The sizes on screen between which a unit is named, in points. Below the range its name would
  * crowd out the settlements; above it the unit is much larger than the screen.
  */
 const NAMED_SIZES: Record<UnitLevel, { min: number; max: number }> = {
-  country: { min: 14, max: 1200 },
+  country: { min: 8, max: 1200 },
   province: { min: 105, max: 1100 },
   commandery: { min: 0, max: Infinity },
 };
 
 /** The room that a country's name leaves for its capital if it can, in screen points. */
 const CAPITAL_CLEARANCE = 5;
-
-const listCountyCenters = memoizeByIdentity((map: WorldMap) =>
-  map.politics.counties.map((county) => getCountyCenter(map, county.id)),
-);
-
-/** Undefined for a unit that is wholly under water. */
-function getUnitArea(map: WorldMap, level: UnitLevel, unitId: number): Area | undefined {
-  const { grid, politics, seaLevel, topology } = map;
-  const countyIds = getUnitCountyIds(politics, level, unitId);
-  const centers = listCountyCenters(map);
-  const countyCenters = compact(countyIds.map((countyId) => centers[countyId]));
-  if (countyCenters.length === 0) return undefined;
-
-  const { width, height } = grid;
-  const { countyId: countyIdLayer, elevation } = map.terrain.layers;
-  const ownerIds = getCountyOwnerIds(politics, level);
-  const areaKm2 = sumBy(countyIds, (countyId) => topology.countyAreasKm2[countyId]);
-  const cellAreaKm2 = getCellAreaKm2(grid, countyCenters[0][1]);
-  return {
-    countyCenters,
-    size: Math.sqrt(areaKm2 / cellAreaKm2),
-    contains: (x, y) => {
-      if (x < 0 || y < 0 || x >= width || y >= height) return false;
-      const cellIndex = Math.floor(y) * width + Math.floor(x);
-      return elevation[cellIndex] > seaLevel && ownerIds[countyIdLayer[cellIndex]] === unitId;
-    },
-  };
-}
 
 /** The box round the county centres, extended by the size of an average county. */
 function estimateAreaBounds({ countyCenters, size }: Area): Box {
@@ -72,6 +43,8 @@ function createUnitFeature(
   area: Area,
 ): MapFeature {
   const extent = estimateAreaBounds(area);
+  // The smallest nation goes first, because its name has the fewest positions.
+  const priority = getPriority(level, level === 'country' ? 1 / area.size : area.size);
   const getChordTracers = once(() => listChordTracers(area));
 
   function placeName(context: LayoutContext, isFree: IsFree): PlacedLabel | undefined {
@@ -86,7 +59,6 @@ function createUnitFeature(
     createCandidates: (context) => {
       const screenSize = area.size * context.scale;
       if (screenSize < NAMED_SIZES[level].min || screenSize > NAMED_SIZES[level].max) return [];
-      const priority = getPriority(level, area.size);
       return [
         { part: 'label', priority, bounds: extent, place: (isFree) => placeName(context, isFree) },
       ];
@@ -95,8 +67,9 @@ function createUnitFeature(
 }
 
 export function listUnitFeatures(map: WorldMap, level: UnitLevel): MapFeature[] {
+  const getArea = createAreaLookup(map, level);
   return getUnits(map.politics, level).flatMap((unit) => {
-    const area = getUnitArea(map, level, unit.id);
+    const area = getArea(unit.id);
     return area ? [createUnitFeature(map, level, unit, area)] : [];
   });
 }
