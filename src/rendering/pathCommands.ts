@@ -2,32 +2,50 @@ import type { PathCommand } from '@shopify/react-native-skia';
 
 import { getControlPoint } from '@cartography/lines/curves';
 import type { Line, Ring } from '@cartography/lines/projection';
-import { getPointDistance } from '@grid/points';
+import type { Point } from '@model/geometry';
 
 import { PathVerb } from './skiaApi';
 
 /** A shorter segment looks the same straight as curved, in screen points. */
 const MIN_CURVED_LENGTH = 5;
 
+function isClosed(line: Line): boolean {
+  const last = line[line.length - 1];
+  return line.length > 3 && line[0][0] === last[0] && line[0][1] === last[1];
+}
+
+function getLeadIn(line: Line): Point | undefined {
+  return isClosed(line) ? line[line.length - 2] : line.leadIn;
+}
+
+function getLeadOut(line: Line): Point | undefined {
+  return isClosed(line) ? line[1] : line.leadOut;
+}
+
+/** The cubic that ends at `line[index]`. */
+function getCubicCommand(line: Line, index: number): PathCommand {
+  const lastIndex = line.length - 1;
+  const from = line[index - 1];
+  const to = line[index];
+  const first = getControlPoint(index > 1 ? line[index - 2] : getLeadIn(line), from, to);
+  const second = getControlPoint(index < lastIndex ? line[index + 1] : getLeadOut(line), to, from);
+  return [PathVerb.Cubic, first[0], first[1], second[0], second[1], to[0], to[1]];
+}
+
 /** Appends a smooth curve through every vertex, so that lines which share a vertex still meet. */
 function appendCurve(commands: PathCommand[], line: Line, firstVerb: number): void {
-  const lastIndex = line.length - 1;
-  const isClosed = lastIndex > 2 && getPointDistance(line[0], line[lastIndex]) === 0;
-  const leadIn = isClosed ? line[lastIndex - 1] : line.leadIn;
-  const leadOut = isClosed ? line[1] : line.leadOut;
-  commands.push([firstVerb, line[0][0], line[0][1]]);
-  for (let index = 1; index <= lastIndex; index++) {
-    const from = line[index - 1];
-    const to = line[index];
-    const deltaX = to[0] - from[0];
-    const deltaY = to[1] - from[1];
-    if (deltaX * deltaX + deltaY * deltaY < MIN_CURVED_LENGTH * MIN_CURVED_LENGTH) {
-      commands.push([PathVerb.Line, to[0], to[1]]);
-      continue;
-    }
-    const first = getControlPoint(index > 1 ? line[index - 2] : leadIn, from, to);
-    const second = getControlPoint(index < lastIndex ? line[index + 1] : leadOut, to, from);
-    commands.push([PathVerb.Cubic, first[0], first[1], second[0], second[1], to[0], to[1]]);
+  let previousX = line[0][0];
+  let previousY = line[0][1];
+  commands.push([firstVerb, previousX, previousY]);
+  for (let index = 1, count = line.length; index < count; index++) {
+    const point = line[index];
+    const x = point[0];
+    const y = point[1];
+    const squaredLength = (x - previousX) * (x - previousX) + (y - previousY) * (y - previousY);
+    const isStraight = squaredLength < MIN_CURVED_LENGTH * MIN_CURVED_LENGTH;
+    commands.push(isStraight ? [PathVerb.Line, x, y] : getCubicCommand(line, index));
+    previousX = x;
+    previousY = y;
   }
 }
 

@@ -31,19 +31,26 @@ export function projectBox(viewport: Viewport, box: Box): Box {
   return { minX, minY, maxX, maxY };
 }
 
-/** Converts cells to screen points and drops the vertices that are too close to see. Ends stay. */
-export function projectLine(viewport: Viewport, points: readonly Point[]): Line {
-  const minSpacing = MIN_VERTEX_SPACING / viewport.scale;
-  const lastIndex = points.length - 1;
+/**
+ * Converts `points` from `firstIndex` to `lastIndex` from cells to screen points, and drops the
+ * vertices that are too close to see. Ends stay.
+ */
+export function projectLine(
+  { x: originX, y: originY, scale }: Viewport,
+  points: readonly Point[],
+  firstIndex = 0,
+  lastIndex = points.length - 1,
+): Line {
   const line: Point[] = [];
   let keptX = Infinity;
   let keptY = Infinity;
-  for (let index = 0; index <= lastIndex; index++) {
-    const x = points[index][0];
-    const y = points[index][1];
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    const point = points[index];
+    const x = (point[0] - originX) * scale;
+    const y = (point[1] - originY) * scale;
     const squaredDistance = (x - keptX) * (x - keptX) + (y - keptY) * (y - keptY);
-    if (squaredDistance < minSpacing * minSpacing && index < lastIndex) continue;
-    line.push(projectPoint(viewport, x, y));
+    if (squaredDistance < MIN_VERTEX_SPACING * MIN_VERTEX_SPACING && index < lastIndex) continue;
+    line.push([x, y]);
     keptX = x;
     keptY = y;
   }

@@ -5,7 +5,7 @@ import type { River } from '@model/terrain';
 import { doBoxesOverlap } from '../labels/boxes';
 import type { Viewport } from '../viewport';
 import { MIN_ROUGHENED_SCALE, roughenSegment } from './curves';
-import { getMemoizedBox, getCullBox, type Line, projectLine, projectPoint } from './projection';
+import { getMemoizedBox, getCullBox, type Line, projectLine } from './projection';
 
 /** The reaches of all rivers that have one width. */
 export interface RiverLines {
@@ -39,13 +39,10 @@ const getRoughenedRiver = memoizeByIdentity((river: River): River => {
   return { ...river, points: segments.flat(), pointDischarges };
 });
 
-function projectReach(viewport: Viewport, points: Point[], first: number, last: number): Line {
-  const line = projectLine(viewport, points.slice(first, last + 1));
-  const before = points[first - 1];
-  const after = points[last + 1];
-  if (before) line.leadIn = projectPoint(viewport, before[0], before[1]);
-  if (after) line.leadOut = projectPoint(viewport, after[0], after[1]);
-  return line;
+/** Makes the curves of two consecutive reaches meet without a corner. */
+function joinReaches(upstream: Line, downstream: Line): void {
+  upstream.leadOut = downstream[1];
+  downstream.leadIn = upstream[upstream.length - 2];
 }
 
 /** Splits `river` where its width class changes, and adds each reach to its class. */
@@ -62,7 +59,9 @@ function addReaches(
   let classIndex = -1;
   let nextDischarge = minDischarge;
   let reachStart = 0;
+  let previousReach: Line | undefined;
   for (let index = 0; index <= lastIndex; index++) {
+    if (pointDischarges[index] < nextDischarge && index < lastIndex) continue;
     const maxClassIndex = Math.min((index + 1) * classesPerVertex, WIDTH_CLASS_COUNT - 1);
     const reachClassIndex = classIndex;
     while (pointDischarges[index] >= nextDischarge && classIndex < maxClassIndex) {
@@ -71,7 +70,10 @@ function addReaches(
     }
     if (classIndex === reachClassIndex && index < lastIndex) continue;
     if (reachClassIndex >= 0) {
-      widthClasses[reachClassIndex].lines.push(projectReach(viewport, points, reachStart, index));
+      const reach = projectLine(viewport, points, reachStart, index);
+      if (previousReach) joinReaches(previousReach, reach);
+      widthClasses[reachClassIndex].lines.push(reach);
+      previousReach = reach;
     }
     reachStart = index;
   }

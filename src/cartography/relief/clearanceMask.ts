@@ -19,21 +19,20 @@ export function createClearanceMask(viewport: Viewport, bucketSize: number): Cle
     return MARGIN + start - Math.floor(start / bucketSize) * bucketSize;
   };
   const [shiftX, shiftY] = [getShift(viewport.x), getShift(viewport.y)];
-  const getColumn = (x: number): number => ((x + shiftX) / bucketSize) | 0;
-  const getRow = (y: number): number => ((y + shiftY) / bucketSize) | 0;
-  const columnCount = getColumn(viewport.width + MARGIN) + 1;
-  const rowCount = getRow(viewport.height + MARGIN) + 1;
+  const columnCount = Math.ceil((viewport.width + MARGIN + shiftX) / bucketSize);
+  const rowCount = Math.ceil((viewport.height + MARGIN + shiftY) / bucketSize);
   const isBlocked = new Uint8Array(columnCount * rowCount);
 
   /** Blocks the buckets under `box` if `shouldBlock`; otherwise returns whether all are free. */
   function scanBox(box: Box, shouldBlock: boolean): boolean {
-    const firstColumn = box.minX > -MARGIN ? getColumn(box.minX) : 0;
-    const firstRow = box.minY > -MARGIN ? getRow(box.minY) : 0;
-    const lastColumn = Math.min(getColumn(box.maxX), columnCount - 1);
-    const lastRow = getRow(box.maxY);
-    for (let row = firstRow; row <= lastRow && row < rowCount; row++) {
-      const lastIndex = row * columnCount + lastColumn;
-      for (let index = row * columnCount + firstColumn; index <= lastIndex; index++) {
+    const firstColumn = box.minX > -MARGIN ? ((box.minX + shiftX) / bucketSize) | 0 : 0;
+    const firstRow = box.minY > -MARGIN ? ((box.minY + shiftY) / bucketSize) | 0 : 0;
+    const right = (box.maxX + shiftX) / bucketSize;
+    const bottom = (box.maxY + shiftY) / bucketSize;
+    const endColumn = right < columnCount ? right : columnCount;
+    for (let row = firstRow; row < bottom && row < rowCount; row++) {
+      const endIndex = row * columnCount + endColumn;
+      for (let index = row * columnCount + firstColumn; index < endIndex; index++) {
         if (shouldBlock) isBlocked[index] = 1;
         else if (isBlocked[index]) return false;
       }
@@ -42,18 +41,21 @@ export function createClearanceMask(viewport: Viewport, bucketSize: number): Cle
   }
 
   function blockLine(line: Line): void {
-    for (let index = line.length - 1; index > 0; index--) {
-      const fromX = line[index - 1][0];
-      const fromY = line[index - 1][1];
-      const deltaX = line[index][0] - fromX;
-      const deltaY = line[index][1] - fromY;
-      const stepShare = bucketSize / Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+    let fromX = (line[0][0] + shiftX) / bucketSize;
+    let fromY = (line[0][1] + shiftY) / bucketSize;
+    for (let index = 1, count = line.length; index < count; index++) {
+      const point = line[index];
+      const deltaX = (point[0] + shiftX) / bucketSize - fromX;
+      const deltaY = (point[1] + shiftY) / bucketSize - fromY;
+      const stepShare = 1 / Math.sqrt(deltaX * deltaX + deltaY * deltaY);
       for (let share = 0; share < 1; share += stepShare) {
-        const column = getColumn(fromX + deltaX * share);
-        const row = getRow(fromY + deltaY * share);
-        const isInside = column >= 0 && column < columnCount && row >= 0 && row < rowCount;
-        if (isInside) isBlocked[row * columnCount + column] = 1;
+        const x = fromX + deltaX * share;
+        const y = fromY + deltaY * share;
+        const isInside = x >= 0 && x < columnCount && y >= 0 && y < rowCount;
+        if (isInside) isBlocked[(y | 0) * columnCount + (x | 0)] = 1;
       }
+      fromX += deltaX;
+      fromY += deltaY;
     }
   }
 

@@ -1,7 +1,7 @@
-import { once } from 'es-toolkit';
+import { once, range } from 'es-toolkit';
 
 import { createFractalNoise } from '@generation/noise';
-import { createRandom, hashCoordinates } from '@generation/random';
+import { createRandom } from '@generation/random';
 import { sampleField } from '@grid/resample';
 import { BIOME } from '@model/terrain';
 import type { WorldMap } from '@model/worldMap';
@@ -53,7 +53,22 @@ const SITE_JITTER = 0.4;
 const SITE_MARGIN = 3;
 const PATCH_NOISE_GRID = { width: 64, height: 64, kmPerCell: 1 };
 const CELLS_PER_PATCH_SAMPLE = 8;
-const JITTER_RESOLUTION = 64;
+/** In sites. The lattice's random numbers repeat at this distance, which is wider than a screen. */
+const RANDOM_TILE_SIDE = 64;
+
+/** A lookup costs a fraction of a hash, and a frame visits ten thousand sites. */
+const getRandomTile = once(() => {
+  const random = createRandom(0, 'coverSites');
+  const indices = range(RANDOM_TILE_SIDE);
+  return indices.map(() =>
+    indices.map(() => ({
+      chance: random.nextFloat(),
+      jitterX: SITE_JITTER * random.nextFloat(),
+      jitterY: SITE_JITTER * random.nextFloat(),
+      variant: Math.floor(VARIANT_COUNT * random.nextFloat()),
+    })),
+  );
+});
 
 const getPatchNoise = once(() =>
   createFractalNoise(PATCH_NOISE_GRID, createRandom(0, 'coverPatches'), {
@@ -99,15 +114,12 @@ export function getCoverSites(map: WorldMap, viewport: Viewport): ReliefSite[] {
   const lastRow = Math.min(map.grid.height, view.y + view.height) / pitchY;
   const sites: ReliefSite[] = [];
   for (let row = Math.floor(Math.max(0, view.y) / pitchY); row <= lastRow; row++) {
+    const randomRow = getRandomTile()[row % RANDOM_TILE_SIDE];
     for (let column = firstColumn; column <= lastColumn; column++) {
-      // Successive digits of one hash serve as independent random numbers.
-      const chance = hashCoordinates(~map.seed, column, row);
-      const jitterX = (chance * JITTER_RESOLUTION) % 1;
-      const jitterY = (jitterX * JITTER_RESOLUTION) % 1;
-      const x = (column + (row & 1) / 2 + SITE_JITTER * jitterX) * pitchX;
-      const y = (row + SITE_JITTER * jitterY) * pitchY;
+      const { chance, jitterX, jitterY, variant } = randomRow[column % RANDOM_TILE_SIDE];
+      const x = (column + (row & 1) / 2 + jitterX) * pitchX;
+      const y = (row + jitterY) * pitchY;
       const kinds = chooseKinds(map, x, y, chance);
-      const variant = ((jitterY * JITTER_RESOLUTION) | 0) % VARIANT_COUNT;
       if (kinds) sites.push({ x, y, kinds, variant });
     }
   }

@@ -69,6 +69,12 @@ function findFirstPeakBelow(cellIndices: Int32Array, cellIndex: number): number 
   return low;
 }
 
+function listLandformKinds(prominence: number): LandformKind[] {
+  return LANDFORMS.filter(({ minProminence }) => prominence >= minProminence).map(
+    ({ kind }) => kind,
+  );
+}
+
 function getPeakSites({ map, peaks, viewport }: ReliefRequest): ReliefSite[] {
   const zoomStep = getZoomStep(viewport.scale);
   const view = getVisibleRect(viewport, getMountainWidth(zoomStep));
@@ -87,9 +93,8 @@ function getPeakSites({ map, peaks, viewport }: ReliefRequest): ReliefSite[] {
     // Hills stand further apart than mountains, and give way to woods.
     const isHill = prominences[index] < MIN_MOUNTAIN_PROMINENCE;
     if (isHill && (minZoomSteps[index] === zoomStep || isInCoverPatch(map, x, y))) continue;
-    const landforms = LANDFORMS.filter(({ minProminence }) => prominences[index] >= minProminence);
     const variant = Math.floor(hashCoordinates(map.seed, cellIndex, 0) * VARIANT_COUNT);
-    sites.push({ x, y, variant, kinds: landforms.map(({ kind }) => kind) });
+    sites.push({ x, y, variant, kinds: listLandformKinds(prominences[index]) });
   }
   return sites;
 }
