@@ -1,9 +1,12 @@
+import { delay } from 'es-toolkit';
 import { del, get, keys, set } from 'idb-keyval';
 
 import type { Exporter, ExportFile, FilePicker } from '@services/types';
 import type { FileReader, FileSystem } from '@storage/fileSystem';
 
 import { createKeyValueFileSystem } from '../keyValueFileSystem';
+
+const SLOW_SAVE_DELAY_MS = 2000;
 
 /** Keeps files in IndexedDB, so that maps survive a reload. `disk` selects a fault. */
 export function createBrowserFileSystem(query: URLSearchParams): FileSystem {
@@ -29,13 +32,17 @@ async function downloadFile({ name, mimeType, writeContent }: ExportFile): Promi
   Object.assign(document.createElement('a'), { href, download: name }).click();
 }
 
-/** Downloads the file in place of the share sheet. `save=cancelled` cancels Save to Files. */
+/** Downloads the file in place of the share sheet. `save` can be slow, or cancel Save to Files. */
 export function createBrowserExporter(query: URLSearchParams): Exporter {
+  async function shareFile(file: ExportFile): Promise<void> {
+    if (query.get('save') === 'slow') await delay(SLOW_SAVE_DELAY_MS);
+    await downloadFile(file);
+  }
   return {
-    share: downloadFile,
+    share: shareFile,
     async saveToFiles(file) {
       if (query.get('save') === 'cancelled') return 'cancelled';
-      await downloadFile(file);
+      await shareFile(file);
       return 'saved';
     },
   };

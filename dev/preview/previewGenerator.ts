@@ -5,6 +5,7 @@ import type { GenerationProgress } from '@model/generationRequest';
 import type { Generator } from '@services/types';
 
 const SLOW_REPORT_INTERVAL_MS = 500;
+const LOWLAND_HEIGHT_SHARE = 0.05;
 
 /** Replays the real progress reports at the pace of a slow phone. */
 function createSlowGenerator(generator: Generator): Generator {
@@ -37,11 +38,25 @@ function createFailingGenerator(generator: Generator, error: Error): Generator {
   };
 }
 
-/** Applies the query parameter `generator`: slow, failing or outOfMemory. */
+/** Gives land that the sea can flood completely, which the real generator almost never does. */
+function createLowlandGenerator(generator: Generator): Generator {
+  return {
+    async run(...runArguments) {
+      const result = await generator.run(...runArguments);
+      const { elevation } = result.map.terrain.layers;
+      elevation.set(elevation.map((height) => Math.min(height, height * LOWLAND_HEIGHT_SHARE)));
+      return result;
+    },
+  };
+}
+
+/** Applies the query parameter `generator`: slow, lowland, failing or outOfMemory. */
 export function createPreviewGenerator(generator: Generator, query: URLSearchParams): Generator {
   switch (query.get('generator')) {
     case 'slow':
       return createSlowGenerator(generator);
+    case 'lowland':
+      return createLowlandGenerator(generator);
     case 'failing':
       return createFailingGenerator(generator, new Error('Simulated generator failure'));
     case 'outOfMemory':

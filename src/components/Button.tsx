@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@hooks/useTheme';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
+import { CONTROL_HEIGHT, RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { getLabelFitProps } from './labelFit';
@@ -67,7 +67,7 @@ export function Button({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   button: {
-    minHeight: 52,
+    minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

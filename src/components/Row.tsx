@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
-import { SPACING, type Tone } from '@theme/tokens';
+import { CONTROL_HEIGHT, SPACING, type Tone } from '@theme/tokens';
 
 import { useHasLargeText } from './fontScale';
 import { Icon, type IconName } from './Icon';
@@ -93,7 +93,7 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 52,
+    minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

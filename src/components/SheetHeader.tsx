@@ -15,6 +15,7 @@ interface SheetHeaderProps {
   action?: ReactNode;
   /** Takes the position of the close button. */
   accessory?: ReactNode;
+  onBack?: () => void;
   onClose?: () => void;
 }
 
@@ -23,12 +24,21 @@ export function SheetHeader({
   subtitle,
   action,
   accessory,
+  onBack,
   onClose,
 }: SheetHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <View style={styles.header}>
+      {onBack && (
+        <IconButton
+          testID="sheet-back"
+          icon="arrow-back"
+          label={t('common.back')}
+          onPress={onBack}
+        />
+      )}
       <View style={styles.text}>
         <Text role="heading" aria-live="polite" variant="heading" numberOfLines={2}>
           {title}

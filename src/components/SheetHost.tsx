@@ -3,7 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDialogStore } from '@store/dialogStore';
-import { useSheetStore } from '@store/sheetStore';
+import { useHasModalSheet } from '@store/sheetStore';
 
 /** Keeps screen readers out of `children` while a sheet or a dialog blocks them. */
 function BlockableLayer({
@@ -25,7 +25,7 @@ function BlockableLayer({
 /** Shows every `Sheet` above `children`. */
 export function SheetHost({ children }: PropsWithChildren): ReactElement {
   const hasDialog = useDialogStore((state) => state.dialog !== undefined);
-  const hasModalSheet = useSheetStore(({ sheets }) => sheets.some(({ isModal }) => isModal));
+  const hasModalSheet = useHasModalSheet();
   return (
     <BlockableLayer isBlocked={hasDialog}>
       <PortalProvider>

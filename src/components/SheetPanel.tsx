@@ -29,6 +29,8 @@ const DRAG_ACTIVATION_RANGE: [number, number] = [-12, 12];
 export interface SheetPanelProps {
   /** Called when the user asks to close the sheet. It stays open until its owner closes it. */
   onClose: () => void;
+  /** Adds a Back button, for a second page. */
+  onBack?: () => void;
   title?: string;
   subtitle?: string;
   headerAction?: ReactNode;
@@ -50,6 +52,7 @@ export interface SheetPanelProps {
 /** The visible part of an open `Sheet`. */
 export function SheetPanel({
   onClose,
+  onBack,
   title,
   subtitle,
   headerAction,
@@ -101,6 +104,7 @@ export function SheetPanel({
       subtitle={subtitle}
       action={headerAction}
       accessory={headerAccessory}
+      onBack={isDismissible ? onBack : undefined}
       onClose={isDismissible ? onClose : undefined}
     />
   ) : undefined;

@@ -5,19 +5,18 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
   type SharedValue,
+  clamp,
 } from 'react-native-reanimated';
-import { clamp } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { createThemedStyles } from '@hooks/useTheme';
 import { playHaptic } from '@store/haptics';
-import { RADIUS, TOUCH_TARGET } from '@theme/tokens';
+import { RADIUS, THUMB_SIZE, TOUCH_TARGET } from '@theme/tokens';
 
 import { AccentGradient } from './AccentGradient';
 import { getAdjustableProps } from './adjustableProps';
 
 /** In points. */
-const THUMB_SIZE = 26;
 const TRACK_HEIGHT = 6;
 /** A drag belongs to the slider after this horizontal distance, in points. */
 const ACTIVATION_DISTANCE = 4;

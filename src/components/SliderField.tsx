@@ -14,7 +14,8 @@ export function SliderField({
 }: SliderProps & { description?: string }): ReactElement {
   return (
     <View>
-      <View style={styles.header}>
+      {/* The slider itself gives a screen reader the label and the value. */}
+      <View aria-hidden style={styles.header}>
         <Text variant="row" style={styles.label}>
           {sliderProps.label}
         </Text>

@@ -3,12 +3,11 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createThemedStyles } from '@hooks/useTheme';
-import { RADIUS, TRANSITION_DURATION_MS } from '@theme/tokens';
+import { RADIUS, THUMB_SIZE, TRANSITION_DURATION_MS } from '@theme/tokens';
 
 import { Row, type RowContent } from './Row';
 
 /** In points. */
-const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 20;
 const TRACK_PADDING = 2;
 

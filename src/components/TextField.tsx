@@ -4,7 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, useTheme } from '@hooks/useTheme';
 import { useTypedText } from '@hooks/useTypedText';
-import { RADIUS, SPACING, TYPOGRAPHY } from '@theme/tokens';
+import { CONTROL_HEIGHT, RADIUS, SPACING, TYPOGRAPHY } from '@theme/tokens';
 
 import { MAX_FONT_SCALE } from './fontScale';
 import { Icon, type IconName } from './Icon';
@@ -119,7 +119,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: 52,
+    minHeight: CONTROL_HEIGHT,
     paddingHorizontal: 0,
     fontSize: TYPOGRAPHY.row.fontSize,
     color: colors.text,

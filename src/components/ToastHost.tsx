@@ -4,15 +4,21 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@hooks/useTheme';
-import { useSheetStore } from '@store/sheetStore';
+import { useHasModalSheet, useMapSheetHeight } from '@store/sheetStore';
 import { hideToast, useToastStore, type Toast } from '@store/toastStore';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens';
 
 import { CompactFontScale } from './fontScale';
 import { Icon } from './Icon';
-import { MAX_BAR_WIDTH, useHasSideBars } from './map/viewerLayout';
+import {
+  MAX_BAR_WIDTH,
+  OVERLAY_MARGIN,
+  STATUS_CARD_HEIGHT,
+  useHasSideBars,
+} from './map/viewerLayout';
 import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
+import { useSideSheetEdge } from './useSheetLayout';
 
 const SHORT_TIMEOUT_MS = 3000;
 const LONG_TIMEOUT_MS = 7000;
@@ -26,11 +32,14 @@ function getTimeoutMs({ action, tone }: Toast): number {
 /** Within reach of the thumb, unless a sheet takes the bottom of the screen. */
 function useToastPosition(): ViewStyle {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const hasSheet = useSheetStore(({ sheets }) => sheets.length > 0);
-  const clearance = useHasSideBars() ? SPACING.md : BAR_CLEARANCE;
-  return hasSheet
-    ? { left, right, top: top + clearance }
-    : { left, right, bottom: bottom + clearance };
+  const hasModalSheet = useHasModalSheet();
+  const hasMapSheet = useMapSheetHeight() > 0;
+  const sideSheetEdge = useSideSheetEdge();
+  const clearance = useHasSideBars() ? OVERLAY_MARGIN : BAR_CLEARANCE;
+  // Over the status card, because the strip of map below it shows what has changed.
+  if (hasMapSheet) return { left: sideSheetEdge ?? left, right, top: top + OVERLAY_MARGIN };
+  if (hasModalSheet) return { left, right, top: top + clearance };
+  return { left, right, bottom: bottom + clearance };
 }
 
 /** Shows the toast of the toast store. The app mounts it once. */
@@ -95,21 +104,22 @@ export function ToastHost(): ReactElement | null {
 const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   overlay: {
     position: 'absolute',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: OVERLAY_MARGIN,
     alignItems: 'center',
   },
   toast: {
     width: '100%',
     maxWidth: MAX_BAR_WIDTH,
+    minHeight: STATUS_CARD_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
 
-    borderRadius: RADIUS.button,
+    borderRadius: RADIUS.card,
     backgroundColor: colors.text,
     boxShadow: floatingShadow,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  message: { flex: 1, paddingVertical: SPACING.sm },
   action: { maxWidth: '50%', minHeight: TOUCH_TARGET, justifyContent: 'center' },
 }));

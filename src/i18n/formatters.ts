@@ -21,6 +21,7 @@ export interface Formatters {
   formatDistance: (distanceKm: number) => string;
   formatArea: (areaKm2: number) => string;
   formatHeight: (heightM: number) => string;
+  formatDischarge: (cubicMetersPerSecond: number) => string;
   formatBytes: (byteCount: number) => string;
   /** "Today", "Yesterday" or a short date, with the year unless it is the current one. */
   formatDate: (isoDate: string) => string;
@@ -29,6 +30,7 @@ export interface Formatters {
 export function createFormatters(language: UiLanguage, distanceUnit: DistanceUnit): Formatters {
   const t = i18n.getFixedT(language);
   const kmPerUnit = KM_PER_UNIT[distanceUnit];
+  const metersPerUnit = METERS_PER_HEIGHT_UNIT[distanceUnit];
   // Constructing an Intl formatter is slow on Hermes.
   const getNumberFormat = memoize(
     (maximumFractionDigits: number) => new Intl.NumberFormat(language, { maximumFractionDigits }),
@@ -72,7 +74,12 @@ export function createFormatters(language: UiLanguage, distanceUnit: DistanceUni
       t(`common.distance.${distanceUnit}`, { value: formatQuantity(distanceKm / kmPerUnit) }),
     formatHeight: (heightM) =>
       t(`common.height.${distanceUnit}`, {
-        value: formatNumber(Math.round(heightM / METERS_PER_HEIGHT_UNIT[distanceUnit]) || 0),
+        // Intl would show the sign of a negative zero.
+        value: formatNumber(Math.round(heightM / metersPerUnit) || 0),
+      }),
+    formatDischarge: (cubicMetersPerSecond) =>
+      t(`common.discharge.${distanceUnit}`, {
+        value: formatNumber(cubicMetersPerSecond / metersPerUnit ** 3),
       }),
     formatArea: (areaKm2) =>
       t(`common.area.${distanceUnit}`, { value: formatQuantity(areaKm2 / kmPerUnit ** 2) }),

@@ -20,3 +20,7 @@ export function registerSheet(sheet: OpenSheet): () => void {
 export function useMapSheetHeight(): number {
   return useSheetStore(({ sheets }) => sheets.find(({ isModal }) => !isModal)?.height ?? 0);
 }
+
+export function useHasModalSheet(): boolean {
+  return useSheetStore(({ sheets }) => sheets.some(({ isModal }) => isModal));
+}

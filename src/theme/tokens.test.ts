@@ -28,6 +28,7 @@ describe.each([
     ['onPrimary', 'primary'],
     ['onPrimary', 'danger'],
     ['textMuted', 'surfaceSunken'],
+    ['primaryLight', 'text'],
   ])('%s is legible on %s', (text, background) => {
     expect(wcagContrast(colors[text], colors[background])).toBeGreaterThanOrEqual(
       MIN_TEXT_CONTRAST,

@@ -5,6 +5,10 @@ export const RADIUS = { badge: 8, tile: 12, button: 16, card: 18, sheet: 24, rou
 
 /** The smallest side of a touch target, in points. */
 export const TOUCH_TARGET = 44;
+/** The smallest height of a button, a row or a text field, in points. */
+export const CONTROL_HEIGHT = 52;
+/** The diameter of the thumb of a slider, a dial or a switch, in points. */
+export const THUMB_SIZE = 26;
 /** Forms, sheets and dialogs grow no wider than this on tablets and in landscape, in points. */
 export const MAX_CONTENT_WIDTH = 560;
 /** The largest system text scale of text that stays on screen: bars, tools and whatever floats. */
@@ -88,7 +92,7 @@ export const DARK_THEME: Theme = {
     scrim: '#000000A6',
     thumb: '#FFFFFF',
   },
-  floatingShadow: '0px 2px 10px #00000066',
+  floatingShadow: '0px 0px 0px 1px #FFFFFF1F, 0px 2px 10px #00000066',
 };
 
 const TINT_ALPHA_HEX = '1A';

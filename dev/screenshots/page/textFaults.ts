@@ -67,7 +67,7 @@ function areBoxesOverlapping(first: TextBox, second: TextBox): boolean {
 
 /** Text that cannot be read in full. */
 export function findTextFaults(): string[] {
-  const boxes = listElements('[dir=auto]')
+  const boxes = listElements('[dir=auto]:not(textarea)')
     .filter((element) => element.firstChild instanceof Text && getName(element) !== '')
     .map((element) => ({
       element,

@@ -25,6 +25,7 @@ const placesScenario: Scenario = {
     await capture('note-too-long');
     await page.getByTestId('form-cancel').click();
     await page.getByTestId('dialog-choice-0').click();
+    await closeSheet(page);
 
     const { x, y } = await goToFirstCapital(page);
     await capture('settlement');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { chooseMode, createRandomMap, submitParameters } from '../../browser/createMap';
+import { createRandomMap } from '../../browser/createMap';
 import {
   dragSeaLevel,
   openCountryRename,
@@ -9,9 +9,7 @@ import {
   selectUnit,
   tapMap,
 } from '../../browser/editMap';
-import { getCenter } from '../../browser/elements';
 import { dragFinger, type ScreenPoint } from '../../browser/gestures';
-import { waitForUsableMask } from '../../browser/input';
 import { closeSheet, findSelection, waitForCamera } from '../../browser/viewer';
 import type { Scenario } from '../scenario';
 
@@ -165,31 +163,15 @@ export const EDITING_SCENARIOS: Scenario[] = [
     },
   },
   {
-    name: 'low-island',
+    name: 'sea-level-refused',
+    query: 'generator=lowland',
     async run(page, capture) {
-      await chooseMode(page, 'outline');
-      await page.getByTestId('source-draw').click();
-      const { x, y } = await getCenter(page, 'mask-canvas');
-      await page.getByTestId('brush-size-medium').click();
-      await dragFinger(
-        page,
-        [-130, 0, 130].map((offset) => ({ x: x + offset, y: y + offset / 3 })),
-      );
-      await waitForUsableMask(page);
-      await page.getByTestId('input-continue').click();
-      for (const testId of ['massifStrength', 'inlandRanges']) {
-        await page.getByTestId(testId).click({ position: { x: 1, y: 20 } });
-      }
-      await submitParameters(page, { seed: 42 });
+      await createRandomMap(page);
       await openSeaLevel(page);
+      await dragSeaLevel(page, 110);
+      await page.getByRole('alert').waitFor();
+      await capture('nation-flooded');
       await dragSeaLevel(page, 200);
-      await capture('flooded');
-      await page.getByTestId('sea-level-regenerate').click();
-      await page.getByTestId('sea-level-apply').click();
-      await page.getByTestId('dialog-choice-0').click();
-      await page.getByTestId('toast-action').waitFor();
-      await openSeaLevel(page);
-      await dragSeaLevel(page, 400);
       await capture('too-little-land');
     },
   },

@@ -34,6 +34,7 @@ export const LIBRARY_SCENARIOS: Scenario[] = [
   },
   {
     name: 'library-maps',
+    query: 'save=slow',
     async run(page, capture) {
       for (const seed of [42, 7]) {
         await createRandomMap(page, { seed });

@@ -40,8 +40,12 @@ export const PLANET_SCENARIOS: Scenario[] = [
       await capture('frame-near-pole');
       await page.getByTestId('frame-close').click();
       await pressCameraControl(page, 'planet-fit');
-      await tapPlanet(page, 0.88 * getViewPoint(page).x, 20);
-      await dragOnPlanet(page, { x: 0, y: 0 }, { x: NEW_FRAME_WIDTH, y: 0 });
+      await tapPlanet(page, -0.97 * getViewPoint(page).x, 20);
+      await capture('frame-at-sea');
+      await pressCameraControl(page, 'planet-fit');
+      // Seed 42 has land on both sides of the antimeridian at this latitude.
+      await tapPlanet(page, -0.88 * getViewPoint(page).x, -0.3 * getViewPoint(page).x);
+      await dragOnPlanet(page, { x: 0, y: 0 }, { x: -NEW_FRAME_WIDTH / 2, y: 0 });
       await capture('frame-on-antimeridian');
       await page.getByTestId('planet-projection').click();
       await capture('globe-antimeridian');

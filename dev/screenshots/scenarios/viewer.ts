@@ -37,7 +37,7 @@ export const VIEWER_SCENARIOS: Scenario[] = [
   },
   {
     name: 'viewer-style',
-    run: async (page, capture) => {
+    async run(page, capture) {
       await createRandomMap(page, { size: 'medium' });
       await page.getByTestId('hint-dismiss').click();
       await zoomToNextLevel(page);
@@ -55,7 +55,7 @@ export const VIEWER_SCENARIOS: Scenario[] = [
   },
   {
     name: 'viewer-cards',
-    run: async (page, capture) => {
+    async run(page, capture) {
       await page.getByTestId('tab-Settings').click();
       await page.getByTestId('distance-unit-mi').click();
       await createRandomMap(page, { nameLanguage: 'en' });
@@ -105,8 +105,9 @@ export const VIEWER_SCENARIOS: Scenario[] = [
   },
   {
     name: 'viewer-export',
-    run: async (page, capture) => {
-      await createRandomMap(page, { size: 'medium' });
+    query: 'save=slow',
+    async run(page, capture) {
+      await createRandomMap(page);
       await page.getByTestId('toolbar-export').click();
       await page.getByTestId('export-preview').waitFor();
       await capture('png');
@@ -118,7 +119,7 @@ export const VIEWER_SCENARIOS: Scenario[] = [
       await capture('more');
       await page.getByTestId('export-format-unityRaw').click();
       await capture('heightmap');
-      await page.getByTestId('export-back').click();
+      await page.getByTestId('sheet-back').click();
       await page.getByTestId('export-scale-4').click();
       // The preview's exporter needs this function to offer the finished file.
       await page.evaluate(() => void Object.assign(URL, { createObjectURL: undefined }));

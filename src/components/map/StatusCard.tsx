@@ -76,6 +76,6 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     backgroundColor: colors.floatingSurface,
     boxShadow: floatingShadow,
   },
-  text: { flex: 1, paddingRight: SPACING.sm, paddingVertical: SPACING.xs },
+  text: { flex: 1, paddingRight: SPACING.sm, paddingVertical: 2 },
   stackedText: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 }));

@@ -37,18 +37,21 @@ export function ViewerOverlay({
   const safeArea = useSafeAreaInsets();
   const sideSheetEdge = useSideSheetEdge();
   const hasSideBars = useHasSideBars();
-  const hasSideSheet = useMapSheetHeight() > 0 && sideSheetEdge !== undefined;
+  const sheetHeight = useMapSheetHeight();
+  const hasSheet = sheetHeight > 0;
+  const sheetInset =
+    sideSheetEdge === undefined ? { bottom: sheetHeight } : { left: sideSheetEdge };
   const hasToast = useToastStore(({ toast }) => toast !== undefined);
   const Layout = hasSideBars ? SideLayout : StackedLayout;
   return (
-    <View style={[styles.overlay, safeArea, hasSideSheet && { left: sideSheetEdge }]}>
+    <View style={[styles.overlay, safeArea, hasSheet && sheetInset]}>
       <CompactFontScale>
         <Layout
-          header={!(hasSideBars && hasSideSheet) && header}
+          header={!(hasSideBars && hasSheet) && header}
           controls={controls}
           scaleBar={!hasToast && scaleBar}
-          hint={!hasToast && !hasSideSheet && hint}
-          toolbar={!hasSideSheet && toolbar}
+          hint={!hasToast && !hasSheet && hint}
+          toolbar={!hasSheet && toolbar}
         />
       </CompactFontScale>
     </View>

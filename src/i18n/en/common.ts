@@ -30,6 +30,7 @@ export const common = {
   distance: { km: '{{value}} km', mi: '{{value}} mi' },
   height: { km: '{{value}} m', mi: '{{value}} ft' },
   area: { km: '{{value}} km²', mi: '{{value}} sq mi' },
+  discharge: { km: '{{value}} m³/s', mi: '{{value}} ft³/s' },
   modes: {
     random: 'Random',
     outline: 'Outline',

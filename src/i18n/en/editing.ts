@@ -142,7 +142,7 @@ export const editing = {
       split: '{{name}} split off as {{otherName}}.',
     },
     consequences: {
-      disconnected: 'Part of {{names}} is now cut off from the rest.',
+      disconnected: 'Some land is now cut off from the rest of {{names}}.',
       landTransferred: 'Land passed to another nation: {{names}}.',
       dissolved: 'Nothing is left of {{names}}.',
       noteTransferred: 'Your note on {{names}} moved to {{otherName}}.',

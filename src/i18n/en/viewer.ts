@@ -60,7 +60,6 @@ export const viewer = {
     elevation: 'Elevation',
     length: 'Length',
     discharge: 'Flow at the mouth',
-    dischargeValue: '{{value, number}} m³/s',
     richness: 'Richness',
     richnessGrades: {
       poor: 'Poor',

@@ -33,6 +33,7 @@ export const common: Translation<typeof english> = {
   distance: { km: '{{value}} km', mi: '{{value}}マイル' },
   height: { km: '{{value}} m', mi: '{{value}}フィート' },
   area: { km: '{{value}} km²', mi: '{{value}}平方マイル' },
+  discharge: { km: '{{value}} m³/s', mi: '{{value}} ft³/s' },
   modes: {
     random: 'ランダム',
     outline: '輪郭から',

@@ -63,7 +63,6 @@ export const viewer: Translation<typeof english> = {
     elevation: '標高',
     length: '長さ',
     discharge: '河口の流量',
-    dischargeValue: '{{value, number}} m³/s',
     richness: '埋蔵量',
     richnessGrades: {
       poor: '少ない',

@@ -33,6 +33,7 @@ export const common: Translation<typeof english> = {
   distance: { km: '{{value}}km', mi: '{{value}}마일' },
   height: { km: '{{value}}m', mi: '{{value}}피트' },
   area: { km: '{{value}}km²', mi: '{{value}}제곱마일' },
+  discharge: { km: '{{value}}m³/s', mi: '{{value}}ft³/s' },
   modes: {
     random: '무작위',
     outline: '윤곽선',

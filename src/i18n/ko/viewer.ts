@@ -63,7 +63,6 @@ export const viewer: Translation<typeof english> = {
     elevation: '해발 고도',
     length: '길이',
     discharge: '하구 유량',
-    dischargeValue: '{{value, number}}m³/s',
     richness: '매장량',
     richnessGrades: {
       poor: '적음',

@@ -7,6 +7,7 @@ import { convertBoxToRect, getBoundingBox } from '@cartography/labels/boxes';
 import type { Journey } from '@cartography/travel/journey';
 import { CompactFontScale } from '@components/fontScale';
 import { IconButton } from '@components/IconButton';
+import { getLabelFitProps } from '@components/labelFit';
 import { getFitPose, isPointClear } from '@components/map/cameraMath';
 import type { Camera } from '@components/map/useCamera';
 import { useRevealAboveSheet } from '@components/map/useRevealAboveSheet';
@@ -72,6 +73,7 @@ export function TravelSheet({
   }
 
   function renderEnd(end: JourneyEnd): ReactElement {
+    const name = tool[end]?.name ?? t('common.search');
     return (
       <ScalePressable
         testID={`travel-${end}`}
@@ -81,8 +83,8 @@ export function TravelSheet({
         <Text variant="caption" color="textMuted">
           {t(`campaign.travel.${end}`)}
         </Text>
-        <Text variant="row" color={tool[end] ? 'text' : 'primary'} numberOfLines={1}>
-          {tool[end]?.name ?? t('common.search')}
+        <Text variant="row" color={tool[end] ? 'text' : 'primary'} {...getLabelFitProps(name)}>
+          {name}
         </Text>
       </ScalePressable>
     );
@@ -123,6 +125,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   ends: { flexDirection: 'row', alignItems: 'center' },
   end: {
     flex: 1,
+    alignSelf: 'stretch',
     minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,

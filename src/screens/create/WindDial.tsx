@@ -11,12 +11,11 @@ import { createThemedStyles } from '@hooks/useTheme';
 import { MAX_WIND_DIRECTION_DEG } from '@model/limits';
 import { RADIANS_PER_DEGREE } from '@model/portableMath';
 import { playHaptic } from '@store/haptics';
-import { RADIUS } from '@theme/tokens';
+import { RADIUS, THUMB_SIZE } from '@theme/tokens';
 import { getBearing, normalizeBearing } from '@utils/compass';
 
 /** In points. */
 const DIAL_SIZE = 132;
-const THUMB_SIZE = 26;
 const RING_WIDTH = 6;
 const THUMB_TOUCH_RADIUS = 30;
 const COMPASS_STEP_DEG = 45;

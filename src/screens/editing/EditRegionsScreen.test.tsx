@@ -10,24 +10,29 @@ import {
 } from '@testing-library/react-native';
 
 import { DialogHost } from '@components/DialogHost';
+import { useReturnedPose } from '@screens/viewer/returnedPose';
 import { answerDialog } from '@store/dialogStore';
 import { loadMap, useMapStore } from '@store/mapStore';
 import { useToastStore } from '@store/toastStore';
 
 import { registerTestLibrary } from '../../../test/fixtures/registerTestLibrary';
 import { findFilePath } from '../../../test/fixtures/testLibrary';
+
 import { EditRegionsScreen } from './EditRegionsScreen';
+import { RegionsCanvas } from './regions/RegionsCanvas';
 import { useResumeEditing } from './useResumeEditing';
 
-jest.mock('./regions/RegionsCanvas', () => ({ RegionsCanvas: () => null }));
+jest.mock('./regions/RegionsCanvas', () => ({ RegionsCanvas: jest.fn() }));
 
 const Stack = createNativeStackNavigator();
 const navigationRef = createNavigationContainerRef();
 const MERGE = { type: 'merge', payload: { unitLevel: 'country', sourceId: 0, targetId: 1 } };
+const viewerCamera = { jumpTo: jest.fn() };
 let files, fileSystem, store;
 
 function Viewer({ route }) {
   useResumeEditing(route.params.projectId);
+  useReturnedPose(viewerCamera);
   return null;
 }
 
@@ -125,4 +130,12 @@ test('in a region, the editor says that its edits stay in the region', async () 
   await renderViewer('north');
   await act(async () => navigationRef.navigate('EditRegions', {}));
   expect(screen.getByText(/apply to this region only/)).toBeOnTheScreen();
+});
+
+test('the viewer takes over the zoom and position at which editing ended', async () => {
+  await resumeWithMerge();
+  RegionsCanvas.mock.lastCall[0].camera.moveTo({ centerX: 12, centerY: 8, scale: 9 });
+  await fireEventAsync.press(screen.getByTestId('regions-done'));
+  await waitForRoute('MapViewer');
+  expect(viewerCamera.jumpTo.mock.lastCall[0]).toMatchObject({ centerX: 12, scale: 9 });
 });

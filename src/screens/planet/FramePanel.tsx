@@ -61,6 +61,8 @@ export function FramePanel({ draft, onScale, onSubmit, onClose }: FramePanelProp
         <Text
           testID="frame-size"
           role="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit
           variant="row"
 
           style={styles.text}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@components/fontScale';
 import { ScalePressable } from '@components/ScalePressable';
 import { Text } from '@components/Text';
 import { createThemedStyles } from '@hooks/useTheme';
@@ -19,14 +20,15 @@ interface StatGridProps {
   onShowEntity?: (entity: EntityRef) => void;
 }
 
-/** Figures side by side. Long values and large text wrap onto further rows. */
+/** Figures side by side, wrapping when they are long. With large text, each has its own row. */
 export function StatGrid({ stats, onShowEntity }: StatGridProps): ReactElement {
   const styles = useStyles();
+  const style = useHasLargeText() ? styles.statRow : styles.stat;
   return (
     <View style={styles.grid}>
       {stats.map((stat) => {
         const { label, value, entity } = stat;
-        const cellProps = { 'aria-label': `${label}, ${value}`, style: styles.stat };
+        const cellProps = { 'aria-label': `${label}, ${value}`, style };
         return entity ? (
           <ScalePressable
             key={label}
@@ -63,12 +65,21 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.lg,
+    columnGap: SPACING.md,
     padding: SPACING.sm,
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: RADIUS.button,
     backgroundColor: colors.background,
   },
-  stat: { flexGrow: 1, minWidth: '26%', maxWidth: '100%', paddingVertical: SPACING.xs },
+  stat: { flexGrow: 1, minWidth: '22%', maxWidth: '100%', paddingVertical: SPACING.xs },
+  statRow: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+    padding: SPACING.xs,
+  },
 }));

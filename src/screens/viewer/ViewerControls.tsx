@@ -120,7 +120,7 @@ export function ViewerControls({
           />
         </>
       }
-      scaleBar={<ScaleBar camera={camera} grid={grid} />}
+      scaleBar={hasRoomForAllControls && <ScaleBar camera={camera} grid={grid} />}
       hint={
         <>
           <Hint id={TAP_HINT_ID} message={t('viewer.hint')} />

@@ -33,15 +33,31 @@ export function EditorMessage({
   const { parentPlanetId } = useOpenMap().project;
   if (feedback) {
     const icon = <Icon name={FEEDBACK_ICONS[feedback.tone]} color={feedback.tone} />;
-    return <FloatingNote testID="regions-feedback" leading={icon} message={feedback.message} />;
+    return (
+      <FloatingNote
+        testID="regions-feedback"
+        variant="caption"
+        leading={icon}
+        message={feedback.message}
+      />
+    );
   }
   if (tool === 'paint') return <Hint id="paint-gestures" message={t('editing.regions.paintTip')} />;
   if (editCount > 0 && editCount === restoredCount) {
     const icon = <Icon name="time-outline" color="primary" />;
     const message = t('editing.regions.restored', { count: restoredCount });
-    return <FloatingNote testID="regions-restored" leading={icon} message={message} />;
+    return (
+      <FloatingNote testID="regions-restored" variant="caption" leading={icon} message={message} />
+    );
   }
   if (!parentPlanetId || editCount > 0) return null;
   const icon = <Icon name="planet-outline" color="primary" />;
-  return <FloatingNote testID="regions-scope" leading={icon} message={t('editing.regionOnly')} />;
+  return (
+    <FloatingNote
+      testID="regions-scope"
+      variant="caption"
+      leading={icon}
+      message={t('editing.regionOnly')}
+    />
+  );
 }

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import { Text } from '@components/Text';
 import { createThemedStyles } from '@hooks/useTheme';
-import { RADIUS, SPACING } from '@theme/tokens';
+import { RADIUS, SPACING, type TextVariant } from '@theme/tokens';
 
 interface FloatingNoteProps {
   message: string;
   detail?: string;
+  variant?: TextVariant;
   leading?: ReactNode;
   /** Icon buttons. */
   trailing?: ReactNode;
@@ -18,6 +19,7 @@ interface FloatingNoteProps {
 export function FloatingNote({
   message,
   detail,
+  variant = 'label',
   leading,
   trailing,
   testID,
@@ -27,7 +29,7 @@ export function FloatingNote({
     <View style={[styles.note, trailing ? styles.noteWithButtons : styles.noteWithoutButtons]}>
       {leading}
       <View style={styles.text}>
-        <Text testID={testID} aria-live="polite" variant="label">
+        <Text testID={testID} aria-live="polite" variant={variant}>
           {message}
         </Text>
         {detail ? (

@@ -33,19 +33,21 @@ export function NameSuggestions({
   return (
     <Section title={t('editing.rename.suggestions')}>
       <View style={styles.row}>
-        {names.map((name) => (
-          <ScalePressable
-            key={name}
-            testID="rename-suggestion"
-            aria-label={t('editing.rename.useSuggestion', { name })}
-            onPress={() => onChoose(name)}
-            style={styles.chip}
-          >
-            <Text variant="label" isCentered>
-              {name}
-            </Text>
-          </ScalePressable>
-        ))}
+        <View style={styles.chips}>
+          {names.map((name) => (
+            <ScalePressable
+              key={name}
+              testID="rename-suggestion"
+              aria-label={t('editing.rename.useSuggestion', { name })}
+              onPress={() => onChoose(name)}
+              style={styles.chip}
+            >
+              <Text variant="label" isCentered>
+                {name}
+              </Text>
+            </ScalePressable>
+          ))}
+        </View>
         <IconButton
           testID="rename-more-suggestions"
           icon="dice-outline"
@@ -59,7 +61,8 @@ export function NameSuggestions({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chip: {
     flexGrow: 1,
     maxWidth: '100%',

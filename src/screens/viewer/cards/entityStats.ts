@@ -100,10 +100,10 @@ export function listEntityStats(map: WorldMap, entity: EntityRef, formatters: Fo
       return [{ label: t('viewer.card.area'), value }];
     }
     case 'river': {
-      const value = Math.round(getById(map.terrain.rivers, id).discharge);
+      const value = formatters.formatDischarge(getById(map.terrain.rivers, id).discharge);
       return [
         getLengthStat(map, getEntityPoints(map, entity), formatters),
-        { label: t('viewer.card.discharge'), value: t('viewer.card.dischargeValue', { value }) },
+        { label: t('viewer.card.discharge'), value },
       ];
     }
     case 'range':

@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@components/IconButton';
 import { SegmentedControl } from '@components/SegmentedControl';
 import { Sheet } from '@components/Sheet';
 import { JSON_SECTIONS, type JsonSection } from '@export/formats';
@@ -15,6 +14,7 @@ import { useSettingsStore } from '@store/settingsStore';
 import { DISABLED_OPACITY, SPACING } from '@theme/tokens';
 
 import { PlayerViewSwitch } from '../PlayerViewSwitch';
+
 import { createPngExport, getPngOptions } from './createPngExport';
 import { ExportFooter } from './ExportFooter';
 import { FormatDetails } from './FormatDetails';
@@ -82,17 +82,8 @@ export function ExportSheet({ onClose, scene }: ExportSheetProps): ReactElement 
       subtitle={t(
         project.viewSettings.isPlayerView ? 'exporting.playerView' : 'exporting.fullView',
       )}
-      headerAction={
-        isMainFormat ? undefined : (
-          <IconButton
-            testID="export-back"
-            icon="arrow-back"
-            label={t('common.back')}
-            isDisabled={isBusy}
-            onPress={() => chooseFormat('png')}
-          />
-        )
-      }
+      contentKey={isMainFormat ? 'main' : format}
+      onBack={isMainFormat ? undefined : () => chooseFormat('png')}
       footer={
         <ExportFooter
           task={task}

@@ -33,7 +33,7 @@ export function ParameterList({ project }: { project: MapProject }): ReactElemen
     <Section title={t('viewer.info.parameters')}>
       <Card style={styles.rows}>
         {rows.map(({ label, value }) => (
-          <View key={label} style={styles.row}>
+          <View key={label} accessible style={styles.row}>
             <Text color="textMuted">{label}</Text>
             <Text variant="label" selectable style={styles.value}>
               {value}
