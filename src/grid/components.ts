@@ -1,5 +1,8 @@
+import { range } from 'es-toolkit';
+
 import { isWrapped, type GridSize, type MapGrid } from '@model/geometry';
 
+import { createDisjointSets } from './disjointSets';
 import { findRunStarts } from './runs';
 
 export interface Component {
@@ -9,7 +12,7 @@ export interface Component {
   touchesEdge: boolean;
 }
 
-/** Union-find over the runs. Returns, for each run, the first run of its component. */
+/** Returns, for each run, the first run of its component. */
 function joinRuns(
   size: GridSize | MapGrid,
   classes: Uint8Array,
@@ -18,27 +21,16 @@ function joinRuns(
 ): number[] {
   const { width } = size;
   const wrapsAround = 'bounds' in size && isWrapped(size);
-  const parents = runStarts.slice(1).map((_, run) => run);
-  function findRoot(run: number): number {
-    let root = run;
-    while (parents[root] !== root) {
-      parents[root] = parents[parents[root]];
-      root = parents[root];
-    }
-    return root;
-  }
-
-  function joinEqualRuns(run: number, otherRun: number): void {
-    if (classes[runStarts[run]] !== classes[runStarts[otherRun]]) return;
-    const root = findRoot(run);
-    const otherRoot = findRoot(otherRun);
-    parents[Math.max(root, otherRoot)] = Math.min(root, otherRoot);
-  }
+  const runs = range(runStarts.length - 1);
+  const { findRootId, joinIds } = createDisjointSets();
+  const joinEqualRuns = (run: number, otherRun: number): void => {
+    if (classes[runStarts[run]] === classes[runStarts[otherRun]]) joinIds(run, otherRun);
+  };
 
   const diagonalReach = connectivity === 8 ? 1 : 0;
   let firstRunAbove = 0;
   let firstRunOfRow = 0;
-  parents.forEach((_, run) => {
+  runs.forEach((run) => {
     const start = runStarts[run];
     if (start % width === 0) firstRunOfRow = run;
     if (wrapsAround && runStarts[run + 1] % width === 0) joinEqualRuns(run, firstRunOfRow);
@@ -51,7 +43,7 @@ function joinRuns(
       joinEqualRuns(run, runAbove);
     }
   });
-  return parents.map((_, run) => findRoot(run));
+  return runs.map(findRootId);
 }
 
 /**

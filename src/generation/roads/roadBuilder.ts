@@ -1,11 +1,10 @@
 import { createDistanceMetric } from '@generation/settlement/positions';
 import type { Geography } from '@generation/settlement/types';
-
+import { createDisjointSets } from '@grid/disjointSets';
 import type { GridSize, Point, Rect } from '@model/geometry';
 import { getNextId } from '@model/ids';
 import type { Road, Settlement } from '@model/politics';
 
-import { createDisjointSets } from './disjointSets';
 import { createRouteFinder } from './findRoute';
 import { createRoadLattice, pinNode, recordRoad } from './roadLattice';
 import { searchByLand } from './searchByLand';
