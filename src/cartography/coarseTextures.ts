@@ -33,7 +33,9 @@ export function packLandformTexture(
     }
   }
   const packing = { midSlope: LANDFORM_MID_SLOPE, minElevation: -Infinity };
-  return packSlopeTexture(coarseGrid, blurField(coarseGrid, samples, 1), packing, context);
+  context.throwIfCancelled();
+  const smoothed = blurField(coarseGrid, samples, 1, context.throwIfCancelled);
+  return packSlopeTexture(coarseGrid, smoothed, packing, context);
 }
 
 /** By biome value, the red, green and blue of its `#rrggbb` colour in three fields. */

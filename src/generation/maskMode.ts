@@ -23,8 +23,8 @@ const OUTLINE_SEA_ELEVATION_M = -600;
 
 /** By cell of a level, the share of the mask's cells in it that are land, and that are mountain. */
 interface ClassShares {
-  land: Float32Array;
-  mountain: Float32Array;
+  land: ArrayLike<number>;
+  mountain: ArrayLike<number>;
 }
 
 /** Outline and From Map modes: the coast is the mask's, cell for cell, and its mountains rise. */
@@ -36,8 +36,9 @@ export function createMaskMode(
   const setup = createContinentSetup(mask, params);
   const { grid, coarseGrid } = setup;
   const getShares = createShareLevels(grid, mask);
-  const { land, mountain } = getShares(coarseGrid.width);
-  const isLand = new Uint8Array(land.map((share) => (share >= MIN_LAND_SHARE ? 1 : 0)));
+  const { land } = getShares(coarseGrid.width);
+  const mountain = new Float32Array(getShares(coarseGrid.width).mountain);
+  const isLand = Uint8Array.from(land, (share) => (share >= MIN_LAND_SHARE ? 1 : 0));
   const getMaskCrust = once(() => createMaskCrust(setup, isLand, mountain, params.seed));
   return {
     ...setup,
@@ -85,8 +86,8 @@ function createShareLevels(grid: MapGrid, mask: InputMask): (width: number) => C
 }
 
 function splitClasses({ cells }: InputMask): ClassShares {
-  const land = new Float32Array(cells);
-  const mountain = new Float32Array(cells.length);
+  const land = cells.slice();
+  const mountain = new Uint8Array(cells.length);
   for (
     let index = cells.indexOf(MASK_CLASS.mountain);
     index >= 0;

@@ -41,6 +41,17 @@ export function createFractalNoise(
   );
 }
 
+/** Fractal noise without its finest octave, which is most of the cost. */
+export function createSmoothNoise(
+  grid: MapGrid,
+  random: Random,
+  { wavelengthCells, persistence }: NoiseOptions,
+): Float32Array {
+  const halfGrid = scaleGrid(grid, 1 / 2);
+  const halfOptions = { wavelengthCells: wavelengthCells / 2, persistence };
+  return doubleField(halfGrid, createFractalNoise(halfGrid, random, halfOptions));
+}
+
 function sumOctaves(
   grid: MapGrid,
   table: Float32Array,

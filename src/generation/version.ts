@@ -1,2 +1,2 @@
 /** Increase this whenever a request would give a different map than it did in the last release. */
-export const GENERATOR_VERSION = 1;
+export const GENERATOR_VERSION = 2;

@@ -5,8 +5,14 @@ import type { MapGrid } from '@model/geometry';
 import { resolveColumn } from './neighbors';
 
 /** Smooths `field` with a tent kernel: two box blurs of the whole number `radiusCells`. */
-export function blurField(grid: MapGrid, field: Float32Array, radiusCells: number): Float32Array {
+export function blurField(
+  grid: MapGrid,
+  field: Float32Array,
+  radiusCells: number,
+  throwIfCancelled?: () => void,
+): Float32Array {
   const blurredRows = blurRows(grid, blurRows(grid, field, radiusCells), radiusCells);
+  throwIfCancelled?.();
   return blurColumns(grid, blurColumns(grid, blurredRows, radiusCells), radiusCells);
 }
 

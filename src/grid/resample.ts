@@ -63,7 +63,7 @@ export function doubleField(
 }
 
 /** Averages each block of 2×2 cells. */
-export function halveField({ width, height }: MapGrid, field: Float32Array): Float32Array {
+export function halveField({ width, height }: MapGrid, field: ArrayLike<number>): Float32Array {
   const halved = new Float32Array((width * height) / 4);
   let outputIndex = 0;
   for (let row = 0; row < height; row += 2) {

@@ -44,6 +44,7 @@ export function simulateClimate(context: StageContext, { elevation }: Tectonics)
     createRandom(request.params.seed, 'rain'),
     RAIN_NOISE,
   );
+  context.throwIfCancelled();
   const rainfall = doubleField(windGrid, blurField(windGrid, meanRain, 1)).map(
     (rain, index) => rain * (1 + RAIN_DEVIATION * noise[index]),
   );

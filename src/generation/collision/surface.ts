@@ -1,5 +1,5 @@
 import { evaluateCurve, limitSoftly, smoothStep, type Curve } from '../interpolation';
-import { createFractalNoise } from '../noise';
+import { createFractalNoise, createSmoothNoise } from '../noise';
 import { createRandom } from '../random';
 import { TECTONIC_SETTING, type StageContext, type Tectonics } from '../types';
 import { ABYSS_CRUST, INLAND_CRUST, shapeCrust } from './crust';
@@ -52,7 +52,7 @@ export function composeSurface(
   const random = createRandom(request.params.seed, 'surface');
   const localNoise = createFractalNoise(coarseGrid, random, LOCAL_NOISE);
   throwIfCancelled();
-  const regionalNoise = createFractalNoise(coarseGrid, random, REGIONAL_NOISE);
+  const regionalNoise = createSmoothNoise(coarseGrid, random, REGIONAL_NOISE);
   throwIfCancelled();
   const rangeHeights = combineRanges(fields, localNoise);
   const crust = shapeCrust(coarseGrid, plateCrust, rangeHeights, localNoise);

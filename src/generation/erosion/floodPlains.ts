@@ -25,6 +25,8 @@ const PLAIN_RADIUS_PER_AMPLITUDE = 2.8;
 
 /** The plain is level, and covered in alluvium, where the falloff of its disc exceeds this. */
 const LEVEL_FALLOFF = 0.6;
+/** From the axis of a plain to its rim. On a perfect flat, every cell would be a pit. */
+const PLAIN_RISE_M = 1;
 
 /** One cell of a large river on a plain, in cells of the doubled grid. */
 export interface Reach {
@@ -81,9 +83,9 @@ export function depositFloodPlains(reaches: Reach[], { grid, elevation }: LevelF
     visitDisc(grid, valleyPoint, PLAIN_RADIUS_PER_AMPLITUDE * amplitudeCells, (index, falloff) => {
       if (elevation[index] <= 0) return;
       const share = falloff < LEVEL_FALLOFF ? falloff / LEVEL_FALLOFF : 1;
+      const excessM = elevation[index] - floorElevation - PLAIN_RISE_M * (1 - falloff);
       // Raising low ground would build levees, which turn tributaries to run beside the river.
-      if (elevation[index] > floorElevation)
-        elevation[index] -= share * (elevation[index] - floorElevation);
+      if (excessM > 0) elevation[index] -= share * excessM;
       if (share === 1) alluviumCellIndices.push(index);
     });
   }

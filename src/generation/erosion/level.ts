@@ -1,8 +1,4 @@
-import { range } from 'es-toolkit';
-
-import { NEIGHBOR_COUNT, ORTHOGONAL_NEIGHBOR_COUNT } from '@grid/neighbors';
 import type { MapGrid } from '@model/geometry';
-
 import { MIN_SEA_LEVEL } from '@model/limits';
 
 import { createNoiseTable } from '../noise';
@@ -15,14 +11,8 @@ export const MIN_LAND_ELEVATION_M = 0.5;
 export const MAX_ELEVATION_M = 9000;
 /** By cell size, how far down the shelf a level needs its rivers. Coarser levels stop at the coast. */
 const SHELF_FLOORS_M: Partial<Record<number, number>> = { 1: MIN_SEA_LEVEL, 2: -120 };
-/** Resolution of the flood's queue on the full grid. */
-const BUCKETS_PER_M = 8;
 /** Unless the coast is fixed, an enclosed sea shallower than this silts up. */
 const MIN_ENCLOSED_SEA_DEPTH_M = 110;
-/** A prime, so that the weights repeat along no grid axis. */
-const WEIGHT_SET_COUNT = 509;
-/** Relative jitter of slopes. Without it, valleys follow the eight grid directions. */
-const SLOPE_JITTER = 0.3;
 
 export interface LevelFields {
   grid: MapGrid;
@@ -40,10 +30,7 @@ export interface Level extends LevelFields {
   /** Water is routed over the cells above this elevation. */
   floorM: number;
   minEnclosedSeaDepthM: number;
-  bucketsPerM: number;
   noiseTable: Float32Array;
-  /** Sets of jittered reciprocal distances to a cell's neighbours. */
-  slopeWeights: Float32Array[];
 }
 
 export interface Flow extends Drainage {
@@ -57,19 +44,12 @@ export function createLevel(
   random: Random,
 ): Level {
   const cellSize = grid.width / fields.grid.width;
-  const drawWeight = (direction: number): number =>
-    (direction < ORTHOGONAL_NEIGHBOR_COUNT ? 1 : Math.SQRT1_2) *
-    random.nextInRange(1 - SLOPE_JITTER, 1 + SLOPE_JITTER);
   return {
     ...fields,
     cellSize,
     fixedCellIndices: constraints?.getFixedCellIndices?.(fields.grid) ?? [],
     floorM: SHELF_FLOORS_M[cellSize] ?? 0,
     minEnclosedSeaDepthM: hasFixedCoast ? 0 : MIN_ENCLOSED_SEA_DEPTH_M,
-    bucketsPerM: BUCKETS_PER_M / cellSize,
     noiseTable: createNoiseTable(random),
-    slopeWeights: range(WEIGHT_SET_COUNT).map(() =>
-      new Float32Array(NEIGHBOR_COUNT).map((_, direction) => drawWeight(direction)),
-    ),
   };
 }

@@ -32,6 +32,7 @@ export function cutMainValleys(
 ): Level {
   const grid = context.coarseGrid;
   const noise = createFractalNoise(grid, random, INITIAL_NOISE);
+  context.throwIfCancelled();
   const elevation = tectonics.elevation.map((height, index) => {
     if (height <= 0) return height;
     const share = Math.max(MIN_INITIAL_SHARE, 1 + INITIAL_DEVIATION * noise[index]);
@@ -47,7 +48,6 @@ export function cutMainValleys(
   );
   for (let iteration = 1; iteration <= ITERATION_COUNT; iteration++) {
     runIteration(context, level, LONG_TIME_STEP);
-
     context.reportProgress((MAIN_VALLEY_PROGRESS * iteration) / ITERATION_COUNT);
   }
   // Height that the uplift does not explain is that of plateaus and high plains, which rise whole.

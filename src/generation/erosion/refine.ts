@@ -14,7 +14,7 @@ const ROUGHNESS = 0.18;
 const SHORE_ROUGHNESS = 0.34;
 const MIN_ROUGH_ELEVATION_M = -200;
 /** Stream cells that are shaped between two polls for cancellation. */
-const BATCH_CELL_COUNT = 4000;
+const BATCH_CELL_COUNT = 1000;
 
 /** Doubles the resolution. The last doubling also lays the flood plains of the large rivers. */
 export function refineLevel(

@@ -1,7 +1,7 @@
 import { ROCK_TYPE } from '@model/terrain';
 
 import { drawReliefFrame } from '../frames/reliefFrame';
-import { createFractalNoise } from '../noise';
+import { createSmoothNoise } from '../noise';
 import { createRandom } from '../random';
 import { TECTONIC_SETTING, type Geology, type StageContext, type Tectonics } from '../types';
 import { ROCK_PROPERTIES } from './rocks';
@@ -23,7 +23,7 @@ export function formRocks(
   { setting, uplift, elevation }: Tectonics,
 ): Geology {
   const { coarseGrid, request } = context;
-  const facies = createFractalNoise(
+  const facies = createSmoothNoise(
     coarseGrid,
     createRandom(request.params.seed, 'geology'),
     FACIES_NOISE,

@@ -1,6 +1,6 @@
 import { collidePlates } from '@generation/collision/collidePlates';
 import { smoothStep } from '@generation/interpolation';
-import { createFractalNoise } from '@generation/noise';
+import { createSmoothNoise } from '@generation/noise';
 import { createRandom } from '@generation/random';
 import type { PlateState, StageContext, Tectonics } from '@generation/types';
 
@@ -28,7 +28,7 @@ export function collideContinents(context: StageContext, plateState: PlateState)
   const params = { ...request.params, inlandRanges: CONTINENT_COUNT * request.params.inlandRanges };
   const tectonics = collidePlates({ ...context, request: { ...request, params } }, plateState);
   const { elevation, uplift } = tectonics;
-  const noise = createFractalNoise(coarseGrid, createRandom(params.seed, 'swells'), SWELL_NOISE);
+  const noise = createSmoothNoise(coarseGrid, createRandom(params.seed, 'swells'), SWELL_NOISE);
   for (let index = elevation.length - 1; index >= 0; index--) {
     if (elevation[index] <= 0) {
       elevation[index] *= SEA_DEPTH_FACTOR - SEA_SWELL_SHARE * noise[index];

@@ -1,8 +1,7 @@
-import { doubleField, scaleGrid } from '@grid/resample';
 import type { MapGrid } from '@model/geometry';
 import { sin } from '@model/portableMath';
 
-import { createFractalNoise } from '../noise';
+import { createSmoothNoise } from '../noise';
 import { createRandom, type Random } from '../random';
 import type { ModeSetup } from '../types';
 
@@ -11,7 +10,7 @@ const MARGIN_SHARE = 0.125;
 const MIN_MARGIN_SHARE = 0.06;
 const MARGIN_DEVIATION_SHARE = 0.06;
 /** The broadest octave of the noise spans this share of the coarse grid's columns. */
-const NOISE_WAVELENGTH_SHARE = 1 / 32;
+const NOISE_WAVELENGTH_SHARE = 1 / 16;
 const NOISE_PERSISTENCE = 0.7;
 /** The spacing and depth of the bays in the margin, as shares of the height. */
 const MIN_BAY_SPACING_SHARE = 0.45;
@@ -27,15 +26,11 @@ export function sinkOceanMargin(
   seed: number,
 ): void {
   const { width, height } = grid;
-  const halfGrid = scaleGrid(grid, 1 / 2);
   const random = createRandom(seed, 'margin');
-  const noise = doubleField(
-    halfGrid,
-    createFractalNoise(halfGrid, random, {
-      wavelengthCells: NOISE_WAVELENGTH_SHARE * coarseGrid.width,
-      persistence: NOISE_PERSISTENCE,
-    }),
-  );
+  const noise = createSmoothNoise(grid, random, {
+    wavelengthCells: NOISE_WAVELENGTH_SHARE * coarseGrid.width,
+    persistence: NOISE_PERSISTENCE,
+  });
   const [northBays, southBays, westBays, eastBays] = [width, width, height, height].map((length) =>
     createBayDepths(length, height, random),
   );

@@ -11,6 +11,7 @@ import { createRandomCrust } from './randomCrust';
 export function simulatePlates(context: StageContext): PlateState {
   const random = createRandom(context.request.params.seed, 'plates');
   const crust = createRandomCrust(context, random);
+  context.throwIfCancelled();
   return driftPlates(context, layOutPlates(context, crust, random), crust);
 }
 

@@ -35,6 +35,7 @@ export function completeTerrain(
   const { grid } = context;
   const { plateState, tectonics } = coarseWorld;
   const layers = createLayers(context, coarseWorld, surface);
+  context.throwIfCancelled();
   const highestPeak = findHighestPeak(grid, surface.elevation);
   context.reportProgress(LAYER_PROGRESS);
   const rivers = traceRivers(grid, surface, context.throwIfCancelled);
