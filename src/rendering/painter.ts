@@ -1,4 +1,5 @@
 import type { PathCommand, SkCanvas, SkPaint, SkPath, SkShader } from '@shopify/react-native-skia';
+import { memoize } from 'es-toolkit';
 
 import type { Line, Ring } from '@cartography/lines/projection';
 import { memoizeByIdentity } from '@model/memoize';
@@ -12,6 +13,11 @@ export interface Stroke {
   color: string;
   width: number;
   dash?: readonly number[];
+}
+
+interface WeightedStroke {
+  stroke: Stroke;
+  weight: number;
 }
 
 /** A canvas together with the Skia objects of one drawing, all of which `track` owns. */
@@ -40,10 +46,8 @@ export function withOpacity(color: string, opacity: number): string {
   return color + alpha.toString(16).padStart(2, '0');
 }
 
-function getOrCreate<Value>(cache: Map<string, Value>, key: string, create: () => Value): Value {
-  const value = cache.get(key) ?? create();
-  cache.set(key, value);
-  return value;
+function getStrokeKey({ stroke, weight }: WeightedStroke): string {
+  return `${stroke.color} ${stroke.width} ${stroke.dash} ${weight}`;
 }
 
 export function createPainter(
@@ -51,8 +55,6 @@ export function createPainter(
   canvas: SkCanvas,
   track: Disposables['track'],
 ): Painter {
-  const paints = new Map<string, SkPaint>();
-  const svgPaths = new Map<string, SkPath>();
   const createPath = (commands: PathCommand[]): SkPath => track(skia.Path.MakeFromCmds(commands));
 
   function createFillPaint(fill: string | SkShader): SkPaint {
@@ -62,7 +64,7 @@ export function createPainter(
     return paint;
   }
 
-  function createStrokePaint({ color, width, dash }: Stroke, weight: number): SkPaint {
+  function createStrokePaint({ stroke: { color, width, dash }, weight }: WeightedStroke): SkPaint {
     const paint = createFillPaint(color);
     paint.setStyle(PaintStyle.Stroke);
     paint.setStrokeWidth(width * weight);
@@ -73,14 +75,10 @@ export function createPainter(
     return paint;
   }
 
-  const getFillPaint: Painter['getFillPaint'] = (fill) =>
-    typeof fill === 'string'
-      ? getOrCreate(paints, fill, () => createFillPaint(fill))
-      : createFillPaint(fill);
+  const getFillPaint = memoize(createFillPaint);
+  const getWeightedPaint = memoize(createStrokePaint, { getCacheKey: getStrokeKey });
   const getStrokePaint: Painter['getStrokePaint'] = (stroke, weight = 1) =>
-    getOrCreate(paints, [stroke.color, stroke.width, stroke.dash, weight].join(' '), () =>
-      createStrokePaint(stroke, weight),
-    );
+    getWeightedPaint({ stroke, weight });
 
   return {
     skia,
@@ -91,8 +89,7 @@ export function createPainter(
     createCurves: (lines) => createPath(getCurveCommands(lines)),
     createPolylines: (lines) => createPath(getPolylineCommands(lines)),
     createArea: memoizeByIdentity((rings) => createPath(getAreaCommands(rings))),
-    getSvgPath: (pathData) =>
-      getOrCreate(svgPaths, pathData, () => track(skia.Path.MakeFromSVGString(pathData))),
+    getSvgPath: memoize((pathData: string) => track(skia.Path.MakeFromSVGString(pathData))),
     fillPath: (path, fill) => canvas.drawPath(path, getFillPaint(fill)),
     strokePath: (path, stroke, weight) => canvas.drawPath(path, getStrokePaint(stroke, weight)),
     isolateState: (draw) => {

@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit';
+
 import type { Point } from '@model/geometry';
 import { memoizeByIdentity } from '@model/memoize';
 import { getArcIndex, getArcPoints, getStartOffset } from '@model/polygons';
@@ -35,6 +37,13 @@ const getBoxLookups = memoizeByIdentity((topology: Topology) => {
     uniteBoxes(ring.map(getArcBox)),
   );
   return { getArcBox, getRingBox };
+});
+
+/** The bounding box of all land, in cells. */
+export const getLandBox = memoizeByIdentity((topology: Topology): Box => {
+  const { arcRightCountyIds } = topology;
+  const outerArcs = range(arcRightCountyIds.length).filter((arc) => arcRightCountyIds[arc] < 0);
+  return uniteBoxes(outerArcs.map(getBoxLookups(topology).getArcBox));
 });
 
 export function createArcProjector(topology: Topology, viewport: Viewport): ArcProjector {

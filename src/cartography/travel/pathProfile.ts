@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { getPointDistance, interpolatePoints } from '@grid/points';
 import { getCellIndex, getDistanceKm, type Point } from '@model/geometry';
 import { isDryLand } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
@@ -23,16 +24,9 @@ export function getPathProfile({ grid, terrain }: WorldMap, points: readonly Poi
 }
 
 /** The straight line with a point in every cell, or undefined if it meets the sea or a lake. */
-export function findOverlandPath(
-  map: WorldMap,
-  [fromX, fromY]: Point,
-  [toX, toY]: Point,
-): Point[] | undefined {
-  const stepCount = Math.max(1, Math.ceil(Math.hypot(toX - fromX, toY - fromY)));
-  const points = range(stepCount + 1).map((step): Point => [
-    fromX + ((toX - fromX) * step) / stepCount,
-    fromY + ((toY - fromY) * step) / stepCount,
-  ]);
+export function findOverlandPath(map: WorldMap, from: Point, to: Point): Point[] | undefined {
+  const stepCount = Math.max(1, Math.ceil(getPointDistance(from, to)));
+  const points = range(stepCount + 1).map((step) => interpolatePoints(from, to, step / stepCount));
   const isDry = points.every((point) =>
     isDryLand(map.terrain.layers, map.seaLevel, getCellIndex(map.grid, point[0], point[1])),
   );
