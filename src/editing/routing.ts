@@ -1,8 +1,8 @@
-import { connectNewSettlements } from '@generation/roads/updateRoads';
-import { trimLayers } from '@model/trimLayers';
+import { createRoutingRequest, routeNewRoads } from '@generation/roads/updateRoads';
+import type { Road } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
 
-import { updatePolitics, updateTerrain } from './updates';
+import { updatePolitics } from './updates';
 
 /**
  * The capitals that operations have appended to the settlements. Routing is too slow for each
@@ -12,18 +12,12 @@ export function listFoundedSettlementIds(base: WorldMap, edited: WorldMap): numb
   return edited.politics.settlements.slice(base.politics.settlements.length).map(({ id }) => id);
 }
 
+export function appendRoads(map: WorldMap, roads: Road[]): WorldMap {
+  return updatePolitics(map, { roads: map.politics.roads.concat(roads) });
+}
+
 /** Routes roads to settlements that have none. */
 export function connectSettlements(map: WorldMap, settlementIds: number[]): WorldMap {
   if (settlementIds.length === 0) return map;
-  return updatePolitics(map, { roads: connectNewSettlements(map, settlementIds) });
-}
-
-/** Copying a map to a job costs more than routing a road, so this empties what routing never reads. */
-export function trimForRouting(map: WorldMap): WorldMap {
-  const settlements = map.politics.settlements.filter(
-    ({ kind, isUserEdited }) => kind !== 'village' || isUserEdited,
-  );
-  const layers = trimLayers(map.terrain.layers, ['elevation', 'biome', 'flowAccum']);
-  const trimmed = updateTerrain(map, { layers, plateBoundaries: [], rivers: [], lakes: [] });
-  return updatePolitics(trimmed, { settlements, counties: [], commanderies: [], provinces: [] });
+  return appendRoads(map, routeNewRoads(createRoutingRequest(map, settlementIds)));
 }

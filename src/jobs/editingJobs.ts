@@ -3,14 +3,15 @@ import type { EditOperation } from '@editing/operations';
 import { changeSeaLevel, type SeaLevelChange } from '@editing/seaLevel';
 import { measureSeaLevelProfile } from '@editing/seaLevelProfile';
 import { regeneratePolitics, setVillageDensity } from '@editing/settlements';
-import { connectNewSettlements } from '@generation/roads/updateRoads';
+import { routeNewRoads } from '@generation/roads/updateRoads';
 import type { JobContext } from '@model/jobContext';
-import type { Politics, Road, VillageDensity } from '@model/politics';
+import type { Politics, VillageDensity } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
 
 /** Each job returns only the parts that it changed, so that no layer is copied back. */
 export const EDITING_JOBS = {
   measureSeaLevelProfile,
+  routeNewRoads,
 
   changeSeaLevel(
     { map, change }: { map: WorldMap; change: SeaLevelChange },
@@ -37,9 +38,5 @@ export const EDITING_JOBS = {
   ): { politics: Politics; entries: EditHistory['entries'] } {
     const history = replayOperations(map, operations, context);
     return { politics: history.map.politics, entries: history.entries };
-  },
-
-  routeNewRoads({ map, settlementIds }: { map: WorldMap; settlementIds: number[] }): Road[] {
-    return connectNewSettlements(map, settlementIds).slice(map.politics.roads.length);
   },
 };

@@ -1,5 +1,5 @@
-import { listFoundedSettlementIds, trimForRouting } from '@editing/routing';
-import { updatePolitics } from '@editing/updates';
+import { appendRoads, listFoundedSettlementIds } from '@editing/routing';
+import { createRoutingRequest } from '@generation/roads/updateRoads';
 import type { WorldMap } from '@model/worldMap';
 
 import type { JobRunner } from './types';
@@ -12,9 +12,6 @@ export async function connectFoundedCapitals(
 ): Promise<WorldMap> {
   const settlementIds = listFoundedSettlementIds(baseMap, map);
   if (settlementIds.length === 0) return map;
-  const newRoads = await jobRunner.run('routeNewRoads', {
-    map: trimForRouting(map),
-    settlementIds,
-  });
-  return updatePolitics(map, { roads: map.politics.roads.concat(newRoads) });
+  const request = createRoutingRequest(map, settlementIds);
+  return appendRoads(map, await jobRunner.run('routeNewRoads', request));
 }

@@ -9,14 +9,17 @@ import { createRouteFinder } from './findRoute';
 import { createRoadLattice, pinNode, recordRoad } from './roadLattice';
 import { searchByLand } from './searchByLand';
 
+/** What routing reads of a settlement. */
+export type RoadStop = Pick<Settlement, 'id' | 'kind' | 'x' | 'y'>;
+
 export interface RoadBuilder {
   roads: Road[];
   /** Settlements that roads connect have the same network id. */
-  getNetworkId: (settlement: Settlement) => number;
+  getNetworkId: (settlement: RoadStop) => number;
   /** Adds a road, unless it would make a long detour or only repeat existing ones. */
-  addRoad: (from: Settlement, to: Settlement, rank: Road['rank']) => void;
+  addRoad: (from: RoadStop, to: RoadStop, rank: Road['rank']) => void;
   /** Adds a road to the nearest of `targets` by land. Returns whether one is within `maxStepCount`. */
-  joinNearest: (from: Settlement, targets: Settlement[], maxStepCount: number) => boolean;
+  joinNearest: (from: RoadStop, targets: RoadStop[], maxStepCount: number) => boolean;
 }
 
 const LATTICE_STRIDE_CELLS = 7;
@@ -50,14 +53,14 @@ function findFineRoute(
   return undefined;
 }
 
-function getPoint({ x, y }: Settlement): Point {
+function getPoint({ x, y }: RoadStop): Point {
   return [x, y];
 }
 
 /** New roads pass through the `stops` that they come near, and share stretches of earlier ones. */
 export function createRoadBuilder(
   geography: Geography,
-  stops: Settlement[],
+  stops: RoadStop[],
   existingRoads: Road[],
 ): RoadBuilder {
   const { grid } = geography;

@@ -1,8 +1,9 @@
+import { connectSettlements } from '@editing/routing';
 import { createSettlement } from '@generation/settlement/createSettlement';
 
 import { generateTestMap } from '../../../test/fixtures/generateTestMap';
 import { countSplitLandmasses, findWetRoadIds } from '../../../test/fixtures/roadChecks';
-import { connectNewSettlements, updateRoads } from './updateRoads';
+import { updateRoads } from './updateRoads';
 
 const baseMap = generateTestMap();
 const { settlements, roads } = baseMap.politics;
@@ -72,9 +73,9 @@ test('a settlement that has not moved keeps its roads', () => {
 test('several new towns are connected in one call', () => {
   const newTowns = villages.map((village) => ({ ...village, kind: 'town' }));
   const map = replacePolitics(baseMap, { settlements: [...towns, ...newTowns] });
-  const connectedRoads = connectNewSettlements(
+  const connectedRoads = connectSettlements(
     map,
     newTowns.map(({ id }) => id),
-  );
+  ).politics.roads;
   expect(countSplitLandmasses(replacePolitics(map, { roads: connectedRoads }))).toBe(0);
 });

@@ -1,13 +1,13 @@
 import { minBy, partition } from 'es-toolkit';
 
 import { createDistanceMetric } from '@generation/settlement/positions';
-import type { Position } from '@generation/settlement/types';
-import { getById } from '@model/memoize';
-import type { Road, Settlement } from '@model/politics';
+import type { Geography, Position } from '@generation/settlement/types';
+import type { Road } from '@model/politics';
+import { trimLayers } from '@model/trimLayers';
 import { isFlooded } from '@model/water';
 import type { WorldMap } from '@model/worldMap';
 
-import { createRoadBuilder, type RoadBuilder } from './roadBuilder';
+import { createRoadBuilder, type RoadBuilder, type RoadStop } from './roadBuilder';
 
 const MAX_ROAD_COUNTS = { city: 4, town: 3, village: 1 };
 /** A moved settlement keeps a road whose straight distance grows by at most this factor. */
@@ -18,19 +18,19 @@ const MAX_SEARCH_STEP_COUNT = 300;
 
 /** A removed road, seen from the settlement that was changed. */
 interface FormerLink {
-  neighbor: Settlement;
+  neighbor: RoadStop;
   rank: Road['rank'];
   formerPosition: Position;
 }
 
 /** The nearest of `others`, then the nearest that does not lie beyond an earlier choice, and so on. */
 function chooseNeighbors(
-  map: WorldMap,
-  settlement: Settlement,
-  others: Settlement[],
-): Settlement[] {
-  const getDistance = createDistanceMetric(map.grid);
-  const neighbors: Settlement[] = [];
+  { grid }: Geography,
+  settlement: RoadStop,
+  others: RoadStop[],
+): RoadStop[] {
+  const getDistance = createDistanceMetric(grid);
+  const neighbors: RoadStop[] = [];
   let options = others
     .filter((other) => getDistance(settlement, other) <= MAX_NEIGHBOR_DISTANCE_CELLS)
     .map((other) => ({ other, distance: getDistance(settlement, other) }));
@@ -44,7 +44,7 @@ function chooseNeighbors(
 }
 
 /** The settlements that a new road may lead to. */
-function listStops(map: WorldMap, excludedIds: number[]): Settlement[] {
+function listStops(map: WorldMap, excludedIds: number[]): RoadStop[] {
   return map.politics.settlements.filter(
     (other) =>
       (other.kind !== 'village' || other.isUserEdited) &&
@@ -54,13 +54,13 @@ function listStops(map: WorldMap, excludedIds: number[]): Settlement[] {
 }
 
 function connectSettlement(
-  map: WorldMap,
+  geography: Geography,
   builder: RoadBuilder,
-  settlement: Settlement,
-  stops: Settlement[],
+  settlement: RoadStop,
+  stops: RoadStop[],
   links: FormerLink[],
 ): void {
-  const getDistance = createDistanceMetric(map.grid);
+  const getDistance = createDistanceMetric(geography.grid);
   const roadCount = builder.roads.length;
   links.forEach(({ neighbor, rank, formerPosition }) => {
     const maxDistance = MAX_STRETCH * getDistance(neighbor, formerPosition);
@@ -68,7 +68,7 @@ function connectSettlement(
       builder.addRoad(settlement, neighbor, rank);
   });
   const linkedIds = builder.roads.slice(roadCount).map((road) => road.toId);
-  chooseNeighbors(map, settlement, stops).forEach((neighbor) => {
+  chooseNeighbors(geography, settlement, stops).forEach((neighbor) => {
     const rank = settlement.kind === 'city' && neighbor.kind === 'city' ? 'major' : 'minor';
     if (!linkedIds.includes(neighbor.id)) builder.addRoad(settlement, neighbor, rank);
   });
@@ -125,17 +125,39 @@ export function updateRoads(map: WorldMap, settlementId: number): Road[] {
   return networkIds.size > 1 ? reconnectNeighbors(map, links, builder.roads) : builder.roads;
 }
 
-/** The roads of `map`, with new ones to the settlements with `settlementIds`, which have none. */
-export function connectNewSettlements(map: WorldMap, settlementIds: number[]): Road[] {
+/** All that `routeNewRoads` reads. Copying a whole map to a job would cost more than the routing. */
+export interface RoutingRequest {
+  geography: Geography;
+  roads: Road[];
+  stops: RoadStop[];
+  newStops: RoadStop[];
+}
+
+/** For the settlements with `settlementIds`, which have no road. */
+export function createRoutingRequest(map: WorldMap, settlementIds: number[]): RoutingRequest {
   const safeMap = raiseToPlacementLevel(map);
-  const added = settlementIds
-    .map((id) => getById(map.politics.settlements, id))
-    .filter((settlement) => !isFlooded(safeMap, settlement));
-  const stops = listStops(safeMap, settlementIds);
-  const builder = createRoadBuilder(safeMap, added, map.politics.roads);
-  added.forEach((settlement) => {
-    connectSettlement(safeMap, builder, settlement, stops, []);
-    stops.push(settlement);
-  });
-  return builder.roads;
+  const { grid, seaLevel, topology, terrain, politics } = safeMap;
+  const layers = trimLayers(terrain.layers, ['elevation', 'biome', 'flowAccum']);
+  return {
+    geography: {
+      grid,
+      seaLevel,
+      topology,
+      terrain: { layers, rivers: [], lakes: [], deposits: [] },
+    },
+    roads: politics.roads,
+    stops: listStops(safeMap, settlementIds).map(({ id, kind, x, y }) => ({ id, kind, x, y })),
+    newStops: politics.settlements.filter(
+      (settlement) => settlementIds.includes(settlement.id) && !isFlooded(safeMap, settlement),
+    ),
+  };
+}
+
+/** The roads to add to `roads`, so that they reach `newStops`. */
+export function routeNewRoads({ geography, roads, stops, newStops }: RoutingRequest): Road[] {
+  const builder = createRoadBuilder(geography, newStops, roads);
+  newStops.forEach((stop, index) =>
+    connectSettlement(geography, builder, stop, stops.concat(newStops.slice(0, index)), []),
+  );
+  return builder.roads.slice(roads.length);
 }

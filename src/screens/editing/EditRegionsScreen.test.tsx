@@ -94,6 +94,14 @@ test('Discard leaves the saved map as it was and ends the stored session', async
   expect(await store.getEditSession('island')).toBeUndefined();
 });
 
+test('Finish and save, offered on leaving, saves the edits', async () => {
+  await resumeWithMerge();
+  await fireEventAsync.press(screen.getByTestId('regions-back'));
+  await fireEventAsync.press(screen.getByText('Finish and save'));
+  await waitForRoute('MapViewer');
+  expect(await countSavedCountries()).toBe(1);
+});
+
 test('Done saves the edits and leaves without asking', async () => {
   await resumeWithMerge();
   await fireEventAsync.press(screen.getByText('Done'));
