@@ -1,3 +1,5 @@
+import { existsSync, statSync } from 'node:fs';
+
 import { Command, Option } from 'commander';
 
 import type { RegionRect } from '@model/geometry';
@@ -22,6 +24,7 @@ import {
 import { MAP_STYLE_NAMES, type MapStyleName } from '@model/viewSettings';
 
 import { createIntegerParser } from '../optionParsers';
+import { parsePath } from './parsePath';
 import { parseRegion } from './parseRegion';
 
 export interface Options {
@@ -46,7 +49,7 @@ export interface Options {
 /** Prints the cause and exits with status 1 if an option is invalid. */
 export function parseOptions(): Options {
   const command = new Command('npm run generate-map --')
-    .requiredOption('--output-directory <directory>')
+    .requiredOption('--output-directory <directory>', 'created if it is missing', parsePath)
     .addOption(new Option('--mode <mode>').choices(MAP_MODES).default('random'))
     .option('--seed <integer>', 'random if omitted', createIntegerParser(0, MAX_SEED))
     .addOption(
@@ -54,13 +57,13 @@ export function parseOptions(): Options {
     )
     .option(
       '--massif-strength <integer>',
-      '',
+      `0 to ${MAX_MASSIF_STRENGTH}`,
       createIntegerParser(0, MAX_MASSIF_STRENGTH),
       DEFAULT_PARAMS.massifStrength,
     )
     .option(
       '--inland-ranges <integer>',
-      '',
+      `0 to ${MAX_INLAND_RANGES}`,
       createIntegerParser(0, MAX_INLAND_RANGES),
       DEFAULT_PARAMS.inlandRanges,
     )
@@ -71,14 +74,21 @@ export function parseOptions(): Options {
       DEFAULT_PARAMS.windDirDeg,
     )
     .addOption(new Option('--name-language <code>').choices(NAME_LANGUAGES).default('en'))
-    .option('--image <file>', 'outline and fromMap modes only')
+    .option('--image <file>', 'outline and fromMap modes only', parsePath)
     .option('--region <lon0,lat0,lon1,lat1>', 'planetRegion mode only', parseRegion)
-    .option('--sea-level <metres>', '', createIntegerParser(MIN_SEA_LEVEL, MAX_SEA_LEVEL), 0)
+    .option(
+      '--sea-level <metres>',
+      `${MIN_SEA_LEVEL} to ${MAX_SEA_LEVEL}`,
+      createIntegerParser(MIN_SEA_LEVEL, MAX_SEA_LEVEL),
+      0,
+    )
     .option('--regenerate-politics', 're-place nations and cities')
     .addOption(new Option('--village-density <density>').choices(VILLAGE_DENSITIES))
-    .option('--operations-file <file>', 'JSON array of edit operations')
+    .option('--operations-file <file>', 'JSON array of edit operations', parsePath)
     .addOption(new Option('--style <name>', 'also write <name>.png').choices(MAP_STYLE_NAMES))
-    .addOption(new Option('--scale <factor>').choices(['1', '2', '4']).default('1'))
+    .addOption(
+      new Option('--scale <factor>', 'of the picture').choices(['1', '2', '4']).default('1'),
+    )
     .parse();
 
   const options = command.opts<Options>();
@@ -87,5 +97,11 @@ export function parseOptions(): Options {
     if (name in options && !modes.includes(options.mode))
       command.error(`error: --${name} requires --mode=${modes.join(' or ')}`);
   }
+  if (existsSync(options.outputDirectory) && statSync(options.outputDirectory).isFile())
+    command.error(`error: --output-directory ${options.outputDirectory} is a file`);
+  if (options.size && options.mode !== 'random')
+    console.warn(`warning: --size has no effect on --mode=${options.mode}, whose size is fixed`);
+  if (options.scale !== '1' && !options.style)
+    console.warn('warning: --scale has no effect without --style, since no picture is written');
   return options;
 }
