@@ -58,7 +58,6 @@ export function classifyBiomes(
 ): Uint8Array {
   const { width, height } = grid;
   const { elevation, rainfall } = surface;
-
   const temperature = resizeField(coarseGrid, climate.temperature, scaleGrid(grid, 1 / 2));
   const biome = new Uint8Array(elevation.length).fill(BIOME.deepSea);
   for (let row = 0; row < height; row++) {

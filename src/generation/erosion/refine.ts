@@ -51,7 +51,6 @@ function addRoughness(
   throwIfCancelled: () => void,
 ): void {
   const { width, height } = grid;
-
   for (let row = 1; row < height - 1; row++) {
     for (let column = 1; column < width - 1; column++) {
       const index = row * width + column;
@@ -60,7 +59,6 @@ function addRoughness(
       const slopeY = (elevation[index + width] - elevation[index - width]) / 2;
       const slope = Math.sqrt(slopeX * slopeX + slopeY * slopeY);
       const isShore = elevation[index] < slope;
-
       const amplitude = (isShore ? SHORE_ROUGHNESS : ROUGHNESS) * slope;
       const top = 4 * row * width + 2 * column;
       const bottom = top + 2 * width;

@@ -3,7 +3,6 @@ import { maxBy, range } from 'es-toolkit';
 import { blurField } from '@grid/blur';
 import { halveField, scaleGrid } from '@grid/resample';
 import { getCellIndex, getDistanceKm, type MapGrid, type Point } from '@model/geometry';
-
 import type { Plate } from '@model/terrain';
 
 import { createFractalNoise } from '../noise';

@@ -1,7 +1,6 @@
 import { range } from 'es-toolkit';
 
 import { doubleField, sampleField, scaleGrid } from '@grid/resample';
-
 import { createTaperedStroke, stampStroke } from '@grid/strokes';
 import type { MapGrid } from '@model/geometry';
 import { cos, sin } from '@model/portableMath';

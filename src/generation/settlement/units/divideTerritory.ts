@@ -90,7 +90,6 @@ function growTerritories<Unit>(
   freeIds: Set<number>,
 ): void {
   const strengths = drawStrengths(territories.length, maxStrength, random);
-
   const costPerMeter = Math.sqrt(countyIds.length / territories.length) * ALTITUDE_COST_PER_METER;
 
   const queue = new FlatQueue<{ countyId: number; ownerIndex: number; cost: number }>();
