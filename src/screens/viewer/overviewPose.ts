@@ -1,15 +1,13 @@
-import { mapValues, range } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 
-import { convertBoxToRect, getBoundingBox } from '@cartography/labels/boxes';
+import { convertBoxToRect } from '@cartography/labels/boxes';
+import { getLandBox } from '@cartography/lines/arcProjector';
 import {
   getFitPose,
   getShiftedPose,
   type CameraPose,
   type ViewArea,
 } from '@components/map/cameraMath';
-import type { Point, Rect } from '@model/geometry';
-import { memoizeByIdentity } from '@model/memoize';
-import type { Topology } from '@model/topology';
 import type { MapStyleName } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 import { MAP_STYLES } from '@rendering/styles/mapStyles';
@@ -21,17 +19,9 @@ const MAX_OVERVIEW_SCALE = 2;
 /** A view is still an overview when it is closer by up to this factor. */
 const OVERVIEW_TOLERANCE = 1.25;
 
-const getLandRect = memoizeByIdentity(({ coordinates }: Topology): Rect => {
-  const points = range(0, coordinates.length, 2).map((index): Point => [
-    coordinates[index],
-    coordinates[index + 1],
-  ]);
-  return convertBoxToRect(getBoundingBox(points));
-});
-
 function getLandPose({ topology }: WorldMap, { size, insets }: ViewArea): CameraPose {
   return getFitPose(
-    getLandRect(topology),
+    convertBoxToRect(getLandBox(topology)),
     size,
     mapValues(insets, (inset) => inset + COAST_CLEARANCE),
     MAX_OVERVIEW_SCALE,
