@@ -133,9 +133,10 @@ async function drawSheet(context: DrawContext, options: DrawOptions): Promise<La
   const marginalia = layOutMarginalia(context, options);
   const { reservedRects } = marginalia;
   const margin = style.isHandDrawn || viewSettings.hexGrid.isVisible ? OBSTACLE_MARGIN : 0;
+  const request = { map, viewSettings, viewport, reservedRects, margin };
   const layout = options.isUnannotated
     ? { labels: [], symbols: [] }
-    : scene.labelLayer.getLayout({ map, viewSettings, viewport, reservedRects, margin });
+    : await scene.labelLayer.layOutLabels(request, yieldIfDue);
   const obstacles = [...layout.labels, ...layout.symbols]
     .flatMap(({ boxes }) => boxes)
     .concat(reservedRects.map(convertRectToBox));

@@ -1,4 +1,5 @@
 import type { PathCommand } from '@shopify/react-native-skia';
+import { sumBy } from 'es-toolkit';
 
 import { getControlPoint } from '@cartography/lines/curves';
 import type { Line, Ring } from '@cartography/lines/projection';
@@ -32,36 +33,51 @@ function getCubicCommand(line: Line, index: number): PathCommand {
   return [PathVerb.Cubic, first[0], first[1], second[0], second[1], to[0], to[1]];
 }
 
-/** Appends a smooth curve through every vertex, so that lines which share a vertex still meet. */
-function appendCurve(commands: PathCommand[], line: Line, firstVerb: number): void {
+/**
+ * Writes one command per vertex from `offset`, and returns the offset after them. The curve passes
+ * through every vertex, so that lines which share a vertex still meet.
+ */
+function writeCurve(
+  commands: PathCommand[],
+  offset: number,
+  line: Line,
+  firstVerb: number,
+): number {
   let previousX = line[0][0];
   let previousY = line[0][1];
-  commands.push([firstVerb, previousX, previousY]);
+  commands[offset] = [firstVerb, previousX, previousY];
   for (let index = 1, count = line.length; index < count; index++) {
     const point = line[index];
     const x = point[0];
     const y = point[1];
     const squaredLength = (x - previousX) * (x - previousX) + (y - previousY) * (y - previousY);
     const isStraight = squaredLength < MIN_CURVED_LENGTH * MIN_CURVED_LENGTH;
-    commands.push(isStraight ? [PathVerb.Line, x, y] : getCubicCommand(line, index));
+    commands[offset + index] = isStraight ? [PathVerb.Line, x, y] : getCubicCommand(line, index);
     previousX = x;
     previousY = y;
   }
+  return offset + line.length;
+}
+
+function countVertices(lines: readonly Line[]): number {
+  return sumBy(lines, (line) => line.length);
 }
 
 export function getCurveCommands(lines: readonly Line[]): PathCommand[] {
-  const commands: PathCommand[] = [];
-  lines.forEach((line) => appendCurve(commands, line, PathVerb.Move));
+  const commands = new Array<PathCommand>(countVertices(lines));
+  let offset = 0;
+  for (const line of lines) offset = writeCurve(commands, offset, line, PathVerb.Move);
   return commands;
 }
 
 export function getAreaCommands(rings: readonly Ring[]): PathCommand[] {
-  const commands: PathCommand[] = [];
+  const commands = new Array<PathCommand>(sumBy(rings, countVertices) + rings.length);
+  let offset = 0;
   for (const ring of rings) {
-    ring.forEach((line, index) =>
-      appendCurve(commands, line, index === 0 ? PathVerb.Move : PathVerb.Line),
-    );
-    commands.push([PathVerb.Close]);
+    ring.forEach((line, index) => {
+      offset = writeCurve(commands, offset, line, index === 0 ? PathVerb.Move : PathVerb.Line);
+    });
+    commands[offset++] = [PathVerb.Close];
   }
   return commands;
 }

@@ -33,7 +33,7 @@ const ANCHOR_OFFSETS: Point[] = [
 ];
 const MAX_COUNTY_ANCHOR_COUNT = 6;
 /** This many counties give an area's centre, direction and bend. */
-const MAX_SAMPLE_COUNT = 48;
+const MAX_SAMPLE_COUNT = 32;
 /** The step with which a chord is traced, as a share of the area's size. */
 const STEP_SHARE = 0.08;
 const MAX_STEP_COUNT = 12;
@@ -94,11 +94,12 @@ export function listChordTracers(area: Area): (() => Chord[])[] {
     centroid[1] + offset[1] * size,
   ]).concat(countyAnchors);
 
-  return anchors.map((anchor) =>
-    once(() => {
-      const [x, y] = anchor;
-      if (!area.contains(x, y)) return [];
-      return templates.map(({ angle, curvature }) => traceChord(area, { x, y, angle, curvature }));
-    }),
-  );
+  return anchors
+    .filter((anchor) => area.contains(anchor[0], anchor[1]))
+    .slice(0, ANCHOR_OFFSETS.length)
+    .map(([x, y]) =>
+      once(() =>
+        templates.map(({ angle, curvature }) => traceChord(area, { x, y, angle, curvature })),
+      ),
+    );
 }

@@ -2,7 +2,7 @@ import { clamp, uniq } from 'es-toolkit';
 
 import type { UnitLevel } from '@model/politics';
 
-import { advanceArc } from './arcs';
+import { advanceArc, type Arc } from './arcs';
 import type { Area, Chord } from './areaChords';
 import { doBoxesOverlap } from './boxes';
 import type { IsFree, LayoutContext } from './candidates';
@@ -91,21 +91,31 @@ function orderChords(chords: Chord[], lines: TextLine[], fontSize: number): Chor
   return isCramped && tilted.length > level.length * TILT_ADVANTAGE ? [tilted, level] : chords;
 }
 
+/** A quick test that spares setting the letters of most names that do not fit. */
+function areEndsInside(arc: Arc, length: number, area: Area): boolean {
+  const start = advanceArc(arc, -length / 2);
+  const end = advanceArc(arc, length / 2);
+  return area.contains(start.x, start.y) && area.contains(end.x, end.y);
+}
+
 function fitOnChord(
   lines: TextLine[],
   chord: Chord,
+  area: Area,
   { fontSize, maxTracking }: { fontSize: number; maxTracking: number },
   isAllowed: (shape: TextShape) => boolean,
 ): TextShape | undefined {
   const widestLine = lines.reduce((widest, line) => (line.width > widest.width ? line : widest));
   const spreadTracking = getTrackingForWidth(widestLine, (chord.length * SPREAD_SHARE) / fontSize);
   const tracking = clamp(spreadTracking, MIN_TRACKING, maxTracking / lines.length);
-  const freeLength = chord.length - getTrackedWidth(widestLine, tracking) * fontSize;
+  const textWidth = getTrackedWidth(widestLine, tracking) * fontSize;
+  const freeLength = chord.length - textWidth;
   // A chord is traced coarsely, so a name that is slightly longer may still lie inside.
   if (freeLength < -fontSize) return undefined;
 
   for (const slideShare of freeLength > 2 * fontSize ? SLIDE_SHARES : [0]) {
     const arc = advanceArc(chord.arc, slideShare * freeLength);
+    if (!areEndsInside(arc, textWidth - fontSize, area)) continue;
     const shape = setTextOnArc(lines, arc, fontSize, tracking);
     if (isAllowed(shape)) return shape;
   }
@@ -121,14 +131,21 @@ interface AreaLabelSubject {
   avoidedBox?: Box;
 }
 
-/** Tries each of `sizes`, in screen points, at each chord with each of `textBreakings`. */
+interface TextOptions {
+  /** In screen points. */
+  sizes: number[];
+  textBreakings: string[][];
+  maxTracking: number;
+}
+
+/** Tries each of `sizes` at each chord with each of `textBreakings`. */
 function fitText(
   { name, level, area, chordTracers, avoidedBox }: AreaLabelSubject,
-  { sizes, textBreakings }: { sizes: number[]; textBreakings: string[][] },
+  { sizes, textBreakings, maxTracking }: TextOptions,
   { scale, measureText }: LayoutContext,
   isFree: IsFree,
 ): TextShape | undefined {
-  const { face, maxTracking } = AREA_FONTS[level];
+  const { face } = AREA_FONTS[level];
   const scriptFactor = hasEastAsianScript(name) ? EAST_ASIAN_SIZE_FACTOR : 1;
   const lineBreakings = textBreakings.map((texts) =>
     texts.map((text) => createTextLine(text, face, measureText)),
@@ -147,7 +164,7 @@ function fitText(
     for (const traceChords of chordTracers) {
       for (const lines of lineBreakings) {
         for (const chord of orderChords(traceChords(), lines, font.fontSize)) {
-          const shape = fitOnChord(lines, chord, font, isAllowed);
+          const shape = fitOnChord(lines, chord, area, font, isAllowed);
           if (shape) return shape;
         }
       }
@@ -166,19 +183,21 @@ export function fitAreaLabel(
   isFree: IsFree,
 ): TextShape | undefined {
   const { level, area } = subject;
-  const { sizeCoefficient, minSize, maxSize } = AREA_FONTS[level];
+  const { sizeCoefficient, minSize, maxSize, maxTracking } = AREA_FONTS[level];
   const preferredSize = Math.min(Math.sqrt(area.size * context.scale) * sizeCoefficient, maxSize);
   const sizes = uniq(SIZE_FACTORS.map((factor) => Math.max(preferredSize * factor, minSize)));
   const text = subject.name.toUpperCase();
-  let shape = fitText(subject, { sizes, textBreakings: listLineBreakings(text) }, context, isFree);
-  if (shape || level !== 'country') return shape;
+  const textBreakings = listLineBreakings(text);
+  let shape = fitText(subject, { sizes, textBreakings, maxTracking }, context, isFree);
+  // In Geology deposits displace many names, and their abbreviations would read as rock codes.
+  if (shape || level !== 'country' || context.styleName === 'geology') return shape;
   for (const abbreviation of listAbbreviations(text)) {
-    shape ??= fitText(
-      subject,
-      { sizes: [minSize], textBreakings: [[abbreviation]] },
-      context,
-      isFree,
-    );
+    const options = {
+      sizes: [minSize],
+      textBreakings: [[abbreviation]],
+      maxTracking: MIN_TRACKING,
+    };
+    shape ??= fitText(subject, options, context, isFree);
   }
   return shape;
 }

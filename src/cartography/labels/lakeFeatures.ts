@@ -7,6 +7,7 @@ import type { WorldMap } from '@model/worldMap';
 
 import { getMemoizedBox } from '../lines/projection';
 import { subsamplePoints } from './arcs';
+import { convertBoxToRect } from './boxes';
 import { getPriority, type Candidate, type LayoutContext, type MapFeature } from './candidates';
 import { createPointLabel } from './pointLabels';
 
@@ -14,18 +15,17 @@ import { createPointLabel } from './pointLabels';
 const MIN_NAMED_SIZE = 14;
 /** A name is set on the water once the shore is this far from its middle, in screen points. */
 const MIN_OPEN_WATER_RADIUS = 22;
-/** In cells. */
-const POLE_PRECISION = 1;
+/** As a share of the shorter side of the lake's bounding box. */
+const POLE_PRECISION_SHARE = 0.1;
 /** Enough to find the middle of a lake. */
 const MAX_SHORE_POINT_COUNT = 32;
 
 /** The point farthest from the shore, with that distance. */
-const getPole = memoizeByIdentity((rings: Lake['rings']) =>
-  polylabel(
-    rings.map((ring) => subsamplePoints(ring, MAX_SHORE_POINT_COUNT)) as [number, number][][],
-    POLE_PRECISION,
-  ),
-);
+const getPole = memoizeByIdentity((rings: Lake['rings']) => {
+  const { width, height } = convertBoxToRect(getMemoizedBox(rings[0]));
+  const shores = rings.map((ring) => subsamplePoints(ring, MAX_SHORE_POINT_COUNT));
+  return polylabel(shores as [number, number][][], Math.min(width, height) * POLE_PRECISION_SHARE);
+});
 
 function createLakeCandidates(map: WorldMap, lake: Lake, context: LayoutContext): Candidate[] {
   const { id, name, rings, areaKm2 } = lake;

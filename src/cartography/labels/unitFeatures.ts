@@ -1,6 +1,5 @@
 import { once } from 'es-toolkit';
 
-import { getById } from '@model/memoize';
 import { getUnit, getUnits } from '@model/ownership';
 import type { PoliticalUnit, UnitLevel } from '@model/politics';
 import type { WorldMap } from '@model/worldMap';
@@ -30,10 +29,11 @@ function estimateAreaBounds({ countyCenters, size }: Area): Box {
   return expandBox(getBoundingBox(countyCenters), size / Math.sqrt(countyCenters.length));
 }
 
-function getCapitalBox(map: WorldMap, countryId: number, scale: number): Box {
+function getCapitalBox(map: WorldMap, countryId: number, scale: number): Box | undefined {
   const { capitalSettlementId } = getUnit(map.politics, 'country', countryId);
-  const { x, y } = getById(map.politics.settlements, capitalSettlementId);
-  return createBox(x, y, CAPITAL_CLEARANCE / scale);
+  // Capitals are near the start of the list, so a search is faster than indexing every village.
+  const capital = map.politics.settlements.find(({ id }) => id === capitalSettlementId);
+  return capital && createBox(capital.x, capital.y, CAPITAL_CLEARANCE / scale);
 }
 
 function createUnitFeature(

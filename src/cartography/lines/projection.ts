@@ -41,7 +41,8 @@ export function projectLine(
   firstIndex = 0,
   lastIndex = points.length - 1,
 ): Line {
-  const line: Point[] = [];
+  const line = new Array<Point>(lastIndex - firstIndex + 1);
+  let keptCount = 0;
   let keptX = Infinity;
   let keptY = Infinity;
   for (let index = firstIndex; index <= lastIndex; index++) {
@@ -50,10 +51,11 @@ export function projectLine(
     const y = (point[1] - originY) * scale;
     const squaredDistance = (x - keptX) * (x - keptX) + (y - keptY) * (y - keptY);
     if (squaredDistance < MIN_VERTEX_SPACING * MIN_VERTEX_SPACING && index < lastIndex) continue;
-    line.push([x, y]);
+    line[keptCount++] = [x, y];
     keptX = x;
     keptY = y;
   }
+  line.length = keptCount;
   return line;
 }
 

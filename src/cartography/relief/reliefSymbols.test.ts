@@ -5,6 +5,7 @@ import { isFlooded } from '@model/water';
 import { generateTestMap } from '../../../test/fixtures/generateTestMap';
 import { createArcProjector } from '../lines/arcProjector';
 import { getMapLines } from '../lines/mapLines';
+import { createClearances } from './clearances';
 import { findPeaks, getZoomStep } from './peaks';
 import { getReliefSizes } from './reliefKinds';
 import { placeReliefSymbols } from './reliefSymbols';
@@ -19,7 +20,8 @@ const centralBox = { minX: 200, minY: 150, maxX: 320, maxY: 240 };
 function placeSymbols(viewport, obstacles = []) {
   const arcProjector = createArcProjector(map.topology, viewport);
   const lines = getMapLines(map, DEFAULT_VIEW_SETTINGS.overlays, viewport, arcProjector);
-  return placeReliefSymbols({ map, peaks, viewport, lines, obstacles }).map(({ kind, x, y }) => ({
+  const clearances = createClearances(viewport, lines, obstacles);
+  return placeReliefSymbols({ map, peaks, viewport, clearances }).map(({ kind, x, y }) => ({
     kind,
     x: Math.fround(viewport.x + x / SCALE),
     y: Math.fround(viewport.y + (y - getReliefSizes(getZoomStep(SCALE))[kind].height / 2) / SCALE),

@@ -3,10 +3,9 @@ import type { GridSize } from '@model/geometry';
 import type { WorldMap } from '@model/worldMap';
 
 import type { Box } from '../labels/types';
-import type { MapLines } from '../lines/mapLines';
-import { projectBox, projectPoint } from '../lines/projection';
+import { projectPoint } from '../lines/projection';
 import { getVisibleRect, type Viewport } from '../viewport';
-import { type ClearanceMask, createClearanceMask } from './clearanceMask';
+import type { Clearances } from './clearances';
 import { getCoverSites, isInCoverPatch } from './groundCover';
 import {
   getMountainWidth,
@@ -17,7 +16,6 @@ import {
 } from './peaks';
 import {
   getReliefSizes,
-  getTreeWidth,
   type LandformKind,
   type ReliefSite,
   type ReliefSymbol,
@@ -28,16 +26,7 @@ interface ReliefRequest {
   map: WorldMap;
   peaks: Peaks;
   viewport: Viewport;
-  lines: MapLines;
-  /** The boxes of labels and point symbols, in cells. */
-  obstacles: Box[];
-}
-
-interface Clearances {
-  /** Names, point symbols and shores, which the bulk of a symbol must not touch. */
-  solids: ClearanceMask;
-  /** Rivers and roads, which may pass behind a mountain's flank or a tree's crown. */
-  routes: ClearanceMask;
+  clearances: Clearances;
 }
 
 type SymbolPart = Record<'width' | 'top' | 'bottom', number>;
@@ -56,7 +45,6 @@ const BASE_DROP = 0.35;
 const BULK = { width: 0.66, top: 0.8, bottom: 0.1 };
 const TRUNKS = { width: 0.55, top: 0.6, bottom: 0.15 };
 const CORE = { width: 0.24, top: 0.42, bottom: 0.24 };
-const BUCKETS_PER_TREE_WIDTH = 3;
 
 /** A binary search, exact to within a row of blocks. */
 function findFirstPeakBelow(cellIndices: Int32Array, cellIndex: number): number {
@@ -109,21 +97,10 @@ function getPartBox({ x, y }: ReliefSymbol, { width, height }: GridSize, part: S
   };
 }
 
-function createClearances({ viewport, lines, obstacles }: ReliefRequest): Clearances {
-  const bucketSize = getTreeWidth(getZoomStep(viewport.scale)) / BUCKETS_PER_TREE_WIDTH;
-  const solids = createClearanceMask(viewport, bucketSize);
-  obstacles.forEach((box) => solids.blockBox(projectBox(viewport, box)));
-  lines.getCoast().concat(lines.getLakeShores()).forEach(solids.blockLine);
-  const routes = createClearanceMask(viewport, bucketSize);
-  lines.getRivers().forEach((reaches) => reaches.lines.forEach(routes.blockLine));
-  lines.getRoads('major').concat(lines.getRoads('minor')).forEach(routes.blockLine);
-  return { solids, routes };
-}
-
 /** Sepia's mountains, hills and ground cover, back to front, clear of names, water and roads. */
 export function placeReliefSymbols(request: ReliefRequest): ReliefSymbol[] {
   const { map, viewport } = request;
-  const { solids, routes } = createClearances(request);
+  const { solids, routes } = request.clearances;
   const sizes = getReliefSizes(getZoomStep(viewport.scale));
   const symbols: ReliefSymbol[] = [];
 

@@ -1,10 +1,12 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
+import { range } from 'es-toolkit';
 
 import { createLabelPlacer, type LayoutRequest } from '@cartography/labels/labelPlacer';
 import type { LabelClass, LabelLayout, PlacedLabel } from '@cartography/labels/types';
 import type { Viewport } from '@cartography/viewport';
 
 import type { SkiaApi } from '../skiaApi';
+import type { YieldIfDue } from '../timeSlicing';
 import type { MapFonts } from './mapFonts';
 import { createTextPainter, type TextPainter, type TextStyle } from './textPainter';
 
@@ -30,7 +32,7 @@ interface TextOptions extends TextStyle {
 
 /** Lays out and draws the names of a map. Canvases are in screen points. */
 export interface LabelLayer extends TextPainter {
-  getLayout: (request: LayoutRequest) => LabelLayout;
+  layOutLabels: (request: LayoutRequest, yieldIfDue: YieldIfDue) => Promise<LabelLayout>;
   drawLabels: (
     canvas: SkCanvas,
     labels: PlacedLabel[],
@@ -58,11 +60,27 @@ const LABEL_COLORS: Record<LabelClass, keyof LabelPalette> = {
 
 /** From the aligned point to the centre of the text, in text widths. */
 const ALIGNMENT_SHIFTS = { left: 0.5, center: 0, right: -0.5 };
+/** In screen points. */
+const STRIP_HEIGHT = 128;
 
 export function createLabelLayer(skia: SkiaApi, fonts: MapFonts): LabelLayer {
   const { drawRuns, dispose } = createTextPainter(skia, fonts);
+  const getLayout = createLabelPlacer(fonts.measureText);
   return {
-    getLayout: createLabelPlacer(fonts.measureText),
+    layOutLabels: async (request, yieldIfDue) => {
+      const { viewport } = request;
+      // The placer caches each placement, so the strips spread the work of the last call over tasks.
+      for (const top of range(0, viewport.height, STRIP_HEIGHT)) {
+        const strip = {
+          ...viewport,
+          y: viewport.y + top / viewport.scale,
+          height: Math.min(STRIP_HEIGHT, viewport.height - top),
+        };
+        getLayout({ ...request, viewport: strip });
+        await yieldIfDue();
+      }
+      return getLayout(request);
+    },
     drawLabels: (canvas, labels, viewport, palette) => {
       for (const { labelClass, face, fontSize, runs } of labels) {
         const screenRuns = runs.map(({ text, x, y, angle }) => ({

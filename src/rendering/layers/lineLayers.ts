@@ -59,7 +59,9 @@ export async function drawInlandWater(
 ): Promise<void> {
   const { painter, style, lines, lineWeight, yieldIfDue } = context;
   await yieldIfDue();
-  const rivers = lines.getRivers().map((reaches) => ({
+  const riverLines = lines.getRivers();
+  await yieldIfDue();
+  const rivers = riverLines.map((reaches) => ({
     path: painter.createCurves(reaches.lines),
     width: reaches.width * style.river.weight,
   }));

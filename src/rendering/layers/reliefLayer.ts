@@ -1,4 +1,5 @@
 import type { Box } from '@cartography/labels/types';
+import { createClearances } from '@cartography/relief/clearances';
 import { getZoomStep } from '@cartography/relief/peaks';
 import { placeReliefSymbols } from '@cartography/relief/reliefSymbols';
 
@@ -7,7 +8,9 @@ import type { DrawContext } from '../drawContext';
 export async function drawReliefSymbols(context: DrawContext, obstacles: Box[]): Promise<void> {
   const { painter, scene, map, style, viewport, pixelRatio, lines, yieldIfDue } = context;
   await yieldIfDue();
-  const symbols = placeReliefSymbols({ map, peaks: scene.peaks, viewport, lines, obstacles });
+  const clearances = createClearances(viewport, lines, obstacles);
+  await yieldIfDue();
+  const symbols = placeReliefSymbols({ map, peaks: scene.peaks, viewport, clearances });
   if (symbols.length === 0) return;
 
   await yieldIfDue();
