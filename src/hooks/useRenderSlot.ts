@@ -15,6 +15,7 @@ interface RenderSlot<Content> {
    */
   redraw: (render: (controls: RenderControls) => Promise<Content | undefined>) => Promise<void>;
   cancelRedraw: () => void;
+  /** Also cancels the redraw in progress. */
   clearContent: () => void;
 }
 
@@ -32,7 +33,10 @@ export function useRenderSlot<Content extends SlotContent>(): RenderSlot<Content
     return {
       content,
       cancelRedraw,
-      clearContent: () => showContent(undefined),
+      clearContent() {
+        cancelRedraw();
+        showContent(undefined);
+      },
       async redraw(render) {
         cancelRedraw();
         controllerRef.current = new AbortController();

@@ -29,6 +29,12 @@ export function getExportSize(grid: GridSize, scale: number): GridSize {
   return { width: grid.width * scale, height: grid.height * scale };
 }
 
+/** Whether encoding needs the memory that drawing and the screen hold. */
+export function isLargeExport({ map, scale }: ExportOptions): boolean {
+  const { width, height } = getExportSize(map.grid, scale);
+  return width * height >= LARGE_IMAGE_PIXEL_COUNT;
+}
+
 function getDrawOptions(options: ExportOptions): DrawOptions {
   const { map, viewSettings, title, distanceUnit, getLegendText } = options;
   // A higher resolution is shared equally between sharper lines and room for more labels.
@@ -54,7 +60,7 @@ export async function renderExportImage(
   options: ExportOptions & ImageControls,
 ): Promise<SkImage> {
   const image = await renderImage(scene, getDrawOptions(options), options);
-  if (image.width() * image.height() >= LARGE_IMAGE_PIXEL_COUNT) {
+  if (isLargeExport(options)) {
     scene.textures.dispose();
     disposeGpuSurface(scene.skia);
   }

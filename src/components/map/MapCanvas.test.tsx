@@ -6,6 +6,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { DEFAULT_VIEW_SETTINGS } from '@model/viewSettings';
+import { useFrameSuspensionStore } from '@store/frameSuspensionStore';
 
 import { toContentPoint } from './cameraMath';
 import { MapCanvas } from './MapCanvas';
@@ -39,6 +40,7 @@ const drawing = { map: {}, viewSettings: DEFAULT_VIEW_SETTINGS };
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  useFrameSuspensionStore.setState({ isSuspended: false });
 });
 
 function waitUntilSettled() {
@@ -89,6 +91,11 @@ function pinchBy(scale: number) {
   const start = { scale: 1, focalX: 50, focalY: 100 };
   const end = { ...start, scale };
   return performGesture('camera-pinch', [start, start, end, end]);
+}
+
+function setSuspended(isSuspended: boolean) {
+  act(() => useFrameSuspensionStore.setState({ isSuspended }));
+  return waitUntilSettled();
 }
 
 test('pan and pinch redraw the map without a React render', async () => {
@@ -158,6 +165,20 @@ test('every image is disposed once after the canvas unmounts', async () => {
   const frames = Object.values(mockRenderer).flatMap(({ mock }) => mock.results);
   expect(frames.length).toBeGreaterThan(2);
   frames.forEach(({ value }) => expect(value.pixels.dispose).toHaveBeenCalledTimes(1));
+});
+
+test('a suspended canvas frees its frame', async () => {
+  await renderCanvas();
+  await setSuspended(true);
+  expect(mockRenderer.renderView.mock.results.at(-1).value.pixels.dispose).toHaveBeenCalled();
+});
+
+test('a canvas draws a new frame when its suspension ends', async () => {
+  await renderCanvas();
+  await setSuspended(true);
+  mockRenderer.renderView.mockClear();
+  await setSuspended(false);
+  expect(mockRenderer.renderView).toHaveBeenCalledTimes(1);
 });
 
 test('the canvas of the frames renders only once', async () => {

@@ -14,6 +14,7 @@ import {
   type MapFrame,
 } from '@rendering/frameRenderer';
 import type { Scene } from '@rendering/scene';
+import { useFrameSuspensionStore } from '@store/frameSuspensionStore';
 
 import { createRedrawScheduler, type RedrawScheduler } from './redrawScheduler';
 import type { Camera } from './useCamera';
@@ -42,6 +43,7 @@ export function useMapFrames(
 ): MapFrames {
   const { viewport } = camera;
   const { width, height } = camera.viewSize;
+  const isSuspended = useFrameSuspensionStore((state) => state.isSuspended);
   const view = useRenderSlot<ShownFrame>();
   const backdrop = useRenderSlot<ShownFrame>();
   const [shownDrawing, setShownDrawing] = useState<MapDrawing>();
@@ -65,6 +67,7 @@ export function useMapFrames(
   );
 
   useEffect(() => {
+    if (isSuspended) return view.clearContent();
     const scheduler = createRedrawScheduler((next) => drawView(next), FRAME_MARGIN);
     schedulerRef.current = scheduler;
     scheduler.redrawNow(viewport.get());
@@ -72,7 +75,7 @@ export function useMapFrames(
       schedulerRef.current = undefined;
       scheduler.cancel();
     };
-  }, [renderer, drawing, viewport]);
+  }, [renderer, drawing, viewport, isSuspended, view]);
 
   const { map, viewSettings } = shownDrawing ?? {};
   useEffect(() => {

@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { Image } from 'react-native';
 
 import type { MapStyleName } from '@model/viewSettings';
+import { withDisposables } from '@rendering/disposables';
 import { drawLegendSwatch, LEGEND_SWATCH_SIZE, type Swatch } from '@rendering/legend';
 import { SPACING } from '@theme/tokens';
 
@@ -18,17 +19,16 @@ interface SwatchImageProps {
   scale?: number;
 }
 
-function renderSwatch(styleName: MapStyleName, swatch: Swatch, scale: number): string | undefined {
+function renderSwatch(styleName: MapStyleName, swatch: Swatch, scale: number): string {
   const pixelScale = Math.ceil(scale * PIXEL_RATIO);
   const { width, height } = LEGEND_SWATCH_SIZE;
-  const surface = Skia.Surface.Make(width * pixelScale, height * pixelScale);
-  if (!surface) return undefined;
-  const canvas = surface.getCanvas();
-  canvas.scale(pixelScale, pixelScale);
-  drawLegendSwatch(canvas, Skia, styleName, swatch);
-  const uri = convertToUri(surface.makeImageSnapshot());
-  surface.dispose();
-  return uri;
+  return withDisposables((track) => {
+    const surface = track(Skia.Surface.Make(width * pixelScale, height * pixelScale));
+    const canvas = surface.getCanvas();
+    canvas.scale(pixelScale, pixelScale);
+    drawLegendSwatch(canvas, Skia, styleName, swatch);
+    return convertToUri(surface.makeImageSnapshot());
+  });
 }
 
 /** A symbol, line or fill as the style draws it on the map. */

@@ -4,12 +4,13 @@ import { getSafeFileName } from '@export/fileNames';
 import { throwIfAborted } from '@model/errors';
 import { getVisibleMap } from '@model/playerView';
 import type { DistanceUnit } from '@model/viewSettings';
-import { renderExportImage, type ExportOptions } from '@rendering/exportImage';
+import { isLargeExport, renderExportImage, type ExportOptions } from '@rendering/exportImage';
 import type { Scene } from '@rendering/scene';
 import { createExportFile } from '@services/exportFile';
 import { getServices } from '@services/registry';
 import type { ExportFile } from '@services/types';
 import type { TransferOptions } from '@storage/types';
+import { withFramesSuspended } from '@store/frameSuspensionStore';
 import type { OpenMap } from '@store/mapStore';
 import { waitForForeground } from '@utils/foreground';
 
@@ -41,7 +42,8 @@ export async function createPngExport(
     signal,
     waitForGpu: waitForForeground,
   });
-  const bytes = await getServices().pngEncoder.encode(image);
+  const encodeImage = (): Promise<Uint8Array> => getServices().pngEncoder.encode(image);
+  const bytes = await (isLargeExport(options) ? withFramesSuspended(encodeImage) : encodeImage());
   throwIfAborted(signal);
   const suffix = `-${options.viewSettings.style}-${options.scale}x.png`;
   return createExportFile(getSafeFileName(options.title, suffix), 'image/png', bytes);
