@@ -28,7 +28,7 @@ export async function writeNote(page: Page, text: string): Promise<void> {
   await page.getByTestId('action-note').click();
   await page.getByTestId('note-text').fill(text);
   await page.getByTestId('form-submit').click();
-  await page.getByTestId('card-note').waitFor();
+  await page.getByTestId('note-text').waitFor({ state: 'detached' });
 }
 
 /** In the Travel sheet, sets one end to the capital with `capitalIndex`. */

@@ -19,7 +19,6 @@ const PROBE_OFFSETS = [
   [110, 0],
   [-110, 0],
 ];
-const PROBE_TIMEOUT_MS = 3000;
 
 /** Opens the Sea Level sheet and waits until it stands still. */
 export async function openSeaLevel(page: Page): Promise<void> {
@@ -64,10 +63,17 @@ export async function selectUnit(
   for (const [offsetX, offsetY] of PROBE_OFFSETS) {
     const point = { x: box.width / 2 + offsetX, y: box.height / 2 + offsetY };
     await tapMap(page, point);
-    await selectionButton.waitFor({ timeout: PROBE_TIMEOUT_MS }).catch(() => undefined);
+    await waitForCamera(page);
     if (await selectionButton.isVisible()) return point;
   }
   throw new Error(`No ${level} near the middle of the screen accepts the ${tool} tool`);
+}
+
+/** Presses Done once an edit is pending, and waits until the editor has saved and closed. */
+export async function finishEdits(page: Page): Promise<void> {
+  await page.getByTestId('regions-undo').click({ trial: true });
+  await page.getByTestId('regions-done').click();
+  await page.getByTestId('regions-map').waitFor({ state: 'hidden' });
 }
 
 /** Opens the rename sheet from the card of the largest nation. */

@@ -1,19 +1,40 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { uploadFile } from './elements';
 
-/** Writes text files into the preview's file system, which is idb-keyval's default table. */
+/** The preview's file system is idb-keyval's default table. */
+const FILE_TABLE = { databaseName: 'keyval-store', storeName: 'keyval' };
+
 export async function writeStoredFiles(
   page: Page,
-  textsByPath: Record<string, string>,
+  contentsByPath: Record<string, string | Uint8Array>,
 ): Promise<void> {
-  await page.evaluate(async (files) => {
-    const request = indexedDB.open('keyval-store');
+  await page.evaluate(
+    async ({ databaseName, storeName, files }) => {
+      const request = indexedDB.open(databaseName);
+      request.onupgradeneeded = () => request.result.createObjectStore(storeName);
+      await new Promise((resolve) => request.addEventListener('success', resolve));
+      const transaction = request.result.transaction(storeName, 'readwrite');
+      for (const [path, content] of files) transaction.objectStore(storeName).put(content, path);
+      await new Promise((resolve) => transaction.addEventListener('complete', resolve));
+    },
+    { ...FILE_TABLE, files: Object.entries(contentsByPath) },
+  );
+}
+
+function listStoredPaths(page: Page): Promise<string[]> {
+  return page.evaluate(async ({ databaseName, storeName }) => {
+    const request = indexedDB.open(databaseName);
     await new Promise((resolve) => request.addEventListener('success', resolve));
-    const transaction = request.result.transaction('keyval', 'readwrite');
-    for (const [path, text] of files) transaction.objectStore('keyval').put(text, path);
-    await new Promise((resolve) => transaction.addEventListener('complete', resolve));
-  }, Object.entries(textsByPath));
+    const keysRequest = request.result.transaction(storeName).objectStore(storeName).getAllKeys();
+    await new Promise((resolve) => keysRequest.addEventListener('success', resolve));
+    return keysRequest.result.map(String);
+  }, FILE_TABLE);
+}
+
+/** For work that the app shows first and stores afterward. */
+export async function waitForStoredFile(page: Page, fileName: string): Promise<void> {
+  await expect.poll(() => listStoredPaths(page)).toContainEqual(expect.stringContaining(fileName));
 }
 
 /** Imports `bytes` as a backup, through the button of the empty Library. */

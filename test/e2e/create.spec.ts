@@ -1,6 +1,6 @@
 import { chooseMode, startGenerating, waitForViewer } from '../../dev/browser/createMap';
 import { dragFinger } from '../../dev/browser/gestures';
-import { expect, test } from './fixtures';
+import { expect, shareScenario, test } from './fixtures';
 
 async function generateWithFault(page, query: string, size = 'small') {
   await page.goto(`/?${query}`);
@@ -8,21 +8,29 @@ async function generateWithFault(page, query: string, size = 'small') {
   await startGenerating(page, { seed: 42, size });
 }
 
-test('an invalid seed shows its error and blocks Generate', async ({ page }) => {
-  await page.goto('/');
-  await chooseMode(page, 'random');
-  await page.getByRole('textbox', { name: 'Seed' }).fill('4294967296');
-  await expect(page.getByRole('alert')).toHaveText('The largest seed is 4,294,967,295.');
-  await expect(page.getByRole('button', { name: 'Generate' })).toBeDisabled();
+test.describe('a seed above the limit', () => {
+  const scenario = shareScenario(async (page) => {
+    await page.goto('/');
+    await chooseMode(page, 'random');
+    await page.getByRole('textbox', { name: 'Seed' }).fill('4294967296');
+  });
+
+  test('shows its error', async () => {
+    await expect(scenario.page.getByRole('alert')).toHaveText('The largest seed is 4,294,967,295.');
+  });
+
+  test('blocks Generate', async () => {
+    await expect(scenario.page.getByRole('button', { name: 'Generate' })).toBeDisabled();
+  });
 });
 
-test('the sliders and the wind dial follow a finger to their right edge', async ({ page }) => {
-  await page.goto('/');
-  await chooseMode(page, 'random');
-  for (const [name, expectedValue] of [
-    ['Massif strength', '100'],
-    ['Wind direction', '90'],
-  ]) {
+for (const [name, expectedValue] of [
+  ['Massif strength', '100'],
+  ['Wind direction', '90'],
+]) {
+  test(`${name} follows a finger to the right edge of its control`, async ({ page }) => {
+    await page.goto('/');
+    await chooseMode(page, 'random');
     const control = page.getByRole('slider', { name });
     await control.scrollIntoViewIfNeeded();
     const { x, y, width, height } = await control.boundingBox();
@@ -31,8 +39,8 @@ test('the sliders and the wind dial follow a finger to their right edge', async 
       [0.2, 0.4, 0.8, 1].map((share) => ({ x: x + width * share, y: y + height / 2 })),
     );
     await expect(control).toHaveAttribute('aria-valuenow', expectedValue);
-  }
-});
+  });
+}
 
 test('Cancel returns to Parameters with the same seed', async ({ page }) => {
   await generateWithFault(page, 'generator=slow');

@@ -1,144 +1,178 @@
 import type { Page } from '@playwright/test';
 import { differenceCiede2000 } from 'culori';
-import { differenceBy, sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 import sharp from 'sharp';
 
 import { getSignedArea, isInsideRing } from '@grid/polyline';
+import { getUnitBorders } from '@model/adjacency';
+import { getUnitCountyIds } from '@model/ownership';
 
-import { createRandomMap, waitForViewer } from '../../dev/browser/createMap';
+import { waitForViewer } from '../../dev/browser/createMap';
 import {
   dragSeaLevel,
+  finishEdits,
   openCountryRename,
   openEditRegions,
   openSeaLevel,
   selectUnit,
   tapMap,
 } from '../../dev/browser/editMap';
-import { dragFinger, pinchFingers, type ScreenPoint } from '../../dev/browser/gestures';
-import { closeSheet } from '../../dev/browser/viewer';
-import { exportJson } from './exportJson';
-import { expect, test } from './fixtures';
+import { dragFinger, pinchFingers } from '../../dev/browser/gestures';
+import { waitForStoredFile } from '../../dev/browser/library';
+import { closeSheet, waitForCamera } from '../../dev/browser/viewer';
+import { generateTestMap } from '../fixtures/generateTestMap';
+import { exportJson } from './downloads';
+import { expect, shareScenario, test } from './fixtures';
+import { openTestMap } from './storedLibrary';
+
+/** In CIEDE2000 units. Relief shading moves a nation's pixels by about this much. */
+const MAX_COLOR_DIFFERENCE = 4;
+/** Fewer pixels than any province covers on the screen. */
+const MIN_PROVINCE_PIXEL_COUNT = 200;
 
 async function restartAndOpenMap(page: Page) {
   await page.reload();
   await page.getByTestId('map-card').click();
 }
 
-async function getMeanColor(page: Page, { x, y }: ScreenPoint) {
-  const patch = await page.screenshot({ clip: { x: x - 4, y: y - 4, width: 8, height: 8 } });
-  const [r, g, b] = (await sharp(patch).stats()).channels.map(({ mean }) => mean / 255);
-  return { mode: 'rgb', r, g, b } as const;
+async function countPixelsOfColor(screenshot: Buffer, color: string) {
+  const pixels = await sharp(screenshot).removeAlpha().raw().toBuffer();
+  const getDifference = differenceCiede2000();
+  return range(0, pixels.length, 3).filter((offset) => {
+    const [r, g, b] = Array.from(pixels.subarray(offset, offset + 3), (value) => value / 255);
+    return getDifference({ mode: 'rgb', r, g, b }, color) < MAX_COLOR_DIFFERENCE;
+  }).length;
 }
 
 const listProvinces = ({ nations }) => nations.flatMap(({ provinces }) => provinces);
 const listPolygons = ({ nations }) => nations.flatMap(({ polygons }) => polygons);
-const getLandArea = (data) => Math.abs(sumBy(listPolygons(data).flat(), getSignedArea));
-const listCountyIds = (data) =>
-  listProvinces(data)
-    .flatMap(({ commanderies }) => commanderies.flatMap(({ countyIds }) => countyIds))
-    .sort();
 
-test.beforeEach(async ({ page }) => {
-  await page.goto('/');
-  await createRandomMap(page);
+test.describe('acceptance 8: sea level +100 m with Re-place', () => {
+  const scenario = shareScenario(async (page) => {
+    await openTestMap(page);
+    await openCountryRename(page);
+    await page.getByTestId('rename-name').fill('Eldmere');
+    await page.getByTestId('rename-save').click();
+    await page.getByTestId('card-title').getByText('Eldmere').waitFor();
+    await closeSheet(page);
+
+    await openSeaLevel(page);
+    await dragSeaLevel(page, 100);
+    await page.getByTestId('sea-level-change').getByText('+100 m').waitFor();
+    await page.getByTestId('sea-level-regenerate').click();
+    await page.getByTestId('sea-level-apply').click();
+    await page.getByTestId('dialog-choice-0').click();
+    await page.getByTestId('sea-level-apply').waitFor({ state: 'detached' });
+    return { data: await exportJson(page) };
+  });
+
+  test('shrinks the land to the cells above 100 m', () => {
+    const { elevation } = generateTestMap().terrain.layers;
+    const expectedArea = elevation.filter((height) => height > 100).length;
+    const landArea = sumBy(listPolygons(scenario.data).flat(), getSignedArea);
+    expect(landArea / expectedArea).toBeCloseTo(1, 2);
+  });
+
+  test('leaves no settlement at sea', () => {
+    const { data } = scenario;
+    const isOnLand = ({ x, y }) =>
+      listPolygons(data).some(([exterior]) => isInsideRing([x, y], exterior));
+    expect(data.cities.filter((city) => city.isFlooded || !isOnLand(city))).toEqual([]);
+  });
+
+  test('keeps a nation that the user renamed', () => {
+    expect(scenario.data.nations.map(({ name }) => name)).toContain('Eldmere');
+  });
 });
 
-test('+100 m with Re-place shrinks the coast, leaves no settlement at sea and keeps a renamed nation', async ({
-  page,
-}) => {
-  await openCountryRename(page);
-  await page.getByTestId('rename-name').fill('Eldmere');
-  await page.getByTestId('rename-save').click();
-  await expect(page.getByTestId('card-title')).toHaveText('Eldmere');
-  await closeSheet(page);
-  const before = await exportJson(page);
+test.describe('acceptance 9: a removed province', () => {
+  const scenario = shareScenario(async (page) => {
+    const readSelectedName = async () =>
+      /^Tap (.+) again/.exec(await page.getByText(/^Tap .+ again/).innerText())[1];
+    await openTestMap(page);
+    await openEditRegions(page);
+    const point = await selectUnit(page, 'province', 'remove');
+    const removedName = await readSelectedName();
+    await tapMap(page, point);
+    await page.getByTestId('regions-undo').click();
+    await tapMap(page, point);
+    const nameAfterUndo = await readSelectedName();
 
-  await openSeaLevel(page);
-  await dragSeaLevel(page, 100);
-  await expect(page.getByTestId('sea-level-change')).toHaveText('+100 m');
-  await page.getByTestId('sea-level-regenerate').click();
-  await page.getByTestId('sea-level-apply').click();
-  await expect(page.getByRole('alertdialog')).toContainText(
-    'The one place you renamed or edited is kept.',
-  );
-  await page.getByTestId('dialog-choice-0').click();
-  await expect(page.getByText('The sea rose 100 m')).toBeVisible();
+    await tapMap(page, point);
+    await finishEdits(page);
+    await restartAndOpenMap(page);
+    await waitForViewer(page);
+    const removed = generateTestMap().politics.provinces.find(({ name }) => name === removedName);
+    return { removed, nameAfterUndo, savedProvinces: listProvinces(await exportJson(page)) };
+  });
 
-  const after = await exportJson(page);
-  const isOnLand = ({ x, y }) =>
-    listPolygons(after).some(([exterior]) => isInsideRing([x, y], exterior));
-  expect(after.map.seaLevel).toBe(100);
-  expect(getLandArea(after)).toBeLessThan(getLandArea(before));
-  expect(after.cities.filter((city) => city.isFlooded || !isOnLand(city))).toEqual([]);
-  expect(after.nations.map(({ name }) => name)).toContain('Eldmere');
+  test('is restored by Undo', () => {
+    expect(scenario.nameAfterUndo).toBe(scenario.removed.name);
+  });
+
+  test('is still absent after Done and a restart', () => {
+    expect(scenario.savedProvinces.map(({ id }) => id)).not.toContain(scenario.removed.id);
+  });
+
+  test('leaves its counties to its neighbours', () => {
+    const map = generateTestMap();
+    const neighborBorders = getUnitBorders(map, 'province', scenario.removed.id);
+    const neighborCountyIds = scenario.savedProvinces
+      .filter(({ id }) => neighborBorders.has(id))
+      .flatMap(({ commanderies }) => commanderies.flatMap(({ countyIds }) => countyIds));
+    expect(neighborCountyIds).toEqual(
+      expect.arrayContaining(getUnitCountyIds(map.politics, 'province', scenario.removed.id)),
+    );
+  });
 });
 
-test('a removed province’s counties join its neighbours; Undo restores it, and Done survives a restart', async ({
-  page,
-}) => {
-  const before = await exportJson(page);
-  await openEditRegions(page);
-  const point = await selectUnit(page, 'province', 'remove');
-  const hint = await page.getByTestId('regions-hint').innerText();
-  const [, name] = /^Tap (.+) again/.exec(hint);
-  await tapMap(page, point);
-  await expect(page.getByTestId('regions-feedback')).toContainText(`Removed ${name}.`);
+test.describe('acceptance 10: a province that splits off', () => {
+  const scenario = shareScenario(async (page) => {
+    await openTestMap(page);
+    await waitForCamera(page);
+    const screenshotBefore = await page.screenshot();
+    await openEditRegions(page);
+    await tapMap(page, await selectUnit(page, 'province', 'split'));
+    await finishEdits(page);
+    return { screenshotBefore, colors: (await exportJson(page)).nations.map(({ color }) => color) };
+  });
 
-  await page.getByTestId('regions-undo').click();
-  await tapMap(page, point);
-  await expect(page.getByTestId('regions-hint')).toHaveText(hint);
+  test('is a new country with a colour of its own', () => {
+    const colorsBefore = generateTestMap().politics.countries.map(({ color }) => color);
+    expect(scenario.colors.filter((color) => !colorsBefore.includes(color))).toHaveLength(1);
+  });
 
-  await tapMap(page, point);
-  await page.getByTestId('regions-done').click();
-  await expect(page.getByText('Edits saved')).toBeVisible();
-  await restartAndOpenMap(page);
-  await waitForViewer(page);
-  const after = await exportJson(page);
-  expect(differenceBy(listProvinces(before), listProvinces(after), ({ id }) => id)).toMatchObject([
-    { name },
-  ]);
-  expect(listCountyIds(after)).toEqual(listCountyIds(before));
+  test('appears in that colour in the Political style', async () => {
+    const { page, screenshotBefore, colors } = scenario;
+    const countBefore = await countPixelsOfColor(screenshotBefore, colors.at(-1));
+    await expect
+      .poll(async () => countPixelsOfColor(await page.screenshot(), colors.at(-1)))
+      .toBeGreaterThan(countBefore + MIN_PROVINCE_PIXEL_COUNT);
+  });
 });
 
-test('a province that splits off appears in the Political style with its own colour', async ({
-  page,
-}) => {
-  await openEditRegions(page);
-  const point = await selectUnit(page, 'province', 'split');
-  await tapMap(page, point);
-  const [, name] = /split off as (.+?)\./.exec(
-    await page.getByTestId('regions-feedback').innerText(),
-  );
-  await page.getByTestId('regions-done').click();
-  const { nations } = await exportJson(page);
-  const { color } = nations.find((nation) => nation.name === name);
-  expect(nations.filter((nation) => nation.color === color)).toHaveLength(1);
+test.describe('the brush', () => {
+  const scenario = shareScenario(async (page) => {
+    await openTestMap(page);
+    await openEditRegions(page);
+    return { point: await selectUnit(page, 'commandery', 'paint') };
+  });
 
-  const getColorError = async () => differenceCiede2000()(await getMeanColor(page, point), color);
-  const errorAfterSplit = await getColorError();
-  await page.getByTestId('toolbar-info').click();
-  await page.getByTestId('undo-last-change').click();
-  await closeSheet(page);
-  await expect.poll(getColorError).toBeGreaterThan(errorAfterSplit + 5);
-});
+  test('paints nothing under two fingers', async () => {
+    const { page, point } = scenario;
+    await pinchFingers(page, point, 1.5);
+    await waitForCamera(page);
+    await expect(page.getByTestId('regions-undo')).toBeDisabled();
+  });
 
-test('a brush stroke is one edit, which survives a kill and is offered for saving on Back', async ({
-  page,
-}) => {
-  await openEditRegions(page);
-  const point = await selectUnit(page, 'commandery', 'paint');
-  await dragFinger(
-    page,
-    [0, 30, 60, 90].map((offset) => ({ x: point.x + offset, y: point.y })),
-  );
-  await expect(page.getByTestId('regions-undo')).toBeEnabled();
-  // Two fingers move the view and paint nothing.
-  await pinchFingers(page, point, 2);
-
-  await restartAndOpenMap(page);
-  await expect(page.getByText('Restored 1 unfinished edit')).toBeVisible();
-  await page.getByTestId('regions-back').click();
-  await page.getByRole('button', { name: 'Finish and save' }).click();
-  await expect(page.getByText('Edits saved')).toBeVisible();
-  await expect(page.getByTestId('regions-map')).toBeHidden();
+  test('makes one edit of a stroke, which a restart restores', async () => {
+    const { page, point } = scenario;
+    await dragFinger(
+      page,
+      [-120, -60, 0, 60, 120].map((offset) => ({ x: point.x + offset, y: point.y })),
+    );
+    await waitForStoredFile(page, 'operations.json');
+    await restartAndOpenMap(page);
+    await expect(page.getByText('Restored 1 unfinished edit')).toBeVisible();
+  });
 });

@@ -1,10 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { measureLandShare } from '@imaging/maskGrid';
 import { MASK_CLASS } from '@model/project';
-import { createProjectStore } from '@storage/projectStore';
 
 import { chooseMode, startGenerating, submitParameters } from '../../dev/browser/createMap';
 import { getCenter } from '../../dev/browser/elements';
@@ -15,23 +12,27 @@ import {
   pickImageFile,
   waitForUsableMask,
 } from '../../dev/browser/input';
+import { waitForStoredFile } from '../../dev/browser/library';
 import { waitForCamera } from '../../dev/browser/viewer';
 import { createKeyValueFileSystem } from '../../dev/keyValueFileSystem';
 import { drawSampleMap, drawSampleSketch } from '../../dev/sampleImages';
 import { createMemoryReader } from '../fakes/memoryFiles';
-import { downloadExport, expect, test } from './fixtures';
+import { openStore } from '../fixtures/testLibrary';
+import { downloadExport } from './downloads';
+import { expect, shareScenario, test } from './fixtures';
+
+/** The area that `drawBlob` encloses, its line included, in square points. */
+const BLOB_AREA = 27_700;
+/** The area of the mask on this screen, in square points. */
+const CANVAS_AREA = 366 * 274.5;
 
 /** Goes from the viewer to the Library, and reads the only map there through its backup. */
 async function readSavedMap(page: Page) {
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await holdFinger(page, await getCenter(page, 'map-card'));
   await page.getByTestId('back-up-map').click();
-  const { bytes } = await downloadExport(page.getByRole('button', { name: 'Share' }));
-  const store = createProjectStore({
-    fileSystem: createKeyValueFileSystem(new Map()),
-    createId: randomUUID,
-    findMapDefects: async () => [],
-  });
+  const bytes = await downloadExport(page.getByRole('button', { name: 'Share' }));
+  const store = openStore(createKeyValueFileSystem(new Map()));
   const [{ id }] = await store.importBackup(createMemoryReader(bytes));
   return { ...(await store.get(id)), mask: await store.getMask(id) };
 }
@@ -42,59 +43,98 @@ async function startDrawing(page: Page, query = '') {
   await page.getByRole('button', { name: 'Draw' }).click();
 }
 
-test('a drawn blob becomes the coastline, cell for cell', async ({ page }) => {
-  await startDrawing(page);
-  await drawBlob(page);
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await submitParameters(page, { seed: 42 });
+test.describe('acceptance 4: a drawn blob', () => {
+  const scenario = shareScenario(async (page) => {
+    await startDrawing(page);
+    await drawBlob(page);
+    await page.getByRole('button', { name: 'Continue' }).click();
+    await submitParameters(page, { seed: 42 });
+    return readSavedMap(page);
+  });
 
-  const { map, mask } = await readSavedMap(page);
-  const { elevation } = map.terrain.layers;
-  const mismatches = mask.cells.filter(
-    (value, index) => (value === MASK_CLASS.sea) !== elevation[index] <= map.seaLevel,
-  );
-  expect(mismatches.length).toBe(0);
-  // The blob's area in points, over that of the canvas on this screen.
-  expect(measureLandShare(mask.cells)).toBeCloseTo(27_700 / (366 * 274.5), 2);
+  test('is the land of the mask', () => {
+    expect(measureLandShare(scenario.mask.cells)).toBeCloseTo(BLOB_AREA / CANVAS_AREA, 2);
+  });
+
+  test('becomes the coastline, cell for cell', () => {
+    const { map, mask } = scenario;
+    const { elevation } = map.terrain.layers;
+    const mismatches = mask.cells.filter(
+      (value, index) => (value === MASK_CLASS.sea) !== elevation[index] <= map.seaLevel,
+    );
+    expect(mismatches.length).toBe(0);
+  });
 });
 
-test('a denied camera is explained, and Draw remains usable', async ({ page }) => {
-  await page.goto('/?camera=denied');
-  await chooseMode(page, 'outline');
-  await page.getByRole('button', { name: 'Take a photo' }).click();
-  await expect(page.getByRole('alert')).toContainText('needs camera access');
-  await expect(page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+test.describe('acceptance 5: with the camera denied', () => {
+  const scenario = shareScenario(async (page) => {
+    await page.goto('/?camera=denied');
+    await chooseMode(page, 'outline');
+    await page.getByRole('button', { name: 'Take a photo' }).click();
+  });
 
-  await page.getByRole('button', { name: 'Draw' }).click();
-  await drawBlob(page);
-  await expect(page.getByRole('button', { name: 'Continue' })).toBeEnabled();
+  test('an explanation appears', async () => {
+    await expect(scenario.page.getByRole('alert')).toContainText('needs camera access');
+  });
+
+  test('the system settings are offered', async () => {
+    await expect(scenario.page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  });
+
+  test('Draw remains usable', async () => {
+    const { page } = scenario;
+    await page.getByRole('button', { name: 'Draw' }).click();
+    await drawBlob(page);
+    await expect(page.getByRole('button', { name: 'Continue' })).toBeEnabled();
+  });
 });
 
-test('an empty drawing says why it cannot continue, also after a pinch', async ({ page }) => {
-  await startDrawing(page);
-  await pinchFingers(page, await getCenter(page, 'mask-canvas'), 2);
-  await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();
-  await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
-  await expect(page.getByTestId('mask-status')).toHaveText(
-    'Add more land: at least 2% of the map.',
-  );
+test.describe('an empty drawing', () => {
+  const scenario = shareScenario(startDrawing);
+
+  test('cannot continue', async () => {
+    await expect(scenario.page.getByRole('button', { name: 'Continue' })).toBeDisabled();
+  });
+
+  test('says how much land it needs', async () => {
+    await expect(scenario.page.getByTestId('mask-status')).toHaveText(
+      'Add more land: at least 2% of the map.',
+    );
+  });
+
+  test('gets no stroke from a pinch', async () => {
+    const { page } = scenario;
+    await pinchFingers(page, await getCenter(page, 'mask-canvas'), 2);
+    await waitForCamera(page);
+    await expect(page.getByRole('button', { name: 'Undo' })).toBeDisabled();
+  });
 });
 
-test('the drawing outlasts a cancelled generation and Back to Create', async ({ page }) => {
-  await startDrawing(page, 'generator=slow');
-  await drawBlob(page);
-  const expectedStatus = await page.getByTestId('mask-status').innerText();
-  await page.getByRole('button', { name: 'Continue' }).click();
-  await startGenerating(page);
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  for (const testId of ['generate', 'mask-canvas', 'source-resume']) {
-    await page.getByTestId(testId).waitFor();
+test.describe('a drawing', () => {
+  const scenario = shareScenario(async (page) => {
+    await startDrawing(page, 'generator=slow');
+    await drawBlob(page);
+    return { expectedStatus: await page.getByTestId('mask-status').innerText() };
+  });
+
+  test('survives a cancelled generation', async () => {
+    const { page, expectedStatus } = scenario;
+    await page.getByRole('button', { name: 'Continue' }).click();
+    await startGenerating(page);
+    await page.getByRole('button', { name: 'Cancel' }).click();
+    await page.getByTestId('generate').waitFor();
     await page.getByRole('button', { name: 'Back', exact: true }).click();
-  }
+    await expect(page.getByTestId('mask-status')).toHaveText(expectedStatus);
+  });
 
-  await page.getByTestId('mode-outline').click();
-  await page.getByTestId('source-resume').click();
-  await expect(page.getByTestId('mask-status')).toHaveText(expectedStatus);
+  test('survives a restart', async () => {
+    const { page, expectedStatus } = scenario;
+    await waitForStoredFile(page, 'outline.bin');
+    await page.reload();
+    await chooseMode(page, 'outline');
+    await page.getByTestId('source-resume').click();
+    await expect(page.getByTestId('mask-status')).toHaveText(expectedStatus);
+  });
 });
 
 test('the threshold decides what land a cropped photo gives', async ({ page }) => {

@@ -2,11 +2,13 @@ import { range } from 'es-toolkit';
 
 import { DEFAULT_PARAMS } from '@model/project';
 
-import { createRandomMap, waitForViewer } from '../../dev/browser/createMap';
+import { waitForViewer } from '../../dev/browser/createMap';
 import { LONG_PRESS_MS } from '../../dev/browser/gestures';
-import { importBackupFile, writeStoredFiles } from '../../dev/browser/library';
+import { importBackupFile } from '../../dev/browser/library';
 import { createProject } from '../../dev/createProject';
-import { downloadExport, expect, test } from './fixtures';
+import { downloadExport } from './downloads';
+import { expect, shareScenario, test } from './fixtures';
+import { getTestMapFiles, openLibrary } from './storedLibrary';
 
 /** A record without map content, which is all that the Library reads. */
 function createRecordFile(name: string, overrides = {}) {
@@ -17,13 +19,8 @@ function createRecordFile(name: string, overrides = {}) {
   return { [`records/${name}.json`]: JSON.stringify({ formatVersion: 1, project, revisions: {} }) };
 }
 
-async function openLibrary(page, files: object[]) {
-  await page.goto('/');
-  await page.getByText('No maps yet').waitFor();
-  await writeStoredFiles(page, Object.assign({}, ...files));
-  // The Library lists the files again when it regains focus.
-  await page.getByRole('tab', { name: 'Create' }).click();
-  await page.getByRole('tab', { name: 'Library' }).click();
+function openRecords(page, recordFiles: object[]) {
+  return openLibrary(page, Object.assign({}, ...recordFiles));
 }
 
 async function chooseMapAction(page, name: string) {
@@ -41,50 +38,74 @@ function answerDialog(page, name: string) {
   return page.getByRole('alertdialog').getByRole('button', { name }).click();
 }
 
-test('a fresh install shows the empty Library, whose button leads to Create', async ({ page }) => {
-  await page.goto('/');
-  await expect(page.getByText('No maps yet')).toBeVisible();
-  await page.getByRole('button', { name: 'Create a map' }).click();
-  await expect(page.getByText('How should your world begin?')).toBeVisible();
+test.describe('acceptance 1: the Library of a fresh install', () => {
+  const scenario = shareScenario(async (page) => {
+    await page.goto('/');
+  });
+
+  test('shows its empty state', async () => {
+    await expect(scenario.page.getByText('No maps yet')).toBeVisible();
+  });
+
+  test('has a button that leads to Create', async () => {
+    await scenario.page.getByRole('button', { name: 'Create a map' }).click();
+    await expect(scenario.page.getByText('How should your world begin?')).toBeVisible();
+  });
 });
 
-test('a renamed map keeps its trimmed name after a restart', async ({ page }) => {
-  await openLibrary(page, [createRecordFile('Varn')]);
-  await chooseMapAction(page, 'Rename');
-  await expect(page.getByRole('textbox', { name: 'Map name' })).toBeFocused();
-  await page.getByRole('textbox', { name: 'Map name' }).clear();
-  await page.keyboard.type('  Old  Varn ');
-  await page.getByRole('button', { name: 'Save' }).click();
-  await page.getByRole('dialog', { name: 'Rename' }).waitFor({ state: 'hidden' });
-  await page.reload();
-  await expect(page.getByTestId('map-card')).toHaveText(/Old VarnRandom/);
-});
+test.describe('Rename', () => {
+  const scenario = shareScenario(async (page) => {
+    await openRecords(page, [createRecordFile('Ash'), createRecordFile('Varn')]);
+    await chooseMapAction(page, 'Rename');
+    return { field: page.getByRole('textbox', { name: 'Map name' }) };
+  });
 
-test("another map's name is refused inline", async ({ page }) => {
-  await openLibrary(page, [createRecordFile('Ash'), createRecordFile('Varn')]);
-  await chooseMapAction(page, 'Rename');
-  await page.getByRole('textbox', { name: 'Map name' }).fill('varn');
-  await expect(page.getByRole('alert')).toHaveText('That name is already in use.');
+  test('focuses its field', async () => {
+    await expect(scenario.field).toBeFocused();
+  });
+
+  test("refuses another map's name inline", async () => {
+    await scenario.field.fill('varn');
+    await expect(scenario.page.getByRole('alert')).toHaveText('That name is already in use.');
+  });
+
+  test('stores the trimmed name', async () => {
+    const { page, field } = scenario;
+    await field.fill('  Old  Ash ');
+    await page.getByRole('button', { name: 'Save' }).click();
+    await field.waitFor({ state: 'hidden' });
+    await page.reload();
+    await expect(page.getByTestId('map-card').filter({ hasText: 'Ash' })).toHaveText(
+      /Old AshRandom/,
+    );
+  });
 });
 
 test('a duplicate appears before its original', async ({ page }) => {
-  await openLibrary(page, [createRecordFile('Varn', { updatedAt: '2020-01-01T00:00:00.000Z' })]);
+  await openRecords(page, [createRecordFile('Varn', { updatedAt: '2020-01-01T00:00:00.000Z' })]);
   await chooseMapAction(page, 'Duplicate');
   await expect.poll(() => isInFirstColumn(page, 'Varn copy')).toBe(true);
 });
 
-test('a map is deleted only after confirmation', async ({ page }) => {
-  await openLibrary(page, [createRecordFile('Varn')]);
-  await chooseMapAction(page, 'Delete');
-  await answerDialog(page, 'Cancel');
-  await chooseMapAction(page, 'Delete');
-  await answerDialog(page, 'Delete');
-  await expect(page.getByText('No maps yet')).toBeVisible();
+test.describe('Delete', () => {
+  const scenario = shareScenario((page) => openRecords(page, [createRecordFile('Varn')]));
+
+  test('keeps the map on Cancel', async () => {
+    await chooseMapAction(scenario.page, 'Delete');
+    await answerDialog(scenario.page, 'Cancel');
+    await expect(scenario.page.getByTestId('map-card')).toHaveCount(1);
+  });
+
+  test('removes the map once confirmed', async () => {
+    await chooseMapAction(scenario.page, 'Delete');
+    await answerDialog(scenario.page, 'Delete');
+    await expect(scenario.page.getByText('No maps yet')).toBeVisible();
+  });
 });
 
 test('a region that is kept when its planet is deleted stands alone', async ({ page }) => {
   const regionRect = { lon0: 0, lat0: 0, lon1: 20, lat1: 15 };
-  await openLibrary(page, [
+  await openRecords(page, [
     createRecordFile('Oros', { mode: 'planet' }),
     createRecordFile('Varn', { mode: 'planetRegion', parentPlanetId: 'Oros', regionRect }),
   ]);
@@ -95,12 +116,12 @@ test('a region that is kept when its planet is deleted stands alone', async ({ p
 });
 
 test('a damaged map is listed beside the others', async ({ page }) => {
-  await openLibrary(page, [createRecordFile('Varn'), { 'records/damaged.json': '{' }]);
+  await openRecords(page, [createRecordFile('Varn'), { 'records/damaged.json': '{' }]);
   await expect(page.getByTestId('map-card')).toHaveText([/Damaged map/, /Varn/]);
 });
 
 test('sorting by name reorders the maps', async ({ page }) => {
-  await openLibrary(page, [
+  await openRecords(page, [
     createRecordFile('Varn'),
     createRecordFile('Ash', { updatedAt: '2020-01-01T00:00:00.000Z' }),
   ]);
@@ -109,24 +130,31 @@ test('sorting by name reorders the maps', async ({ page }) => {
   await expect.poll(() => isInFirstColumn(page, 'Ash')).toBe(true);
 });
 
-test('search finds a map among 500, of which only a screenful is rendered', async ({ page }) => {
-  await openLibrary(
-    page,
-    range(500).map((index) => createRecordFile(`Isle-${index}`)),
-  );
-  await page.getByTestId('map-card').first().waitFor();
-  expect(await page.getByTestId('map-card').count()).toBeLessThan(40);
-  await page.getByRole('button', { name: 'Search maps' }).click();
-  await page.getByRole('textbox', { name: 'Search maps' }).fill('isle 499');
-  await expect(page.getByTestId('map-card')).toHaveText([/Isle-499/]);
+test.describe('among 500 maps', () => {
+  const scenario = shareScenario(async (page) => {
+    await openRecords(
+      page,
+      range(500).map((index) => createRecordFile(`Isle-${index}`)),
+    );
+    await page.getByTestId('map-card').first().waitFor();
+  });
+
+  test('only a screenful is rendered', async () => {
+    expect(await scenario.page.getByTestId('map-card').count()).toBeLessThan(40);
+  });
+
+  test('search finds one', async () => {
+    const { page } = scenario;
+    await page.getByRole('button', { name: 'Search maps' }).click();
+    await page.getByRole('textbox', { name: 'Search maps' }).fill('isle 499');
+    await expect(page.getByTestId('map-card')).toHaveText([/Isle-499/]);
+  });
 });
 
 test('a deleted map opens again after its backup is imported', async ({ page }) => {
-  await page.goto('/');
-  await createRandomMap(page);
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await openLibrary(page, await getTestMapFiles());
   await chooseMapAction(page, 'Back up');
-  const { bytes } = await downloadExport(page.getByRole('button', { name: 'Share' }));
+  const bytes = await downloadExport(page.getByRole('button', { name: 'Share' }));
   await chooseMapAction(page, 'Delete');
   await answerDialog(page, 'Delete');
   await importBackupFile(page, bytes);

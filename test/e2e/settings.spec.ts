@@ -1,6 +1,6 @@
 import { chooseMode } from '../../dev/browser/createMap';
 import { causeRenderError } from '../../dev/browser/library';
-import { expect, test } from './fixtures';
+import { expect, shareScenario, test } from './fixtures';
 
 async function openSettings(page, query = '') {
   await page.goto(`/?${query}`);
@@ -11,12 +11,20 @@ function getChoice(page, groupName: string, name: string) {
   return page.getByRole('radiogroup', { name: groupName }).getByRole('radio', { name });
 }
 
-test('the interface language changes at once and survives a restart', async ({ page }) => {
-  await openSettings(page);
-  await getChoice(page, 'Interface language', '日本語').click();
-  await expect(page.getByRole('heading', { name: '設定' })).toBeVisible();
-  await page.reload();
-  await expect(page.getByText('まだ地図がありません')).toBeVisible();
+test.describe('a new interface language', () => {
+  const scenario = shareScenario(async (page) => {
+    await openSettings(page);
+    await getChoice(page, 'Interface language', '日本語').click();
+  });
+
+  test('shows at once', async () => {
+    await expect(scenario.page.getByRole('heading', { name: '設定' })).toBeVisible();
+  });
+
+  test('survives a restart', async () => {
+    await scenario.page.reload();
+    await expect(scenario.page.getByText('まだ地図がありません')).toBeVisible();
+  });
 });
 
 test('the default place-name language is preselected for a new map', async ({ page }) => {
