@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit';
+
 import { MASK_SIZE } from '@imaging/maskGrid';
 import type { RgbaImage } from '@model/generationRequest';
 import type { GridSize } from '@model/geometry';
@@ -35,6 +37,17 @@ export function getInlandDistance({ width, height }: GridSize, x: number, y: num
   const relief =
     0.18 * Math.sin(3 * angle + 2) + 0.08 * Math.sin(7 * angle) + 0.025 * Math.sin(17 * angle);
   return height * 0.3 * (1 + relief) - Math.sqrt(offsetX * offsetX + offsetY * offsetY);
+}
+
+/** From 0 in full light to 1 in the shadow of an arm, which reaches over the sample island's coast. */
+export function getShadowDepth(
+  { width, height }: GridSize,
+  x: number,
+  y: number,
+  penumbraWidth: number,
+): number {
+  const distance = Math.hypot(x - width * 0.72, Math.min(0, y - height * 0.55));
+  return clamp((width * 0.16 - distance) / penumbraWidth, 0, 1);
 }
 
 /** The sample island in pencil on ruled paper, in light that fades to the right. */

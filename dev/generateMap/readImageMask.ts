@@ -2,8 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
+import { analyzeColors } from '@imaging/colors/analyzeColors';
 import { classifyColors } from '@imaging/colors/classifyColors';
-import { detectLegend } from '@imaging/colors/detectLegend';
 import { assertImageSize } from '@imaging/imageLimits';
 import { type EditableMask, findMaskProblem, fitInside, MASK_SIZE } from '@imaging/maskGrid';
 import { analyzeOutline } from '@imaging/outline/analyzeOutline';
@@ -60,6 +60,6 @@ export async function readImageMask(
     const { inkMap, settings } = analyzeOutline(image, SILENT_CONTEXT);
     return { mask: validateMask(path, extractOutlineMask(inkMap, settings, SILENT_CONTEXT)) };
   }
-  const legend = detectLegend(image);
-  return { mask: validateMask(path, classifyColors(image, legend, SILENT_CONTEXT)), legend };
+  const { image: evenImage, detectedLegend: legend } = analyzeColors(image, SILENT_CONTEXT);
+  return { mask: validateMask(path, classifyColors(evenImage, legend, SILENT_CONTEXT)), legend };
 }

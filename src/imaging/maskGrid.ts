@@ -7,6 +7,8 @@ export const MASK_SIZE = getGridSize('outline');
 /** The area id of the padding, and of what lies outside a drawing's frame. */
 export const MARGIN_AREA_ID = 0;
 export const FIRST_AREA_ID = 1;
+/** The area id of letters and pictures. A fill switches one alone, or with the area around it. */
+export const SYMBOL_AREA_ID = 255;
 
 /** A mask with what the editor needs to know about it. */
 export interface EditableMask extends InputMask {

@@ -85,17 +85,37 @@ export function connectDiagonals({ width, height }: GridSize, cells: Uint8Array,
   }
 }
 
+/** The cell indices of each component that `isSelected`, in ascending order. Fast for small ones. */
+export function listComponentCells(
+  { labels, components }: ReturnType<typeof labelComponents>,
+  isSelected: (component: Component) => boolean,
+): number[][] {
+  let firstIndex = 0;
+  return components.flatMap((component, label) => {
+    if (!isSelected(component)) return [];
+    // Labels are numbered in scan order.
+    firstIndex = labels.indexOf(label, firstIndex);
+    const indices = [firstIndex];
+    for (let count = 1; count < component.cellCount; count++) {
+      indices.push(labels.indexOf(label, indices[count - 1] + 1));
+    }
+    return [indices];
+  });
+}
+
 /** Inverts the connected components, of either value, that `isSpeck` accepts. */
 export function removeSpecks(
   grid: GridSize,
   cells: Uint8Array,
   isSpeck: (component: Component) => boolean,
 ): Uint8Array {
-  const { labels, components } = labelComponents(grid, cells, 4);
-  const values = components.map((component) =>
-    isSpeck(component) ? 1 - component.value : component.value,
-  );
-  return mapLabels(labels, values);
+  const cleaned = cells.slice();
+  for (const indices of listComponentCells(labelComponents(grid, cells, 4), isSpeck)) {
+    indices.forEach((index) => {
+      cleaned[index] = 1 - cells[index];
+    });
+  }
+  return cleaned;
 }
 
 /** The grid that holds `valueByLabel[label]` in each cell. */

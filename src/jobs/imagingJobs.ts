@@ -1,5 +1,5 @@
+import { analyzeColors } from '@imaging/colors/analyzeColors';
 import { classifyColors } from '@imaging/colors/classifyColors';
-import { detectLegend } from '@imaging/colors/detectLegend';
 import { applyMaskEdit, type MaskEdit } from '@imaging/maskEditing/applyMaskEdit';
 import type { EditableMask } from '@imaging/maskGrid';
 import { analyzeOutline } from '@imaging/outline/analyzeOutline';
@@ -23,7 +23,7 @@ export const IMAGING_JOBS = {
   previewOutline: ({ inkMap, settings }: OutlineInput): InputMask => traceLand(inkMap, settings),
   extractOutline: ({ inkMap, settings }: OutlineInput, context: JobContext): EditableMask =>
     extractOutlineMask(inkMap, settings, context),
-  detectLegend,
+  analyzeColors,
   classifyColors: (
     { image, legend }: { image: RgbaImage; legend: ColorLegend },
     context: JobContext,

@@ -16,7 +16,7 @@ let isPreviewRunning = false;
 
 /** Resolves with undefined while the legend lacks a required class. */
 async function computeMask(
-  { framed, outline, colors }: InputDraft,
+  { outline, colors }: InputDraft,
   signal: AbortSignal,
 ): Promise<EditableMask | undefined> {
   const { jobRunner } = getServices();
@@ -24,10 +24,10 @@ async function computeMask(
     const { analysis, settings } = outline;
     return jobRunner.run('extractOutline', { inkMap: analysis.inkMap, settings }, { signal });
   }
-  if (!framed || !colors || findMissingClass(colors.legend)) return undefined;
+  if (!colors || findMissingClass(colors.legend)) return undefined;
   return jobRunner.run(
     'classifyColors',
-    { image: framed.image, legend: colors.legend },
+    { image: colors.image, legend: colors.legend },
     { signal },
   );
 }
@@ -64,8 +64,8 @@ async function analyzeImage(
     const analysis = await jobRunner.run('analyzeOutline', image, { signal });
     return { outline: { analysis, settings: analysis.settings } };
   }
-  const legend = await jobRunner.run('detectLegend', image, { signal });
-  return { colors: { detectedLegend: legend, legend } };
+  const analysis = await jobRunner.run('analyzeColors', image, { signal });
+  return { colors: { ...analysis, legend: analysis.detectedLegend } };
 }
 
 export function hasFramingChanged({ framed, framing }: InputDraft): boolean {

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import type { ColorAnalysis } from '@imaging/colors/analyzeColors';
 import { WHOLE_PHOTO, type Framing } from '@imaging/framing';
 import type { MaskEdit, StrokeEdit } from '@imaging/maskEditing/applyMaskEdit';
 import { createEmptyMask, type EditableMask } from '@imaging/maskGrid';
@@ -30,7 +31,7 @@ export interface InputDraft {
   /** The pixels that the mask is detected in, and the framing that they were read with. */
   framed?: { image: RgbaImage; framing: Framing };
   outline?: { analysis: OutlineAnalysis; settings: OutlineSettings };
-  colors?: { detectedLegend: ColorLegend; legend: ColorLegend };
+  colors?: ColorAnalysis & { legend: ColorLegend };
   /** Whether the mask lags behind the outline settings or the legend. */
   isDetecting: boolean;
   hasDetectionFailed?: boolean;

@@ -125,12 +125,12 @@ function removeLines(
       if (parts[neighbor] === 1 - value) sides[labels[index]].add(labels[neighbor]);
     }
   }
-  const valueByLabel = components.map((part, label) => {
-    if (part.value !== THIN_PART) return part.value;
-    // A short part is a cove, a cape or an islet.
-    return part.cellCount < MIN_LINE_AREA || shouldKeep(sides[label].size) ? value : 1 - value;
-  });
-  return mapLabels(labels, valueByLabel);
+  // A short part is a cove, a cape or an islet.
+  const isKept = components.map(
+    (part, label) => part.cellCount < MIN_LINE_AREA || shouldKeep(sides[label].size),
+  );
+  for (const index of thinCells) parts[index] = isKept[labels[index]] ? value : 1 - value;
+  return parts;
 }
 
 function findLand(grid: GridSize, classes: Int32Array): Uint8Array {

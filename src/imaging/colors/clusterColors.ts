@@ -31,16 +31,18 @@ interface WeightedColor {
 }
 
 export function sampleColors(image: RgbaImage): ColorSamples {
-  const bins = assignColorBins(image);
-  const getColor = memoize(getBinColor);
-  const colors: LabColor[] = [];
-  for (let y = 0; y < image.height; y += SAMPLE_SPACING) {
-    for (let x = 0; x < image.width; x += SAMPLE_SPACING) {
-      colors.push(getColor(bins[y * image.width + x]));
-    }
-  }
   const width = Math.ceil(image.width / SAMPLE_SPACING);
-  return { width, height: colors.length / width, colors };
+  const height = Math.ceil(image.height / SAMPLE_SPACING);
+  const pixels = new Uint8Array(width * height * 4);
+  for (let index = 0; index < width * height; index++) {
+    const row = Math.floor(index / width);
+    const offset = (row * image.width + (index % width)) * SAMPLE_SPACING * 4;
+    for (let channel = 0; channel < 3; channel++)
+      pixels[index * 4 + channel] = image.pixels[offset + channel];
+  }
+  const getColor = memoize(getBinColor);
+  const colors = Array.from(assignColorBins({ width, height, pixels }), (bin) => getColor(bin));
+  return { width, height, colors };
 }
 
 /** The colours of the filled areas, without those of labels, borders and rivers. */

@@ -29,6 +29,8 @@ const MAX_GRADIENT_DISTANCE = 0.04;
 const MIN_SEA_GRADIENT_SHARE = 0.2;
 /** An edge is soft when gradients make up more than this share of it. */
 const MIN_SOFT_EDGE_SHARE = 0.5;
+/** Beside a dull sea, a dull blue is land when no more than this share of their edge is soft. */
+const MAX_COAST_SOFT_SHARE = 0.3;
 /** How many times more likely than another colour of equal extent blue is to be the sea. */
 const BLUE_SEA_ODDS = 12;
 /** Greatest share of a mountain or lake colour's outline that may be coast. */
@@ -117,10 +119,13 @@ function getCountShare(counts: number[], clusters: Cluster[]): number {
   return sumCounts(counts, clusters) / Math.max(1, sum(counts));
 }
 
-function hasSoftEdge({ gradientCounts, contactCounts }: Cluster, seaClusters: Cluster[]): boolean {
+/** The share of a cluster's edge with the sea that is a gradient, from 0 to 1. */
+function getSoftEdgeShare(
+  { gradientCounts, contactCounts }: Cluster,
+  seaClusters: Cluster[],
+): number {
   return (
-    sumCounts(gradientCounts, seaClusters) >
-    sumCounts(contactCounts, seaClusters) * MIN_SOFT_EDGE_SHARE
+    sumCounts(gradientCounts, seaClusters) / Math.max(1, sumCounts(contactCounts, seaClusters))
   );
 }
 
@@ -128,7 +133,7 @@ function isBlendedWith(cluster: Cluster, seaClusters: Cluster[]): boolean {
   if (getCountShare(cluster.gradientCounts, seaClusters) >= MIN_SEA_GRADIENT_SHARE) return true;
   // Noise can split one colour into two clusters, whose gradients then lead mostly to each other.
   return (
-    hasSoftEdge(cluster, seaClusters) &&
+    getSoftEdgeShare(cluster, seaClusters) > MIN_SOFT_EDGE_SHARE &&
     seaClusters.some(({ color }) => getColorDistance(color, cluster.color) <= MAX_GRADIENT_DISTANCE)
   );
 }
@@ -148,8 +153,9 @@ function findSeaClusters(clusters: Cluster[]): Cluster[] {
     if (seaClusters.includes(cluster)) return false;
     const isBlended = isBlendedWith(cluster, seaClusters);
     if (isBlueSea && hasHue(cluster, WATER_HUES)) {
-      const isGreyer = cluster.chroma < MIN_TINT_CHROMA && mainSea.chroma >= MIN_VIVID_CHROMA;
-      return (isBlended && !isGreyer) || cluster.chroma >= MIN_VIVID_CHROMA;
+      if (cluster.chroma >= MIN_VIVID_CHROMA) return true;
+      if (mainSea.chroma >= MIN_VIVID_CHROMA) return isBlended && cluster.chroma >= MIN_TINT_CHROMA;
+      return isBlended && getSoftEdgeShare(cluster, seaClusters) > MAX_COAST_SOFT_SHARE;
     }
     // A physical map on a white or transparent background still has blue lakes.
     if (hasVividHue(cluster, WATER_HUES))

@@ -4,7 +4,7 @@ import { labelComponents } from '@grid/components';
 import { getCellIndex, type Point } from '@model/geometry';
 import { MASK_CLASS } from '@model/project';
 
-import { type EditableMask, MARGIN_AREA_ID, measureLandShare } from '../maskGrid';
+import { type EditableMask, MARGIN_AREA_ID, measureLandShare, SYMBOL_AREA_ID } from '../maskGrid';
 import { mapLabels } from '../morphology';
 import { closeLoop, rasterizeStroke, smoothStroke } from './stroke';
 
@@ -32,10 +32,11 @@ function switchArea(mask: EditableMask, [x, y]: Point): Uint8Array {
   const cellCount = cells.length;
   const startIndex = getCellIndex(mask, x, y);
   const isSea = cells[startIndex] === SEA;
+  const areaId = areaIds[startIndex];
   const isCandidate = new Uint8Array(cellCount);
   for (let index = 0; index < cellCount; index++) {
-    if (areaIds[index] === areaIds[startIndex] && (cells[index] === SEA) === isSea)
-      isCandidate[index] = 1;
+    const isInArea = areaIds[index] === areaId || areaIds[index] === SYMBOL_AREA_ID;
+    if (isInArea && (cells[index] === SEA) === isSea) isCandidate[index] = 1;
   }
   const { labels } = labelComponents(mask, isCandidate, 4);
   for (let index = 0; index < cellCount; index++) {

@@ -9,11 +9,13 @@ import {
   findOtsuThreshold,
   findQuantile,
   type GreyImage,
+  MAX_STRENGTH,
+  MIN_STRENGTH,
   poolMaximum,
 } from './greyImage';
 import { eraseGuideLines } from './guideLines';
 import { eraseSpecks } from './inkSpecks';
-import { MAX_STRENGTH, measureInkStrength } from './inkStrength';
+import { measureInkStrength } from './inkStrength';
 import { listCoastExtensions } from './openCoasts';
 import {
   findPageBounds,
@@ -26,7 +28,7 @@ import { eraseRuledLines } from './ruledLines';
 import { findStableSettings } from './stableSettings';
 import type { InkMap, OutlineSettings } from './traceLand';
 
-export const THRESHOLD_RANGE = { min: 4, max: 90 };
+export const THRESHOLD_RANGE = { min: MIN_STRENGTH, max: 90 };
 export const GAP_WIDTH_RANGE = { min: 6, max: 62, step: 8 };
 
 /** Mask cells per cell of the grid that the live preview uses. */

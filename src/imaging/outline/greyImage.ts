@@ -3,6 +3,10 @@ import { sum } from 'es-toolkit';
 import type { GridSize } from '@model/geometry';
 
 export const MAX_LEVEL = 255;
+/** Ink strength is the percentage by which a pixel is darker than the paper around it. */
+export const MAX_STRENGTH = 100;
+/** No threshold takes a weaker pixel as ink. */
+export const MIN_STRENGTH = 4;
 
 /** One byte per pixel, in row-major order. */
 export interface GreyImage extends GridSize {
@@ -15,11 +19,15 @@ export function poolMaximum({ width, height, levels }: GreyImage, factor: number
   const pooledHeight = Math.ceil(height / factor);
   const pooled = new Uint8Array(pooledWidth * pooledHeight);
   for (let y = 0; y < height; y++) {
-    const pooledRowStart = Math.floor(y / factor) * pooledWidth;
-    for (let x = 0; x < width; x++) {
-      const level = levels[y * width + x];
-      const pooledIndex = pooledRowStart + ((x / factor) | 0);
-      if (level > pooled[pooledIndex]) pooled[pooledIndex] = level;
+    let pooledIndex = Math.floor(y / factor) * pooledWidth;
+    const rowEnd = (y + 1) * width;
+    for (let index = y * width; index < rowEnd; pooledIndex++) {
+      const blockEnd = index + factor < rowEnd ? index + factor : rowEnd;
+      let maxLevel = pooled[pooledIndex];
+      for (; index < blockEnd; index++) {
+        if (levels[index] > maxLevel) maxLevel = levels[index];
+      }
+      pooled[pooledIndex] = maxLevel;
     }
   }
   return { width: pooledWidth, height: pooledHeight, levels: pooled };

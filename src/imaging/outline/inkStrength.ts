@@ -1,4 +1,4 @@
-import { clamp, median, medianBy, range } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 
 import type { RgbaImage } from '@model/generationRequest';
 
@@ -8,15 +8,15 @@ import {
   findQuantile,
   type GreyImage,
   MAX_LEVEL,
+  MAX_STRENGTH,
   poolMaximum,
 } from './greyImage';
+import { eraseShadowEdge, findShadows } from './shadows';
 
-/** Ink strength is the percentage by which a pixel is darker than the paper around it. */
-export const MAX_STRENGTH = 100;
 /** The paper's brightness is estimated in blocks of this many pixels a side. */
 const PAPER_BLOCK_SIZE = 4;
-/** Below this share of the brightest paper, an area is solid ink and not a shadow. */
-const MIN_SHADOW_BRIGHTNESS = 0.4;
+/** An area is solid ink below this share of the brightest paper, and this share of a shadow's. */
+const MAX_SOLID_SHARES = { lit: 0.4, shaded: 0.7 };
 const BRIGHT_PAPER_QUANTILE = 0.9;
 /** Light ink needs a background that is darker than this level. */
 const MAX_DARK_BACKGROUND_LEVEL = 150;
@@ -43,11 +43,17 @@ function convertToGrey({ width, height, pixels }: RgbaImage): GreyImage {
   return { width, height, levels };
 }
 
+function getMedianLevel(levels: number[]): number {
+  return findQuantile(countLevels(levels), 0.5);
+}
+
 function isGrainy({ width, levels }: GreyImage): boolean {
   // A step that is not a multiple of the width spreads the samples over the columns.
   const indices = range(0, levels.length - 2, Math.ceil(width / 3) + 1);
   const steps = indices.map((index) => Math.abs(levels[index + 2] - levels[index]));
-  return median(steps) > medianBy(indices, (index) => levels[index]) * MIN_GRAIN_SHARE;
+  return (
+    getMedianLevel(steps) > getMedianLevel(indices.map((index) => levels[index])) * MIN_GRAIN_SHARE
+  );
 }
 
 /** Averages each pixel with its four neighbours, which weakens grain far more than a line. */
@@ -75,24 +81,20 @@ function countLinePixels({ width, height, levels }: GreyImage): { light: number;
   return counts;
 }
 
-/** A dark border may be dark paper, a dim photo or a table. The thin lines tell which. */
-function isLightOnDark(grey: GreyImage): boolean {
-  const { width, height, levels } = grey;
+function hasDarkBorder({ width, height, levels }: GreyImage): boolean {
   const borderLevels = [
     ...range(width).flatMap((x) => [levels[x], levels[(height - 1) * width + x]]),
     ...range(height).flatMap((y) => [levels[y * width], levels[(y + 1) * width - 1]]),
   ];
-  if (median(borderLevels) > MAX_DARK_BACKGROUND_LEVEL) return false;
-  const { light, dark } = countLinePixels(grey);
-  // Fewer dark pixels than one line across the image gives are a strait between light shapes.
-  return dark <= Math.max(light * DECISIVE_LINE_RATIO, height / LINE_ROW_SPACING);
+  return getMedianLevel(borderLevels) <= MAX_DARK_BACKGROUND_LEVEL;
 }
 
 /** Brightness of the bare paper in each block, which follows shadows and uneven light. */
-function estimatePaper(grey: GreyImage): GreyImage {
+function estimatePaper(grey: GreyImage, shadedLevel: number): GreyImage {
   const paper = closeDarkLines(poolMaximum(grey, PAPER_BLOCK_SIZE));
   const brightLevel = findQuantile(countLevels(paper.levels), BRIGHT_PAPER_QUANTILE);
-  const minLevel = Math.max(1, brightLevel * MIN_SHADOW_BRIGHTNESS);
+  const { lit, shaded } = MAX_SOLID_SHARES;
+  const minLevel = Math.max(1, Math.min(brightLevel * lit, shadedLevel * shaded));
   return { ...paper, levels: paper.levels.map((level) => Math.max(level, minLevel)) };
 }
 
@@ -136,7 +138,17 @@ function compareWithPaper({ width, height, levels }: GreyImage, paper: GreyImage
 /** Ink strength of each pixel, from 0 to 100, whatever the light and the colour of the paper. */
 export function measureInkStrength(image: RgbaImage): GreyImage {
   const grey = convertToGrey(image);
-  if (isLightOnDark(grey)) grey.levels = grey.levels.map((level) => MAX_LEVEL - level);
+  const { light, dark } = countLinePixels(grey);
+  // Fewer dark pixels than one line across the image gives are a strait between light shapes.
+  const hasDarkLines = dark > grey.height / LINE_ROW_SPACING;
+  // A dark border may be dark paper, a dim photo or a table. The thin lines tell which.
+  const isInverted = hasDarkBorder(grey) && !(hasDarkLines && dark > light * DECISIVE_LINE_RATIO);
+  if (isInverted) grey.levels = grey.levels.map((level) => MAX_LEVEL - level);
   if (isGrainy(grey)) grey.levels = smoothGrain(grey);
-  return compareWithPaper(grey, estimatePaper(grey));
+  // A shadow hardly shows on dark paper.
+  if (isInverted) return compareWithPaper(grey, estimatePaper(grey, MAX_LEVEL));
+  const { edgeRects, shadedLevel } = findShadows(image, hasDarkLines);
+  const strengths = compareWithPaper(grey, estimatePaper(grey, shadedLevel));
+  for (const rect of edgeRects) eraseShadowEdge(grey, strengths.levels, rect);
+  return strengths;
 }

@@ -18,7 +18,7 @@ const MAX_BULGE = 0.5;
 const MAX_SLOPE = 1.15;
 /** Consecutive scan lines on which a crossing stroke or a label may hide a segment. */
 const MAX_MISSED_SCAN_COUNT = 4;
-const MIN_SAMPLE_COUNT = 5;
+const MIN_SAMPLE_COUNT = 4;
 /** With fewer samples, a curve cannot be told from a straight line by its bulge. */
 export const MIN_STRAIGHT_SAMPLE_COUNT = 9;
 
@@ -88,15 +88,22 @@ function measureBulge(samples: Sample[]): number {
   return Math.abs(mean(deviations.slice(quarterCount, -quarterCount)) - mean(outerDeviations));
 }
 
-/** Whether the stroke bends away beyond both ends, as a nearly straight part of a coast does. */
+/** A nearly straight part of a coast bends away beyond both ends. For the shortest, one counts. */
 function isPartOfCurve(crossings: number[][], samples: Sample[]): boolean {
   if (samples.length >= MIN_STRAIGHT_SAMPLE_COUNT && measureBulge(samples) <= MAX_BULGE)
     return false;
   const outerIndices = [samples[0].scanIndex - 1, samples[samples.length - 1].scanIndex + 1];
-  return outerIndices.every((scanIndex) => {
+  const bentEndCount = outerIndices.filter((scanIndex) => {
     const expected = extrapolatePosition(samples, scanIndex);
     return crossings[scanIndex]?.some((crossing) => Math.abs(crossing - expected) <= MAX_BEND);
-  });
+  }).length;
+  return bentEndCount >= (samples.length > MIN_SAMPLE_COUNT ? 2 : 1);
+}
+
+/** As few samples as the minimum may be collinear by chance if they skip more than one scan line. */
+function isLongEnough(samples: Sample[]): boolean {
+  if (samples.length !== MIN_SAMPLE_COUNT) return samples.length > MIN_SAMPLE_COUNT;
+  return samples[samples.length - 1].scanIndex - samples[0].scanIndex <= MIN_SAMPLE_COUNT;
 }
 
 function createSegment(axis: Axis, samples: Sample[]): LineSegment {
@@ -130,8 +137,10 @@ export function findLineSegments(ink: GreyImage, axis: Axis, threshold: number):
           ),
         );
       const samples = maxBy(candidates, ({ length }) => length) ?? [];
-      if (samples.length < MIN_SAMPLE_COUNT) continue;
+      if (!isLongEnough(samples)) continue;
       if (!isPartOfCurve(allCrossings, samples)) segments.push(createSegment(axis, samples));
+      // The shortest segments leave their crossings, which a longer one may need.
+      if (samples.length === MIN_SAMPLE_COUNT) continue;
       for (const sample of samples) {
         crossings[sample.scanIndex] = crossings[sample.scanIndex].filter(
           (crossing) => crossing !== sample.position,

@@ -15,6 +15,8 @@ const AGREEMENT_EXPONENT = 8;
 const COAST_LENGTH_EXPONENT = 1.5;
 /** A wide gap or a low threshold also turns letters and grain into coast, so it counts less. */
 const PRIOR_EXPONENT = 0.25;
+/** JPEG noise reorders scores within this share of the best, so the votes alone decide among them. */
+const MIN_TIE_SHARE = 0.92;
 /** A prime, so that the compared cells spread over the columns. */
 const SAMPLE_STRIDE = 29;
 
@@ -80,14 +82,19 @@ function runGapTrials(inkMap: InkMap, threshold: number): Trial[] {
 
 /** The trial with the best combination of a long coast and of other trials that resemble it. */
 function findConsensus(trials: Trial[]): Trial | undefined {
-  return maxBy(trials, (trial) => {
+  const scored = trials.map((trial) => {
     const votes = sumBy(
       without(trials, trial),
       (other) => measureAgreement(trial, other) ** AGREEMENT_EXPONENT,
     );
     const prior = (trial.threshold / trial.gapWidth) ** PRIOR_EXPONENT;
-    return votes * trial.coastLength ** COAST_LENGTH_EXPONENT * prior;
+    return { trial, votes, score: votes * trial.coastLength ** COAST_LENGTH_EXPONENT * prior };
   });
+  const minScore = Math.max(...scored.map(({ score }) => score)) * MIN_TIE_SHARE;
+  return maxBy(
+    scored.filter(({ score }) => score >= minScore),
+    ({ votes }) => votes,
+  )?.trial;
 }
 
 /**

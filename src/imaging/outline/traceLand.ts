@@ -2,7 +2,13 @@ import { labelComponents } from '@grid/components';
 import type { JobContext } from '@model/jobContext';
 import { type InputMask, MASK_CLASS } from '@model/project';
 
-import { type EditableMask, FIRST_AREA_ID, MARGIN_AREA_ID, padWithSea } from '../maskGrid';
+import {
+  type EditableMask,
+  FIRST_AREA_ID,
+  MARGIN_AREA_ID,
+  padWithSea,
+  SYMBOL_AREA_ID,
+} from '../maskGrid';
 import {
   BLOCKED_LABEL,
   dilateCells,
@@ -13,6 +19,7 @@ import {
 } from '../morphology';
 import type { GreyImage } from './greyImage';
 import { findSeaAreas, type PaperAreas } from './seaAreas';
+import { findSeaSymbols } from './seaSymbols';
 
 /** In mask cells. Ink in the sea that is at most twice this wide is lettering or a stray line. */
 const STRAY_LINE_RADIUS = 3;
@@ -25,7 +32,7 @@ const MIN_EDGE_AREA = 700;
 /** In mask cells. A smaller area is a gap in hatching, and is filled together with its neighbour. */
 const MIN_FILLABLE_AREA = 250;
 /** Area ids are bytes, so they repeat in a drawing with more areas than this. */
-const AREA_ID_COUNT = 255;
+const AREA_ID_COUNT = SYMBOL_AREA_ID - FIRST_AREA_ID;
 
 /** The ink strengths of a drawing, from 0 to 100, and the part of it that is the page. */
 export interface InkMap extends GreyImage {
@@ -61,7 +68,7 @@ function findPaperAreas(inkMap: InkMap, { threshold, gapWidth }: OutlineSettings
     if (isNearBarrier[index]) labels[index] = NO_LABEL;
   }
   growLabels(inkMap, labels, isBarrier);
-  const cellCounts = components.map((component) => component.cellCount);
+  const cellCounts = components.map(({ value, cellCount }) => (value === 0 ? cellCount : 0));
   return { width, height, labels, cellCounts, edgeCells, cellSize };
 }
 
@@ -84,10 +91,9 @@ function dropStrayLines(inkMap: InkMap, cells: Uint8Array): Uint8Array {
   return solid;
 }
 
-function classifyCells(inkMap: InkMap, areas: PaperAreas): Uint8Array {
+function classifyCells(inkMap: InkMap, areas: PaperAreas, seaAreas: Set<number>): Uint8Array {
   const { isMargin, cellSize } = inkMap;
   const { labels } = areas;
-  const seaAreas = findSeaAreas(areas);
   const isSeaArea = areas.cellCounts.map((_, label) => seaAreas.has(label));
   const cellCount = labels.length;
   const { land } = MASK_CLASS;
@@ -128,7 +134,8 @@ function assignAreaIds(areas: PaperAreas, cells: Uint8Array, isMargin: Uint8Arra
 
 /** The land of a drawing, on the ink map's own grid. */
 export function traceLand(inkMap: InkMap, settings: OutlineSettings): InputMask {
-  const cells = classifyCells(inkMap, findPaperAreas(inkMap, settings));
+  const areas = findPaperAreas(inkMap, settings);
+  const cells = classifyCells(inkMap, areas, findSeaAreas(areas));
   return { width: inkMap.width, height: inkMap.height, cells };
 }
 
@@ -140,7 +147,14 @@ export function extractOutlineMask(
 ): EditableMask {
   const areas = findPaperAreas(inkMap, settings);
   context.throwIfCancelled();
-  const cells = classifyCells(inkMap, areas);
+  const seaAreas = findSeaAreas(areas);
+  const cells = classifyCells(inkMap, areas, seaAreas);
   context.throwIfCancelled();
-  return padWithSea(inkMap, cells, assignAreaIds(areas, cells, inkMap.isMargin));
+  const areaIds = assignAreaIds(areas, cells, inkMap.isMargin);
+  const maxOpenArea = Math.max(0, ...areas.cellCounts.filter((_, label) => !seaAreas.has(label)));
+  findSeaSymbols({ inkMap, threshold: settings.threshold, cells, maxOpenArea }).forEach((index) => {
+    cells[index] = MASK_CLASS.sea;
+    areaIds[index] = SYMBOL_AREA_ID;
+  });
+  return padWithSea(inkMap, cells, areaIds);
 }

@@ -21,7 +21,6 @@ export function InputScreen({
   const source = useInputDraft(mode, (draft) => draft.source);
   const outline = useInputDraft(mode, (draft) => draft.outline);
   const colors = useInputDraft(mode, (draft) => draft.colors);
-  const image = useInputDraft(mode, (draft) => draft.framed?.image);
   const isFirstStep = step === 'source';
 
   useBackHandler(useIsFocused() && !isFirstStep, () => returnToPreviousStep(mode));
@@ -34,7 +33,7 @@ export function InputScreen({
 
   if (step === 'crop' && source) return <CropStep mode={mode} overview={source.overview} />;
   if (step === 'detection' && outline) return <ThresholdStep {...outline} />;
-  if (step === 'detection' && colors && image) return <LegendStep {...colors} image={image} />;
+  if (step === 'detection' && colors) return <LegendStep {...colors} />;
   if (step === 'editor') return <EditorStep mode={mode} hasPhoto={source !== undefined} />;
   return <SourceStep mode={mode} />;
 }
