@@ -1,4 +1,3 @@
-import type { Point } from '@model/geometry';
 import { memoizeByIdentity } from '@model/memoize';
 import type { River } from '@model/terrain';
 

@@ -3,8 +3,8 @@ import { isEqual } from 'es-toolkit';
 import type { Viewport } from '@cartography/viewport';
 
 export interface RedrawScheduler {
-  /** Draws at once, because the content has changed. */
-  redrawNow: (viewport: Viewport) => void;
+  /** Draws as soon as no frame is in progress, because the content has changed. */
+  requestRedraw: (viewport: Viewport) => void;
   handleCameraMove: (viewport: Viewport) => void;
   cancel: () => void;
 }
@@ -28,38 +28,47 @@ function hasDrifted(drawn: Viewport, current: Viewport, margin: number): boolean
 }
 
 /**
- * Calls `draw` when the camera settles, and sooner when it drifts off the last frame. A new call
- * cancels the one in progress, so a moving camera waits for that one to finish.
+ * Calls `draw` when the camera settles, and sooner when it drifts off the last frame. A frame in
+ * progress finishes before the latest request is drawn, so that constant changes still show.
  */
 export function createRedrawScheduler(
   draw: (viewport: Viewport) => Promise<void>,
   margin: number,
 ): RedrawScheduler {
-  let drawnViewport: Viewport | undefined;
+  let requestedViewport: Viewport | undefined;
+  let hasRequest = false;
+  let isDrawing = false;
   let earliestRedrawTime = 0;
   let settleTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function redrawNow(viewport: Viewport): Promise<void> {
+  async function requestRedraw(viewport: Viewport): Promise<void> {
     clearTimeout(settleTimer);
-    drawnViewport = viewport;
-    earliestRedrawTime = Infinity;
-    const startTime = performance.now();
-    await draw(viewport);
-    if (drawnViewport !== viewport) return;
-    const duration = performance.now() - startTime;
-    earliestRedrawTime = startTime + Math.max(MIN_REDRAW_INTERVAL_MS, duration / MAX_DRAWING_SHARE);
+    requestedViewport = viewport;
+    hasRequest = true;
+    if (isDrawing) return;
+    isDrawing = true;
+    while (hasRequest) {
+      hasRequest = false;
+      const startTime = performance.now();
+      await draw(requestedViewport);
+      const intervalMs = (performance.now() - startTime) / MAX_DRAWING_SHARE;
+      earliestRedrawTime = startTime + Math.max(MIN_REDRAW_INTERVAL_MS, intervalMs);
+    }
+    isDrawing = false;
   }
 
   return {
-    redrawNow,
+    requestRedraw,
     handleCameraMove: (viewport) => {
       clearTimeout(settleTimer);
-      if (!drawnViewport || isEqual(viewport, drawnViewport)) return;
-      const isDue =
-        hasDrifted(drawnViewport, viewport, margin) && performance.now() >= earliestRedrawTime;
-      if (isDue) redrawNow(viewport);
-      else settleTimer = setTimeout(() => redrawNow(viewport), SETTLE_DELAY_MS);
+      if (!requestedViewport || isEqual(viewport, requestedViewport)) return;
+      const canDraw = !isDrawing && performance.now() >= earliestRedrawTime;
+      if (canDraw && hasDrifted(requestedViewport, viewport, margin)) requestRedraw(viewport);
+      else settleTimer = setTimeout(() => requestRedraw(viewport), SETTLE_DELAY_MS);
     },
-    cancel: () => clearTimeout(settleTimer),
+    cancel: () => {
+      clearTimeout(settleTimer);
+      hasRequest = false;
+    },
   };
 }

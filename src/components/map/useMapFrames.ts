@@ -33,6 +33,7 @@ interface MapFrames {
 
 /** The backdrop is hidden at rest, so it waits until a run of changes is over. */
 const BACKDROP_DELAY_MS = 250;
+const EMPTY_LAYOUT: LabelLayout = { symbols: [], labels: [] };
 
 /** Keeps pictures of `drawing` up to date for the camera, without rendering anything in React. */
 export function useMapFrames(
@@ -47,7 +48,7 @@ export function useMapFrames(
   const view = useRenderSlot<ShownFrame>();
   const backdrop = useRenderSlot<ShownFrame>();
   const [shownDrawing, setShownDrawing] = useState<MapDrawing>();
-  const layoutRef = useRef<LabelLayout>({ symbols: [], labels: [] });
+  const shownRef = useRef<{ drawing?: MapDrawing; layout: LabelLayout }>({ layout: EMPTY_LAYOUT });
   const schedulerRef = useRef<RedrawScheduler>(undefined);
   const renderer = useMemo(
     () => createFrameRenderer(scene, { width, height }, PixelRatio.get()),
@@ -57,11 +58,11 @@ export function useMapFrames(
   const drawView = useEffectEvent((currentViewport: Viewport) =>
     view.redraw(async (controls) => {
       const { layout, ...frame } = await renderer.renderView(drawing, currentViewport, controls);
-      layoutRef.current = layout;
-      if (drawing !== shownDrawing) {
+      if (drawing !== shownRef.current.drawing) {
         setShownDrawing(drawing);
         onDrawn?.(drawing);
       }
+      shownRef.current = { drawing, layout };
       return frame;
     }),
   );
@@ -70,12 +71,18 @@ export function useMapFrames(
     if (isSuspended) return view.clearContent();
     const scheduler = createRedrawScheduler((next) => drawView(next), FRAME_MARGIN);
     schedulerRef.current = scheduler;
-    scheduler.redrawNow(viewport.get());
     return () => {
       schedulerRef.current = undefined;
       scheduler.cancel();
     };
-  }, [renderer, drawing, viewport, isSuspended, view]);
+  }, [isSuspended, view]);
+
+  useEffect(() => {
+    schedulerRef.current?.requestRedraw(viewport.get());
+  }, [renderer, drawing, viewport, isSuspended]);
+
+  // The scene of a replaced renderer is about to be disposed.
+  useEffect(() => view.cancelRedraw, [renderer, view]);
 
   const { map, viewSettings } = shownDrawing ?? {};
   useEffect(() => {
@@ -104,6 +111,6 @@ export function useMapFrames(
     view: view.content,
     backdrop: backdrop.content,
     hasDrawn: shownDrawing !== undefined,
-    getLayout: () => layoutRef.current,
+    getLayout: () => shownRef.current.layout,
   };
 }

@@ -8,13 +8,13 @@ import type { Camera } from '@components/map/useCamera';
 import { useMapScene } from '@components/map/useMapScene';
 import type { ToolState } from '@editing/tools';
 import type { Point } from '@model/geometry';
-import { getCountyOwnerIds, getUnitCountry, getUnitCountyIds } from '@model/ownership';
+import { getCountyOwnerIds, getUnitCountry } from '@model/ownership';
 import { getVisibleMap } from '@model/playerView';
 import type { WorldMap } from '@model/worldMap';
 import { useOpenMap } from '@store/mapStore';
 
 import { BrushedCounty } from './BrushedCounty';
-import { createRegionsDrawing } from './regionsDrawing';
+import { createRegionsDrawing, listUnshownCountyIds } from './regionsDrawing';
 import { useBrushStroke } from './useBrushStroke';
 
 interface RegionsCanvasProps {
@@ -24,18 +24,6 @@ interface RegionsCanvasProps {
   toolState: ToolState;
   onTap: (point: Point) => void;
   onStroke: (countyIds: number[]) => void;
-}
-
-/** The counties that the selected unit has in `map` but not yet in `shownMap`. */
-function listUnshownCountyIds(
-  map: WorldMap,
-  shownMap: WorldMap,
-  { level, selectedId }: ToolState,
-): number[] {
-  if (selectedId === undefined) return [];
-  const shownOwnerIds = getCountyOwnerIds(shownMap.politics, level);
-  const countyIds = getUnitCountyIds(map.politics, level, selectedId);
-  return countyIds.filter((countyId) => shownOwnerIds[countyId] !== selectedId);
 }
 
 export function RegionsCanvas({

@@ -1,5 +1,5 @@
 import { listTargetIds, type ToolState } from '@editing/tools';
-import { getUnitCountyIds, getUnits } from '@model/ownership';
+import { getCountyOwnerIds, getUnitCountyIds, getUnits } from '@model/ownership';
 import { DEFAULT_VIEW_SETTINGS, type ViewSettings } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
 import type { MapDrawing } from '@rendering/frameRenderer';
@@ -38,4 +38,16 @@ export function createRegionsDrawing(map: WorldMap, toolState: ToolState): MapDr
     emphasizedLevel: toolState.level,
     highlights: listHighlights(map, toolState),
   };
+}
+
+/** The counties that the selected unit has in `map` but not yet in `shownMap`. */
+export function listUnshownCountyIds(
+  map: WorldMap,
+  shownMap: WorldMap,
+  { level, selectedId }: ToolState,
+): number[] {
+  if (selectedId === undefined) return [];
+  const shownOwnerIds = getCountyOwnerIds(shownMap.politics, level);
+  const countyIds = getUnitCountyIds(map.politics, level, selectedId);
+  return countyIds.filter((countyId) => shownOwnerIds[countyId] !== selectedId);
 }
