@@ -27,6 +27,8 @@ export interface NamedContent {
   politics: Politics;
 }
 
+type PoliticalEntities = Pick<Politics, 'countries' | 'provinces' | 'settlements'>;
+
 interface NamedEntity {
   id: number;
   name?: string;
@@ -49,9 +51,13 @@ export function listEntityNames(
     entities
       .filter(({ id }) => isSelectedId(id))
       .flatMap(({ id, name, color }) => (name ? { kind, id, name, color } : []));
-  return listNames('country', politics.countries).concat(
-    listNames('province', politics.provinces),
-    listNames('settlement', politics.settlements),
+  const listPoliticalNames = (entities: PoliticalEntities): EntityName[] =>
+    listNames('country', entities.countries).concat(
+      listNames('province', entities.provinces),
+      listNames('settlement', entities.settlements),
+    );
+  return listPoliticalNames(politics).concat(
+    politics.submerged ? listPoliticalNames(politics.submerged) : [],
     listNames('river', terrain.rivers),
     listNames('lake', terrain.lakes),
     terrain.features.flatMap((feature) => listNames(feature.kind, [feature])),
@@ -90,8 +96,18 @@ export function applyNames<Content extends NamedContent>(
     };
   }
 
+  function renamePolitics<Entities extends PoliticalEntities>(entities: Entities): Entities {
+    const { countries, provinces, settlements } = entities;
+    const editedFlag = { isUserEdited: true };
+    return {
+      ...entities,
+      countries: countries.map((country) => renameEntity('country', country, editedFlag)),
+      provinces: provinces.map((province) => renameEntity('province', province, editedFlag)),
+      settlements: settlements.map((place) => renameEntity('settlement', place, editedFlag)),
+    };
+  }
+
   const { terrain, politics } = content;
-  const editedFlag = { isUserEdited: true };
   return {
     ...content,
     terrain: {
@@ -101,14 +117,8 @@ export function applyNames<Content extends NamedContent>(
       features: terrain.features.map((feature) => renameEntity(feature.kind, feature)),
     },
     politics: {
-      ...politics,
-      countries: politics.countries.map((country) => renameEntity('country', country, editedFlag)),
-      provinces: politics.provinces.map((province) =>
-        renameEntity('province', province, editedFlag),
-      ),
-      settlements: politics.settlements.map((settlement) =>
-        renameEntity('settlement', settlement, editedFlag),
-      ),
+      ...renamePolitics(politics),
+      ...(politics.submerged && { submerged: renamePolitics(politics.submerged) }),
     },
   };
 }

@@ -79,6 +79,17 @@ export interface Road {
   rank: 'major' | 'minor';
 }
 
+export interface SubmergedProvince extends Province {
+  countyIds: number[];
+}
+
+/** What a region inherited and Re-place found under water. A later Re-place restores it once dry. */
+export interface SubmergedPolitics {
+  countries: Country[];
+  provinces: SubmergedProvince[];
+  settlements: Settlement[];
+}
+
 export interface Politics {
   /** The sea level for which settlements and roads were placed. */
   placementSeaLevel: number;
@@ -90,4 +101,5 @@ export interface Politics {
   countries: Country[];
   settlements: Settlement[];
   roads: Road[];
+  submerged?: SubmergedPolitics;
 }

@@ -1,4 +1,5 @@
 import { createMapNameGenerator } from '@generation/names/nameGenerator';
+import { recordSubmerged, restoreSubmerged } from '@generation/planet/region/submergedPolitics';
 import { createRandom } from '@generation/random';
 import { planRoads } from '@generation/roads/planRoads';
 import type { JobContext } from '@model/jobContext';
@@ -22,10 +23,14 @@ export function regeneratePolitics(
   // The stream depends on the politics that it replaces, so each Re-place gives a new arrangement.
   const streamName = `politics after ${commanderies.map((unit) => unit.seatCountyId).join()}`;
   const random = createRandom(map.seed, streamName);
-  const draftMap = {
-    ...map,
-    politics: draftPolitics(map, keepEditedPolitics(map), random, context).politics,
-  };
+  const former = restoreSubmerged(map.politics);
+  const draft = draftPolitics(
+    map,
+    keepEditedPolitics({ ...map, politics: former }),
+    random,
+    context,
+  );
+  const draftMap = { ...map, politics: recordSubmerged(draft.politics, former) };
   const settled = completePolitics(draftMap, createMapNameGenerator(draftMap, streamName), random);
   context.throwIfCancelled();
   const politics = { ...settled.politics, roads: planRoads(settled, context.throwIfCancelled) };

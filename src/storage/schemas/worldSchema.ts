@@ -14,6 +14,8 @@ import {
   type Province,
   type Road,
   type Settlement,
+  type SubmergedPolitics,
+  type SubmergedProvince,
 } from '@model/politics';
 import { NAME_LANGUAGES } from '@model/project';
 import { ZOOM_LEVELS } from '@model/viewSettings';
@@ -27,6 +29,8 @@ const unitShape = {
   seatCountyId: z.number(),
   isUserEdited: z.boolean().optional(),
 };
+
+const provinceShape = { ...unitShape, countryId: z.number() };
 
 const countrySchema = createRecordSchema<Country>({
   ...unitShape,
@@ -61,15 +65,24 @@ const roadSchema = createRecordSchema<Road>({
   rank: z.enum(['major', 'minor']),
 });
 
+const submergedSchema = createRecordSchema<SubmergedPolitics>({
+  countries: z.array(countrySchema),
+  provinces: z.array(
+    createRecordSchema<SubmergedProvince>({ ...provinceShape, countyIds: z.array(z.number()) }),
+  ),
+  settlements: z.array(settlementSchema),
+});
+
 const politicsSchema = createRecordSchema<Politics>({
   placementSeaLevel: z.number(),
   villageDensity: z.enum(VILLAGE_DENSITIES).optional(),
   counties: z.array(createRecordSchema<County>({ id: z.number(), commanderyId: z.number() })),
   commanderies: z.array(createRecordSchema<Commandery>({ ...unitShape, provinceId: z.number() })),
-  provinces: z.array(createRecordSchema<Province>({ ...unitShape, countryId: z.number() })),
+  provinces: z.array(createRecordSchema<Province>(provinceShape)),
   countries: z.array(countrySchema),
   settlements: z.array(settlementSchema),
   roads: z.array(roadSchema),
+  submerged: submergedSchema.optional(),
 });
 
 const landmarkSchema = createRecordSchema<Landmark>({
