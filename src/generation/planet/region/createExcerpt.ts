@@ -90,12 +90,12 @@ function cropLayer(
   const cropped = new Float32Array(grid.width * grid.height);
   const firstColumn = resolveColumn(planetGrid, originX);
   const westWidth = Math.min(grid.width, planetGrid.width - firstColumn);
+  const eastWidth = grid.width - westWidth;
   for (let row = 0; row < grid.height; row++) {
-    const planetRow = layer.subarray(
-      clamp(originY + row, 0, planetGrid.height - 1) * planetGrid.width,
-    );
-    cropped.set(planetRow.subarray(firstColumn, firstColumn + westWidth), row * grid.width);
-    cropped.set(planetRow.subarray(0, grid.width - westWidth), row * grid.width + westWidth);
+    const rowStart = clamp(originY + row, 0, planetGrid.height - 1) * planetGrid.width;
+    const westStart = rowStart + firstColumn;
+    cropped.set(layer.subarray(westStart, westStart + westWidth), row * grid.width);
+    cropped.set(layer.subarray(rowStart, rowStart + eastWidth), row * grid.width + westWidth);
   }
   return cropped;
 }
