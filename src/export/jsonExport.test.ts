@@ -75,3 +75,9 @@ test('a road ends exactly at its city', () => {
   const { roads, cities } = readExport(map);
   expect(roads[0].points).toContainEqual([cities[0].x, cities[0].y]);
 });
+
+test.each(['"Ærø" \\ </script>', '새벽\u2028🏰'])('the name %j reads back unchanged', (name) => {
+  const map = createTinyMap();
+  map.politics.settlements[0].name = name;
+  expect(readExport(map).cities[0].name).toBe(name);
+});

@@ -1,5 +1,6 @@
 import { zipSync } from 'fflate';
 
+import { throwIfAborted } from '@model/errors';
 import { MAX_BACKUP_BYTES } from '@model/limits';
 
 import { createMemoryReader } from '../../../test/fakes/memoryFiles';
@@ -13,12 +14,13 @@ import {
   renameFirstCountry,
   TINY_MASK,
 } from '../../../test/fixtures/testLibrary';
+import { createProjectStore } from '../projectStore';
 import { encodeMarker, MARKER_SIZE } from './archive';
 
-let files, store;
+let files, fileSystem, store;
 
 beforeEach(async () => {
-  ({ files, store } = await createTestLibrary());
+  ({ files, fileSystem, store } = await createTestLibrary());
 });
 
 async function importBackupOf(ids) {
@@ -33,6 +35,11 @@ test('an imported map equals the exported one', async () => {
 test('a backup holds the input mask', async () => {
   const [imported] = await importBackupOf(['island']);
   expect(await store.getMask(imported.id)).toEqual(TINY_MASK);
+});
+
+test('a name of multi-byte characters survives a backup', async () => {
+  await store.update('island', { name: '새벽 "🏰"' });
+  expect(await importBackupOf(['island'])).toMatchObject([{ name: '새벽 "🏰"' }]);
 });
 
 test('an import overwrites no map', async () => {
@@ -69,6 +76,21 @@ test.each([
     expect(await importBackupOf(['island', 'planet'])).toHaveLength(3);
   },
 );
+
+test('an export that is cancelled during a validation reports no damage', async () => {
+  const controller = new AbortController();
+  const findMapDefects = async (_map, signal) => {
+    controller.abort();
+    throwIfAborted(signal);
+  };
+  const cancellingStore = createProjectStore({ fileSystem, findMapDefects });
+  const result = cancellingStore.exportBackup(
+    ['island'],
+    { write: jest.fn() },
+    { signal: controller.signal },
+  );
+  await expect(result).rejects.toMatchObject({ code: 'cancelled' });
+});
 
 test('a cancelled import changes nothing', async () => {
   const reader = createMemoryReader(await createBackup(store, ['planet']));
