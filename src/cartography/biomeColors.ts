@@ -1,7 +1,10 @@
+import { isWrapped, type MapGrid } from '@model/geometry';
 import type { BiomeName } from '@model/terrain';
 
+export type BiomeColors = Record<Exclude<BiomeName, 'deepSea' | 'lake'>, string>;
+
 /** Baked into the land cover texture: a change needs a new `RENDER_DATA_VERSION`. */
-export const BIOME_COLORS: Record<Exclude<BiomeName, 'deepSea' | 'lake'>, string> = {
+export const BIOME_COLORS: BiomeColors = {
   ice: '#e4e6e4',
   tundra: '#b9b9a2',
   alpine: '#b8ab98',
@@ -14,6 +17,23 @@ export const BIOME_COLORS: Record<Exclude<BiomeName, 'deepSea' | 'lake'>, string
   savanna: '#d3c97f',
   tropicalForest: '#72ac68',
   marsh: '#94bea4',
+  saltFlat: '#f1eadb',
+};
+
+/** Deeper colours, as seen from orbit, so that a planet's climate belts show on a small globe. */
+export const PLANET_BIOME_COLORS: BiomeColors = {
+  ice: '#e4e6e4',
+  tundra: '#a9a48c',
+  alpine: '#9c8c78',
+  taiga: '#4f7a55',
+  temperateForest: '#689a48',
+  temperateRainforest: '#448a4a',
+  grassland: '#9db358',
+  steppe: '#c9b46a',
+  desert: '#f0c27e',
+  savanna: '#b4ad4e',
+  tropicalForest: '#337d35',
+  marsh: '#559672',
   saltFlat: '#f1eadb',
 };
 
@@ -31,8 +51,9 @@ const COVER_SHARES: Partial<Record<BiomeName, string>> = {
 };
 
 /** Water takes a neutral green, with which the shore blends. */
-export function getBiomeColor(biome: BiomeName): string {
-  return BIOME_COLORS[biome === 'deepSea' || biome === 'lake' ? 'grassland' : biome];
+export function getBiomeColor(grid: MapGrid, biome: BiomeName): string {
+  const colors = isWrapped(grid) ? PLANET_BIOME_COLORS : BIOME_COLORS;
+  return colors[biome === 'deepSea' || biome === 'lake' ? 'grassland' : biome];
 }
 
 /** The shares of snow, woodland and salt as red, green and blue. */

@@ -1,6 +1,6 @@
 import { placeMarginItems } from './marginalia';
 
-const item = { width: 20, height: 10, preferredAnchor: [0, 0] };
+const item = { sizes: [{ width: 20, height: 10 }], preferredAnchor: [0, 0] };
 
 function createMap(isLand) {
   const elevation = Float32Array.from({ length: 100 * 100 }, (_, index) =>
@@ -32,6 +32,12 @@ test('an item moves to open sea rather than hide land', () => {
 test('an item does not hide a narrow island', () => {
   const map = createMap((x) => x === 9);
   expect(placeMarginItems(map, [item], 5)).toMatchObject([{ x: 75, y: 5 }]);
+});
+
+test('an item takes another of its sizes rather than hide land', () => {
+  const sizes = [...item.sizes, { width: 10, height: 20 }];
+  const map = createMap((x) => x > 16);
+  expect(placeMarginItems(map, [{ ...item, sizes }], 5)).toMatchObject([{ x: 5, width: 10 }]);
 });
 
 test('two items that prefer one corner do not overlap', () => {

@@ -1,4 +1,4 @@
-import { minBy, range, sumBy } from 'es-toolkit';
+import { memoize, minBy, range, sumBy } from 'es-toolkit';
 
 import type { GridSize, Point, Rect } from '@model/geometry';
 import { isFlooded } from '@model/water';
@@ -6,21 +6,31 @@ import type { WorldMap } from '@model/worldMap';
 
 import { convertRectToBox, doBoxesOverlap } from './labels/boxes';
 
-/** A title, compass rose, legend or scale bar. Its size is in cells. */
-interface MarginItem extends GridSize {
+/** A title, compass rose, legend or scale bar. */
+interface MarginItem {
+  /** The sizes that it can take, in cells, in order of preference. */
+  sizes: GridSize[];
   /** Where it goes if all corners are equally open: 0 is left or top, 1 is right or bottom. */
   preferredAnchor: Point;
 }
 
+/** `sizeIndex` is the index of its size in the item's `sizes`. */
+interface Position extends Rect {
+  sizeIndex: number;
+}
+
+/** The corners, then the middle and the quarters of each side. */
 const ANCHORS: Point[] = [
   [0, 0],
   [1, 0],
   [0, 1],
   [1, 1],
-  [0.5, 0],
-  [0.5, 1],
-  [0, 0.5],
-  [1, 0.5],
+  ...[0.5, 0.25, 0.75].flatMap((share): Point[] => [
+    [share, 0],
+    [share, 1],
+    [0, share],
+    [1, share],
+  ]),
 ];
 /** As a share of the grid's height. An island that is narrower than this can go unnoticed. */
 const PROBE_SPACING_SHARE = 1 / 128;
@@ -37,19 +47,35 @@ function doRectsOverlap(first: Rect, second: Rect): boolean {
   return doBoxesOverlap(convertRectToBox(first), convertRectToBox(second));
 }
 
-/** Gives each item, in order, the free position `inset` cells from the edge that hides least land. */
-export function placeMarginItems(map: WorldMap, items: MarginItem[], inset: number): Rect[] {
-  const placed: Rect[] = [];
-  for (const { width, height, preferredAnchor } of items) {
-    const candidates = [preferredAnchor, ...ANCHORS].map((anchor) => ({
-      x: inset + anchor[0] * (map.grid.width - 2 * inset - width),
-      y: inset + anchor[1] * (map.grid.height - 2 * inset - height),
+function listPositions(
+  grid: GridSize,
+  { sizes, preferredAnchor }: MarginItem,
+  inset: number,
+): Position[] {
+  return sizes.flatMap(({ width, height }, sizeIndex) =>
+    [preferredAnchor, ...ANCHORS].map((anchor) => ({
+      x: inset + anchor[0] * (grid.width - 2 * inset - width),
+      y: inset + anchor[1] * (grid.height - 2 * inset - height),
       width,
       height,
-    }));
-    const free = candidates.filter((rect) => !placed.some((other) => doRectsOverlap(rect, other)));
-    const atSea = free.find((rect) => countLandProbes(map, rect) === 0);
-    placed.push(atSea ?? minBy(free, (rect) => countLandProbes(map, rect)) ?? candidates[0]);
+      sizeIndex,
+    })),
+  );
+}
+
+/** Gives each item, in order, the size and free position `inset` cells from the edge that hide least land. */
+export function placeMarginItems(map: WorldMap, items: MarginItem[], inset: number): Position[] {
+  const placed: Position[] = [];
+  const getLandCount = memoize((rect: Rect) => countLandProbes(map, rect));
+  for (const item of items) {
+    const candidates = listPositions(map.grid, item, inset);
+    const free = candidates.filter(
+      (rect) =>
+        rect.width <= map.grid.width - 2 * inset &&
+        !placed.some((other) => doRectsOverlap(rect, other)),
+    );
+    const atSea = free.find((rect) => getLandCount(rect) === 0);
+    placed.push(atSea ?? minBy(free, getLandCount) ?? candidates[0]);
   }
   return placed;
 }

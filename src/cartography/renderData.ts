@@ -12,7 +12,7 @@ import { packSlopeTexture } from './slopeTexture';
 import { packTerrainTexture } from './terrainTexture';
 
 /** Increase it whenever `prepareRenderData` changes its output, so that stored copies are rebuilt. */
-export const RENDER_DATA_VERSION = 9;
+export const RENDER_DATA_VERSION = 10;
 
 const LAND_SLOPE_PACKING = { midSlope: 300, minElevation: MIN_SEA_LEVEL };
 
@@ -40,7 +40,7 @@ export function prepareRenderData(
   return {
     textures: {
       terrain: packTerrainTexture(grid, layers, context),
-      biomeColor: packBiomeTexture(grid, layers.biome, getBiomeColor),
+      biomeColor: packBiomeTexture(grid, layers.biome, (biome) => getBiomeColor(grid, biome)),
       slope: packSlopeTexture(grid, layers.elevation, LAND_SLOPE_PACKING, context),
       coverShare: packBiomeTexture(grid, layers.biome, getCoverShares),
       landform: packLandformTexture(grid, layers.elevation, context),

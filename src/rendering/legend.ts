@@ -1,6 +1,6 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
-import { BIOME_COLORS } from '@cartography/biomeColors';
+import type { BiomeColors } from '@cartography/biomeColors';
 import type { Line } from '@cartography/lines/projection';
 import { getReliefSizes, type ReliefKind } from '@cartography/relief/reliefKinds';
 import { LANDMARK_KINDS } from '@model/landmarks';
@@ -15,7 +15,7 @@ import { drawBoundaryLines } from './layers/geologyLines';
 import { type ArtworkName, drawPointSymbol } from './layers/pointSymbols';
 import { type Painter, type Stroke, withOpacity, withPainter } from './painter';
 import type { SkiaApi } from './skiaApi';
-import { MAP_STYLES } from './styles/mapStyles';
+import { getMapStyle, MAP_STYLES } from './styles/mapStyles';
 import type { MapStyle } from './styles/types';
 
 const RELIEF_SAMPLES = {
@@ -34,7 +34,7 @@ export type LegendKey =
   | RockName
   | PlateBoundary['kind']
   | LineKey
-  | keyof typeof BIOME_COLORS
+  | keyof BiomeColors
   | keyof typeof RELIEF_SAMPLES;
 
 export type Swatch =
@@ -100,7 +100,7 @@ export function getThematicLegend(style: MapStyle): LegendEntry[] {
   const { land, mineLine, plateBoundaries, isHandDrawn } = style;
   const createFill = (color: string): Swatch => ({ kind: 'fill', color });
   return [
-    ...createEntries(land.kind === 'landCover' ? BIOME_COLORS : undefined, createFill),
+    ...createEntries(land.kind === 'landCover' ? land.biomeColors : undefined, createFill),
     ...createEntries(land.kind === 'rock' ? land.rockColors : undefined, createFill),
     ...createSymbolEntries(mineLine ? DEPOSIT_KINDS : []),
     ...createEntries(mineLine && { mineLine }, (strokes) => ({ kind: 'line', strokes })),
@@ -117,7 +117,7 @@ export function getThematicLegend(style: MapStyle): LegendEntry[] {
 }
 
 export function getLegend(map: WorldMap, styleName: MapStyleName): LegendEntry[] {
-  const style = MAP_STYLES[styleName];
+  const style = getMapStyle(map.grid, styleName);
   const hasFlooded = map.politics.settlements.some((settlement) => isFlooded(map, settlement));
   return [
     ...getThematicLegend(style),

@@ -1,4 +1,5 @@
 import type { SkPath } from '@shopify/react-native-skia';
+import { pick } from 'es-toolkit';
 
 import { ROCK_NAMES } from '@model/terrain';
 
@@ -27,7 +28,11 @@ export async function drawLand(context: DrawContext, land: SkPath): Promise<void
   const { kind, reliefStrength } = landStyle;
   if (kind === 'nations') return fillNations(context, reliefStrength);
   const palette = kind === 'rock' ? ROCK_NAMES.map((name) => landStyle.rockColors[name]) : [];
-  painter.fillPath(land, createShader(context, kind, { palette, uniforms: { reliefStrength } }));
+  const uniforms = {
+    reliefStrength,
+    ...(kind === 'landCover' && pick(landStyle, ['tintStrengths', 'sunlightStrength'])),
+  };
+  painter.fillPath(land, createShader(context, kind, { palette, uniforms }));
 }
 
 export function drawPaper(context: DrawContext): void {

@@ -4,21 +4,23 @@ import type { DrawContext } from '../drawContext';
 import { drawSwatch, getThematicLegend, LEGEND_SWATCH_SIZE, type LegendKey } from '../legend';
 import type { Inset } from './types';
 
-const COLUMN_COUNT = 2;
+/** In order of preference. The last ones make a strip along an edge of a crowded map. */
+const COLUMN_COUNTS = [2, 3, 1, 4, 7, 11];
 /** The panel is laid out in the points of a swatch, and reduced by this factor. */
 const PANEL_SCALE = 0.66;
 const PADDING = 10;
 const FONT_SIZE = 13;
 const TEXT_OFFSET = LEGEND_SWATCH_SIZE.width + 4;
 
-export function createLegendPanel(
+function createLegendPanel(
   { painter, scene, style }: DrawContext,
   getText: (key: LegendKey) => string,
+  columnCount: number,
 ): Inset {
   const { canvas } = painter;
   const { ink, paper } = style.symbols;
   const entries = getThematicLegend(style);
-  const columns = chunk(entries, Math.ceil(entries.length / COLUMN_COUNT));
+  const columns = chunk(entries, Math.ceil(entries.length / columnCount));
   const columnWidths = columns.map((column) => {
     const widthsEms = column.map(({ key }) => scene.fonts.measureText(getText(key), 'regular'));
     return TEXT_OFFSET + FONT_SIZE * Math.max(...widthsEms) + PADDING;
@@ -54,4 +56,12 @@ export function createLegendPanel(
       columns.forEach((_, index) => painter.isolateState(() => drawColumn(index)));
     },
   };
+}
+
+/** The legend in each of the shapes that it can take. */
+export function createLegendPanels(
+  context: DrawContext,
+  getText: (key: LegendKey) => string,
+): Inset[] {
+  return COLUMN_COUNTS.map((columnCount) => createLegendPanel(context, getText, columnCount));
 }

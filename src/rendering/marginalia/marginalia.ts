@@ -9,7 +9,7 @@ import type { LegendKey } from '../legend';
 import { createCartouche } from './cartouche';
 import { createCompassRose } from './compassRose';
 import { drawFrame, FRAME_WIDTH } from './frame';
-import { createLegendPanel } from './legendPanel';
+import { createLegendPanels } from './legendPanel';
 import { createScaleBar } from './scaleBar';
 
 export interface MarginaliaOptions {
@@ -30,8 +30,8 @@ export interface Marginalia {
 const SHEET_HEIGHT = 768;
 /** A small export enlarges its sheet units to this many points, so that its key stays legible. */
 const MIN_KEY_UNIT_POINTS = 0.75;
-/** From the edge of the grid, or from the frame, in sheet units. */
-const INSET_GAP = 14;
+/** From the edge of the grid, or from the frame, as a share of the grid's height. */
+const INSET_GAP_SHARE = 0.018;
 
 function getEdgeRects({ width, height }: GridSize, thickness: number): Rect[] {
   return [
@@ -49,18 +49,21 @@ export function layOutMarginalia(
   const minUnitCells = mapKey ? MIN_KEY_UNIT_POINTS / viewport.scale : 0;
   const unitCells = Math.max(grid.height / SHEET_HEIGHT, minUnitCells);
   const frameCells = style.isHandDrawn ? FRAME_WIDTH * unitCells : 0;
-  const insets = compact([
-    style.isHandDrawn && title && createCartouche(context, title),
-    style.isHandDrawn && createCompassRose(context, unitCells),
-    mapKey && style.land.kind === 'rock' && createLegendPanel(context, mapKey.getLegendText),
-    mapKey && createScaleBar(context, mapKey.distanceUnit, unitCells),
+  const alternatives = compact([
+    style.isHandDrawn && title && [createCartouche(context, title)],
+    style.isHandDrawn && [createCompassRose(context, unitCells)],
+    mapKey && style.land.kind === 'rock' && createLegendPanels(context, mapKey.getLegendText),
+    mapKey && [createScaleBar(context, mapKey.distanceUnit, unitCells)],
   ]);
-  const items = insets.map(({ width, height, preferredAnchor }) => ({
-    width: width * unitCells,
-    height: height * unitCells,
-    preferredAnchor,
+  const items = alternatives.map((shapes) => ({
+    sizes: shapes.map(({ width, height }) => ({
+      width: width * unitCells,
+      height: height * unitCells,
+    })),
+    preferredAnchor: shapes[0].preferredAnchor,
   }));
-  const rects = placeMarginItems(map, items, frameCells + INSET_GAP * unitCells);
+  const rects = placeMarginItems(map, items, frameCells + INSET_GAP_SHARE * grid.height);
+  const insets = rects.map(({ sizeIndex }, index) => alternatives[index][sizeIndex]);
 
   function drawInSheetUnits({ x, y }: { x: number; y: number }, draw: () => void): void {
     painter.isolateState(() => {

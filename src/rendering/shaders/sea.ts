@@ -54,7 +54,11 @@ const float FLOOR_RELIEF = 0.24;
 // Faint steps in the tint trace the floor's contours, which a smooth blend would only blur.
 const float STEPS_PER_COLOR = 3.0;
 const float STEP_STRENGTH = 0.6;
-const float3 SEA_ICE_COLOR = float3(0.9, 0.94, 0.97);
+const float3 SEA_ICE_COLOR = float3(0.95, 0.97, 0.99);
+// Drift ice and pack ice: the shares of frozen sea over which each appears, and the opacity it adds.
+const float2 ICE_STARTS = float2(0.0, 0.5);
+const float2 ICE_ENDS = float2(0.25, 0.7);
+const float2 ICE_OPACITIES = float2(0.35, 0.55);
 
 float getColorIndex(float depth) {
   return dot(saturate((depth - BLEND_STARTS) / (BLEND_ENDS - BLEND_STARTS)), float4(1.0));
@@ -73,5 +77,5 @@ half4 main(float2 screenPoint) {
   float3 color = readPalette(mix(index, stepped / STEPS_PER_COLOR, STEP_STRENGTH));
   color *= 1.0 + dot(readLandformTilt(position), float2(FLOOR_RELIEF)) * (1.0 - fade);
   float ice = coverShare.eval(position * COARSE_TEXELS_PER_CELL).r - fade;
-  return half4(mix(color, SEA_ICE_COLOR, 0.9 * smoothstep(0.3, 0.7, ice)), 1.0);
+  return half4(mix(color, SEA_ICE_COLOR, dot(ICE_OPACITIES, smoothstep(ICE_STARTS, ICE_ENDS, float2(ice)))), 1.0);
 }`;

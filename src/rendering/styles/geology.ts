@@ -1,7 +1,7 @@
 import type { MapStyle } from './types';
 
-const OPEN_SEA_COLOR = '#d3e2ea';
-const DEPTH_COLORS = ['#eff5f6', '#e8f1f3', '#e1ecf0', '#dae7ed', OPEN_SEA_COLOR];
+const OPEN_SEA_COLOR = '#b4cddc';
+const DEPTH_COLORS = ['#dcebf1', '#d2e4ed', '#c8dde8', '#bed5e2', OPEN_SEA_COLOR];
 
 export const GEOLOGY_STYLE: MapStyle = {
   backgroundColor: OPEN_SEA_COLOR,
@@ -28,24 +28,24 @@ export const GEOLOGY_STYLE: MapStyle = {
   },
   shoreStrokes: [],
   coast: { color: '#2f4756', width: 0.7 },
-  lakeColor: '#dfebef',
+  lakeColor: '#d2e4ed',
   lakeShore: { color: '#44799e', width: 0.5 },
   river: { color: '#4783b0', weight: 0.85 },
   borders: {
-    country: [{ color: '#33292499', width: 0.7, dash: [4, 2, 0.1, 2] }],
-    province: [{ color: '#33292459', width: 0.45, dash: [2.6, 1.9] }],
-    commandery: [{ color: '#3329244d', width: 0.5, dash: [0.1, 1.9] }],
+    country: [{ color: '#332924c4', width: 0.7, dash: [4, 2, 0.1, 2] }],
+    province: [{ color: '#332924a6', width: 0.5, dash: [2.6, 1.9] }],
+    commandery: [{ color: '#332924a6', width: 0.65, dash: [0.1, 1.9] }],
   },
   roads: {
     major: [
       { color: '#4a3f3880', width: 1.5 },
       { color: '#fffdf7', width: 0.8 },
     ],
-    minor: [{ color: '#fffdf7cc', width: 0.6 }],
+    minor: [{ color: '#5c4636b3', width: 0.45 }],
   },
   plateBoundaries: {
     collision: { color: '#231a1c', width: 1.2 },
-    subduction: { color: '#587189', width: 1 },
+    subduction: { color: '#46607a', width: 1 },
     rift: { color: '#c2574c', width: 0.9 },
     transform: { color: '#231a1c99', width: 0.8, dash: [5, 3] },
   },
@@ -63,11 +63,11 @@ export const GEOLOGY_STYLE: MapStyle = {
   },
   labels: {
     halo: '#fffdf7d9',
-    seaHalo: '#dfebef99',
+    seaHalo: '#d2e4ed99',
     country: '#3b302c',
     province: '#54463f',
     settlement: '#1d1718',
-    water: '#2b5d84',
+    water: '#214f74',
     relief: '#4a2f1a',
   },
   hexGrid: { color: '#231a1c59', width: 0.6 },

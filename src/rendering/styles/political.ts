@@ -1,7 +1,7 @@
 import type { MapStyle } from './types';
 
-const OPEN_SEA_COLOR = '#b1d2e4';
-const DEPTH_COLORS = ['#e2f1f4', '#d6eaf0', '#c9e2ec', '#bddae8', OPEN_SEA_COLOR];
+const OPEN_SEA_COLOR = '#98c1de';
+const DEPTH_COLORS = ['#cbe5f0', '#bfddec', '#b2d4e8', '#a5cbe3', OPEN_SEA_COLOR];
 
 export const POLITICAL_STYLE: MapStyle = {
   backgroundColor: OPEN_SEA_COLOR,
@@ -10,7 +10,7 @@ export const POLITICAL_STYLE: MapStyle = {
   land: { kind: 'nations', reliefStrength: 0.8 },
   shoreStrokes: [{ color: '#5b93b826', width: 3.4 }],
   coast: { color: '#35607f', width: 0.75 },
-  lakeColor: '#cfe5ee',
+  lakeColor: '#bfddec',
   lakeShore: { color: '#4a84ad', width: 0.55 },
   river: { color: '#4a8bbb', weight: 1 },
   borders: {
@@ -42,11 +42,11 @@ export const POLITICAL_STYLE: MapStyle = {
   },
   labels: {
     halo: '#fffdf7d9',
-    seaHalo: '#c1dcea99',
+    seaHalo: '#b2d4e899',
     country: '#3a2a38',
     province: '#5f4a5a',
     settlement: '#211b1d',
-    water: '#26608c',
+    water: '#1c4c74',
     relief: '#5c4330',
   },
   hexGrid: { color: '#2b232659', width: 0.6 },

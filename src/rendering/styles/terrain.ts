@@ -1,13 +1,21 @@
+import { BIOME_COLORS, PLANET_BIOME_COLORS } from '@cartography/biomeColors';
+
 import type { MapStyle } from './types';
 
-const OPEN_SEA_COLOR = '#7ab2d4';
-const DEPTH_COLORS = ['#d2eeea', '#b0dce5', '#93c7de', OPEN_SEA_COLOR, '#4a80b4'];
+const OPEN_SEA_COLOR = '#69a5cf';
+const DEPTH_COLORS = ['#c3e8e8', '#a2d5e3', '#84bedb', OPEN_SEA_COLOR, '#3c72ab'];
 
 export const TERRAIN_STYLE: MapStyle = {
   backgroundColor: OPEN_SEA_COLOR,
   marginColor: '#f3efe6',
   sea: { depthColors: DEPTH_COLORS, shader: 'seaFloor' },
-  land: { kind: 'landCover', reliefStrength: 1 },
+  land: {
+    kind: 'landCover',
+    reliefStrength: 1,
+    biomeColors: BIOME_COLORS,
+    tintStrengths: [0.3, 0.45, 0.6],
+    sunlightStrength: 0.38,
+  },
   shoreStrokes: [{ color: '#f0fbf859', width: 3 }],
   coast: { color: '#35657f', width: 0.55 },
   lakeColor: '#a6d6e6',
@@ -45,13 +53,13 @@ export const TERRAIN_STYLE: MapStyle = {
     country: '#47203a',
     province: '#57384b',
     settlement: '#1d1a16',
-    water: '#143f66',
+    water: '#0e3356',
     relief: '#4a2f1a',
   },
   hexGrid: { color: '#1d1a1666', width: 0.6 },
 };
 
-const PLANET_OCEAN_COLOR = '#1c4b8a';
+const PLANET_OCEAN_COLOR = '#143a75';
 
 /** Oceans cover most of a planet. Deep blues make its continents, shelves and ridges stand out. */
 export const PLANET_TERRAIN_STYLE: MapStyle = {
@@ -59,12 +67,18 @@ export const PLANET_TERRAIN_STYLE: MapStyle = {
   backgroundColor: PLANET_OCEAN_COLOR,
   sea: {
     shader: 'seaFloor',
-    depthColors: ['#86cfdc', '#54a6d0', '#3379b8', PLANET_OCEAN_COLOR, '#0c2555'],
+    depthColors: ['#58b0cf', '#3b8ec4', '#2766a8', PLANET_OCEAN_COLOR, '#081b45'],
   },
-  land: { kind: 'landCover', reliefStrength: 1.45 },
+  land: {
+    kind: 'landCover',
+    reliefStrength: 1.3,
+    biomeColors: PLANET_BIOME_COLORS,
+    tintStrengths: [0.08, 0.3, 0.8],
+    sunlightStrength: 0.22,
+  },
   shoreStrokes: [{ color: '#bdeef033', width: 2 }],
   coast: { color: '#2b5a75a6', width: 0.45 },
-  lakeColor: '#6db7dc',
-  river: { color: '#3f8ccb', weight: 0.9 },
-  labels: { ...TERRAIN_STYLE.labels, sea: '#d5e9fa', seaHalo: '#173f78cc' },
+  lakeColor: '#4d9fcf',
+  river: { color: '#5aa7de', weight: 0.9 },
+  labels: { ...TERRAIN_STYLE.labels, halo: '#fbf8eaf2', sea: '#d5e9fa', seaHalo: '#113266cc' },
 };

@@ -1,3 +1,4 @@
+import type { BiomeColors } from '@cartography/biomeColors';
 import type { Road, UnitLevel } from '@model/politics';
 import type { PlateBoundary, RockName } from '@model/terrain';
 
@@ -10,10 +11,21 @@ interface SeaStyle {
   shader: 'depthBands' | 'seaFloor';
 }
 
+interface LandCoverStyle {
+  kind: 'landCover';
+  reliefStrength: number;
+  /** For the legend. The shader reads them from the `biomeColor` texture. */
+  biomeColors: BiomeColors;
+  /** How much of the biome's colour the upland, highland and summit tints replace, from 0 to 1. */
+  tintStrengths: [upland: number, highland: number, summit: number];
+  /** How far a sunlit slope pales toward the colour of the sun, from 0 to 1. */
+  sunlightStrength: number;
+}
+
 type LandStyle =
   | { kind: 'flat'; color: string }
   | { kind: 'nations'; reliefStrength: number }
-  | { kind: 'landCover'; reliefStrength: number }
+  | LandCoverStyle
   | { kind: 'rock'; reliefStrength: number; rockColors: Record<RockName, string> };
 
 /** The colours that artwork refers to by role. */
