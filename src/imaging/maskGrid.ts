@@ -1,4 +1,4 @@
-import type { GridSize, Point, Rect } from '@model/geometry';
+import type { GridSize, Rect } from '@model/geometry';
 import { getGridSize, MIN_MASK_SHARE } from '@model/limits';
 import { type InputMask, MASK_CLASS } from '@model/project';
 
@@ -46,10 +46,6 @@ export function fitInside(content: GridSize, container: GridSize): Rect {
     width,
     height,
   };
-}
-
-export function isInsideGrid({ width, height }: GridSize, [x, y]: Point): boolean {
-  return x >= 0 && y >= 0 && x < width && y < height;
 }
 
 export function createEmptyMask(): EditableMask {

@@ -4,7 +4,8 @@ import { MAP_STYLE_NAMES } from '@model/viewSettings';
 
 import { loadNodeSkia } from '../../dev/nodeSkia';
 import { takePixels } from '../../test/fixtures/renderTestMap';
-import { drawLegendSwatch, getLegend, LEGEND_SWATCH_SIZE } from './legend';
+import { getLegend } from './legend';
+import { drawLegendSwatch, LEGEND_SWATCH_SIZE } from './swatches';
 
 const map = {
   grid: { width: 1, height: 1 },

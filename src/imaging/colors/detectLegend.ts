@@ -33,6 +33,8 @@ const MIN_SOFT_EDGE_SHARE = 0.5;
 const MAX_COAST_SOFT_SHARE = 0.3;
 /** How many times more likely than another colour of equal extent blue is to be the sea. */
 const BLUE_SEA_ODDS = 12;
+/** The sea tends to surround the land, so its share of the border counts more than its area. */
+const BORDER_WEIGHT = 2;
 /** Greatest share of a mountain or lake colour's outline that may be coast. */
 const MAX_INLAND_COAST_SHARE = 0.25;
 /** Greatest share of the land that one mountain colour may cover. */
@@ -143,7 +145,8 @@ function findSeaClusters(clusters: Cluster[]): Cluster[] {
   const mainSea = maxBy(
     clusters,
     (cluster) =>
-      (cluster.share + 2 * cluster.borderShare) * (hasHue(cluster, WATER_HUES) ? BLUE_SEA_ODDS : 1),
+      (cluster.share + BORDER_WEIGHT * cluster.borderShare) *
+      (hasHue(cluster, WATER_HUES) ? BLUE_SEA_ODDS : 1),
   );
   if (!mainSea) return [];
   const seaClusters = [mainSea];

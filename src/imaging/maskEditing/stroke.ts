@@ -1,5 +1,6 @@
 import { clamp, sumBy, windowed } from 'es-toolkit';
 
+import { getPointDistance, interpolatePoints } from '@grid/points';
 import type { GridSize, Point } from '@model/geometry';
 
 import { findIndices } from '../morphology';
@@ -8,21 +9,13 @@ const SMOOTHING_ITERATION_COUNT = 2;
 /** A stroke is a loop only when it is this many times longer than the gap between its ends. */
 const MIN_LOOP_LENGTH_RATIO = 8;
 
-function getDistance(from: Point, to: Point): number {
-  return Math.hypot(to[0] - from[0], to[1] - from[1]);
-}
-
-function interpolate(from: Point, to: Point, fraction: number): Point {
-  return [from[0] + (to[0] - from[0]) * fraction, from[1] + (to[1] - from[1]) * fraction];
-}
-
 /** Chaikin's corner cutting, which rounds the polygon of touch samples. The ends stay fixed. */
 export function smoothStroke(points: Point[]): Point[] {
   let smoothed = points;
   for (let iteration = 0; iteration < SMOOTHING_ITERATION_COUNT; iteration++) {
     const cutPoints = windowed(smoothed, 2).flatMap(([from, to]) => [
-      interpolate(from, to, 1 / 4),
-      interpolate(from, to, 3 / 4),
+      interpolatePoints(from, to, 1 / 4),
+      interpolatePoints(from, to, 3 / 4),
     ]);
     smoothed = [points[0], ...cutPoints, points[points.length - 1]];
   }
@@ -31,8 +24,8 @@ export function smoothStroke(points: Point[]): Point[] {
 
 /** Joins the ends of a loop that the finger left open by at most `maxGap` cells. */
 export function closeLoop(points: Point[], maxGap: number): Point[] {
-  const gap = getDistance(points[0], points[points.length - 1]);
-  const length = sumBy(windowed(points, 2), ([from, to]) => getDistance(from, to));
+  const gap = getPointDistance(points[0], points[points.length - 1]);
+  const length = sumBy(windowed(points, 2), ([from, to]) => getPointDistance(from, to));
   return gap <= maxGap && length > gap * MIN_LOOP_LENGTH_RATIO ? [...points, points[0]] : points;
 }
 
@@ -57,9 +50,9 @@ export function rasterizeStroke(
   const discSpacing = Math.sqrt(radius);
   coverDisc(points[0]);
   for (const [from, to] of windowed(points, 2)) {
-    const discCount = Math.ceil(getDistance(from, to) / discSpacing);
+    const discCount = Math.ceil(getPointDistance(from, to) / discSpacing);
     for (let step = 1; step <= discCount; step++)
-      coverDisc(interpolate(from, to, step / discCount));
+      coverDisc(interpolatePoints(from, to, step / discCount));
   }
 
   return findIndices(isCovered, 1);

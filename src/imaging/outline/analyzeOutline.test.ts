@@ -15,7 +15,7 @@ import {
 } from '../../../test/fixtures/outlineDrawing';
 import { applyMaskEdit } from '../maskEditing/applyMaskEdit';
 import { getImageRect, measureLandShare } from '../maskGrid';
-import { analyzeOutline, GAP_WIDTH_RANGE } from './analyzeOutline';
+import { analyzeOutline, GAP_WIDTH_RANGE, THRESHOLD_RANGE } from './analyzeOutline';
 import { extractOutlineMask, traceLand } from './traceLand';
 
 const MIN_IOU = 0.93;
@@ -136,13 +136,21 @@ test('a swap makes land of a stroke that touches the frame', () => {
   expect(readRow(41)).toEqual(readRow(50));
 });
 
-test('a threshold above the ink strength leaves no land in the preview', () => {
+describe('the preview', () => {
   const { previewInkMap, settings } = analyzeOutline(
     drawGreyImage(drawInk(isCoast)),
     SILENT_CONTEXT,
   );
-  expect(measureLandShare(traceLand(previewInkMap, settings).cells)).toBeGreaterThan(0.25);
-  expect(measureLandShare(traceLand(previewInkMap, { ...settings, threshold: 90 }).cells)).toBe(0);
+  const measurePreviewLand = (threshold) =>
+    measureLandShare(traceLand(previewInkMap, { ...settings, threshold }).cells);
+
+  test('shows the island at the automatic threshold', () => {
+    expect(measurePreviewLand(settings.threshold)).toBeGreaterThan(0.25);
+  });
+
+  test('shows no land at a threshold above the ink strength', () => {
+    expect(measurePreviewLand(THRESHOLD_RANGE.max)).toBe(0);
+  });
 });
 
 test.each([SIZE, { width: 1024, height: 1 }, { width: 1, height: 768 }])(

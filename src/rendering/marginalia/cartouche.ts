@@ -5,12 +5,14 @@ import type { DrawContext } from '../drawContext';
 import { insetRect } from '../neatline';
 import type { Inset } from './types';
 
+/** Lengths are in sheet units. */
 const HEIGHT = 68;
 const SIDE_PADDING = 26;
 const MAX_FONT_SIZE = 31;
 const TEXT_WIDTH = { min: 100, max: 300 };
 const CORNER_RADIUS = 9;
 const INNER_RULE_INSET = 3.5;
+const RULE_WIDTHS = { outer: 1.6, inner: 0.6 };
 const TITLE_Y = 28;
 const FLOURISH_PLACEMENT = { y: 52, radius: 44, strokeWidth: 0.7 };
 
@@ -46,8 +48,8 @@ export function createCartouche({ painter, scene, style }: DrawContext, title: s
       const plaque = painter.getSvgPath(getPlaquePath(rect));
       const innerRule = painter.getSvgPath(getPlaquePath(insetRect(rect, INNER_RULE_INSET)));
       painter.fillPath(plaque, paper);
-      painter.strokePath(plaque, { color: ink, width: 1.6 });
-      painter.strokePath(innerRule, { color: ink, width: 0.6 });
+      painter.strokePath(plaque, { color: ink, width: RULE_WIDTHS.outer });
+      painter.strokePath(innerRule, { color: ink, width: RULE_WIDTHS.inner });
       const x = width / 2;
       drawArtwork(painter, FLOURISH, style.symbols, { ...FLOURISH_PLACEMENT, x });
       scene.labelLayer.drawText(painter.canvas, title, {

@@ -5,8 +5,10 @@ import type { DrawContext } from '../drawContext';
 import { withOpacity } from '../painter';
 import type { Inset } from './types';
 
+/** Lengths are in sheet units. */
 const RADIUS = 46;
 const LETTER_SIZE = 17;
+const LETTER_Y = 6.8;
 const STROKE_WIDTH = 0.7;
 const TICK_COUNT = 64;
 const RHUMB_LINES = { count: 32, screenWidth: 0.45, opacity: 0.2 };
@@ -81,7 +83,7 @@ export function createCompassRose(context: DrawContext, unitCells: number): Inse
       });
       scene.labelLayer.drawText(painter.canvas, 'N', {
         x: RADIUS,
-        y: LETTER_SIZE * 0.4,
+        y: LETTER_Y,
         face: 'bold',
         fontSize: LETTER_SIZE,
         color: style.symbols.accent,

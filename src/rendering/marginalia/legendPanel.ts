@@ -1,7 +1,8 @@
 import { chunk, sum } from 'es-toolkit';
 
 import type { DrawContext } from '../drawContext';
-import { drawSwatch, getThematicLegend, LEGEND_SWATCH_SIZE, type LegendKey } from '../legend';
+import { getThematicLegend, type LegendKey } from '../legend';
+import { drawSwatch, LEGEND_SWATCH_SIZE } from '../swatches';
 import type { Inset } from './types';
 
 /** In order of preference. The last ones make a strip along an edge of a crowded map. */

@@ -6,8 +6,10 @@ import type { DistanceUnit } from '@model/viewSettings';
 import type { DrawContext } from '../drawContext';
 import type { Inset } from './types';
 
+/** Lengths are in sheet units. */
 const MAX_BAR_LENGTH = 190;
 const BAR = { y: 20, height: 4 };
+const OUTLINE_WIDTH = 0.7;
 const SEGMENT_COUNT = 4;
 const PANEL = { height: 31, leftPadding: 6, rightPadding: 28 };
 const FONT_SIZE = 10.5;
@@ -32,6 +34,7 @@ export function createScaleBar(context: DrawContext, unit: DistanceUnit, unitCel
     face: 'regular',
     fontSize: FONT_SIZE,
     color: ink,
+    // A style with its own colour for sea names has a dark sea, and a dark halo for them.
     haloColor: style.labels.sea ? style.labels.halo : style.labels.seaHalo,
   } as const;
 
@@ -41,7 +44,7 @@ export function createScaleBar(context: DrawContext, unit: DistanceUnit, unitCel
       const paint = painter.getFillPaint(index % 2 ? paper : ink);
       canvas.drawRect({ ...bar, x: bar.x + index * width, width }, paint);
     }
-    canvas.drawRect(bar, painter.getStrokePaint({ color: ink, width: 0.7 }));
+    canvas.drawRect(bar, painter.getStrokePaint({ color: ink, width: OUTLINE_WIDTH }));
     for (const share of [0, 0.5, 1]) {
       const position = { x: bar.x + share * bar.width, y: NUMBER_Y };
       scene.labelLayer.drawText(canvas, String(share * distance), { ...font, ...position });

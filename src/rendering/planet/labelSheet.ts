@@ -29,7 +29,7 @@ export interface LabelSheet {
 }
 
 const SHEET_WIDTH_PIXELS = 2048;
-const LINE_HEIGHT = 1.55;
+const LINE_HEIGHT_EMS = 1.55;
 /** In screen points. */
 const TEXT_PADDING = 3;
 const TAG_PADDING = 7;
@@ -44,18 +44,9 @@ export async function renderLabelSheet(
   const yieldIfDue = startTimeSlicing(controls);
   await yieldIfDue();
   const styles = getLabelStyles(getMapStyle(source.map.grid, source.look).labels);
-  const cursor = { x: 0, y: 0, bottom: 1 };
-  const sprites = labels.map((label): LabelSprite => {
-    const size = measureLabel(scene, label, styles[label.kind]);
-    const [width, height] = [size.width * pixelRatio, size.height * pixelRatio];
-    if (cursor.x + width > SHEET_WIDTH_PIXELS) Object.assign(cursor, { x: 0, y: cursor.bottom });
-    const rect = { x: cursor.x, y: cursor.y, width, height };
-    cursor.x += Math.ceil(width) + 1;
-    cursor.bottom = Math.max(cursor.bottom, cursor.y + Math.ceil(height) + 1);
-    return { ...size, source: rect, position: label.position, minRadius: label.minRadius };
-  });
+  const { sprites, heightPixels } = packSprites(source, labels, styles);
   const pixels = await withDisposablesAsync(async (track) => {
-    const sheetSize = { width: SHEET_WIDTH_PIXELS, height: cursor.bottom };
+    const sheetSize = { width: SHEET_WIDTH_PIXELS, height: heightPixels };
     const surface = track(createTargetSurface(scene.skia, sheetSize));
     const canvas = surface.getCanvas();
     canvas.clear(scene.skia.Color('transparent'));
@@ -72,6 +63,25 @@ export async function renderLabelSheet(
   return { pixels, sprites };
 }
 
+/** Lays the labels out in rows, a pixel apart so that filtering does not mix them. */
+function packSprites(
+  { scene, pixelRatio }: TextureSource,
+  labels: PlanetLabel[],
+  styles: Record<PlanetLabel['kind'], TextStyle>,
+): { sprites: LabelSprite[]; heightPixels: number } {
+  const cursor = { x: 0, y: 0, bottom: 1 };
+  const sprites = labels.map((label): LabelSprite => {
+    const size = measureLabel(scene, label, styles[label.kind]);
+    const [width, height] = [size.width * pixelRatio, size.height * pixelRatio];
+    if (cursor.x + width > SHEET_WIDTH_PIXELS) Object.assign(cursor, { x: 0, y: cursor.bottom });
+    const rect = { x: cursor.x, y: cursor.y, width, height };
+    cursor.x += Math.ceil(width) + 1;
+    cursor.bottom = Math.max(cursor.bottom, cursor.y + Math.ceil(height) + 1);
+    return { ...size, source: rect, position: label.position, minRadius: label.minRadius };
+  });
+  return { sprites, heightPixels: cursor.bottom };
+}
+
 function getLabelText({ kind, name }: PlanetLabel): string {
   return kind === 'country' ? name.toUpperCase() : name;
 }
@@ -83,7 +93,7 @@ function measureLabel(
 ): Pick<LabelSprite, 'width' | 'height' | 'anchorX'> {
   const padding = label.kind === 'region' ? TAG_PADDING : TEXT_PADDING;
   const width = fonts.measureText(getLabelText(label), face) * fontSize + 2 * padding;
-  const height = LINE_HEIGHT * fontSize;
+  const height = LINE_HEIGHT_EMS * fontSize;
   return SETTLEMENT_DOTS[label.kind]
     ? { width: width + DOT_WIDTH - TEXT_PADDING, height, anchorX: DOT_WIDTH / 2 }
     : { width, height, anchorX: width / 2 };

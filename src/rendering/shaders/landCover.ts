@@ -26,11 +26,41 @@ const float3 SKY_LIGHT = float3(0.04, 0.06, 0.1);
 // Brighter than white, so that pale ground also lightens.
 const float3 SUN_COLOR = float3(1.45, 1.4, 1.1);
 
+// Noise makes the edges of biomes ragged: its texels per cell, and its amplitude in coarse texels.
+const float MOTTLE_FREQUENCY = 1.3;
+const float MOTTLE_SHIFT = 1.7;
+// Tree crowns fade in between these pixels per cell.
+const float2 CROWN_FADE_PIXELS = float2(6.0, 18.0);
+const float CROWNS_PER_CELL = 7.0;
+// How far the mottle and the crowns move the edge of a wood, as shares of woodland.
+const float2 WOOD_EDGE_NOISE = float2(1.1, 0.22);
+const float WOOD_EDGE_HALF_WIDTH = 0.02;
+// Shade from a wood, from its crowns and from lone trees; and the part that the biome colour holds.
+const float4 CANOPY_SHADES = float4(0.85, 1.2, 0.2, -0.6);
+// Snow and salt gain from the crowns' noise, and reach further down the shaded gullies.
+const float2 CRUST_GAINS = float2(0.5, -0.7);
+const float MIN_CRUST_EDGE_HALF_WIDTH = 0.04;
+const float SNOW_SHADOW_LIFT = 0.2;
+
+// From 0 on open ground to about 1 in a wood. The crowns are noise, and closeness fades them in.
+float getCanopyShade(float woodShare, float mottle, float crowns, float closeness) {
+  float excess = woodShare - 0.5 + dot(WOOD_EDGE_NOISE, float2(mottle, crowns));
+  float wood = closeness * smoothstep(-WOOD_EDGE_HALF_WIDTH, WOOD_EDGE_HALF_WIDTH, excess);
+  return dot(CANOPY_SHADES, float4(wood, wood * crowns, crowns, closeness * woodShare));
+}
+
+// Turns the shares of snow and salt into coverages with sharp edges.
+float2 getCrusts(float2 shares, float crowns, float relief) {
+  float2 crusts = shares * (1.0 + (1.0 - shares) * dot(CRUST_GAINS, float2(crowns, relief)));
+  float halfWidth = MIN_CRUST_EDGE_HALF_WIDTH + 0.5 / (1.0 + pixelsPerCell);
+  return smoothstep(0.5 - halfWidth, 0.5 + halfWidth, crusts);
+}
+
 half4 main(float2 screenPoint) {
   float2 position = origin + screenPoint / scale;
   float relief = getRelief(position);
-  float3 mottle = readNoise(position * min(1.3, pixelsPerCell));
-  float2 coarsePosition = position * COARSE_TEXELS_PER_CELL + 1.7 * mottle.xy;
+  float3 mottle = readNoise(position * min(MOTTLE_FREQUENCY, pixelsPerCell));
+  float2 coarsePosition = position * COARSE_TEXELS_PER_CELL + MOTTLE_SHIFT * mottle.xy;
   float3 color = biomeColor.eval(coarsePosition).rgb;
 
   float height = readElevation(position).x - seaLevel;
@@ -38,20 +68,15 @@ half4 main(float2 screenPoint) {
   color = mix(mix(mix(color, UPLAND_COLOR, tints.x), HIGHLAND_COLOR, tints.y), SUMMIT_COLOR, tints.z);
 
   float3 shares = coverShare.eval(coarsePosition).rgb;
-  float grain = 0.0;
-  if (pixelsPerCell > 6.0) {
-    // Tree crowns, which gather into woods.
-    float closeness = smoothstep(6.0, 18.0, pixelsPerCell);
-    grain = readNoise(position * 7.0).z * closeness;
-    float woods = smoothstep(0.48, 0.52, shares.g + 1.1 * mottle.x + 0.22 * grain);
-    color *= 1.0 - CANOPY_ABSORPTION * (closeness * (woods * (0.85 + 1.2 * grain) - 0.6 * shares.g) + 0.2 * grain);
+  float crowns = 0.0;
+  if (pixelsPerCell > CROWN_FADE_PIXELS.x) {
+    float closeness = smoothstep(CROWN_FADE_PIXELS.x, CROWN_FADE_PIXELS.y, pixelsPerCell);
+    crowns = readNoise(position * CROWNS_PER_CELL).z * closeness;
+    color *= 1.0 - CANOPY_ABSORPTION * getCanopyShade(shares.g, mottle.x, crowns, closeness);
   }
-  // Snow reaches further down the shaded gullies.
-  float2 crusts = shares.rb * (1.0 + (1.0 - shares.rb) * (0.5 * grain - 0.7 * relief));
-  float edge = 0.04 + 0.5 / (1.0 + pixelsPerCell);
-  crusts = smoothstep(0.5 - edge, 0.5 + edge, crusts);
+  float2 crusts = getCrusts(shares.rb, crowns, relief);
   color = mix(mix(color, SALT_COLOR, crusts.y), SNOW_COLOR, crusts.x);
-  float3 shadowColor = color * (SHADOW_TINT + 0.2 * crusts.x) + SKY_LIGHT;
+  float3 shadowColor = color * (SHADOW_TINT + SNOW_SHADOW_LIFT * crusts.x) + SKY_LIGHT;
   float3 lightColor = min(mix(color, SUN_COLOR, sunlightStrength + crusts.x), 1.0);
   return applyRelief(color, shadowColor, lightColor, relief);
 }`;

@@ -4,7 +4,7 @@ import { Image } from 'react-native';
 
 import type { MapStyleName } from '@model/viewSettings';
 import { withDisposables } from '@rendering/disposables';
-import { drawLegendSwatch, LEGEND_SWATCH_SIZE, type Swatch } from '@rendering/legend';
+import { drawLegendSwatch, LEGEND_SWATCH_SIZE, type Swatch } from '@rendering/swatches';
 import { SPACING } from '@theme/tokens';
 
 import { convertToUri } from './useImageUri';

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit';
 
 import { MIN_LAND_ELEVATION_M } from '@generation/erosion/level';
 import { findNearestCell } from '@grid/disc';
+import { interpolatePoints } from '@grid/points';
 import { getCellCenter, getCellIndex, isInsideGrid, type GridSize } from '@model/geometry';
 import { MIN_SEA_LEVEL } from '@model/limits';
 import type { PlanetExcerpt, PlanetStream } from '@model/planetExcerpt';
@@ -9,7 +10,7 @@ import { MASK_CLASS } from '@model/project';
 
 import { listPlanetStreams } from './planetStreams';
 import { getMagnification } from './sampling';
-import { isDryCell, type Shores } from './shores';
+import { isDryCell, MAX_SHORE_SHIFT_CELLS, type Shores } from './shores';
 import { sampleStream, type CurveSample } from './streamCurves';
 
 /** One of the planet's streams as a fine curve, which may run beyond the region. */
@@ -33,8 +34,6 @@ export interface Channel {
 
 /** Shorter stretches come from a stream that only grazes its trunk or the shore. */
 const MIN_DRY_CELL_COUNT = 4;
-/** How far the refined shore can lie from the planet's, in planet cells. */
-const MAX_SHORE_SHIFT_CELLS = 2;
 
 /** The planet's streams in and around the region. A trunk precedes its tributaries. */
 export function sampleCourses(
@@ -89,12 +88,11 @@ function extendToWater(
     (index) => !isDryCell(shores, index),
   );
   if (waterIndex === undefined) return samples;
-  const [x, y] = mouth.point;
-  const [waterX, waterY] = getCellCenter(grid, waterIndex);
-  const extension = range(1, radius + 1).map((step): CurveSample => {
-    const share = step / radius;
-    return { ...mouth, point: [x + share * (waterX - x), y + share * (waterY - y)] };
-  });
+  const waterPoint = getCellCenter(grid, waterIndex);
+  const extension = range(1, radius + 1).map((step) => ({
+    ...mouth,
+    point: interpolatePoints(mouth.point, waterPoint, step / radius),
+  }));
   return [...samples, ...extension];
 }
 

@@ -108,15 +108,17 @@ function listRivers(planet: WorldMap, layout: ExcerptLayout): PlanetStream[] {
   return rivers
     .filter(({ points }) => points.some(isNear))
     .map((river) => {
-      const nodes = [...river.points, ...findContinuation(planet, river)].map((point, position) => {
-        const planetIndex = getCellIndex(planet.grid, ...point);
-        return {
-          point: convertToRegion(layout, point),
-          planetIndex,
-          bedM: layers.elevation[planetIndex],
-          discharge: river.pointDischarges[Math.min(position, river.points.length - 1)],
-        };
-      });
+      const nodes = [...river.points, ...findContinuation(planet, river)].map(
+        (point, pointIndex) => {
+          const planetIndex = getCellIndex(planet.grid, ...point);
+          return {
+            point: convertToRegion(layout, point),
+            planetIndex,
+            bedM: layers.elevation[planetIndex],
+            discharge: river.pointDischarges[Math.min(pointIndex, river.points.length - 1)],
+          };
+        },
+      );
       const isTributary = isDryLand(layers, 0, nodes[nodes.length - 1].planetIndex);
       return { river: pick(river, ['id', 'name']), nodes, isTributary };
     });

@@ -1,7 +1,7 @@
 import { maxBy, minBy, range } from 'es-toolkit';
 
 import type { UnnamedTerrain } from '@generation/types';
-import { getPointDistance } from '@grid/points';
+import { getPointDistance, interpolatePoints } from '@grid/points';
 import { isInsideGrid, type Point } from '@model/geometry';
 import type { PlanetExcerpt } from '@model/planetExcerpt';
 import type { NaturalFeature } from '@model/terrain';
@@ -21,17 +21,14 @@ const SAME_RANGE_DISTANCE_CELLS = 70;
 export function clipPlanetLine(excerpt: PlanetExcerpt, planetPoints: readonly Point[]): Point[][] {
   const points = planetPoints.map((point) => convertToRegion(excerpt, point));
   const parts: Point[][] = [[]];
-  points.forEach(([x, y], position) => {
-    const [nextX, nextY] = points[position + 1] ?? [x, y];
+  points.forEach(([x, y], pointIndex) => {
+    const [nextX, nextY] = points[pointIndex + 1] ?? [x, y];
     const isNear = isInsideGrid(excerpt.regionGrid, [x, y], excerpt.regionGrid.width);
     const stepCount = isNear
       ? 1 + Math.floor((Math.abs(nextX - x) + Math.abs(nextY - y)) / CLIP_STEP_CELLS)
       : 1;
     for (const step of range(stepCount)) {
-      const point: Point = [
-        x + ((nextX - x) * step) / stepCount,
-        y + ((nextY - y) * step) / stepCount,
-      ];
+      const point = interpolatePoints([x, y], [nextX, nextY], step / stepCount);
       if (isInsideGrid(excerpt.regionGrid, point)) parts[parts.length - 1].push(point);
       else parts.push([]);
     }

@@ -15,9 +15,7 @@ import type { Channel } from './channels';
 import { NO_LABEL, refineKeyedLabels, spreadLabels } from './keyedDetail';
 import { snapBordersToRivers } from './riverBorders';
 import { convertToRegion, getMagnification } from './sampling';
-
-/** How far refined land can lie from the planet's, in planet cells. */
-const MAX_SHIFT_CELLS = 2;
+import { MAX_SHORE_SHIFT_CELLS } from './shores';
 
 /** Moves a place of the planet to the nearest of the region's cells that `isSuitable`. */
 export function relocatePlace<Place extends { x: number; y: number }>(
@@ -31,7 +29,7 @@ export function relocatePlace<Place extends { x: number; y: number }>(
   const cellIndex = findNearestCell(
     grid,
     point,
-    MAX_SHIFT_CELLS * getMagnification(excerpt),
+    MAX_SHORE_SHIFT_CELLS * getMagnification(excerpt),
     isSuitable,
   );
   if (cellIndex === undefined) return undefined;
@@ -76,7 +74,7 @@ function mapProvinces(excerpt: PlanetExcerpt): Int32Array {
   );
   const refined = refineKeyedLabels(
     excerpt,
-    spreadLabels(excerpt, coastalLabels, MAX_SHIFT_CELLS),
+    spreadLabels(excerpt, coastalLabels, MAX_SHORE_SHIFT_CELLS),
     regionGrid,
   );
   const provinceIds = new Int32Array(refined.length);

@@ -21,9 +21,9 @@ export function inheritRivers(world: PhysicalWorld, channels: Channel[]): Physic
   const isChannel = new Uint8Array(elevation.length);
   const channelOrder: number[] = [];
   for (const { cells, junction } of channels) {
-    for (let position = cells.length - 1; position >= 0; position--) {
-      const { index, discharge } = cells[position];
-      const next: ChannelCell | undefined = cells[position + 1] ?? junction;
+    for (let courseIndex = cells.length - 1; courseIndex >= 0; courseIndex--) {
+      const { index, discharge } = cells[courseIndex];
+      const next: ChannelCell | undefined = cells[courseIndex + 1] ?? junction;
       drainage.receivers[index] = next?.index ?? NO_RECEIVER;
       flowAccum[index] = Math.max(flowAccum[index], discharge);
       isChannel[index] = 1;
@@ -59,8 +59,8 @@ function convertChannels(channels: Channel[]): River[] {
     const course = junction ? [...cells, junction] : cells;
     if (course.length < 2) return [];
     const thinnedCourse = course.filter(
-      (cell, position) =>
-        position % 2 === 0 || position === course.length - 1 || junctions.has(cell),
+      (cell, courseIndex) =>
+        courseIndex % 2 === 0 || courseIndex === course.length - 1 || junctions.has(cell),
     );
     const discharge = truncateDischarge(cells[cells.length - 1].discharge);
     const shape: Omit<River, 'id'> = {

@@ -69,12 +69,12 @@ function traceFeeders(excerpt: PlanetExcerpt): PlanetStream[] {
       if (receiver === NO_RECEIVER || mainDonors.get(receiver) !== index) break;
       index = receiver;
     }
-    const nodes = cells.map((index, position) => ({
+    const nodes = cells.map((index, nodeIndex) => ({
       point: getPoint(index),
       planetIndex: planetIndices[index],
       bedM: elevation[index],
       // The last cell holds the discharge of the trunk.
-      discharge: discharges[cells[Math.max(0, Math.min(position, cells.length - 2))]],
+      discharge: discharges[cells[Math.max(0, Math.min(nodeIndex, cells.length - 2))]],
     }));
     const mouth = cells[cells.length - 1];
     return { nodes, isTributary: elevation[mouth] > 0 && biome[mouth] !== BIOME.lake };

@@ -95,9 +95,9 @@ function completeRegion(
     ...surface,
     lakeBasins,
   });
-  const lakes = world.terrain.lakes.map((lake, position) =>
-    position < shores.lakes.length
-      ? { ...shores.lakes[position].lake, rings: lake.rings, areaKm2: lake.areaKm2 }
+  const lakes = world.terrain.lakes.map((lake, lakeIndex) =>
+    lakeIndex < shores.lakes.length
+      ? { ...shores.lakes[lakeIndex].lake, rings: lake.rings, areaKm2: lake.areaKm2 }
       : lake,
   );
   return inheritRivers({ ...world, terrain: { ...world.terrain, lakes } }, channels);

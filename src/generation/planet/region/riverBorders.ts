@@ -8,6 +8,7 @@ import { getMagnification } from './sampling';
 /** A border within this many planet cells of one of the planet's rivers follows that river. */
 const SNAP_DISTANCE_CELLS = 1.2;
 
+/** The states of a cell. An open one awaits its province; on a river it passes that on no further. */
 const SETTLED = 0;
 const OPEN = 1;
 const OPEN_RIVER = 2;
@@ -33,10 +34,14 @@ export function snapBordersToRivers(
     states[index] = OPEN;
     openIndices.push(index);
   };
-  for (let position = 0; position < riverCells.length; position += Math.ceil(radiusCells / 2)) {
+  for (
+    let riverCellIndex = 0;
+    riverCellIndex < riverCells.length;
+    riverCellIndex += Math.ceil(radiusCells / 2)
+  ) {
     throwIfCancelled();
     const disc: number[] = [];
-    visitDisc(excerpt.regionGrid, riverCells[position].point, radiusCells, (index) =>
+    visitDisc(excerpt.regionGrid, riverCells[riverCellIndex].point, radiusCells, (index) =>
       disc.push(index),
     );
     const provinceId = provinceIds[disc[0]];
@@ -48,8 +53,8 @@ export function snapBordersToRivers(
     offsets.map((offset) => index + offset).filter((neighbor) => states[neighbor] === SETTLED),
   );
   throwIfCancelled();
-  for (let position = 0; position < queue.length; position++) {
-    const index = queue[position];
+  for (let head = 0; head < queue.length; head++) {
+    const index = queue[head];
     offsets.forEach((offset) => {
       if (!states[index + offset]) return;
       if (states[index + offset] === OPEN) queue.push(index + offset);

@@ -23,8 +23,8 @@ export function listPlanetIndices({
 /** Converts a point of the planet to the region's cells. The result may lie outside the region. */
 export function convertToRegion(layout: ExcerptLayout, [x, y]: Point): Point {
   const { planetGrid, grid, originX, originY, regionRect, regionGrid } = layout;
-  const lapCount = Math.round((x - originX - grid.width / 2) / planetGrid.width);
-  const excerptX = x - lapCount * planetGrid.width - originX;
+  const wrapCount = Math.round((x - originX - grid.width / 2) / planetGrid.width);
+  const excerptX = x - wrapCount * planetGrid.width - originX;
   return [
     ((excerptX - regionRect.x) * regionGrid.width) / regionRect.width,
     ((y - originY - regionRect.y) * regionGrid.height) / regionRect.height,

@@ -21,6 +21,8 @@ export interface Shores {
   lakeSurfaces: Map<number, number>;
 }
 
+/** How far the refined shore can lie from the planet's, in planet cells. */
+export const MAX_SHORE_SHIFT_CELLS = 2;
 const SEA_LABEL = 1;
 const FIRST_LAKE_LABEL = 2;
 /** Dryness is 1 on land and -1 on water, so this noise acts only along the shores. */
@@ -74,7 +76,7 @@ export function isDryCell({ mask, lakeSurfaces }: Shores, cellIndex: number): bo
 /** A lake's surface is level, so a cell's elevation tells which lake it belongs to. */
 function labelWater({ layers, lakes }: PlanetExcerpt): Uint16Array {
   const lakeLabels = new Map(
-    lakes.map(({ surfaceM }, position) => [surfaceM, FIRST_LAKE_LABEL + position]),
+    lakes.map(({ surfaceM }, lakeIndex) => [surfaceM, FIRST_LAKE_LABEL + lakeIndex]),
   );
   const labels = layers.elevation.map((elevationM, index) => {
     if (elevationM <= 0) return SEA_LABEL;

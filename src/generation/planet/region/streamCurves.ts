@@ -21,17 +21,17 @@ export function sampleStream(
   { nodes }: PlanetStream,
 ): CurveSample[] {
   const samples: CurveSample[] = [];
-  nodes.slice(1).forEach((to, position) => {
-    const from = nodes[position];
+  nodes.slice(1).forEach((to, nodeIndex) => {
+    const from = nodes[nodeIndex];
     const chordX = to.point[0] - from.point[0];
     const chordY = to.point[1] - from.point[1];
     const length = Math.sqrt(chordX * chordX + chordY * chordY);
     const isNear = isInsideGrid(regionGrid, from.point, 2 * length);
     const stepCount = isNear ? 1 + Math.floor(SAMPLES_PER_CELL * length) : 1;
-    const controls = [nodes[position - 1] ?? from, from, to, nodes[position + 2] ?? to];
+    const controls = [nodes[nodeIndex - 1] ?? from, from, to, nodes[nodeIndex + 2] ?? to];
     const [xs, ys] = [0, 1].map((axis) => controls.map(({ point }) => point[axis]));
     const [bow, bend] = [0, 1].map((key) => 2 * hashCoordinates(seed, from.planetIndex, key) - 1);
-    for (let step = position === 0 ? 0 : 1; step <= stepCount; step++) {
+    for (let step = nodeIndex === 0 ? 0 : 1; step <= stepCount; step++) {
       const share = step / stepCount;
       const arch = 4 * share * (1 - share);
       const swing = MEANDER_SHARE * arch * arch * (bow + S_BEND_FACTOR * bend * (1 - 2 * share));

@@ -5,9 +5,9 @@ import { useSharedValue } from 'react-native-reanimated';
 import { IconButton } from '@components/IconButton';
 import type { StrokeHandlers } from '@components/map/useMapGestures';
 import { readColorAt } from '@imaging/colors/legend';
-import { getImageRect, isInsideGrid } from '@imaging/maskGrid';
+import { getImageRect } from '@imaging/maskGrid';
 import type { RgbaImage } from '@model/generationRequest';
-import type { Point } from '@model/geometry';
+import { isInsideGrid, type Point } from '@model/geometry';
 import { playHaptic } from '@store/haptics';
 
 import { MaskCanvas } from '../canvas/MaskCanvas';
