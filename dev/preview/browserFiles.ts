@@ -21,11 +21,15 @@ export function createBrowserFileSystem(query: URLSearchParams): FileSystem {
   }
 }
 
-async function downloadFile({ name, mimeType, writeContent }: ExportFile): Promise<void> {
+async function downloadFile(
+  { name, mimeType, writeContent }: ExportFile,
+  delayMs: number,
+): Promise<void> {
   const chunks: BlobPart[] = [];
   await writeContent({
     async write(bytes) {
       chunks.push(bytes.slice());
+      if (chunks.length === 1) await delay(delayMs);
     },
   });
   const href = URL.createObjectURL(new Blob(chunks, { type: mimeType }));
@@ -34,15 +38,12 @@ async function downloadFile({ name, mimeType, writeContent }: ExportFile): Promi
 
 /** Downloads the file in place of the share sheet. `save` can be slow, or cancel Save to Files. */
 export function createBrowserExporter(query: URLSearchParams): Exporter {
-  async function shareFile(file: ExportFile): Promise<void> {
-    if (query.get('save') === 'slow') await delay(SLOW_SAVE_DELAY_MS);
-    await downloadFile(file);
-  }
+  const delayMs = query.get('save') === 'slow' ? SLOW_SAVE_DELAY_MS : 0;
   return {
-    share: shareFile,
+    share: (file) => downloadFile(file, delayMs),
     async saveToFiles(file) {
       if (query.get('save') === 'cancelled') return 'cancelled';
-      await shareFile(file);
+      await downloadFile(file, delayMs);
       return 'saved';
     },
   };

@@ -38,7 +38,7 @@ function createFailingGenerator(generator: Generator, error: Error): Generator {
   };
 }
 
-/** Gives land that the sea can flood completely, which the real generator almost never does. */
+/** Lowers the land, though not its picture, so far that the sea can flood all of it. */
 function createLowlandGenerator(generator: Generator): Generator {
   return {
     async run(...runArguments) {

@@ -6,6 +6,7 @@ import { useGoBack } from '@hooks/useGoBack';
 import { SPACING, TOUCH_TARGET } from '@theme/tokens';
 
 import { IconButton } from './IconButton';
+import { getLabelFitProps } from './labelFit';
 import { Text } from './Text';
 
 export function ScreenHeader({ title }: { title: string }): ReactElement {
@@ -15,7 +16,14 @@ export function ScreenHeader({ title }: { title: string }): ReactElement {
   return (
     <View style={styles.header}>
       <IconButton testID="back" icon="arrow-back" label={t('common.back')} onPress={goBack} />
-      <Text role="heading" variant="heading" isCentered numberOfLines={2} style={styles.title}>
+      <Text
+        role="heading"
+        variant="heading"
+        isCentered
+        numberOfLines={2}
+        {...getLabelFitProps(title)}
+        style={styles.title}
+      >
         {title}
       </Text>
     </View>

@@ -6,6 +6,7 @@ import { createThemedStyles } from '@hooks/useTheme';
 import { SPACING, TOUCH_TARGET } from '@theme/tokens';
 
 import { IconButton } from './IconButton';
+import { getLabelFitProps } from './labelFit';
 import { Text } from './Text';
 
 interface SheetHeaderProps {
@@ -40,7 +41,13 @@ export function SheetHeader({
         />
       )}
       <View style={styles.text}>
-        <Text role="heading" aria-live="polite" variant="heading" numberOfLines={2}>
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="heading"
+          numberOfLines={3}
+          {...getLabelFitProps(title)}
+        >
           {title}
         </Text>
         {subtitle ? (

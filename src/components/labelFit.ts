@@ -1,7 +1,7 @@
 import type { TextProps } from 'react-native';
 
-/** Japanese may wrap between any two characters, so it needs no fitting. */
-const SINGLE_WORD = /^[a-z가-힣]+$/i;
+/** A short Japanese phrase counts as one word. */
+const SINGLE_WORD = /^([a-z]{1,20}|\S{1,11})$/i;
 
 /** The props that shrink a one-word label, which large system text would break inside the word. */
 export function getLabelFitProps(label: string): TextProps {

@@ -32,7 +32,8 @@ export function useSheetLayout(hasBackdrop: boolean, maxHeightShare: number): Sh
   }
   const margin = Math.max((width - MAX_CONTENT_WIDTH) / 2, left, right);
   return {
-    maxHeight: Math.min(height * maxHeightShare, fullHeight),
+    // At a fractional height, scrolled content shows in a sliver above the sticky header.
+    maxHeight: Math.min(Math.round(height * maxHeightShare), fullHeight),
     margins: { marginLeft: margin, marginRight: margin },
   };
 }

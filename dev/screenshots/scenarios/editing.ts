@@ -140,7 +140,7 @@ export const EDITING_SCENARIOS: Scenario[] = [
 
       await dragFinger(
         page,
-        [-60, -20, 20, 60].map((offset) => ({ x: x + offset, y: y - 50 })),
+        [-60, -30, 0, 30].map((offset) => ({ x: x + 50, y: y + offset })),
       );
       await page.getByTestId('regions-feedback').waitFor();
       await capture('disconnected');
@@ -168,8 +168,10 @@ export const EDITING_SCENARIOS: Scenario[] = [
     async run(page, capture) {
       await createRandomMap(page);
       await openSeaLevel(page);
-      await dragSeaLevel(page, 110);
-      await page.getByRole('alert').waitFor();
+      for (let level = 95; level < 200 && (await page.getByRole('alert').isHidden()); level += 15) {
+        await dragSeaLevel(page, level);
+        await waitForCamera(page);
+      }
       await capture('nation-flooded');
       await dragSeaLevel(page, 200);
       await capture('too-little-land');

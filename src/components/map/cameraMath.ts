@@ -24,6 +24,8 @@ export interface ViewArea {
   insets: Insets;
 }
 
+/** A view still counts as fitted when it is closer by up to this factor. */
+export const FIT_TOLERANCE = 1.25;
 /** How far the view's centre may leave the content, as a share of the view. */
 const MAX_OVERSHOOT_SHARE = 0.3;
 /** Insets never leave less than this share of the view, however tall a sheet is. */

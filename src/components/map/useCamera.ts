@@ -39,6 +39,8 @@ export interface Camera {
   transform: DerivedValue<Transforms3d>;
   contentSize: GridSize;
   viewSize: GridSize;
+  /** The scale to which `fitContent` moves. */
+  fitScale: number;
   minScale: number;
   maxScale: number;
   getPose: () => CameraPose;
@@ -109,6 +111,7 @@ export function useCamera(options: CameraOptions): Camera {
       transform,
       contentSize: { width: contentWidth, height: contentHeight },
       viewSize: { width, height },
+      fitScale: fitPose.scale,
       minScale: Math.min(minScale, fitPose.scale * MIN_FIT_SHARE),
       maxScale,
       getPose,

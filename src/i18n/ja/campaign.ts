@@ -39,7 +39,7 @@ export const campaign: Translation<typeof english> = {
   },
   capitalDone: '「{{name}}」が首都になりました',
   delete: {
-    title: '「{{name}}」を削除しますか？',
+    title: '「{{name}}」を\n削除しますか？',
     message: {
       capital: 'メモと街道も削除され、国内で最大の集落が新しい首都になります。',
       settlement: 'メモと街道も一緒に削除されます。',

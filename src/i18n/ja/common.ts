@@ -16,7 +16,7 @@ export const common: Translation<typeof english> = {
   rename: '名前を変更',
   discard: '破棄',
   unsavedTitle: '変更を破棄しますか？',
-  unsavedMessage: '入力した内容はまだ保存されていません。',
+  unsavedMessage: '入力内容は保存されていません。',
   ok: 'OK',
   loading: '読み込み中',
   gotIt: 'OK',

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const exporting: Translation<typeof english> = {
   title: '書き出し',
   format: '形式',
-  fullView: 'すべて表示：秘密とメモを含めます。',
+  fullView: 'すべて表示：秘密とメモを含む',
   playerView: 'プレイヤー表示：秘密とメモは含めません。',
   preparing: 'ファイルを作成しています',
   saved: '「{{name}}」を保存しました',

@@ -28,7 +28,7 @@ export const input: Translation<typeof english> = {
   },
   crop: {
     title: '切り抜き',
-    subtitle: '角をドラッグして地図に合わせます',
+    subtitle: '角をドラッグして範囲を指定',
     rotate: '時計回りに回転',
     shape: '切り抜きの形',
     whole: '画像全体',

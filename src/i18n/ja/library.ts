@@ -38,7 +38,7 @@ export const library: Translation<typeof english> = {
     nameLabel: '地図の名前',
   },
   delete: {
-    title: '「{{name}}」を削除しますか？',
+    title: '「{{name}}」を\n削除しますか？',
     unnamedTitle: 'この地図を削除しますか？',
     message: '地図と編集内容がこの端末から削除されます。この操作は取り消せません。',
     planetMessage_other:
@@ -57,7 +57,7 @@ export const library: Translation<typeof english> = {
     import: 'バックアップを読み込む',
     importDescription: '今ある地図は上書きされません。',
     importing: '読み込み中',
-    keepOpen: '完了するまでアプリを開いたままにしてください。',
+    keepOpen: 'アプリを開いたままお待ちください。',
     imported_other: '{{count, number}}枚の地図を読み込みました',
     incompleteTitle: '一部の地図は含まれていません',
     incompleteMessage: '次の地図は破損しているため、バックアップできませんでした：{{names}}',

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Card } from '@components/Card';
 import { Icon } from '@components/Icon';
+import { getLabelFitProps } from '@components/labelFit';
 import { ScalePressable } from '@components/ScalePressable';
 import { Text } from '@components/Text';
 import { createThemedStyles } from '@hooks/useTheme';
@@ -47,7 +48,7 @@ export function MapCard({
         <Card isPadded={false} style={styles.fill}>
           {picture}
           <View style={styles.text}>
-            <Text variant="row" numberOfLines={2}>
+            <Text variant="row" numberOfLines={2} {...getLabelFitProps(title)}>
               {title}
             </Text>
             <Text variant="caption" color={captionTone} numberOfLines={3}>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@components/Card';
+import { Divider } from '@components/Divider';
 import { Row } from '@components/Row';
 import { Screen } from '@components/Screen';
 import { ScreenHeader } from '@components/ScreenHeader';
@@ -21,6 +22,7 @@ export function LicensesScreen(): ReactElement {
         <FlashList
           data={LIBRARY_LICENSES}
           keyExtractor={({ name }) => name}
+          ItemSeparatorComponent={Divider}
           renderItem={({ item }) => (
             <Row
               testID="library-license"

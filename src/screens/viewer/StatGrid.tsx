@@ -49,14 +49,24 @@ export function StatGrid({ stats, onShowEntity }: StatGridProps): ReactElement {
 }
 
 function StatText({ label, value, entity }: Stat): ReactElement {
+  const isLabelFirst = useHasLargeText();
+  const labelText = (
+    <Text variant="caption" color="textMuted" isCentered>
+      {label}
+    </Text>
+  );
   return (
     <>
-      <Text variant="row" color={entity ? 'primary' : 'text'} isCentered>
+      {isLabelFirst && labelText}
+      <Text
+        variant="row"
+        color={entity ? 'primary' : 'text'}
+        isCentered={!isLabelFirst}
+        style={useStyles().value}
+      >
         {value}
       </Text>
-      <Text variant="caption" color="textMuted" isCentered>
-        {label}
-      </Text>
+      {!isLabelFirst && labelText}
     </>
   );
 }
@@ -73,6 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   stat: { flexGrow: 1, minWidth: '22%', maxWidth: '100%', paddingVertical: SPACING.xs },
+  value: { flexShrink: 1 },
   statRow: {
     width: '100%',
     flexDirection: 'row',

@@ -1,14 +1,15 @@
 import { adaptPose, getOverviewPose } from './overviewPose';
 
-const map = {
-  grid: { width: 1000, height: 750 },
-  topology: { coordinates: Float32Array.of(100, 100, 480, 100, 480, 300) },
-};
+jest.mock('@cartography/lines/arcProjector', () => ({
+  getLandBox: () => ({ minX: 100, minY: 100, maxX: 480, maxY: 300 }),
+}));
+
+const map = { grid: { width: 1000, height: 750 } };
 const fullArea = {
   size: { width: 400, height: 600 },
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
-const areaAboveSheet = { ...fullArea, insets: { ...fullArea.insets, bottom: 480 } };
+const areaAboveSheet = { ...fullArea, insets: { ...fullArea.insets, bottom: 420 } };
 const sheetOpening = { from: fullArea, to: areaAboveSheet };
 const overviewPose = { centerX: 290, centerY: 200, scale: 1 };
 
@@ -23,8 +24,8 @@ test('a Sepia map opens with its frame in view', () => {
 test('an overview shrinks to keep all land above a sheet', () => {
   expect(adaptPose(map, 'political', overviewPose, sheetOpening)).toEqual({
     centerX: 290,
-    centerY: 680,
-    scale: 0.5,
+    centerY: 462.5,
+    scale: 0.8,
   });
 });
 
@@ -37,5 +38,5 @@ test('an overview grows back when the sheet closes', () => {
 
 test('a close view keeps its scale and moves its centre above a sheet', () => {
   const pose = { centerX: 150, centerY: 150, scale: 4 };
-  expect(adaptPose(map, 'political', pose, sheetOpening)).toEqual({ ...pose, centerY: 210 });
+  expect(adaptPose(map, 'political', pose, sheetOpening)).toEqual({ ...pose, centerY: 202.5 });
 });

@@ -3,6 +3,7 @@ import { mapValues } from 'es-toolkit';
 import { convertBoxToRect } from '@cartography/labels/boxes';
 import { getLandBox } from '@cartography/lines/arcProjector';
 import {
+  FIT_TOLERANCE,
   getFitPose,
   getShiftedPose,
   type CameraPose,
@@ -16,8 +17,6 @@ import { MAP_STYLES } from '@rendering/styles/mapStyles';
 const COAST_CLEARANCE = 10;
 /** Keeps a lone islet in its surroundings, in points per cell. */
 const MAX_OVERVIEW_SCALE = 2;
-/** A view is still an overview when it is closer by up to this factor. */
-const OVERVIEW_TOLERANCE = 1.25;
 
 function getLandPose({ topology }: WorldMap, { size, insets }: ViewArea): CameraPose {
   return getFitPose(
@@ -45,7 +44,7 @@ export function adaptPose(
   pose: CameraPose,
   { from, to }: Record<'from' | 'to', ViewArea>,
 ): CameraPose {
-  const isOverview = pose.scale <= getLandPose(map, from).scale * OVERVIEW_TOLERANCE;
+  const isOverview = pose.scale <= getLandPose(map, from).scale * FIT_TOLERANCE;
   return isOverview
     ? getOverviewPose(map, styleName, to)
     : getShiftedPose(pose, from.insets, to.insets);

@@ -1,5 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
+import { FIT_TOLERANCE } from '@components/map/cameraMath';
 import { useCamera, type Camera } from '@components/map/useCamera';
 import { MASK_SIZE } from '@imaging/maskGrid';
 
@@ -8,9 +9,13 @@ import type { Stage } from '../StepLayout';
 /** In screen points per cell. */
 const MAX_SCALE = 8;
 
-/** A camera over the mask grid, fitted anew whenever the stage changes its size. */
+/** A camera over the mask grid. A new stage size fits it anew, unless the user has zoomed in. */
 export function useMaskCamera({ size, insets }: Stage): Camera {
   const camera = useCamera({ contentSize: MASK_SIZE, viewSize: size, insets, maxScale: MAX_SCALE });
-  useEffect(() => camera.fitContent(), [camera]);
+  const fitScaleRef = useRef(camera.fitScale);
+  useEffect(() => {
+    if (camera.getTargetPose().scale <= fitScaleRef.current * FIT_TOLERANCE) camera.fitContent();
+    fitScaleRef.current = camera.fitScale;
+  }, [camera]);
   return camera;
 }

@@ -2,7 +2,7 @@ import { Circle, DashPathEffect, Group, Path } from '@shopify/react-native-skia'
 import type { ReactElement } from 'react';
 
 import type { InputMode } from '@model/project';
-import { useInputDraft } from '@store/inputDraftStore';
+import { hasManualWork, useInputDraft } from '@store/inputDraftStore';
 import { MASK_COLORS } from '@theme/maskColors';
 
 /** An island's coast that stops just short of its start, in cells. */
@@ -19,7 +19,7 @@ export function LoopGuide({ mode }: { mode: InputMode }): ReactElement | null {
       !draft.source &&
       !draft.activeStroke &&
       draft.pendingEdits.length === 0 &&
-      draft.revisions.length === 1,
+      !hasManualWork(draft),
   );
   if (!isBlank) return null;
   return (

@@ -6,6 +6,7 @@ import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 
 import { hasEastAsianScript } from '@cartography/labels/text';
 import { IconTile } from '@components/IconTile';
+import { getLabelFitProps } from '@components/labelFit';
 import { Text } from '@components/Text';
 import { SPACING, TOUCH_TARGET } from '@theme/tokens';
 
@@ -40,6 +41,7 @@ export function CardHeader({
           role="heading"
           aria-live="polite"
           variant="heading"
+          {...getLabelFitProps(title)}
           style={hasFonts && getTitleStyle(title)}
         >
           {title}

@@ -2,6 +2,7 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, useWindowDimensions, View } from 'react-native';
 
+import { useHasSideBars } from '@components/map/viewerLayout';
 import { SegmentedControl } from '@components/SegmentedControl';
 import { Text } from '@components/Text';
 import { createThemedStyles, useTheme } from '@hooks/useTheme';
@@ -35,6 +36,7 @@ export function PngOptions({ scene, options, onChangeScale }: PngOptionsProps): 
   const size = getExportSize(options.map.grid, options.scale);
   const aspectRatio = size.width / size.height;
   const maxWidth = useWindowDimensions().height * MAX_PREVIEW_HEIGHT_SHARE * aspectRatio;
+  const isBesidePreview = useHasSideBars();
   const uri = useImageUri(
     useCallback(
       (controls: RenderControls) =>
@@ -44,7 +46,7 @@ export function PngOptions({ scene, options, onChangeScale }: PngOptionsProps): 
   );
 
   return (
-    <View style={styles.options}>
+    <View style={[styles.options, isBesidePreview && styles.row]}>
       <View style={[styles.preview, { aspectRatio, maxWidth }]}>
         {uri ? (
           <Image
@@ -52,31 +54,34 @@ export function PngOptions({ scene, options, onChangeScale }: PngOptionsProps): 
             accessible
             aria-label={t('exporting.png.preview')}
             source={{ uri }}
-            style={styles.image}
+            style={styles.fill}
           />
         ) : (
           <ActivityIndicator color={colors.textMuted} aria-label={t('common.loading')} />
         )}
       </View>
-      <SegmentedControl
-        testID="export-scale"
-        label={t('exporting.png.resolution')}
-        options={EXPORT_SCALES.map((scale) => ({ value: scale, label: `${scale}×` }))}
-        value={options.scale}
-        onChange={onChangeScale}
-      />
-      <Text variant="caption" color="textMuted" isCentered>
-        {t('exporting.png.size', {
-          ...size,
-          style: t(`terms.styles.${options.viewSettings.style}`),
-        })}
-      </Text>
+      <View style={[styles.options, isBesidePreview && styles.fill]}>
+        <SegmentedControl
+          testID="export-scale"
+          label={t('exporting.png.resolution')}
+          options={EXPORT_SCALES.map((scale) => ({ value: scale, label: `${scale}×` }))}
+          value={options.scale}
+          onChange={onChangeScale}
+        />
+        <Text variant="caption" color="textMuted" isCentered>
+          {t('exporting.png.size', {
+            ...size,
+            style: t(`terms.styles.${options.viewSettings.style}`),
+          })}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   options: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
   preview: {
     width: '100%',
     alignSelf: 'center',
@@ -88,5 +93,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.tile,
     backgroundColor: colors.surfaceSunken,
   },
-  image: { flex: 1 },
+  fill: { flex: 1 },
 }));
