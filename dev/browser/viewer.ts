@@ -18,6 +18,8 @@ export async function waitForCamera(page: Page): Promise<void> {
 }
 
 export async function closeSheet(page: Page): Promise<void> {
+  // A sheet that was above this one may still be closing.
+  await page.getByTestId('sheet-close').nth(1).waitFor({ state: 'detached' });
   await page.getByTestId('sheet-close').click();
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }

@@ -85,21 +85,25 @@ async function readArrays<Arrays>(
   return arrays as Arrays;
 }
 
-/** Parsing a continent's document takes as long as validating it, so each has a task of its own. */
-async function readJson(source: FileSource, path: string): Promise<unknown> {
-  const json: unknown = JSON.parse(await readTextWithRetry(source, path));
+async function readDocument<Value>(
+  source: FileSource,
+  path: string,
+  schema: z.ZodType<Value>,
+): Promise<Value> {
+  const json = JSON.parse(await readTextWithRetry(source, path));
   await source.yieldToEvents();
-  return json;
+  // `parse` copies every record, so it runs only to say what is invalid.
+  return z.validate(schema, json) ? (json as Value) : schema.parse(json);
 }
 
 export async function readMapDocuments(
   source: FileSource,
   record: ProjectRecord,
 ): Promise<MapDocuments> {
-  const terrainJson = await readJson(source, `${getPartDirectory(record, 'terrain')}/terrain.json`);
-  const terrain = terrainSchema.parse(terrainJson);
-  const worldJson = await readJson(source, `${getPartDirectory(record, 'world')}/world.json`);
-  return { ...getCompiledWorldSchema().parse(worldJson), terrain };
+  const terrainPath = `${getPartDirectory(record, 'terrain')}/terrain.json`;
+  const worldPath = `${getPartDirectory(record, 'world')}/world.json`;
+  const world = await readDocument(source, worldPath, getCompiledWorldSchema());
+  return { ...world, terrain: await readDocument(source, terrainPath, terrainSchema) };
 }
 
 export async function readMap(source: FileSource, record: ProjectRecord): Promise<WorldMap> {

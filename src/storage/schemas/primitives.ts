@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Point, RegionRect } from '@model/geometry';
 import { HEX_COLOR_PATTERN } from '@model/politics';
 
-/** Requires a schema for every key, optional ones too: zod would drop a key that has none. */
+/** Requires a schema for every key, optional ones too: a key without one would go unchecked. */
 export function createRecordSchema<Value>(shape: {
   [Key in keyof Required<Value>]: z.ZodType<Value[Key]>;
 }): z.ZodType<Value> {
