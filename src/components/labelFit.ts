@@ -1,9 +1,9 @@
 import type { TextProps } from 'react-native';
 
-/** A short Japanese phrase counts as one word. */
-const SINGLE_WORD = /^([a-z]{1,20}|\S{1,11})$/i;
+/** One word, a Japanese phrase of similar length, or two very short words. */
+const SHORT_LABEL = /^([a-z]{1,20}|\S{1,11}|.{1,6})$/i;
 
-/** The props that shrink a one-word label, which large system text would break inside the word. */
+/** The props that shrink a short label, which large system text would break inside a word. */
 export function getLabelFitProps(label: string): TextProps {
-  return SINGLE_WORD.test(label) ? { numberOfLines: 1, adjustsFontSizeToFit: true } : {};
+  return SHORT_LABEL.test(label) ? { numberOfLines: 1, adjustsFontSizeToFit: true } : {};
 }

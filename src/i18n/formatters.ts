@@ -73,10 +73,7 @@ export function createFormatters(language: UiLanguage, distanceUnit: DistanceUni
     formatDistance: (distanceKm) =>
       t(`common.distance.${distanceUnit}`, { value: formatQuantity(distanceKm / kmPerUnit) }),
     formatHeight: (heightM) =>
-      t(`common.height.${distanceUnit}`, {
-        // Intl would show the sign of a negative zero.
-        value: formatNumber(Math.round(heightM / metersPerUnit) || 0),
-      }),
+      t(`common.height.${distanceUnit}`, { value: formatNumber(heightM / metersPerUnit) }),
     formatDischarge: (cubicMetersPerSecond) =>
       t(`common.discharge.${distanceUnit}`, {
         value: formatNumber(cubicMetersPerSecond / metersPerUnit ** 3),

@@ -66,7 +66,7 @@ export const PLANET_SCENARIOS: Scenario[] = [
       await capture('edit');
       await page.getByTestId('regions-back').click();
       await returnToPlanet(page);
-      await tapPlanet(page, -0.8 * NEW_FRAME_WIDTH);
+      await tapPlanet(page, -0.8 * NEW_FRAME_WIDTH, -30);
       await capture('frame-snapped');
       await dragOnPlanet(page, { x: 0, y: 0 }, { x: NEW_FRAME_WIDTH / 2, y: 0 });
       await capture('frame-overlapping');

@@ -57,6 +57,7 @@ export const viewer = {
     population: 'Population',
     area: 'Area',
     economy: 'Economy',
+    depth: 'Depth',
     elevation: 'Elevation',
     length: 'Length',
     discharge: 'Flow at the mouth',

@@ -5,7 +5,7 @@ export const exporting: Translation<typeof english> = {
   title: '書き出し',
   format: '形式',
   fullView: 'すべて表示：秘密とメモを含む',
-  playerView: 'プレイヤー表示：秘密とメモは含めません。',
+  playerView: 'プレイヤー表示：秘密とメモを除く',
   preparing: 'ファイルを作成しています',
   saved: '「{{name}}」を保存しました',
   outOfMemory: 'このサイズのファイルを作るにはメモリが足りません。',

@@ -60,6 +60,7 @@ export const viewer: Translation<typeof english> = {
     population: '人口',
     area: '面積',
     economy: '主な産業',
+    depth: '水深',
     elevation: '標高',
     length: '長さ',
     discharge: '河口の流量',

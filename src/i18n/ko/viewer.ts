@@ -60,6 +60,7 @@ export const viewer: Translation<typeof english> = {
     population: '인구',
     area: '면적',
     economy: '주요 산업',
+    depth: '수심',
     elevation: '해발 고도',
     length: '길이',
     discharge: '하구 유량',

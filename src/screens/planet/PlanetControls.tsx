@@ -26,7 +26,7 @@ const TOOLBAR_ITEMS = [
 export type ToolbarAction = (typeof TOOLBAR_ITEMS)[number]['action'];
 
 /** In points. */
-const SIDE_PANEL_WIDTH = 276;
+const SIDE_PANEL_WIDTH = 296;
 
 interface PlanetControlsProps {
   name: string;

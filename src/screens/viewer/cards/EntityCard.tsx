@@ -85,7 +85,7 @@ export function EntityCard({
           />
         </CardHeader>
       </CompactFontScale>
-      {record && 'x' in record && isFlooded(map, record) && (
+      {kind !== 'landmark' && record && 'x' in record && isFlooded(map, record) && (
         <Notice icon="water" tone="warning" message={t('viewer.card.flooded')} />
       )}
       <StatGrid stats={listEntityStats(map, entity, formatters)} onShowEntity={onShowEntity} />

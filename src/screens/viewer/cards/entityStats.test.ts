@@ -4,6 +4,7 @@ import { getCountyOwners } from '@model/ownership';
 
 import { generateTestMap } from '../../../../test/fixtures/generateTestMap';
 import { describeEconomy } from '../describeEntity';
+
 import { listEntityStats } from './entityStats';
 
 const landmarks = [{ id: 0, kind: 'ruin' as const, name: 'Old Keep', x: 256, y: 192 }];
@@ -40,4 +41,10 @@ test.each([...NAMED_ENTITY_KINDS, 'deposit'] as const)('every %s has readable fi
   );
   expect(stats.length).toBeGreaterThan(0);
   expect(stats.filter(({ value }) => /^$|NaN|undefined|\{\{/.test(value))).toEqual([]);
+});
+
+test('a landmark at sea gives its depth, in feet beside miles', () => {
+  const map = { ...generateTestMap(), landmarks: [{ ...landmarks[0], x: 1, y: 1 }] };
+  const [stat] = listEntityStats(map, { kind: 'landmark', id: 0 }, createFormatters('en', 'mi'));
+  expect(stat).toEqual({ label: 'Depth', value: expect.stringMatching(/^[\d,]+ ft$/) });
 });

@@ -45,8 +45,8 @@ function getElevationStat(
 ): Stat {
   const elevation = map.terrain.layers.elevation[getCellIndex(map.grid, x, y)] - map.seaLevel;
   return {
-    label: t('viewer.card.elevation'),
-    value: formatters.formatHeight(elevation),
+    label: t(elevation < 0 ? 'viewer.card.depth' : 'viewer.card.elevation'),
+    value: formatters.formatHeight(Math.abs(elevation)),
   };
 }
 
