@@ -14,6 +14,8 @@ const SHADE_QUANTILE = 0.03;
 const MIN_SHADE_DEPTH = 0.18;
 /** An image with fewer tiles on a side shows too little to judge its light. */
 const MIN_TILE_COUNT = 4;
+/** Of the two that a tile has. With fewer, as in dense relief, the estimate is mostly noise. */
+const MIN_STEPS_PER_TILE = 0.7;
 const NEIGHBOR_OFFSETS = [-1, 0, 1];
 
 /** Light and shade come from outside the picture, unlike shallows around an island or a dark range. */
@@ -67,7 +69,8 @@ function brightenTile(
 export function correctLighting(image: RgbaImage): RgbaImage {
   if (Math.min(image.width, image.height) < MIN_TILE_COUNT * TILE_SIZE) return image;
   const light = estimateLight(image);
-  if (!isUneven(light)) return image;
+  const isReliable = light.steps.length >= light.colors.length * MIN_STEPS_PER_TILE;
+  if (!isReliable || !isUneven(light)) return image;
 
   const lit = getQuantile(light.logLight, LIT_QUANTILE);
   const gains = light.logLight.map((logLight) => Math.exp(Math.max(0, lit - logLight)));

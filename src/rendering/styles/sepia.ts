@@ -41,8 +41,8 @@ export const SEPIA_STYLE: MapStyle = {
   river: { color: '#4f5148', weight: 1.3, density: 0.4 },
   borders: {
     country: [{ color: '#8a2f1f', width: 0.9, dash: [3.6, 2, 0.1, 2] }],
-    province: [{ color: '#8a2f1f8c', width: 0.5, dash: [2.4, 2.2] }],
-    commandery: [{ color: '#8a2f1f52', width: 0.4, dash: [1, 2] }],
+    province: [{ color: '#8a2f1fb3', width: 0.5, dash: [2.4, 2.2] }],
+    commandery: [{ color: '#8a2f1f8c', width: 0.45, dash: [1, 2] }],
   },
   borderBand: { widths: [13, 8, 4], opacity: 0.13, tone: 'wash' },
   roads: {
