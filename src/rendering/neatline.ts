@@ -36,9 +36,10 @@ export function drawNeatline({ painter, style, gridRect }: DrawContext): void {
   painter.isolateState(() => {
     painter.canvas.clipRect(gridRect, ClipOp.Difference, true);
     painter.canvas.drawPaint(painter.getFillPaint(style.marginColor));
+    // A rule thinner than a pixel spreads, so it is clipped too.
+    for (const { offset, width } of RULES) {
+      const paint = painter.getStrokePaint({ color: style.symbols.ink, width });
+      painter.canvas.drawRect(insetRect(gridRect, -offset), paint);
+    }
   });
-  for (const { offset, width } of RULES) {
-    const paint = painter.getStrokePaint({ color: style.symbols.ink, width });
-    painter.canvas.drawRect(insetRect(gridRect, -offset), paint);
-  }
 }
