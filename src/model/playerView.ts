@@ -30,6 +30,7 @@ export const applyPlayerView = memoizeByIdentity((map: WorldMap): WorldMap => {
       settlements: politics.settlements.map((settlement) =>
         removeNote(unlinkDeposits(settlement, secretIds)),
       ),
+      submerged: undefined,
     },
     landmarks: landmarks.filter(({ isSecret }) => !isSecret).map(removeNote),
   };

@@ -1,11 +1,13 @@
+import { applyOperation } from '@editing/operations';
 import { regeneratePolitics } from '@generation/settlement/regeneratePolitics';
 import { traceTopology } from '@grid/topology/traceTopology';
-import { FIRST_PLANET_ID } from '@model/ids';
+import { FIRST_PLANET_ID, isPlanetId } from '@model/ids';
 import { applyNames, findDifferingNames } from '@model/inheritedNames';
 import { findInvariantViolations } from '@model/invariants';
 import { SILENT_CONTEXT } from '@model/jobContext';
 import { getById } from '@model/memoize';
-import { getCountyOwnerIds } from '@model/ownership';
+import { getCountyOwnerIds, getUnitCountyIds } from '@model/ownership';
+import { applyPlayerView } from '@model/playerView';
 
 import { generateTestMap } from '../../../../test/fixtures/generateTestMap';
 import { assignPlanetIds } from '../planetIds';
@@ -62,4 +64,25 @@ test('a country that the planet renamed while it was submerged returns under the
   const planet = applyNames(region, [{ kind: 'country', id: COUNTRY_ID, name: 'Atlantis' }]);
   const renamed = applyNames(flooded, findDifferingNames(planet, flooded));
   expect(getById(regenerateAt(renamed, 0).politics.countries, COUNTRY_ID).name).toBe('Atlantis');
+});
+
+test('a country whose counties all went to a province that the user made does not return', () => {
+  const split = applyOperation(flooded, {
+    type: 'split',
+    payload: { unitLevel: 'commandery', unitId: 0 },
+  });
+  const payload = {
+    unitLevel: 'province',
+    targetId: split.politics.provinces.find(({ id }) => !isPlanetId(id)).id,
+    countyIds: getUnitCountyIds(region.politics, 'country', COUNTRY_ID),
+  };
+  const { politics } = regenerateAt(applyOperation(split, { type: 'paint', payload }), 0);
+  expect(politics.countries.map(({ id }) => id)).not.toContain(COUNTRY_ID);
+});
+
+test('player view holds no note of a submerged country', () => {
+  const countries = region.politics.countries.map((country) => ({ ...country, note: 'A lich' }));
+  const annotated = { ...region, politics: { ...region.politics, countries } };
+  const { politics } = applyPlayerView(regenerateAt(annotated, COUNTRY_ELEVATION));
+  expect(JSON.stringify(politics).includes('A lich')).toBe(false);
 });

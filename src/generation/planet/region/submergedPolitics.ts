@@ -1,5 +1,6 @@
 import { differenceBy } from 'es-toolkit';
 
+import { UNNAMED } from '@generation/settlement/draftSettlement';
 import { getNextId, isPlanetId } from '@model/ids';
 import { indexById } from '@model/memoize';
 import { getNameKey } from '@model/names';
@@ -33,7 +34,7 @@ function restoreProvince(politics: Politics, submerged: SubmergedProvince): Poli
     ? province.countryId
     : getCountyOwners(politics, seatCountyId).country.id;
   const commanderyId = getNextId(politics.commanderies);
-  const commandery = { id: commanderyId, name: '', seatCountyId, provinceId: province.id };
+  const commandery = { id: commanderyId, name: UNNAMED, seatCountyId, provinceId: province.id };
   return {
     ...politics,
     counties: politics.counties.map((county) =>
@@ -44,16 +45,27 @@ function restoreProvince(politics: Politics, submerged: SubmergedProvince): Poli
   };
 }
 
+/** A country that did not get its seat back takes another of its counties. Without any, it is lost. */
+function repairCountrySeats(politics: Politics): Politics {
+  const countries = politics.countries.flatMap((country) => {
+    const countyIds = getUnitCountyIds(politics, 'country', country.id);
+    if (countyIds.includes(country.seatCountyId)) return [country];
+    return countyIds.length > 0 ? [{ ...country, seatCountyId: countyIds[0] }] : [];
+  });
+  return { ...politics, countries };
+}
+
 /** The politics that Re-place starts from: with what it set aside before, dry or not. */
 export function restoreSubmerged({ submerged, ...politics }: Politics): Politics {
   if (!submerged) return politics;
   const { countries, provinces, settlements } = politics;
   const editedSettlements = settlements.filter(({ isUserEdited }) => isUserEdited);
-  return selectUniquelyNamed(submerged.provinces, provinces).reduce(restoreProvince, {
+  const restored = selectUniquelyNamed(submerged.provinces, provinces).reduce(restoreProvince, {
     ...politics,
     countries: countries.concat(selectUniquelyNamed(submerged.countries, countries)),
     settlements: settlements.concat(selectUniquelyNamed(submerged.settlements, editedSettlements)),
   });
+  return repairCountrySeats(restored);
 }
 
 function listDropped<Entity extends { id: number }>(former: Entity[], current: Entity[]): Entity[] {
