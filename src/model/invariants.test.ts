@@ -36,6 +36,10 @@ test.each([
   ['an arc has an unknown county', ({ topology }) => (topology.arcLeftCountyIds[0] = 3)],
   ['county 2 has an unknown commandery', ({ politics }) => (politics.counties[2].commanderyId = 5)],
   ['province 1 has an unknown seat', ({ politics }) => (politics.provinces[1].seatCountyId = 9)],
+  [
+    'submerged province 7 has an unknown county',
+    ({ politics }) => (politics.submerged = { provinces: [{ id: 7, countyIds: [9] }] }),
+  ],
   ['settlement 0 has a duplicate id', (map) => addVillage(map, { id: 0 })],
 ])('structural defect: %s', (expected, damageMap) => {
   const map = createMap();

@@ -152,6 +152,9 @@ function findUnresolvedIds({ politics, terrain }: WorldMap): string[] {
       'has an unknown river': ({ riverId }) =>
         riverId !== undefined && isMissing(terrain.rivers, riverId),
     }),
+    ...describeViolations('submerged province', politics.submerged?.provinces ?? [], {
+      'has an unknown county': ({ countyIds }) => countyIds.some((id) => isMissing(counties, id)),
+    }),
     ...describeViolations('road', roads, {
       'has an unknown end': ({ fromId, toId }) =>
         isMissing(settlements, fromId) || isMissing(settlements, toId),
