@@ -64,6 +64,14 @@ test('a map is kept when its thumbnail fails', async () => {
   expect(await listStoredProjects()).toMatchObject([{ status: 'ready', thumbnailPath: '' }]);
 });
 
+test('a map is stored while its thumbnail still waits for the foreground', async () => {
+  await new Promise((resolve) => {
+    createThumbnail.mockImplementationOnce(() => new Promise(() => resolve()));
+    void startGeneration(recipe);
+  });
+  expect(await listStoredProjects()).toMatchObject([{ status: 'ready' }]);
+});
+
 test('a double tap on Generate makes one map', async () => {
   await Promise.all([startGeneration(recipe), startGeneration(recipe)]);
   expect(await listStoredProjects()).toHaveLength(1);
@@ -85,6 +93,15 @@ test('cancelling a new map leaves nothing stored', async () => {
   await waitUntilGeneratorRuns();
   cancelGeneration();
   await run;
+  expect(await listStoredProjects()).toEqual([]);
+});
+
+test('cancelling while the thumbnail is drawn leaves nothing stored', async () => {
+  createThumbnail.mockImplementationOnce(async () => {
+    cancelGeneration();
+    return Uint8Array.of(1);
+  });
+  await startGeneration(recipe);
   expect(await listStoredProjects()).toEqual([]);
 });
 

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
+import type { RenderData } from '@cartography/renderData';
 import { createPlanetExcerpt } from '@generation/planet/region/createExcerpt';
 import { GENERATOR_VERSION } from '@generation/version';
 import { i18n } from '@i18n/i18n';
@@ -10,6 +11,7 @@ import type { GenerationProgress, GenerationStage, RgbaImage } from '@model/gene
 import { getGridSize } from '@model/limits';
 import type { FailureReason, InputMask, MapProject, MapSize } from '@model/project';
 import { getInitialViewSettings } from '@model/viewSettings';
+import type { WorldMap } from '@model/worldMap';
 import { getServices } from '@services/registry';
 import type { GeneratorParams } from '@services/types';
 
@@ -113,6 +115,7 @@ async function runGeneration(input: GenerationInput): Promise<void> {
   });
   try {
     const project = await generateAndSave(input, signal);
+    throwIfAborted(signal);
     updateGeneration(signal, { status: 'done', project });
   } catch (error) {
     if (signal.aborted) {
@@ -168,17 +171,27 @@ async function generateAndSave(input: GenerationInput, signal: AbortSignal): Pro
     signal,
   );
 
-  updateGeneration(signal, { status: 'saving', fraction: 1 });
-  // A map without a thumbnail is still worth keeping.
-  const thumbnailPng = await createThumbnail(map, renderData, project.viewSettings).catch(
-    (error: unknown) => {
-      recordUnexpectedError(error);
-      return undefined;
-    },
-  );
   throwIfAborted(signal);
+  updateGeneration(signal, { status: 'saving', fraction: 1 });
   const changes = { name, status: 'ready', updatedAt: new Date().toISOString() } as const;
-  return projectStore.update(project.id, changes, { map, renderData, thumbnailPng });
+  // The thumbnail comes second: it waits for the foreground, and the system may kill the app first.
+  const savedProject = await projectStore.update(project.id, changes, { map, renderData });
+  return addThumbnail(savedProject, map, renderData);
+}
+
+/** Never rejects, because a map without a thumbnail is still worth keeping. */
+async function addThumbnail(
+  project: MapProject,
+  map: WorldMap,
+  renderData: RenderData,
+): Promise<MapProject> {
+  try {
+    const thumbnailPng = await createThumbnail(map, renderData, project.viewSettings);
+    return await getServices().projectStore.update(project.id, {}, { thumbnailPng });
+  } catch (error) {
+    recordUnexpectedError(error);
+    return project;
+  }
 }
 
 function getFailureReason(error: unknown): FailureReason {
