@@ -5,6 +5,7 @@ import { makeMutable } from 'react-native-reanimated';
 
 import { useMapScene } from '@components/map/useMapScene';
 import { useRasterImage } from '@hooks/useRasterImage';
+import { renderViewport } from '@rendering/renderViewport';
 import { usePlanetPicture } from '@screens/planet/usePlanetPicture';
 import { loadScene } from '@store/loadScene';
 
@@ -70,6 +71,18 @@ test('closing a map disposes its scene', async () => {
   loadScene.mockResolvedValue({ dispose });
   await visitRepeatedly(() => useMapScene(renderData));
   expect(dispose).toHaveBeenCalledTimes(VISIT_COUNT);
+});
+
+test('closing the last map frees the GPU surface', async () => {
+  // Each Skia API object has a surface of its own, so this test shares none with another.
+  const scene = { skia: Object.create(skia), dispose: jest.fn() };
+  const renderData = {};
+  const options = { viewport: { width: 1, height: 1 }, pixelRatio: 1 };
+  (await renderViewport(scene, options, jest.fn())).pixels.dispose();
+  loadScene.mockResolvedValue(scene);
+  renderHook(() => useMapScene(renderData)).unmount();
+  await waitUntilSettled();
+  expect(countLiveObjects()).toEqual({});
 });
 
 test('a drawing screen holds one image for its mask', () => {

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
 import type { RenderData } from '@cartography/renderData';
+import { disposeGpuSurface } from '@rendering/rasterizer';
 import type { Scene } from '@rendering/scene';
 import { loadScene } from '@store/loadScene';
 
@@ -26,12 +27,21 @@ function acquireScene(renderData: RenderData): SharedScene {
   return shared;
 }
 
+function disposeScene(scene: Scene): void {
+  scene.dispose();
+  // The surface has grown to the size of a frame, and the next generation needs that memory.
+  if (sharedScenes.size === 0) disposeGpuSurface(scene.skia);
+}
+
 function releaseScene(renderData: RenderData, shared: SharedScene): void {
   shared.userCount -= 1;
   if (shared.userCount > 0) return;
   sharedScenes.delete(renderData);
   // A failure to create the scene has already been shown by its users.
-  shared.scenePromise.then((scene) => setTimeout(scene.dispose, DISPOSAL_DELAY_MS), noop);
+  shared.scenePromise.then(
+    (scene) => setTimeout(() => disposeScene(scene), DISPOSAL_DELAY_MS),
+    noop,
+  );
 }
 
 /** Undefined while it loads. Screens that show the same terrain share one scene. */
