@@ -65,11 +65,12 @@ export function createJobHost(jobs: Record<string, Job>): JobHost {
     runJob(name, inputJson, callbacks) {
       try {
         const input = unpackValue<never>({ json: inputJson, attachments });
+        // Also releases the attachments of an earlier job that was cancelled before its run.
+        attachments = [];
         const output = packValue(jobs[name](input, createJobContext(callbacks)));
         attachments = output.attachments;
         return { json: output.json, attachmentCount: attachments.length };
       } catch (error) {
-        attachments = [];
         return { failure: describeFailure(error) };
       }
     },
