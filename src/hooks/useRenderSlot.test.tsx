@@ -79,3 +79,13 @@ test('a redraw waits while the app is in the background', async () => {
   await advanceTime();
   expect(slot.content.get()).toBeUndefined();
 });
+
+test('a redraw finishes on the return to the foreground', async () => {
+  AppState.currentState = 'background';
+  const slot = renderSlot();
+  startRedraw(slot, 'new');
+  const [, handleStateChange] = AppState.addEventListener.mock.lastCall;
+  handleStateChange('active');
+  await advanceTime();
+  expect(slot.content.get().name).toBe('new');
+});
