@@ -10,7 +10,10 @@ const SETTLE_FRAME_COUNT = 36;
 /** A sheet's handle lies above its dialog, in points. */
 const SHEET_HANDLE_HEIGHT = 20;
 
-/** Counts frames and not milliseconds, because drawing the map blocks the page on a slow machine. */
+/**
+ * Counts frames and not milliseconds, so that the wait is longer on a slow machine. Frames go on
+ * while the map is drawn, so a slow redraw can outlast the wait: poll for what it should show.
+ */
 export async function waitForCamera(page: Page): Promise<void> {
   for (let frameIndex = 0; frameIndex < SETTLE_FRAME_COUNT; frameIndex++) {
     await page.evaluate(() => new Promise(requestAnimationFrame));
