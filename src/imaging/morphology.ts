@@ -85,21 +85,28 @@ export function connectDiagonals({ width, height }: GridSize, cells: Uint8Array,
   }
 }
 
+/** The first cell of each of `ascendingLabels`, in one scan: labels are numbered in scan order. */
+export function findFirstCells(labels: Int32Array, ascendingLabels: number[]): number[] {
+  let firstIndex = 0;
+  return ascendingLabels.map((label) => {
+    firstIndex = labels.indexOf(label, firstIndex);
+    return firstIndex;
+  });
+}
+
 /** The cell indices of each component that `isSelected`, in ascending order. Fast for small ones. */
 export function listComponentCells(
   { labels, components }: ReturnType<typeof labelComponents>,
   isSelected: (component: Component) => boolean,
 ): number[][] {
-  let firstIndex = 0;
-  return components.flatMap((component, label) => {
-    if (!isSelected(component)) return [];
-    // Labels are numbered in scan order.
-    firstIndex = labels.indexOf(label, firstIndex);
+  const selectedLabels = range(components.length).filter((label) => isSelected(components[label]));
+  return findFirstCells(labels, selectedLabels).map((firstIndex) => {
+    const label = labels[firstIndex];
     const indices = [firstIndex];
-    for (let count = 1; count < component.cellCount; count++) {
+    for (let count = 1; count < components[label].cellCount; count++) {
       indices.push(labels.indexOf(label, indices[count - 1] + 1));
     }
-    return [indices];
+    return indices;
   });
 }
 

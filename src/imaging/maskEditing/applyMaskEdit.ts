@@ -5,7 +5,7 @@ import { getCellIndex, type Point } from '@model/geometry';
 import { MASK_CLASS } from '@model/project';
 
 import { type EditableMask, MARGIN_AREA_ID, measureLandShare, SYMBOL_AREA_ID } from '../maskGrid';
-import { mapLabels } from '../morphology';
+import { findFirstCells, mapLabels } from '../morphology';
 import { closeLoop, rasterizeStroke, smoothStroke } from './stroke';
 
 const { sea: SEA, land: LAND, mountain: MOUNTAIN } = MASK_CLASS;
@@ -57,10 +57,8 @@ function fillEnclosedWater(former: EditableMask, cells: Uint8Array): Uint8Array 
   if (enclosedLabels.length === 0) return cells;
 
   const bodies = labelComponents(former, former.cells, 4);
-  let firstIndex = 0;
-  const parts = enclosedLabels.map((label) => {
-    // Labels are numbered in scan order.
-    firstIndex = labels.indexOf(label, firstIndex);
+  const parts = findFirstCells(labels, enclosedLabels).map((firstIndex) => {
+    const label = labels[firstIndex];
     return { label, body: bodies.labels[firstIndex], area: components[label].cellCount };
   });
   const valueByLabel = components.map(({ value }) => value);
