@@ -24,7 +24,8 @@ const OUTLINE_SEA_ELEVATION_M = -600;
 /** By cell of a level, the share of the mask's cells in it that are land, and that are mountain. */
 interface ClassShares {
   land: ArrayLike<number>;
-  mountain: ArrayLike<number>;
+  /** Absent when the mask has no mountain. */
+  mountain?: ArrayLike<number>;
 }
 
 /** Outline and From Map modes: the coast is the mask's, cell for cell, and its mountains rise. */
@@ -36,8 +37,8 @@ export function createMaskMode(
   const setup = createContinentSetup(mask, params);
   const { grid, coarseGrid } = setup;
   const getShares = createShareLevels(grid, mask);
-  const { land } = getShares(coarseGrid.width);
-  const mountain = new Float32Array(getShares(coarseGrid.width).mountain);
+  const { land, mountain: mountainShares } = getShares(coarseGrid.width);
+  const mountain = new Float32Array(mountainShares ?? new Uint8Array(land.length));
   const isLand = Uint8Array.from(land, (share) => (share >= MIN_LAND_SHARE ? 1 : 0));
   const getMaskCrust = once(() => createMaskCrust(setup, isLand, mountain, params.seed));
   return {
@@ -59,7 +60,7 @@ export function createMaskMode(
       collision: (context, plateState) =>
         collidePlates(context, plateState, {
           shares: mountain,
-          isComplete: mode === 'fromMap' && mask.cells.includes(MASK_CLASS.mountain),
+          isComplete: mode === 'fromMap' && mountainShares !== undefined,
         }),
     },
   };
@@ -80,12 +81,16 @@ function createShareLevels(grid: MapGrid, mask: InputMask): (width: number) => C
     if (width === grid.width) return splitClasses(mask);
     const finerGrid = scaleGrid(grid, (2 * width) / grid.width);
     const { land, mountain } = getShares(2 * width);
-    return { land: halveField(finerGrid, land), mountain: halveField(finerGrid, mountain) };
+    return {
+      land: halveField(finerGrid, land),
+      mountain: mountain && halveField(finerGrid, mountain),
+    };
   });
   return getShares;
 }
 
 function splitClasses({ cells }: InputMask): ClassShares {
+  if (!cells.includes(MASK_CLASS.mountain)) return { land: cells };
   const land = cells.slice();
   const mountain = new Uint8Array(cells.length);
   for (
@@ -104,6 +109,8 @@ function imposeMask(elevation: Float32Array, { land, mountain }: ClassShares): v
     const isLand = land[index] >= MIN_LAND_SHARE;
     if (isLand === elevation[index] > 0) continue;
     const offsetM = Math.min(MAX_SHORE_OFFSET_M, MIN_SHORE_OFFSET_M + Math.abs(elevation[index]));
-    elevation[index] = isLand ? offsetM + NARROW_MOUNTAIN_HEIGHT_M * mountain[index] : -offsetM;
+    elevation[index] = isLand
+      ? offsetM + NARROW_MOUNTAIN_HEIGHT_M * (mountain?.[index] ?? 0)
+      : -offsetM;
   }
 }

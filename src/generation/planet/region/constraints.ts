@@ -1,4 +1,4 @@
-import { mean, memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 
 import { createMaskConstraint } from '@generation/maskMode';
 import type { Constraints } from '@generation/types';
@@ -7,6 +7,12 @@ import type { MapGrid } from '@model/geometry';
 import type { Channel } from './channels';
 import { blendEdges } from './edges';
 import type { Shores } from './shores';
+
+/** In metres, by cell index of one level. */
+interface PinnedElevations {
+  edges: Map<number, number>;
+  water: Map<number, number>;
+}
 
 /** Holds the coast, the edges, the planet's lakes and its streams in place at every level of erosion. */
 export function createRegionConstraints(
@@ -19,10 +25,11 @@ export function createRegionConstraints(
   const waterElevations = new Map(shores.lakeSurfaces);
   for (const { cells } of channels)
     cells.forEach(({ index, bedM }) => waterElevations.set(index, bedM));
-  const getLevelElevations = memoize((levelWidth: number) => ({
-    edges: reduceCells(grid.width, edgeElevations, levelWidth),
-    water: reduceCells(grid.width, waterElevations, levelWidth),
-  }));
+  const getLevelElevations = memoize((width: number): PinnedElevations => {
+    if (width === grid.width) return { edges: edgeElevations, water: waterElevations };
+    const { edges, water } = getLevelElevations(2 * width);
+    return { edges: halveCells(2 * width, edges), water: halveCells(2 * width, water) };
+  });
   return {
     constrainElevation: (levelGrid, elevation) => {
       const { edges, water } = getLevelElevations(levelGrid.width);
@@ -42,22 +49,20 @@ export function createRegionConstraints(
   };
 }
 
-/** Averages the values of full-grid cells within each cell of a grid of `levelWidth` columns. */
-function reduceCells(
-  width: number,
-  values: Map<number, number>,
-  levelWidth: number,
-): Map<number, number> {
-  if (levelWidth === width) return values;
-  const scale = levelWidth / width;
-  const groups = new Map<number, number[]>();
+/** Averages the `values` within each block of 2×2 cells of a grid of `width` columns. */
+function halveCells(width: number, values: Map<number, number>): Map<number, number> {
+  const blocks = new Map<number, { sum: number; count: number }>();
   values.forEach((value, index) => {
-    const levelIndex =
-      Math.floor(Math.floor(index / width) * scale) * levelWidth +
-      Math.floor((index % width) * scale);
-    const group = groups.get(levelIndex);
-    if (group) group.push(value);
-    else groups.set(levelIndex, [value]);
+    const blockIndex = ((index / width) >> 1) * (width / 2) + ((index % width) >> 1);
+    const block = blocks.get(blockIndex);
+    if (block) {
+      block.sum += value;
+      block.count++;
+    } else {
+      blocks.set(blockIndex, { sum: value, count: 1 });
+    }
   });
-  return new Map(Array.from(groups, ([levelIndex, group]) => [levelIndex, mean(group)]));
+  const means = new Map<number, number>();
+  blocks.forEach(({ sum, count }, blockIndex) => means.set(blockIndex, sum / count));
+  return means;
 }

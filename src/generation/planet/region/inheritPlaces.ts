@@ -3,6 +3,7 @@ import { omit } from 'es-toolkit';
 import type { InheritedPolitics } from '@generation/settlement/types';
 import type { UnnamedTerrain } from '@generation/types';
 import { findNearestCell } from '@grid/disc';
+import { findRunStarts } from '@grid/runs';
 import { getCellCenter, isInsideGrid } from '@model/geometry';
 import { indexById } from '@model/memoize';
 import { getCountyOwnerIds } from '@model/ownership';
@@ -78,8 +79,10 @@ function mapProvinces(excerpt: PlanetExcerpt): Int32Array {
     regionGrid,
   );
   const provinceIds = new Int32Array(refined.length);
-  for (let index = refined.length - 1; index >= 0; index--)
-    provinceIds[index] = idsByLabel[refined[index]];
+  const runStarts = findRunStarts(regionGrid, refined);
+  runStarts.slice(1).forEach((runEnd, run) => {
+    provinceIds.fill(idsByLabel[refined[runStarts[run]]], runStarts[run], runEnd);
+  });
   return provinceIds;
 }
 

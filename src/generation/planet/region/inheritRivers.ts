@@ -18,7 +18,6 @@ const ROUNDING_FACTOR = 100;
 export function inheritRivers(world: PhysicalWorld, channels: Channel[]): PhysicalWorld {
   const { terrain, drainage } = world;
   const { elevation, flowAccum } = terrain.layers;
-  const isChannel = new Uint8Array(elevation.length);
   const channelOrder: number[] = [];
   for (const { cells, junction } of channels) {
     for (let courseIndex = cells.length - 1; courseIndex >= 0; courseIndex--) {
@@ -26,22 +25,28 @@ export function inheritRivers(world: PhysicalWorld, channels: Channel[]): Physic
       const next: ChannelCell | undefined = cells[courseIndex + 1] ?? junction;
       drainage.receivers[index] = next?.index ?? NO_RECEIVER;
       flowAccum[index] = Math.max(flowAccum[index], discharge);
-      isChannel[index] = 1;
       channelOrder.push(index);
     }
   }
-  const order = new Int32Array(drainage.order.length);
-  order.set(channelOrder);
-  order.set(
-    drainage.order.filter((index) => !isChannel[index]),
-    channelOrder.length,
-  );
+  moveToFront(drainage.order, channelOrder, elevation.length);
 
   const rivers = rankByScore(
     [...convertChannels(channels), ...terrain.rivers],
     (river) => river.discharge,
   ).map((river, rank) => (isPlanetId(river.id) ? river : { ...river, id: rank }));
-  return { ...world, terrain: { ...terrain, rivers }, drainage: { ...drainage, order } };
+  return { ...world, terrain: { ...terrain, rivers } };
+}
+
+/** Reorders `order` in place, so that it starts with `frontIndices`, which it contains. */
+function moveToFront(order: Int32Array, frontIndices: number[], cellCount: number): void {
+  const isInFront = new Uint8Array(cellCount);
+  for (const index of frontIndices) isInFront[index] = 1;
+  let target = order.length;
+  for (let source = target - 1; source >= 0; source--) {
+    const index = order[source];
+    if (!isInFront[index]) order[--target] = index;
+  }
+  order.set(frontIndices);
 }
 
 /**

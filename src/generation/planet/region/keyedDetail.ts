@@ -1,4 +1,3 @@
-import { POLL_INTERVAL_MASK } from '@generation/polling';
 import { createRandom, hashCoordinates } from '@generation/random';
 import { doubleLabels } from '@grid/doubleLabels';
 import { createNeighborOffsets, NEIGHBOR_COUNT } from '@grid/neighbors';
@@ -76,12 +75,17 @@ export function refineKeyedField(
     const hashCell = createCellHash(excerpt, streamName, scale);
     const width = excerpt.grid.width * scale;
     if (scale > 1) field = doubleField(scaleGrid(excerpt.grid, scale / 2), field, throwIfCancelled);
-    for (let index = field.length - 1; index >= 0; index--) {
-      if ((index & POLL_INTERVAL_MASK) === 0) throwIfCancelled?.();
-      const weight = getWeight(field[index]);
-      if (weight <= 0) continue;
-      field[index] +=
-        levelAmplitude * weight * (2 * hashCell(index % width, (index / width) | 0) - 1);
+    // Long runs of one value have no weight, and are skipped without a call.
+    let weightlessValue = NaN;
+    for (let row = 0; row < excerpt.grid.height * scale; row++) {
+      throwIfCancelled?.();
+      const rowStart = row * width;
+      for (let index = rowStart, rowEnd = rowStart + width; index < rowEnd; index++) {
+        if (field[index] === weightlessValue) continue;
+        const weight = getWeight(field[index]);
+        if (weight <= 0) weightlessValue = field[index];
+        else field[index] += levelAmplitude * weight * (2 * hashCell(index - rowStart, row) - 1);
+      }
     }
     levelAmplitude *= persistence;
   }
