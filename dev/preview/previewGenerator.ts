@@ -38,13 +38,17 @@ function createFailingGenerator(generator: Generator, error: Error): Generator {
   };
 }
 
-/** Lowers the land, though not its picture, so far that the sea can flood all of it. */
+/** Lowers the land, though not its picture, so that the sea can flood all of it from the west. */
 function createLowlandGenerator(generator: Generator): Generator {
   return {
     async run(...runArguments) {
       const result = await generator.run(...runArguments);
       const { elevation } = result.map.terrain.layers;
-      elevation.set(elevation.map((height) => Math.min(height, height * LOWLAND_HEIGHT_SHARE)));
+      const { width } = result.map.grid;
+      elevation.forEach((height, cellIndex) => {
+        const eastShare = (cellIndex % width) / width;
+        if (height > 0) elevation[cellIndex] = height * LOWLAND_HEIGHT_SHARE * eastShare;
+      });
       return result;
     },
   };

@@ -69,7 +69,7 @@ function addNativeTextProps(render: RenderText): RenderText {
 export function emulateSystemText(): void {
   applyFontScale();
   Dimensions.addEventListener('change', applyFontScale);
-  // In react-native-web, both are `forwardRef` objects.
+  // This depends on an internal of react-native-web 0.21: both are `forwardRef` objects.
   for (const component of [Text, TextInput] as unknown as { render: RenderText }[]) {
     component.render = addNativeTextProps(component.render);
   }

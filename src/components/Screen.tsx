@@ -87,6 +87,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.gutter,
   },
   bar: { gap: SPACING.md, paddingVertical: SPACING.md },
-
   scrollContent: { flexGrow: 1, paddingTop: SPACING.xs },
 }));

@@ -1,5 +1,11 @@
+import { omit } from 'es-toolkit';
 import { use, type ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { useAnnouncement } from '@hooks/useAnnouncement';
 import { useTheme } from '@hooks/useTheme';
@@ -29,11 +35,18 @@ export function Text({
   const { 'aria-live': ariaLive, children } = textProps;
   // The native Text ignores aria-live, and iOS has no live regions at all.
   useAnnouncement(ariaLive === 'polite' && typeof children === 'string' ? children : undefined);
+  const textStyle = StyleSheet.flatten<TextStyle>([
+    typography,
+    { color: colors[color] },
+    isCentered && { textAlign: 'center' },
+    style,
+  ]);
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(maxFontScale, MAX_SCALED_FONT_SIZE / typography.fontSize)}
       lineBreakStrategyIOS="hangul-word"
-      style={[typography, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      // iOS shrinks only the font, so a line height that rounding leaves too tall gives 4 pt text.
+      style={textProps.adjustsFontSizeToFit ? omit(textStyle, ['lineHeight']) : textStyle}
       {...textProps}
     />
   );

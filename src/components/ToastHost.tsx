@@ -115,7 +115,6 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-
     borderRadius: RADIUS.card,
     backgroundColor: colors.text,
     boxShadow: floatingShadow,

@@ -14,6 +14,11 @@ test('text in a compact part stops at 130%', () => {
   expect(screen.getByText('Ironford')).toHaveProp('maxFontSizeMultiplier', 1.3);
 });
 
+test('text that shrinks to fit has no fixed line height', () => {
+  render(<Text adjustsFontSizeToFit>Ironford</Text>);
+  expect(screen.getByText('Ironford').props.style).not.toHaveProperty('lineHeight');
+});
+
 test.each([
   { fontScale: 1.3, wrapper: undefined, expected: false },
   { fontScale: 2, wrapper: undefined, expected: true },

@@ -15,7 +15,6 @@ test.each([
 
 test.each([
   ['en', 'km', 3048.4, '3,048 m'],
-
   ['en', 'mi', 3048, '10,000 ft'],
   ['ja', 'mi', 3048, '10,000フィート'],
 ])('a height in %s and %s of %d m reads %s', (language, unit, heightM, expectedText) => {

@@ -168,7 +168,7 @@ export const EDITING_SCENARIOS: Scenario[] = [
     async run(page, capture) {
       await createRandomMap(page);
       await openSeaLevel(page);
-      for (let level = 95; level < 200 && (await page.getByRole('alert').isHidden()); level += 15) {
+      for (let level = 50; level < 200 && (await page.getByRole('alert').isHidden()); level += 15) {
         await dragSeaLevel(page, level);
         await waitForCamera(page);
       }

@@ -22,6 +22,7 @@ export const PLANET_SCENARIOS: Scenario[] = [
       await page.getByTestId('hint-dismiss').filter({ visible: true }).click();
       for (const sheetName of ['regions', 'info', 'export']) {
         await page.getByTestId(`planet-${sheetName}`).click();
+        if (sheetName === 'export') await page.getByTestId('export-preview').waitFor();
         await capture(sheetName);
         await closeSheet(page);
       }

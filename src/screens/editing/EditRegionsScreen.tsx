@@ -56,6 +56,7 @@ export function EditRegionsScreen({ route }: RootScreenProps<'EditRegions'>): Re
             tool={toolState.tool}
             editCount={editCount}
             restoredCount={restoredCount}
+            onClearFeedback={editor.clearFeedback}
           />
         }
         fitButton={

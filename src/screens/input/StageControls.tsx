@@ -1,16 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ViewArea } from '@components/map/cameraMath';
 import { SPACING, TOUCH_TARGET } from '@theme/tokens';
 
-import { STAGE_MARGIN, type Stage } from './StepLayout';
+import { STAGE_MARGIN } from './StepLayout';
 
 /** The row of round buttons at the bottom of a stage. */
 export function StageControls({
   stage,
   children,
 }: {
-  stage: Stage;
+  stage: ViewArea;
   children: ReactNode;
 }): ReactElement {
   return (

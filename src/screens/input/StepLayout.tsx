@@ -3,7 +3,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CompactFontScale } from '@components/fontScale';
-import type { Insets } from '@components/map/cameraMath';
+import type { ViewArea } from '@components/map/cameraMath';
 import { StatusCard } from '@components/map/StatusCard';
 import { createThemedStyles } from '@hooks/useTheme';
 import type { GridSize } from '@model/geometry';
@@ -15,18 +15,13 @@ import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TOUCH_TARGET } from '@theme/tokens'
 export const STAGE_MARGIN = SPACING.md;
 const SIDE_PANEL_WIDTH = 320;
 
-/** The area beside the panel, and the strips of it that the floating parts cover. */
-export interface Stage {
-  size: GridSize;
-  insets: Insets;
-}
-
 interface StepLayoutProps {
   mode: InputMode;
   title: string;
   subtitle: string;
   hint?: ReactNode;
-  renderStage: (stage: Stage) => ReactNode;
+  /** The stage is the area beside the panel. */
+  renderStage: (stage: ViewArea) => ReactNode;
   /** The step's settings. They scroll when the panel is too small. */
   children: ReactNode;
   footer: ReactNode;

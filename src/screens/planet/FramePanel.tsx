@@ -64,7 +64,6 @@ export function FramePanel({ draft, onScale, onSubmit, onClose }: FramePanelProp
           numberOfLines={1}
           adjustsFontSizeToFit
           variant="row"
-
           style={styles.text}
         >
           {`${formatNumber(widthKm / KM_PER_UNIT[distanceUnit])} × ${formatDistance(heightKm)}`}
@@ -95,13 +94,7 @@ export function FramePanel({ draft, onScale, onSubmit, onClose }: FramePanelProp
       </View>
       <View testID={`frame-status-${status}`} style={[styles.row, styles.status]}>
         <Icon name={icon} color={tone} />
-        <Text
-          variant="caption"
-          color={tone}
-          aria-live="polite"
-
-          style={styles.text}
-        >
+        <Text variant="caption" color={tone} aria-live="polite" style={styles.text}>
           {t(`planet.frame.status.${status}`, { name: draft.overlappedRegionName ?? '' })}
         </Text>
       </View>

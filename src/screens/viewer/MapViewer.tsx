@@ -62,6 +62,7 @@ export function MapViewer({ openMap, scene }: { openMap: OpenMap; scene: Scene }
           project={project}
           grid={map.grid}
           camera={camera}
+          isPreviewing={state.sheetName === 'seaLevel'}
           onOpenSheet={state.openSheet}
           onOpenTravel={() => state.openTool({ name: 'travel' })}
         />

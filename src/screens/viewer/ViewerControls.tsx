@@ -23,7 +23,7 @@ import type { SheetName } from './useViewerState';
 const TAP_HINT_ID = 'mapViewer';
 
 /** Four round buttons with their margins, in points. Above a taller sheet, only Fit remains. */
-const CONTROL_COLUMN_HEIGHT = 224;
+const CONTROL_COLUMN_HEIGHT = 236;
 
 const TOOLBAR_ACTIONS = [
   { action: 'seaLevel', icon: 'water-outline' },
@@ -39,6 +39,8 @@ interface ViewerControlsProps {
   camera: Camera;
   onOpenSheet: (sheetName: SheetName) => void;
   onOpenTravel: () => void;
+  /** Leaves out the controls that would cover a preview, and close its sheet. */
+  isPreviewing: boolean;
 }
 
 /** Everything that floats over the Map Viewer's canvas. */
@@ -48,6 +50,7 @@ export function ViewerControls({
   camera,
   onOpenSheet,
   onOpenTravel,
+  isPreviewing,
 }: ViewerControlsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -61,7 +64,8 @@ export function ViewerControls({
 
   const hasSideBars = useHasSideBars();
   const { size, insets } = useViewerArea(useMapSheetHeight());
-  const hasRoomForAllControls = size.height - insets.top - insets.bottom >= CONTROL_COLUMN_HEIGHT;
+  const clearHeight = size.height - insets.top - insets.bottom;
+  const hasAllControls = !isPreviewing && clearHeight >= CONTROL_COLUMN_HEIGHT;
 
   const toolbarItems = TOOLBAR_ACTIONS.map(({ action, icon }) => ({
     icon,
@@ -86,7 +90,7 @@ export function ViewerControls({
       }
       controls={
         <>
-          {hasRoomForAllControls && (
+          {hasAllControls && (
             <>
               <IconButton
                 testID="open-style"
@@ -120,7 +124,7 @@ export function ViewerControls({
           />
         </>
       }
-      scaleBar={hasRoomForAllControls && <ScaleBar camera={camera} grid={grid} />}
+      scaleBar={hasAllControls && <ScaleBar camera={camera} grid={grid} />}
       hint={
         <>
           <Hint id={TAP_HINT_ID} message={t('viewer.hint')} />

@@ -60,23 +60,13 @@ export function ViewerSheets({
       />
       <CampaignSheets map={map} camera={camera} campaign={campaign} onShowEntity={showEntity} />
       {sheetName === 'style' && (
-        <MapStyleSheet
-          project={project}
-          map={map}
-          scene={scene}
-
-          onClose={closeSheet}
-        />
+        <MapStyleSheet project={project} map={map} scene={scene} onClose={closeSheet} />
       )}
       {sheetName === 'search' && (
         <SearchSheet map={map} onShowEntity={showEntity} onClose={closeSheet} />
       )}
       {sheetName === 'seaLevel' && (
-        <SeaLevelSheet
-          previewSeaLevel={previewSeaLevel}
-
-          onClose={closeSheet}
-        />
+        <SeaLevelSheet previewSeaLevel={previewSeaLevel} onClose={closeSheet} />
       )}
       {sheetName === 'settlements' && <SettlementsSheet onClose={closeSheet} />}
       {sheetName === 'export' && <ExportSheet scene={scene} onClose={closeSheet} />}

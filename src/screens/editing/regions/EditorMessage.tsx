@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Hint } from '@components/Hint';
 import { Icon } from '@components/Icon';
+import { IconButton } from '@components/IconButton';
 import type { RegionTool } from '@editing/tools';
 import { useOpenMap } from '@store/mapStore';
 
@@ -20,6 +21,7 @@ interface EditorMessageProps {
   tool: RegionTool;
   editCount: number;
   restoredCount: number;
+  onClearFeedback: () => void;
 }
 
 /** The most urgent message. Showing only one keeps the map in view on a small phone. */
@@ -28,6 +30,7 @@ export function EditorMessage({
   tool,
   editCount,
   restoredCount,
+  onClearFeedback,
 }: EditorMessageProps): ReactElement | null {
   const { t } = useTranslation();
   const { parentPlanetId } = useOpenMap().project;
@@ -39,6 +42,14 @@ export function EditorMessage({
         variant="caption"
         leading={icon}
         message={feedback.message}
+        trailing={
+          <IconButton
+            icon="close"
+            variant="plain"
+            label={t('common.gotIt')}
+            onPress={onClearFeedback}
+          />
+        }
       />
     );
   }

@@ -80,16 +80,18 @@ export function useEditSession(projectId: string): EditSessionControls {
     }
   }
 
-  const openSession = useEffectEvent(async (signal: AbortSignal) => {
-    try {
-      await openEditSession(projectId, signal);
-      // The Undo of an earlier toast would change the map under the session.
-      hideToast();
-      setRestoredCount(countPendingEdits());
-    } catch (error) {
-      if (!signal.aborted) await handleRestoreFailure(error);
-    }
-  });
+  const openSession = useEffectEvent((signal: AbortSignal) =>
+    openEditSession(projectId, signal).then(
+      () => {
+        // The Undo of an earlier toast would change the map under the session.
+        hideToast();
+        setRestoredCount(countPendingEdits());
+      },
+      async (error: unknown) => {
+        if (!signal.aborted) await handleRestoreFailure(error);
+      },
+    ),
+  );
   useEffect(() => {
     const controller = new AbortController();
     openSession(controller.signal);

@@ -30,6 +30,7 @@ interface RegionEditor {
   chooseLevel: (level: UnitLevel) => void;
   chooseTool: (tool: RegionTool) => void;
   clearSelection: () => void;
+  clearFeedback: () => void;
   handleTap: (point: Point) => void;
   handleStroke: (countyIds: number[]) => void;
 }
@@ -98,6 +99,7 @@ export function useRegionEditor(map: WorldMap): RegionEditor {
     chooseLevel: (nextLevel) => updateToolState(changeLevel(toolState, nextLevel)),
     chooseTool,
     clearSelection: () => updateToolState({ level, tool }),
+    clearFeedback: () => setReport(undefined),
     handleTap,
     handleStroke,
   };

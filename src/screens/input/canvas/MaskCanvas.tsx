@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { IconButton } from '@components/IconButton';
+import type { ViewArea } from '@components/map/cameraMath';
 import type { Camera } from '@components/map/useCamera';
 import { useMapGestures, type StrokeHandlers } from '@components/map/useMapGestures';
 import { getImageRect, MASK_SIZE } from '@imaging/maskGrid';
@@ -15,7 +16,7 @@ import { getCurrentMask, useInputDraft } from '@store/inputDraftStore';
 import { MASK_COLORS } from '@theme/maskColors';
 
 import { StageControls } from '../StageControls';
-import type { Stage } from '../StepLayout';
+
 import { MaskLayer } from './MaskLayer';
 import { PhotoLayer } from './PhotoLayer';
 
@@ -26,7 +27,7 @@ const FILL_OPACITIES: Record<InputMode, number> = { outline: 0.58, fromMap: 0.78
 
 interface MaskCanvasProps {
   mode: InputMode;
-  stage: Stage;
+  stage: ViewArea;
   camera: Camera;
   /** When set, one finger strokes and two move the camera. */
   stroke?: StrokeHandlers;

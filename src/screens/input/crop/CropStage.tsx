@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import type { ViewArea } from '@components/map/cameraMath';
 import {
   dragCrop,
   getCropRect,
@@ -16,7 +17,6 @@ import type { RgbaImage } from '@model/generationRequest';
 import type { GridSize, Rect } from '@model/geometry';
 import { MASK_COLORS } from '@theme/maskColors';
 
-import type { Stage } from '../StepLayout';
 import { CropFrame } from './CropFrame';
 import { RotatedPhoto } from './RotatedPhoto';
 
@@ -26,13 +26,13 @@ const GRAB_DISTANCE = 28;
 const SIDE_CLEARANCE = 20;
 
 interface CropStageProps {
-  stage: Stage;
+  stage: ViewArea;
   overview: RgbaImage;
   framing: Framing;
   onChange: (crop: Crop) => void;
 }
 
-function fitPhoto(photoSize: GridSize, { size, insets }: Stage): Rect {
+function fitPhoto(photoSize: GridSize, { size, insets }: ViewArea): Rect {
   const fitted = fitInside(photoSize, {
     width: size.width - insets.left - insets.right - 2 * SIDE_CLEARANCE,
     height: size.height - insets.top - insets.bottom,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { IconButton } from '@components/IconButton';
+import type { ViewArea } from '@components/map/cameraMath';
 import type { StrokeHandlers } from '@components/map/useMapGestures';
 import { readColorAt } from '@imaging/colors/legend';
 import { getImageRect } from '@imaging/maskGrid';
@@ -12,11 +13,11 @@ import { playHaptic } from '@store/haptics';
 
 import { MaskCanvas } from '../canvas/MaskCanvas';
 import { useMaskCamera } from '../canvas/useMaskCamera';
-import type { Stage } from '../StepLayout';
+
 import { Magnifier, type ColorSample } from './Magnifier';
 
 interface SamplingCanvasProps {
-  stage: Stage;
+  stage: ViewArea;
   image: RgbaImage;
   controls: ReactNode;
   onSample: (color: string) => void;

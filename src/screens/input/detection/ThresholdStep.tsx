@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Hint } from '@components/Hint';
+import type { ViewArea } from '@components/map/cameraMath';
 import { SliderField } from '@components/SliderField';
 import {
   GAP_WIDTH_RANGE,
@@ -16,7 +17,8 @@ import { changeOutlineSettings, detectMask } from '@store/inputDetection';
 import { MaskCanvas } from '../canvas/MaskCanvas';
 import { useMaskCamera } from '../canvas/useMaskCamera';
 import { ContinueFooter } from '../ContinueFooter';
-import { StepLayout, type Stage } from '../StepLayout';
+import { StepLayout } from '../StepLayout';
+
 import { ResetButton } from './ResetButton';
 
 interface ThresholdStepProps {
@@ -24,7 +26,13 @@ interface ThresholdStepProps {
   settings: OutlineSettings;
 }
 
-function PreviewCanvas({ stage, controls }: { stage: Stage; controls: ReactNode }): ReactElement {
+function PreviewCanvas({
+  stage,
+  controls,
+}: {
+  stage: ViewArea;
+  controls: ReactNode;
+}): ReactElement {
   const camera = useMaskCamera(stage);
   return <MaskCanvas mode="outline" stage={stage} camera={camera} controls={controls} />;
 }

@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@components/IconButton';
+import type { ViewArea } from '@components/map/cameraMath';
 import type { StrokeHandlers } from '@components/map/useMapGestures';
 import type { Brush } from '@imaging/maskEditing/applyMaskEdit';
 import { MASK_SIZE } from '@imaging/maskGrid';
@@ -13,14 +14,14 @@ import { editMask, extendStroke, finishStroke, undoEdit } from '@store/inputEdit
 
 import { MaskCanvas } from '../canvas/MaskCanvas';
 import { useMaskCamera } from '../canvas/useMaskCamera';
-import type { Stage } from '../StepLayout';
+
 import { createStroke, type BrushSize, type EditorTool } from './brushes';
 import { LoopGuide } from './LoopGuide';
 import { StrokeLayer } from './StrokeLayer';
 
 interface EditorCanvasProps {
   mode: InputMode;
-  stage: Stage;
+  stage: ViewArea;
   tool: EditorTool;
   brushSize: BrushSize;
 }

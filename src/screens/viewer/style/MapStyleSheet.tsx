@@ -32,20 +32,13 @@ const OVERLAY_ICONS: Record<OverlayName, IconName> = {
 
 interface MapStyleSheetProps {
   onClose: () => void;
-
   project: MapProject;
   map: WorldMap;
   scene: Scene;
 }
 
 /** The style switcher, the layer switches, the hex grid and player view. */
-export function MapStyleSheet({
-  onClose,
-
-  project,
-  map,
-  scene,
-}: MapStyleSheetProps): ReactElement {
+export function MapStyleSheet({ onClose, project, map, scene }: MapStyleSheetProps): ReactElement {
   const { t } = useTranslation();
   const { style, overlays, hexGrid } = project.viewSettings;
 
@@ -56,7 +49,6 @@ export function MapStyleSheet({
   return (
     <Sheet
       onClose={onClose}
-
       title={t('viewer.style.title')}
       subtitle={t(`viewer.style.descriptions.${style}`)}
       hasBackdrop={false}
