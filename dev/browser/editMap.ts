@@ -60,8 +60,10 @@ export async function selectUnit(
   await page.getByTestId(`regions-tool-${tool}`).click();
   const box = await getBoundingRect(page.getByTestId('regions-map'));
   const selectionButton = page.getByTestId(/^regions-(rename|clear-selection)$/);
+  // In landscape, the editor's controls take the left of the screen.
+  const centerX = box.width * (box.width > box.height ? 0.75 : 0.5);
   for (const [offsetX, offsetY] of PROBE_OFFSETS) {
-    const point = { x: box.width / 2 + offsetX, y: box.height / 2 + offsetY };
+    const point = { x: centerX + offsetX, y: box.height / 2 + offsetY };
     await tapMap(page, point);
     await waitForCamera(page);
     if (await selectionButton.isVisible()) return point;

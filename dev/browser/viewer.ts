@@ -40,15 +40,14 @@ export async function findSelection(page: Page): Promise<ScreenPoint> {
   const card = await getBoundingRect(page.getByRole('dialog'));
   const statusCard = page.getByTestId('status-card').filter({ visible: true });
   if (!(await statusCard.isVisible())) {
-    // In landscape, the map lies between the card and the round buttons.
+    // On a phone in landscape, the map lies between the card and the round buttons.
     const button = await getBoundingRect(page.getByTestId('fit-map'));
     return { x: (card.x + card.width + button.x) / 2, y: (card.y + card.height) / 2 };
   }
   const header = await getBoundingRect(statusCard);
-  return {
-    x: header.x + header.width / 2,
-    y: (header.y + header.height + card.y - SHEET_HANDLE_HEIGHT) / 2,
-  };
+  const isCardBesideMap = card.x + card.width <= header.x;
+  const mapBottom = isCardBesideMap ? card.y + card.height : card.y - SHEET_HANDLE_HEIGHT;
+  return { x: header.x + header.width / 2, y: (header.y + header.height + mapBottom) / 2 };
 }
 
 /** Opens the card of the first settlement that matches `query`, and returns its position. */

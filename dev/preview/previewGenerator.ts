@@ -47,7 +47,7 @@ function createLowlandGenerator(generator: Generator): Generator {
       const { width } = result.map.grid;
       elevation.forEach((height, cellIndex) => {
         const eastShare = (cellIndex % width) / width;
-        if (height > 0) elevation[cellIndex] = height * LOWLAND_HEIGHT_SHARE * eastShare;
+        if (height > 0) elevation[cellIndex] = height * LOWLAND_HEIGHT_SHARE * eastShare ** 3;
       });
       return result;
     },

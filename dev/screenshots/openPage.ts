@@ -13,6 +13,7 @@ export const DEVICES = {
   smallLandscape: { viewport: { width: 640, height: 360 }, insets: { top: 24, bottom: 16 } },
   landscape: { viewport: { width: 844, height: 390 }, insets: { left: 47, right: 47, bottom: 21 } },
   tablet: { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } },
+  tabletLandscape: { viewport: { width: 1180, height: 820 }, insets: { top: 24, bottom: 20 } },
 };
 
 export type DeviceName = keyof typeof DEVICES;

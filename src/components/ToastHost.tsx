@@ -24,6 +24,8 @@ const SHORT_TIMEOUT_MS = 3000;
 const LONG_TIMEOUT_MS = 7000;
 /** Clears a header at the top, and a toolbar, tab bar or footer at the bottom, in points. */
 const BAR_CLEARANCE = 88;
+/** The action of a longer message goes below it. */
+const MAX_LENGTH_BESIDE_ACTION = 32;
 
 function getTimeoutMs({ action, tone }: Toast): number {
   return action || tone === 'danger' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
@@ -42,6 +44,43 @@ function useToastPosition(): ViewStyle {
   return { left, right, bottom: bottom + clearance };
 }
 
+function ToastCard({ toast: { message, tone, action } }: { toast: Toast }): ReactElement {
+  const styles = useStyles();
+  const isOneRow = !action || message.length <= MAX_LENGTH_BESIDE_ACTION;
+  return (
+    <View role="status" style={[styles.toast, isOneRow && styles.row]}>
+      <View style={[styles.row, isOneRow && styles.fill]}>
+        {tone && (
+          <Icon name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'} color="background" />
+        )}
+        {/* A toast with an action stays long and covers controls, so a tap dismisses it. */}
+        <Text
+          variant="label"
+          color="background"
+          onPress={action && hideToast}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <ScalePressable
+          testID="toast-action"
+          style={[styles.action, !isOneRow && styles.lowerAction]}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        >
+          <Text variant="label" color="primaryLight" isCentered>
+            {action.label}
+          </Text>
+        </ScalePressable>
+      )}
+    </View>
+  );
+}
+
 /** Shows the toast of the toast store. The app mounts it once. */
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
@@ -56,46 +95,16 @@ export function ToastHost(): ReactElement | null {
   }, [toast]);
 
   if (!toast) return null;
-  const { message, tone, action } = toast;
+
   return (
     <Animated.View
       entering={FadeIn}
       exiting={FadeOut}
-      pointerEvents={action ? 'box-none' : 'none'}
+      pointerEvents={toast.action ? 'box-none' : 'none'}
       style={[styles.overlay, position]}
     >
       <CompactFontScale>
-        <View role="status" style={styles.toast}>
-          {tone && (
-            <Icon
-              name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'}
-              color="background"
-            />
-          )}
-          {/* A toast with an action stays long and covers controls, so a tap dismisses it. */}
-          <Text
-            variant="label"
-            color="background"
-            onPress={action && hideToast}
-            style={styles.message}
-          >
-            {message}
-          </Text>
-          {action && (
-            <ScalePressable
-              testID="toast-action"
-              style={styles.action}
-              onPress={() => {
-                hideToast();
-                action.onPress();
-              }}
-            >
-              <Text variant="label" color="primaryLight" isCentered>
-                {action.label}
-              </Text>
-            </ScalePressable>
-          )}
-        </View>
+        <ToastCard toast={toast} />
       </CompactFontScale>
     </Animated.View>
   );
@@ -111,14 +120,14 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
     width: '100%',
     maxWidth: MAX_BAR_WIDTH,
     minHeight: STATUS_CARD_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
     backgroundColor: colors.text,
     boxShadow: floatingShadow,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flex: 1 },
   message: { flex: 1, paddingVertical: SPACING.sm },
   action: { maxWidth: '50%', minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  lowerAction: { maxWidth: '100%', alignSelf: 'flex-end', marginTop: -SPACING.md },
 }));

@@ -62,7 +62,11 @@ function areLinesOverlapping(first: DOMRect, second: DOMRect): boolean {
 
 function areBoxesOverlapping(first: TextBox, second: TextBox): boolean {
   if (first === second || first.container !== second.container) return false;
-  return first.lines.some((line) => second.lines.some((other) => areLinesOverlapping(line, other)));
+  const hasOverlap = first.lines.some((line) =>
+    second.lines.some((other) => areLinesOverlapping(line, other)),
+  );
+  // The lines of truncated text include its hidden part.
+  return hasOverlap && !isTruncated(first) && !isTruncated(second);
 }
 
 /** Text that cannot be read in full. */

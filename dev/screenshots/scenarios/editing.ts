@@ -13,6 +13,8 @@ import { dragFinger, type ScreenPoint } from '../../browser/gestures';
 import { closeSheet, findSelection, waitForCamera } from '../../browser/viewer';
 import type { Scenario } from '../scenario';
 
+const LONGEST_NAME = 'The Most Serene Commonwealth of Westmark';
+
 /** Opens the cards of the capitals in turn, until one warns that it is under water. */
 async function openFloodedSettlement(page: Page): Promise<void> {
   for (let index = 0; ; index++) {
@@ -55,6 +57,32 @@ export const EDITING_SCENARIOS: Scenario[] = [
       await page.getByTestId('toast-action').waitFor();
       await waitForCamera(page);
       await capture('saved');
+    },
+  },
+  {
+    name: 'long-names',
+    async run(page, capture) {
+      await createRandomMap(page);
+      await page.getByTestId('toolbar-info').click();
+      await page.getByTestId('rename-map').click();
+      await page.getByTestId('map-name').fill(LONGEST_NAME);
+      await page.getByTestId('save-map-name').click();
+      await page.getByTestId('rename-map').waitFor();
+      await capture('info');
+      await closeSheet(page);
+      await openCountryRename(page);
+      await page.getByTestId('rename-name').fill(LONGEST_NAME);
+      await page.getByTestId('rename-save').click();
+      await findSelection(page);
+      await capture('card');
+      await closeSheet(page);
+      await capture('viewer');
+      await openEditRegions(page);
+      await selectUnit(page, 'country', 'merge');
+      await capture('edit');
+      await page.getByTestId('regions-back').click();
+      await page.getByTestId('back').click();
+      await capture('library');
     },
   },
   {
@@ -168,7 +196,7 @@ export const EDITING_SCENARIOS: Scenario[] = [
     async run(page, capture) {
       await createRandomMap(page);
       await openSeaLevel(page);
-      for (let level = 50; level < 200 && (await page.getByRole('alert').isHidden()); level += 15) {
+      for (let level = 10; level < 200 && (await page.getByRole('alert').isHidden()); level += 5) {
         await dragSeaLevel(page, level);
         await waitForCamera(page);
       }

@@ -61,6 +61,15 @@ export const INPUT_SCENARIOS: Scenario[] = [
       await capture('threshold');
       await page.getByTestId('open-editor').click();
       await capture('touch-up');
+      await page.getByTestId('mask-clear').click();
+      await capture('no-land');
+      await page.getByTestId('back').click();
+      await page.getByTestId('back').click();
+      await page.getByTestId('crop-rotate').click();
+      await page.getByTestId('crop-next').click();
+      await capture('replace-crop');
+      await page.getByTestId('dialog-choice-0').click();
+      await waitForUsableMask(page);
       await page.getByTestId('input-continue').click();
       await page.getByTestId('generate').waitFor();
       await capture('parameters');

@@ -2,6 +2,7 @@ import type { MapStyleName } from '@model/viewSettings';
 
 import type { LabelPalette } from '../labels/labelLayer';
 import type { TextStyle } from '../labels/textPainter';
+
 import type { PlanetLabel } from './planetLabels';
 
 /** The map styles that the Planet Viewer offers. */
@@ -19,7 +20,7 @@ export const OUTLINE_STYLES = {
   validFrame: { color: '#ffd24a', fillAlpha: 0.12, width: 2.5 },
   invalidFrame: { color: '#ff5a6e', fillAlpha: 0.22, width: 2.5 },
 };
-export const OUTLINE_CASING = { color: '#0b122080', width: 2 };
+export const OUTLINE_CASING = { color: '#0b1220c0', width: 3 };
 export const HANDLE_RADIUS = 7;
 export const REGION_TAG_COLOR = '#101a30e0';
 

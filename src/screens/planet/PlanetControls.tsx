@@ -33,7 +33,7 @@ interface PlanetControlsProps {
   regionCount: number;
   projection: ProjectionName;
   look: PlanetLook;
-  /** Replaces the toolbar while there is a frame. */
+  /** Replaces the toolbar, and in landscape the status card, while there is a frame. */
   framePanel?: ReactNode;
   onChangeProjection: (projection: ProjectionName) => void;
   onChangeLook: (look: PlanetLook) => void;
@@ -58,15 +58,17 @@ export function PlanetControls(props: PlanetControlsProps): ReactElement {
     <>
       <ViewerOverlay
         header={
-          <StatusCard
-            title={name}
-            subtitle={`${t(`planet.projections.${projection}`)} · ${t(`terms.styles.${look}`)}`}
-            trailing={
-              regionCount > 0 && <Badge label={t('planet.regionCount', { count: regionCount })} />
-            }
-            isStacked={hasSideBars}
-            onBack={goBack}
-          />
+          !(hasSideBars && framePanel) && (
+            <StatusCard
+              title={name}
+              subtitle={`${t(`planet.projections.${projection}`)} · ${t(`terms.styles.${look}`)}`}
+              trailing={
+                regionCount > 0 && <Badge label={t('planet.regionCount', { count: regionCount })} />
+              }
+              isStacked={hasSideBars}
+              onBack={goBack}
+            />
+          )
         }
         controls={<ViewButtons {...props} />}
         hint={!framePanel && <Hint id="planetViewer" message={t('planet.hint')} />}

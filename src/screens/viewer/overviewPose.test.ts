@@ -1,10 +1,14 @@
 import { adaptPose, getOverviewPose } from './overviewPose';
 
-jest.mock('@cartography/lines/arcProjector', () => ({
-  getLandBox: () => ({ minX: 100, minY: 100, maxX: 480, maxY: 300 }),
-}));
-
-const map = { grid: { width: 1000, height: 750 } };
+const map = {
+  grid: { width: 1000, height: 750 },
+  topology: {
+    coordinates: Float32Array.of(100, 100, 480, 100, 480, 300),
+    arcOffsets: Int32Array.of(0, 3),
+    arcLengthsKm: Float32Array.of(580),
+    arcRightCountyIds: Int32Array.of(-1),
+  },
+};
 const fullArea = {
   size: { width: 400, height: 600 },
   insets: { top: 0, right: 0, bottom: 0, left: 0 },

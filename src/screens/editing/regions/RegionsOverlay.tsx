@@ -46,7 +46,9 @@ export function RegionsOverlay({
   const hasSideBars = useHasSideBars();
   const mapControls = (
     <View style={styles.mapControls}>
-      <View style={styles.message}>{message}</View>
+      <View style={styles.message}>
+        <View style={[styles.bar, styles.centered]}>{message}</View>
+      </View>
       {fitButton}
     </View>
   );
@@ -81,5 +83,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: OVERLAY_MARGIN,
     pointerEvents: 'box-none',
   },
-  message: { flex: 1, alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
+  centered: { alignItems: 'center' },
+  message: { flex: 1, alignItems: 'center', pointerEvents: 'box-none' },
 });

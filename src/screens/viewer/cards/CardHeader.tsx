@@ -16,6 +16,8 @@ const TITLE_FONTS = { Alegreya_700Bold, NanumMyeongjo_700Bold };
 const HANGUL_SYLLABLE = /[\uac00-\ud7a3]/;
 /** A longer name would break inside a word on a small phone. */
 const MAX_LARGE_TITLE_LENGTH = 13;
+/** A longer name needs the icon's width too. */
+const MAX_TITLE_LENGTH_WITH_ICON = 22;
 
 function getTitleStyle(title: string): StyleProp<TextStyle> {
   if (HANGUL_SYLLABLE.test(title)) return styles.hangulTitle;
@@ -34,7 +36,9 @@ export function CardHeader({
   const [hasFonts] = useFonts(TITLE_FONTS);
   return (
     <View style={styles.header}>
-      <IconTile icon={icon} tone={tone} size={TOUCH_TARGET} />
+      {title.length <= MAX_TITLE_LENGTH_WITH_ICON && (
+        <IconTile icon={icon} tone={tone} size={TOUCH_TARGET} />
+      )}
       <View style={styles.text}>
         <Text
           testID="card-title"
