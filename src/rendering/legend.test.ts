@@ -1,3 +1,4 @@
+import { PLANET_BOUNDS } from '@model/geometry';
 import { LANDMARK_KINDS } from '@model/landmarks';
 import { DEPOSIT_KINDS, ROCK_TYPE } from '@model/terrain';
 import { MAP_STYLE_NAMES } from '@model/viewSettings';
@@ -33,6 +34,11 @@ test('Geology lists every rock and deposit', () => {
 test.each(['flooded', 'lair'])('%s is listed only when the map has one', (key) => {
   expect(getKeys(map, 'political')).not.toContain(key);
   expect(getKeys(floodedMapWithLandmarks, 'political')).toContain(key);
+});
+
+test('a planet lists no roads', () => {
+  const planet = { ...map, grid: { ...map.grid, bounds: PLANET_BOUNDS } };
+  expect(getKeys(planet, 'political')).not.toContain('majorRoad');
 });
 
 test.each(MAP_STYLE_NAMES)('no two swatches of %s look the same', async (style) => {

@@ -1,5 +1,6 @@
 import type { BiomeColors } from '@cartography/biomeColors';
 import type { ReliefKind } from '@cartography/relief/reliefKinds';
+import { isWrapped } from '@model/geometry';
 import { LANDMARK_KINDS } from '@model/landmarks';
 import { SETTLEMENT_KINDS } from '@model/politics';
 import { DEPOSIT_KINDS, type PlateBoundary, type RockName } from '@model/terrain';
@@ -31,6 +32,8 @@ export type LegendKey =
   | LineKey
   | keyof BiomeColors
   | keyof typeof RELIEF_SAMPLES;
+
+const ROAD_KEYS: LegendKey[] = ['majorRoad', 'minorRoad'];
 
 export interface LegendEntry {
   key: LegendKey;
@@ -92,6 +95,11 @@ export function getThematicLegend(style: MapStyle): LegendEntry[] {
 export function getLegend(map: WorldMap, styleName: MapStyleName): LegendEntry[] {
   const style = getMapStyle(map.grid, styleName);
   const hasFlooded = map.politics.settlements.some((settlement) => isFlooded(map, settlement));
+  // The Planet Viewer draws no roads.
+  const lineEntries = createEntries(getLineStrokes(style), (strokes) => ({
+    kind: 'line',
+    strokes,
+  })).filter(({ key }) => !isWrapped(map.grid) || !ROAD_KEYS.includes(key));
   return [
     ...getThematicLegend(style),
     ...createSymbolEntries(['capital', ...SETTLEMENT_KINDS]),
@@ -99,6 +107,6 @@ export function getLegend(map: WorldMap, styleName: MapStyleName): LegendEntry[]
     ...createSymbolEntries(
       LANDMARK_KINDS.filter((kind) => map.landmarks.some((landmark) => landmark.kind === kind)),
     ),
-    ...createEntries(getLineStrokes(style), (strokes) => ({ kind: 'line', strokes })),
+    ...lineEntries,
   ];
 }

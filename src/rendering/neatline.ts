@@ -31,8 +31,17 @@ export function insetRect({ x, y, width, height }: Rect, inset: number): Rect {
   return { x: x + inset, y: y + inset, width: width - 2 * inset, height: height - 2 * inset };
 }
 
+function isMarginInView({ gridRect, viewport, pixelRatio }: DrawContext): boolean {
+  const halfPixel = 0.5 / pixelRatio;
+  const { x, y, width, height } = insetRect(gridRect, -halfPixel);
+  return x > 0 || y > 0 || x + width < viewport.width || y + height < viewport.height;
+}
+
 /** Covers all that lies outside the grid with the margin, and rules it off. */
-export function drawNeatline({ painter, style, gridRect }: DrawContext): void {
+export function drawNeatline(context: DrawContext): void {
+  const { painter, style, gridRect } = context;
+  // A GPU lets a little ink through the clip, which would be a seam on a globe.
+  if (!isMarginInView(context)) return;
   painter.isolateState(() => {
     painter.canvas.clipRect(gridRect, ClipOp.Difference, true);
     painter.canvas.drawPaint(painter.getFillPaint(style.marginColor));
