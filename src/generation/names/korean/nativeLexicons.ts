@@ -51,7 +51,7 @@ export const ISLAND: Lexicon = {
     바리 새미 영아리`,
   countryStems: '탐모라 섭라 영주 아라 바당 사라 모슬 이어 가라 한모 다랑 고을나',
   country: '*국',
-  commandery: '*현',
+  commandery: '*군',
   city: '*성 *목',
   town: '* *진 *장 *거리',
   village: '*리 *가름 *동네 *드르 *왓 *골 *빌레 *머들 *터 *굴 *케 *마을',

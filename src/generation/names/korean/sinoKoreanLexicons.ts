@@ -45,7 +45,7 @@ export const COURT: Lexicon = {
   countryStems: '경화 광덕 대연 명원 선화 숭인 승평 연경 영창 예원 장락 태화 홍경 건원',
   country: '*국 *_제국 *_왕조',
   province: '*도 *부',
-  commandery: '*현 *군',
+  commandery: '*군',
   city: '*경 *성 *',
 };
 
@@ -59,7 +59,7 @@ export const GARDEN: Lexicon = {
   countryStems: '매향 난향 연화 도원 이화 부용 자란 홍련 백련 청란 옥란 금란 화양 단향',
   country: '*국 *_공국',
   province: '*주',
-  commandery: '*현',
+  commandery: '*군',
   town: '* *원 *각 *읍',
   village: '*리 *리 *촌 *원 *정 *동 *평 *곡 *골 *마을',
 };
@@ -74,7 +74,7 @@ export const CELESTIAL: Lexicon = {
   countryStems: '월영 월하 은월 은한 성하 천궁 천랑 요광 자하 채운 여명 효월 태미 창천',
   country: '*국 *_신국 *_왕국',
   province: '*부',
-  commandery: '*현',
+  commandery: '*군',
   city: '*궁 *성 *경',
   town: '* *대 *단 *루',
 };
@@ -128,7 +128,7 @@ export const RAINLAND: Lexicon = {
     옥림 남봉`,
   countryStems: '취운 취옥 청람 연우 무릉 남화 침향 자단 채홍 상춘 가릉 나란 도솔 수미',
   province: '*부',
-  commandery: '*현',
+  commandery: '*군',
   town: '* *사 *원 *읍',
   village: '*리 *촌 *암 *장 *동 *전 *평 *곡 *정 *당 *탑 *루',
 };
