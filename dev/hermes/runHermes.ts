@@ -16,7 +16,10 @@ interface HermesOutput {
 
 function spawnHermes(hermesArguments: string[]): HermesOutput {
   const executablePath = require.resolve(`hermes-engine-cli/${EXECUTABLE_PATHS[process.platform]}`);
-  const { status, stdout, stderr, error } = spawnSync(executablePath, hermesArguments, {
+  const command = [executablePath, ...hermesArguments].map((part) => `"${part}"`).join(' ');
+  // A process inherits its parent's peak memory. `&& exit` keeps the small shell as that parent.
+  const { status, stdout, stderr, error } = spawnSync(`${command} && exit`, {
+    shell: true,
     encoding: 'utf8',
     maxBuffer: Infinity,
   });
