@@ -14,6 +14,7 @@ const LABEL_COLORS = {
   secondary: 'text',
   danger: 'onPrimary',
   plain: 'primary',
+  plainDanger: 'danger',
 } as const;
 
 interface ButtonProps {
@@ -81,4 +82,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.outline },
   danger: { backgroundColor: colors.danger },
   plain: { minHeight: TOUCH_TARGET },
+  plainDanger: { minHeight: TOUCH_TARGET },
 }));

@@ -6,11 +6,13 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useBackHandler } from '@hooks/useBackHandler';
 import { createThemedStyles } from '@hooks/useTheme';
 import { answerDialog, useDialogStore, type Dialog } from '@store/dialogStore';
-import { RADIUS, SPACING, TRANSITION_DURATION_MS } from '@theme/tokens';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING, TRANSITION_DURATION_MS } from '@theme/tokens';
 
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { Card } from './Card';
 import { CompactFontScale } from './fontScale';
+import { useHasSideBars } from './map/viewerLayout';
 import { Text } from './Text';
 
 /**
@@ -25,6 +27,8 @@ export function DialogHost(): ReactElement | null {
 function DialogPanel({ dialog }: { dialog: Dialog }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isWide = useHasSideBars();
+  const ButtonLayout = isWide ? ButtonRow : CompactFontScale;
   const cancelDialog = (): void => answerDialog();
   useBackHandler(true, cancelDialog);
   useEffect(() => Keyboard.dismiss(), []);
@@ -36,7 +40,12 @@ function DialogPanel({ dialog }: { dialog: Dialog }): ReactElement {
       style={styles.backdrop}
     >
       <Pressable aria-hidden onPress={cancelDialog} style={StyleSheet.absoluteFill} />
-      <Card role="alertdialog" aria-label={dialog.title} isPadded={false} style={styles.dialog}>
+      <Card
+        role="alertdialog"
+        aria-label={dialog.title}
+        isPadded={false}
+        style={[styles.dialog, isWide && styles.wideDialog]}
+      >
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
@@ -48,7 +57,7 @@ function DialogPanel({ dialog }: { dialog: Dialog }): ReactElement {
           <Text color="textMuted">{dialog.message}</Text>
         </ScrollView>
         <View style={styles.buttons}>
-          <CompactFontScale>
+          <ButtonLayout>
             {dialog.choices.map(({ label, variant }, index) => (
               <Button
                 key={label}
@@ -64,14 +73,14 @@ function DialogPanel({ dialog }: { dialog: Dialog }): ReactElement {
               label={t(dialog.choices.length > 0 ? 'common.cancel' : 'common.ok')}
               onPress={cancelDialog}
             />
-          </CompactFontScale>
+          </ButtonLayout>
         </View>
       </Card>
     </Animated.View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   backdrop: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
@@ -79,7 +88,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     padding: SPACING.xl,
     backgroundColor: colors.scrim,
   },
-  dialog: { width: '100%', maxWidth: 360, maxHeight: '90%', borderRadius: RADIUS.sheet },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    maxHeight: '90%',
+    borderRadius: RADIUS.sheet,
+    boxShadow: floatingShadow,
+  },
+  wideDialog: { maxWidth: MAX_CONTENT_WIDTH },
   text: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xl },
   buttons: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.lg },
 }));

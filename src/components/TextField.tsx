@@ -58,6 +58,7 @@ export function TextField({
         style={[
           styles.box,
           !trailing && styles.textOnlyBox,
+          inputProps.multiline && styles.multilineBox,
           isFocused && styles.focusedBox,
           Boolean(error) && styles.invalidBox,
         ]}
@@ -114,6 +115,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   textOnlyBox: { paddingRight: SPACING.lg },
+  multilineBox: { paddingVertical: SPACING.md },
   focusedBox: { borderColor: colors.primary },
   invalidBox: { borderColor: colors.danger },
   input: {
@@ -125,9 +127,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     color: colors.text,
   },
   multilineInput: {
-    minHeight: 112,
-    maxHeight: 200,
-    paddingVertical: SPACING.md,
+    minHeight: 88,
+    maxHeight: 176,
+    paddingVertical: 0,
     textAlignVertical: 'top',
   },
 }));

@@ -25,7 +25,7 @@ const LONG_TIMEOUT_MS = 7000;
 /** Clears a header at the top, and a toolbar, tab bar or footer at the bottom, in points. */
 const BAR_CLEARANCE = 88;
 /** The action of a longer message goes below it. */
-const MAX_LENGTH_BESIDE_ACTION = 32;
+const MAX_LENGTH_BESIDE_ACTION = 24;
 
 function getTimeoutMs({ action, tone }: Toast): number {
   return action || tone === 'danger' ? LONG_TIMEOUT_MS : SHORT_TIMEOUT_MS;
@@ -127,7 +127,7 @@ const useStyles = createThemedStyles(({ colors, floatingShadow }) => ({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
-  message: { flex: 1, paddingVertical: SPACING.sm },
+  message: { flex: 1, paddingVertical: SPACING.md },
   action: { maxWidth: '50%', minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  lowerAction: { maxWidth: '100%', alignSelf: 'flex-end', marginTop: -SPACING.md },
+  lowerAction: { maxWidth: '100%', alignSelf: 'flex-end', marginTop: -SPACING.lg },
 }));

@@ -7,7 +7,7 @@ interface OpenSheet {
   height: number;
 }
 
-export const useSheetStore = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
+const useSheetStore = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
 
 /** Lists `sheet` as open until the returned function is called. */
 export function registerSheet(sheet: OpenSheet): () => void {

@@ -89,7 +89,7 @@ export const DARK_THEME: Theme = {
     warning: '#F5B041',
     danger: '#FF6B81',
     violet: '#B498FF',
-    scrim: '#000000A6',
+    scrim: '#000000B8',
     thumb: '#FFFFFF',
   },
   floatingShadow: '0px 0px 0px 1px #FFFFFF1F, 0px 2px 10px #00000066',

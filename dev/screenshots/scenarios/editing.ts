@@ -165,6 +165,8 @@ export const EDITING_SCENARIOS: Scenario[] = [
       await capture('remove');
       const { x, y } = await selectUnit(page, 'commandery', 'paint');
       await capture('paint');
+      await page.getByTestId('regions-fit').click();
+      await waitForCamera(page);
 
       await dragFinger(
         page,

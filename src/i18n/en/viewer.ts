@@ -61,7 +61,7 @@ export const viewer = {
     elevation: 'Elevation',
     length: 'Length',
     discharge: 'Flow at the mouth',
-    richness: 'Richness',
+    richness: 'Grade',
     richnessGrades: {
       poor: 'Poor',
       modest: 'Modest',

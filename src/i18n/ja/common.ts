@@ -12,7 +12,7 @@ export const common: Translation<typeof english> = {
   retry: '再試行',
   continue: '次へ',
   apply: '適用',
-  undo: '取り消す',
+  undo: '元に戻す',
   rename: '名前を変更',
   discard: '破棄',
   unsavedTitle: '変更を破棄しますか？',

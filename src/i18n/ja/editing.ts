@@ -95,7 +95,7 @@ export const editing: Translation<typeof english> = {
     fillDescription: '都市の周りに小さな村を加えます。密度を下げても、編集した村は残ります。',
     density: '村の密度',
     densities: { low: '低', medium: '中', high: '高' },
-    added_other: '村を{{count, number}}か所追加しました',
+    added_other: '村を{{count, number}}か所追加しました。拡大すると表示されます。',
     removed_other: '村を{{count, number}}か所減らしました',
     unchanged: 'すでにこの密度になっています',
   },
@@ -124,7 +124,7 @@ export const editing: Translation<typeof english> = {
       select: '{{name}}に使うツールを選択',
       merge: '強調された隣の{{unit}}をタップすると、{{name}}をそこに併合します',
       remove: '{{name}}をもう一度タップすると、土地を隣の{{unit}}に分けます',
-      paint: '{{name}}に移す県をなぞってください',
+      paint: '{{name}}に移す土地をなぞってください',
       split: '{{name}}をもう一度タップすると、新しい{{parent}}になります',
     },
     results: {

@@ -42,7 +42,7 @@ export const terms: Translation<typeof english> = {
     mining: '鉱業',
   },
   styles: {
-    political: '政治',
+    political: '政治地図',
     blank: '白地図',
     terrain: '地形',
     geology: '地質',

@@ -65,11 +65,7 @@ export const viewer: Translation<typeof english> = {
     length: '長さ',
     discharge: '河口の流量',
     richness: '埋蔵量',
-    richnessGrades: {
-      poor: '少ない',
-      modest: '普通',
-      rich: '豊富',
-    },
+    richnessGrades: { poor: '小規模', modest: '中規模', rich: '大規模' },
     descriptions: {
       city: {
         farming: '農業都市',

@@ -42,7 +42,7 @@ export const terms: Translation<typeof english> = {
     mining: '광업',
   },
   styles: {
-    political: '정치',
+    political: '정치 지도',
     blank: '백지도',
     terrain: '지형',
     geology: '지질',

@@ -65,11 +65,7 @@ export const viewer: Translation<typeof english> = {
     length: '길이',
     discharge: '하구 유량',
     richness: '매장량',
-    richnessGrades: {
-      poor: '적음',
-      modest: '보통',
-      rich: '풍부',
-    },
+    richnessGrades: { poor: '소규모', modest: '중간 규모', rich: '대규모' },
     descriptions: {
       city: {
         farming: '농업 도시',

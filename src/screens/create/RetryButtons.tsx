@@ -17,15 +17,20 @@ export function RetryButtons({ project, onRetry }: RetryButtonsProps): ReactElem
   const size = getSuggestedSize(project);
   return (
     <>
-      <Button testID="retry" icon="refresh" label={t('common.retry')} onPress={() => onRetry()} />
       {size && (
         <Button
-          variant="secondary"
           icon="contract"
           label={t('create.failure.retrySmaller', { size: t(`common.sizes.${size}`) })}
           onPress={() => onRetry(size)}
         />
       )}
+      <Button
+        testID="retry"
+        variant={size ? 'secondary' : 'primary'}
+        icon="refresh"
+        label={t('common.retry')}
+        onPress={() => onRetry()}
+      />
     </>
   );
 }

@@ -32,10 +32,10 @@ export function EditRegionsScreen({ route }: RootScreenProps<'EditRegions'>): Re
     openMap.project.id,
   );
   const map = history?.map ?? openMap.map;
-  const { toolState, feedback, ...editor } = useRegionEditor(map);
   const [isRenaming, setIsRenaming] = useState(false);
   const [panelHeight, setPanelHeight] = useState<number>();
   const camera = useRegionsCamera(useRegionsArea(panelHeight), route.params.pose);
+  const { toolState, feedback, ...editor } = useRegionEditor(map, camera);
   const editCount = history?.entries.length ?? 0;
   const hasEdits = editCount > 0;
 

@@ -45,7 +45,7 @@ export function FailedMapSheet({ project, onClose }: FailedMapSheetProps): React
         <>
           <RetryButtons project={project} onRetry={handleRetry} />
           <Button
-            variant="secondary"
+            variant="plainDanger"
             icon="trash-outline"
             label={t('common.delete')}
             onPress={handleDelete}

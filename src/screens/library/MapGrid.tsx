@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useHasLargeText } from '@components/fontScale';
 import { Hint } from '@components/Hint';
+import { useHasSideBars } from '@components/map/viewerLayout';
 import { SPACING } from '@theme/tokens';
 
 import { GridCell, type GridItem } from './GridCell';
@@ -23,7 +24,8 @@ interface MapGridProps {
 export function MapGrid({ items, onOpenSheet }: MapGridProps): ReactElement {
   const { t } = useTranslation();
   const gridWidth = Math.min(useWindowDimensions().width, MAX_GRID_WIDTH);
-  const minColumnCount = useHasLargeText() ? 1 : 2;
+  // A phone in landscape needs smaller cards, to show a whole row with its names.
+  const minColumnCount = (useHasSideBars() ? 4 : 2) / (useHasLargeText() ? 2 : 1);
   return (
     <View style={styles.grid}>
       <FlashList

@@ -33,20 +33,25 @@ function requestDeleteOptions(
     title,
     message: t('library.delete.planetMessage', { count: regionCount }),
     choices: [
-      { value: { keepRegions: true }, label: t('library.delete.keepRegions') },
+      { value: { keepRegions: true }, label: t('library.delete.keepRegions'), variant: 'danger' },
       { value: { keepRegions: false }, label: t('library.delete.withRegions'), variant: 'danger' },
     ],
   });
 }
 
-/** Asks first, and for a planet whether to keep its regions. A damaged map has no `name`. */
-export async function confirmAndDeleteMap(id: string, name?: string): Promise<void> {
+/**
+ * Asks first, and for a planet whether to keep its regions. A damaged map has no `name`.
+ * Returns whether the map was deleted.
+ */
+export async function confirmAndDeleteMap(id: string, name?: string): Promise<boolean> {
   const options = await requestDeleteOptions(id, name);
-  if (!options) return;
+  if (!options) return false;
   try {
     await deleteProject(id, options);
     showToast({ message: i18n.t('library.delete.done'), tone: 'success' });
+    return true;
   } catch (error) {
     showErrorToast(error);
+    return false;
   }
 }

@@ -31,9 +31,18 @@ export function MapViewer({ openMap, scene }: { openMap: OpenMap; scene: Scene }
   const camera = useMapCamera(map.grid, areaWithSheet, openingPose);
   const state = useViewerState(map, camera);
   const previewSeaLevel = useSharedValue<number | null>(null);
+  const isPreviewing = state.sheetName === 'seaLevel';
+  // The preview lies above the map, where it would cut through the labels.
+  const drawnSettings = useMemo(
+    () =>
+      isPreviewing
+        ? { ...viewSettings, overlays: { ...viewSettings.overlays, labels: false } }
+        : viewSettings,
+    [viewSettings, isPreviewing],
+  );
   const drawing = useMemo(
-    () => ({ map, viewSettings, title: name, highlights: state.highlights }),
-    [map, viewSettings, name, state.highlights],
+    () => ({ map, viewSettings: drawnSettings, title: name, highlights: state.highlights }),
+    [map, drawnSettings, name, state.highlights],
   );
   // A card or a campaign tool moves the camera to its own subject.
   useAdaptivePose(camera, map, viewSettings.style, state.sheetName ? areaWithSheet : fullArea);
@@ -52,7 +61,7 @@ export function MapViewer({ openMap, scene }: { openMap: OpenMap; scene: Scene }
         onTap={state.handleTap}
         onLongPress={state.handleLongPress}
       >
-        {state.sheetName === 'seaLevel' && (
+        {isPreviewing && (
           <SeaLevelPreview scene={scene} camera={camera} map={map} level={previewSeaLevel} />
         )}
       </MapCanvas>
@@ -62,7 +71,7 @@ export function MapViewer({ openMap, scene }: { openMap: OpenMap; scene: Scene }
           project={project}
           grid={map.grid}
           camera={camera}
-          isPreviewing={state.sheetName === 'seaLevel'}
+          isPreviewing={isPreviewing}
           onOpenSheet={state.openSheet}
           onOpenTravel={() => state.openTool({ name: 'travel' })}
         />

@@ -1,14 +1,19 @@
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@components/Button';
 import { ErrorState } from '@components/ErrorState';
 import { LoadingState } from '@components/LoadingState';
 import { useMapScene } from '@components/map/useMapScene';
 import { Screen } from '@components/Screen';
 import { ScreenHeader } from '@components/ScreenHeader';
+import { useGoBack } from '@hooks/useGoBack';
 import { useProjectMap } from '@hooks/useProjectMap';
 import { getErrorMessage } from '@i18n/errorMessage';
+import { getErrorCode } from '@model/errors';
 import type { Scene } from '@rendering/scene';
+import { confirmAndDeleteMap } from '@screens/library/libraryActions';
+import { useLibraryStore } from '@store/libraryStore';
 import type { OpenMap } from '@store/mapStore';
 
 type Viewer = ComponentType<{ openMap: OpenMap; scene: Scene }>;
@@ -23,11 +28,27 @@ export function ViewerLoader({
 }): ReactElement {
   const { t } = useTranslation();
   const { openMap, error, retry } = useProjectMap(projectId);
+  const goBack = useGoBack();
+
+  async function handleDelete(): Promise<void> {
+    const project = useLibraryStore.getState().projects.find(({ id }) => id === projectId);
+    if (await confirmAndDeleteMap(projectId, project?.name)) goBack();
+  }
+
   if (openMap) return <SceneLoader openMap={openMap} Viewer={Viewer} />;
   if (!error) return <OpeningScreen />;
   return (
     <Screen header={<ScreenHeader title="" />}>
-      <ErrorState title={t('viewer.openFailed')} message={getErrorMessage(error)} onRetry={retry} />
+      <ErrorState title={t('viewer.openFailed')} message={getErrorMessage(error)} onRetry={retry}>
+        {getErrorCode(error) === 'damagedMap' && (
+          <Button
+            variant="plainDanger"
+            icon="trash-outline"
+            label={t('common.delete')}
+            onPress={handleDelete}
+          />
+        )}
+      </ErrorState>
     </Screen>
   );
 }

@@ -43,7 +43,7 @@ const ECONOMY_TILES: Record<Economy, Tile> = {
 const DEPOSIT_TILES: Record<DepositKind, Tile> = {
   gold: { icon: 'sparkles', tone: 'warning' },
   silver: { icon: 'disc', tone: 'textMuted' },
-  iron: { icon: 'cube', tone: 'danger' },
+  iron: { icon: 'magnet', tone: 'textMuted' },
   gem: { icon: 'diamond', tone: 'violet' },
 };
 

@@ -25,6 +25,11 @@ test('a Sepia map opens with its frame in view', () => {
   expect(getOverviewPose(map, 'sepia', fullArea).scale).toBe(0.4);
 });
 
+test('a region opens with its frame in view', () => {
+  const region = { ...map, grid: { ...map.grid, bounds: {} } };
+  expect(getOverviewPose(region, 'political', fullArea).scale).toBe(0.38);
+});
+
 test('an overview shrinks to keep all land above a sheet', () => {
   expect(adaptPose(map, 'political', overviewPose, sheetOpening)).toEqual({
     centerX: 290,

@@ -9,32 +9,39 @@ import {
   type CameraPose,
   type ViewArea,
 } from '@components/map/cameraMath';
+import type { Rect } from '@model/geometry';
 import type { MapStyleName } from '@model/viewSettings';
 import type { WorldMap } from '@model/worldMap';
+import { hasNeatline } from '@rendering/neatline';
 import { MAP_STYLES } from '@rendering/styles/mapStyles';
 
-/** Between the coast and the edge of the view, in points. */
-const COAST_CLEARANCE = 10;
+/** Between the coast or the neatline and the edge of the view, in points. */
+const CLEARANCE = 10;
 /** Keeps a lone islet in its surroundings, in points per cell. */
 const MAX_OVERVIEW_SCALE = 2;
 
-function getLandPose({ topology }: WorldMap, { size, insets }: ViewArea): CameraPose {
+function getPaddedPose(rect: Rect, { size, insets }: ViewArea): CameraPose {
   return getFitPose(
-    convertBoxToRect(getLandBox(topology)),
+    rect,
     size,
-    mapValues(insets, (inset) => inset + COAST_CLEARANCE),
+    mapValues(insets, (inset) => inset + CLEARANCE),
     MAX_OVERVIEW_SCALE,
   );
 }
 
-/** Fills `area` with the land, or with the whole sheet in a style that has a frame and a title. */
+function getLandPose({ topology }: WorldMap, area: ViewArea): CameraPose {
+  return getPaddedPose(convertBoxToRect(getLandBox(topology)), area);
+}
+
+/** Fills `area` with the land, or with the whole sheet if it has a frame. */
 export function getOverviewPose(
   map: WorldMap,
   styleName: MapStyleName,
   area: ViewArea,
 ): CameraPose {
-  if (!MAP_STYLES[styleName].isHandDrawn) return getLandPose(map, area);
-  return getFitPose({ x: 0, y: 0, ...map.grid }, area.size, area.insets);
+  const gridRect = { x: 0, y: 0, ...map.grid };
+  if (MAP_STYLES[styleName].isHandDrawn) return getFitPose(gridRect, area.size, area.insets);
+  return hasNeatline(map) ? getPaddedPose(gridRect, area) : getLandPose(map, area);
 }
 
 /** Converts `pose` to another area. An overview is fitted again; a closer view is only shifted. */

@@ -23,14 +23,15 @@ const PLACE_SCALES: Record<ZoomLevel, number> = {
 const MAX_AREA_SCALE = 6;
 
 export function getSelectionHighlights(map: WorldMap, entity: EntityRef | undefined): Highlight[] {
-  if (!entity) return [];
+  // A sea has only the path of its label, and a line along that would strike the name out.
+  if (!entity || entity.kind === 'sea') return [];
   const { kind, id } = entity;
   if (kind === 'country' || kind === 'province' || kind === 'commandery') {
     return [{ kind: 'unit', level: kind, id, role: 'selected' }];
   }
   const points = getEntityPoints(map, entity);
   if (points.length <= 1) return points.map(([x, y]) => ({ kind: 'point', x, y }));
-  return [{ kind: 'route', points, isDashed: kind === 'range' || kind === 'sea' }];
+  return [{ kind: 'route', points, isDashed: kind === 'range' }];
 }
 
 /** The pose that shows the entity clear of `insets`; undefined if nothing of it is above water. */

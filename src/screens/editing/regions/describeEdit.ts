@@ -64,7 +64,7 @@ export function describeEdit(
   ]);
   if (sentences.length === 0) return undefined;
   const isWarning = consequences.some(({ kind }) => kind !== 'capitalChanged');
-  return { message: sentences.join(' '), tone: isWarning ? 'warning' : 'success' };
+  return { message: sentences.join('\n'), tone: isWarning ? 'warning' : 'success' };
 }
 
 /** In player view, the message does not reveal that a note exists. */

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import type { Camera } from '@components/map/useCamera';
+import { zoomAboutPoint } from '@components/map/useMapGestures';
 import type { RegionOperation } from '@editing/operations';
 import { getRefusal, type Refusal } from '@editing/refusal';
 import {
@@ -23,6 +25,13 @@ import { showErrorToast } from '@store/toastStore';
 
 import { describeEdit, describeRefusal, type EditFeedback } from './describeEdit';
 
+/** The scales at which the units of each level have names, and are large enough for a finger. */
+const MIN_SELECTION_SCALES: Record<UnitLevel, number> = {
+  country: 0,
+  province: 1.6,
+  commandery: 3.2,
+};
+
 interface RegionEditor {
   toolState: ToolState;
   /** About the last tap or stroke. It lapses when the map or the tool state changes again. */
@@ -35,8 +44,14 @@ interface RegionEditor {
   handleStroke: (countyIds: number[]) => void;
 }
 
+/** `point` keeps its position on screen, so that a second tap there hits the same unit. */
+function zoomToLevel(camera: Camera, level: UnitLevel, point: Point): void {
+  const factor = MIN_SELECTION_SCALES[level] / camera.getPose().scale;
+  if (factor > 1) zoomAboutPoint(camera, point, factor);
+}
+
 /** Turns taps and strokes on the draft `map` into pending edits. */
-export function useRegionEditor(map: WorldMap): RegionEditor {
+export function useRegionEditor(map: WorldMap, camera: Camera): RegionEditor {
   const { viewSettings } = useOpenMap().project;
   const [chosenState, setChosenState] = useState<ToolState>({ level: 'country', tool: 'select' });
   const [report, setReport] = useState<{ map: WorldMap; feedback?: EditFeedback }>();
@@ -85,6 +100,7 @@ export function useRegionEditor(map: WorldMap): RegionEditor {
     if (outcome.kind === 'refuse') return reportRefusal(outcome.refusal);
     playHaptic('selection');
     updateToolState({ level, tool, selectedId: outcome.selectedId });
+    if (outcome.selectedId !== undefined) zoomToLevel(camera, level, point);
   }
 
   function handleStroke(countyIds: number[]): void {

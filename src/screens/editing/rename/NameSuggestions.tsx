@@ -50,7 +50,7 @@ export function NameSuggestions({
         </View>
         <IconButton
           testID="rename-more-suggestions"
-          icon="dice-outline"
+          icon="dice"
           variant="tinted"
           label={t('editing.rename.moreSuggestions')}
           onPress={() => setPageIndex(pageIndex + 1)}

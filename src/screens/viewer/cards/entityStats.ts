@@ -106,8 +106,12 @@ export function listEntityStats(map: WorldMap, entity: EntityRef, formatters: Fo
         { label: t('viewer.card.discharge'), value },
       ];
     }
+    case 'sea': {
+      const points = getEntityPoints(map, entity);
+      const [x, y] = points[Math.floor(points.length / 2)];
+      return [getElevationStat(map, { x, y }, formatters)];
+    }
     case 'range':
-    case 'sea':
       return [getLengthStat(map, getEntityPoints(map, entity), formatters)];
   }
 }

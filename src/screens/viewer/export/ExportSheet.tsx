@@ -26,6 +26,8 @@ import { useExportTask, type Destination } from './useExportTask';
 const MAIN_FORMATS = ['png', 'json'] as const;
 type Format = (typeof MAIN_FORMATS)[number] | ExtraFormat;
 
+/** These hold no places, so they are the same in either view. */
+const HEIGHTMAP_FORMATS: Format[] = ['heightmapPng', 'unityRaw', 'unrealRaw'];
 const DEFAULT_SCALE = 2;
 
 interface ExportSheetProps {
@@ -54,6 +56,7 @@ export function ExportSheet({ onClose, scene }: ExportSheetProps): ReactElement 
   );
   const sections = difference(offeredSections, omittedSections);
   const isMainFormat = format === 'png' || format === 'json';
+  const viewName = project.viewSettings.isPlayerView ? 'playerView' : 'fullView';
   const isBusy = task.progress !== undefined;
 
   function startExport(destination: Destination): Promise<void> {
@@ -79,9 +82,7 @@ export function ExportSheet({ onClose, scene }: ExportSheetProps): ReactElement 
       onClose={onClose}
       isDismissible={!isBusy}
       title={isMainFormat ? t('exporting.title') : t(`exporting.formats.${format}.title`)}
-      subtitle={t(
-        project.viewSettings.isPlayerView ? 'exporting.playerView' : 'exporting.fullView',
-      )}
+      subtitle={HEIGHTMAP_FORMATS.includes(format) ? undefined : t(`exporting.${viewName}`)}
       contentKey={isMainFormat ? 'main' : format}
       onBack={isMainFormat ? undefined : () => chooseFormat('png')}
       footer={

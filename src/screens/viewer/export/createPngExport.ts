@@ -14,6 +14,9 @@ import { withFramesSuspended } from '@store/frameSuspensionStore';
 import type { OpenMap } from '@store/mapStore';
 import { waitForForeground } from '@utils/foreground';
 
+/** Of an export's progress. Encoding takes the rest, and reports nothing. */
+const RENDERING_SHARE = 0.8;
+
 /** The picture that the screen shows, for the whole map. */
 export function getPngOptions(
   { project, map }: OpenMap,
@@ -38,7 +41,7 @@ export async function createPngExport(
 ): Promise<ExportFile> {
   const image = await renderExportImage(scene, {
     ...options,
-    onProgress,
+    onProgress: (fraction) => onProgress?.(fraction * RENDERING_SHARE),
     signal,
     waitForGpu: waitForForeground,
   });

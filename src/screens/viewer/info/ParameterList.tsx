@@ -25,7 +25,7 @@ export function ParameterList({ project }: { project: MapProject }): ReactElemen
       size && { label: t('create.parameters.size'), value: t(`common.sizes.${size}`) },
     { label: t('create.parameters.massifStrength'), value: massifStrength },
     { label: t('create.parameters.inlandRanges'), value: inlandRanges },
-    hasWindDirection && { label: t('create.parameters.windDirection'), value: windText },
+    hasWindDirection && { label: t('create.sections.climate'), value: windText },
     { label: t('create.parameters.placeNames'), value: LANGUAGE_NAMES[nameLanguage] },
     seaLevel !== 0 && { label: t('viewer.info.seaLevel'), value: formatLevelChange(seaLevel) },
   ]);
