@@ -18,6 +18,17 @@ test.each(NAMED_ENTITY_KINDS)('suggestions for a %s are valid and unused', (kind
   }
 });
 
+test.each(NAMED_ENTITY_KINDS)('a %s gets a suggestion at sea and off the map too', (kind) => {
+  const stepCells = 64;
+  for (const siteY of range(-stepCells, map.grid.height + 2 * stepCells, stepCells)) {
+    for (const siteX of range(-stepCells, map.grid.width + 2 * stepCells, stepCells)) {
+      expect(
+        findNameProblem(suggestName(map, { kind, x: siteX, y: siteY }, 0), []),
+      ).toBeUndefined();
+    }
+  }
+});
+
 test('ten attempts give ten different names', () => {
   const names = range(10).map((attemptIndex) =>
     suggestName(map, { kind: 'country', x, y }, attemptIndex),

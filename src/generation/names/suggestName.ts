@@ -5,7 +5,9 @@ import { createDistanceMetric } from '@generation/settlement/positions';
 import { createSiteSurveyor } from '@generation/settlement/sites/surveySite';
 import type { Position } from '@generation/settlement/types';
 import { getEntities, NAMED_ENTITY_KINDS } from '@model/entities';
+import { isInsideGrid } from '@model/geometry';
 import type { LandmarkKind } from '@model/landmarks';
+import { NO_COUNTY } from '@model/terrain';
 import type { EntityKind, WorldMap } from '@model/worldMap';
 
 import type { FeatureTopic } from './lexicon';
@@ -25,6 +27,8 @@ const SERIES_LENGTH = 10;
 function suggestSettlementName(map: WorldMap, { x, y }: Position, names: NameGenerator): string {
   const existing = map.politics.settlements.find((other) => other.x === x && other.y === y);
   const site = createSiteSurveyor(map)({ x, y });
+  const hasCounty = isInsideGrid(map.grid, [x, y]) && site.countyId !== NO_COUNTY;
+  if (!hasCounty) return names.createPlaceName(findCultureId(map, [x, y]), 'town');
   const draft = draftSettlement(site, { id: 0, kind: existing?.kind ?? 'town', basePopulation: 0 });
   return createSettlementNamer(map, names)(draft, site).name;
 }
