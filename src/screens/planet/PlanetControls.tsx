@@ -9,12 +9,13 @@ import { Hint } from '@components/Hint';
 import { IconButton } from '@components/IconButton';
 import { StatusCard } from '@components/map/StatusCard';
 import { Toolbar } from '@components/map/Toolbar';
-import { useHasSideBars } from '@components/map/viewerLayout';
+import { OVERLAY_MARGIN, useHasSideBars } from '@components/map/viewerLayout';
 import { ViewerOverlay } from '@components/map/ViewerOverlay';
 import { useGoBack } from '@hooks/useGoBack';
 import type { PlanetLook } from '@rendering/planet/planetStyle';
 import type { ProjectionName } from '@rendering/planet/projection';
-import { SPACING } from '@theme/tokens';
+
+import { SIDE_PANEL_WIDTH } from './framePanelLayout';
 
 const TOOLBAR_ITEMS = [
   { action: 'newRegion', icon: 'crop-outline', labelKey: 'planet.toolbar.newRegion' },
@@ -24,9 +25,6 @@ const TOOLBAR_ITEMS = [
 ] as const;
 
 export type ToolbarAction = (typeof TOOLBAR_ITEMS)[number]['action'];
-
-/** In points. */
-const SIDE_PANEL_WIDTH = 296;
 
 interface PlanetControlsProps {
   name: string;
@@ -115,5 +113,5 @@ function ViewButtons(props: PlanetControlsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sidePanel: { position: 'absolute', width: SIDE_PANEL_WIDTH, margin: SPACING.md },
+  sidePanel: { position: 'absolute', width: SIDE_PANEL_WIDTH, margin: OVERLAY_MARGIN },
 });

@@ -17,6 +17,7 @@ import type { DrawnFrame } from '@rendering/planet/drawPlanet';
 import type { NamedRegion } from '@rendering/planet/planetLabels';
 
 import { dragFrame, placeFrame, scaleFrame, type FrameDraft } from './frameEditing';
+import { useMinFrameLeft } from './framePanelLayout';
 import type { FrameGrab } from './planetCameraMath';
 import type { PlanetCamera } from './usePlanetCamera';
 
@@ -36,7 +37,7 @@ interface FrameActions {
 const MIN_PLACED_WIDTH_POINTS = 150;
 const MAX_PLACED_WIDTH_POINTS = 280;
 
-function showFrame(camera: PlanetCamera, rect: RegionRect): void {
+function showFrame(camera: PlanetCamera, rect: RegionRect, minLeft: number): void {
   const widthRad =
     camera.view.get().projection === 'flat'
       ? (rect.lon1 - rect.lon0) * RADIANS_PER_DEGREE
@@ -46,7 +47,10 @@ function showFrame(camera: PlanetCamera, rect: RegionRect): void {
     MIN_PLACED_WIDTH_POINTS,
     MAX_PLACED_WIDTH_POINTS,
   );
-  camera.moveTo(getFrameCenter(rect), widthPoints / widthRad);
+  const shiftPoints = Math.max(0, minLeft + widthPoints / 2 - camera.view.get().centerX);
+  const shiftDeg = (shiftPoints / widthPoints) * (rect.lon1 - rect.lon0);
+  const [lon, lat] = getFrameCenter(rect);
+  camera.moveTo([lon - shiftDeg, lat], widthPoints / widthRad);
 }
 
 /** The frame of the region that the user is choosing. The actions keep their identity. */
@@ -57,6 +61,7 @@ export function useFrameDraft(
 ): { draft?: CheckedDraft; drawnFrame: SharedValue<DrawnFrame | undefined> } & FrameActions {
   const [draft, setDraft] = useState<CheckedDraft>();
   const drawnFrame = useSharedValue<DrawnFrame | undefined>(undefined);
+  const minFrameLeft = useMinFrameLeft();
 
   const actions = useMemo((): FrameActions => {
     const regionRects = regions.map(({ regionRect }) => regionRect);
@@ -72,7 +77,7 @@ export function useFrameDraft(
         const widthKm = current ? getFrameSizeKm(current.rect).widthKm : DEFAULT_FRAME_WIDTH_KM;
         const placed = placeFrame(position, widthKm, regionRects);
         showDraft(placed);
-        showFrame(camera, placed.rect);
+        showFrame(camera, placed.rect, minFrameLeft);
       },
       dragFrameTo: (grab, position) => showDraft(dragFrame(grab, position, regionRects)),
       scaleFrameBy: (factor) => {
@@ -84,7 +89,7 @@ export function useFrameDraft(
         setDraft(undefined);
       },
     };
-  }, [planet, regions, camera, drawnFrame]);
+  }, [planet, regions, camera, drawnFrame, minFrameLeft]);
 
   return { draft, drawnFrame, ...actions };
 }
