@@ -120,6 +120,7 @@ export const editing = {
     restored_one: 'Restored 1 unfinished edit',
     restored_other: 'Restored {{count, number}} unfinished edits',
     restoreFailed: 'Your unfinished edits couldn’t be restored',
+    sessionDamaged: 'The saved map is unchanged. Discard these edits to go on editing it.',
     summary: '{{area}} · {{population}} people',
     units: { country: 'country', province: 'province', commandery: 'commandery' },
     firstHints: {

@@ -111,6 +111,7 @@ export const editing: Translation<typeof english> = {
     paintTip: '1本指で塗り、2本指で地図の移動と拡大ができます。',
     restored_other: '未完了の編集を{{count, number}}件復元しました',
     restoreFailed: '未完了の編集を復元できませんでした',
+    sessionDamaged: '保存済みの地図はそのままです。編集を続けるには、この編集を破棄してください。',
     summary: '{{area}} · 人口{{population}}人',
     units: { country: '国', province: '州', commandery: '郡' },
     firstHints: {

@@ -112,6 +112,7 @@ export const editing: Translation<typeof english> = {
     paintTip: '한 손가락으로 칠하고, 두 손가락으로 지도를 움직이거나 확대하세요.',
     restored_other: '마치지 않은 편집 {{count, number}}건을 불러왔어요',
     restoreFailed: '마치지 않은 편집을 불러오지 못했어요',
+    sessionDamaged: '저장된 지도는 그대로예요. 계속 편집하려면 이 편집을 버려 주세요.',
     summary: '{{area}} · 인구 {{population}}명',
     units: { country: '국가', province: '주', commandery: '군' },
     firstHints: {

@@ -6,6 +6,7 @@ import type { EditHistory } from '@editing/history';
 import { useExclusiveTask } from '@hooks/useExclusiveTask';
 import { useGoBack } from '@hooks/useGoBack';
 import { getErrorMessage } from '@i18n/errorMessage';
+import { getErrorCode } from '@model/errors';
 import { getServices } from '@services/registry';
 import { recordUnexpectedError } from '@store/crashReportStore';
 import { requestChoice, requestConfirmation } from '@store/dialogStore';
@@ -45,7 +46,10 @@ function requestLeaveChoice(): Promise<'finish' | 'discard' | undefined> {
 function confirmDiscardOfStoredEdits(error: unknown): Promise<boolean> {
   return requestConfirmation({
     title: t('editing.regions.restoreFailed'),
-    message: getErrorMessage(error),
+    message:
+      getErrorCode(error) === 'damagedMap'
+        ? t('editing.regions.sessionDamaged')
+        : getErrorMessage(error),
     confirmLabel: t('common.discard'),
     isDestructive: true,
   });
