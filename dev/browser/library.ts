@@ -37,6 +37,12 @@ export async function waitForStoredFile(page: Page, fileName: string): Promise<v
   await expect.poll(() => listStoredPaths(page)).toContainEqual(expect.stringContaining(fileName));
 }
 
+/** Replaces each stored file named `fileName` with text that is not JSON. */
+export async function damageStoredFiles(page: Page, fileName: string): Promise<void> {
+  const paths = (await listStoredPaths(page)).filter((path) => path.endsWith(fileName));
+  await writeStoredFiles(page, Object.fromEntries(paths.map((path) => [path, '{'])));
+}
+
 /** Imports `bytes` as a backup, through the button of the empty Library. */
 export async function importBackupFile(page: Page, bytes: Buffer): Promise<void> {
   await uploadFile(page.getByTestId('import-backup'), {

@@ -5,7 +5,8 @@ import {
   writeNote,
 } from '../../browser/campaign';
 import { createRandomMap } from '../../browser/createMap';
-import { closeSheet, waitForCamera } from '../../browser/viewer';
+import { holdFinger } from '../../browser/gestures';
+import { closeSheet, findSelection, waitForCamera } from '../../browser/viewer';
 import type { Scenario } from '../scenario';
 
 const placesScenario: Scenario = {
@@ -69,4 +70,19 @@ const travelScenario: Scenario = {
   },
 };
 
-export const CAMPAIGN_SCENARIOS: Scenario[] = [placesScenario, travelScenario];
+const siteScenario: Scenario = {
+  name: 'site',
+  async run(page, capture) {
+    await createRandomMap(page, { nameLanguage: 'en' });
+    await page.getByTestId('open-search').click();
+    await page.getByTestId('search-field').fill('Sea');
+    await page.getByTestId('sea-row').first().click();
+    const seaPoint = await findSelection(page);
+    await closeSheet(page);
+    await holdFinger(page, seaPoint);
+    await page.getByTestId('place-kind-town').click();
+    await capture('in-water');
+  },
+};
+
+export const CAMPAIGN_SCENARIOS: Scenario[] = [placesScenario, travelScenario, siteScenario];

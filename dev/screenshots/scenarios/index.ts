@@ -2,6 +2,7 @@ import type { Scenario } from '../scenario';
 import { CAMPAIGN_SCENARIOS } from './campaign';
 import { CREATE_SCENARIOS } from './create';
 import { EDITING_SCENARIOS } from './editing';
+import { FAULT_SCENARIOS } from './faults';
 import { INPUT_SCENARIOS } from './input';
 import { LIBRARY_SCENARIOS } from './library';
 import { PLANET_SCENARIOS } from './planet';
@@ -17,4 +18,5 @@ export const SCENARIOS: Scenario[] = [
   ...EDITING_SCENARIOS,
   ...CAMPAIGN_SCENARIOS,
   ...PLANET_SCENARIOS,
+  ...FAULT_SCENARIOS,
 ];

@@ -42,6 +42,7 @@ export function ViewerLoader({
       <ErrorState title={t('viewer.openFailed')} message={getErrorMessage(error)} onRetry={retry}>
         {getErrorCode(error) === 'damagedMap' && (
           <Button
+            testID="delete-damaged-map"
             variant="plainDanger"
             icon="trash-outline"
             label={t('common.delete')}
